@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#1a2151</color>
+</resources>

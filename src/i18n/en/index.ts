@@ -1,0 +1,7 @@
+import { common } from './common';
+import { home } from './home';
+import { records } from './records';
+import { settings } from './settings';
+import { subjects } from './subjects';
+
+export const en = { common, home, records, settings, subjects };

@@ -1,0 +1,21 @@
+import type { Translation } from '../Translation';
+import type { en } from '../en';
+
+export const records: Translation<typeof en.records> = {
+  newTitle: '勉強を記録',
+  editTitle: '記録を編集',
+  note: 'メモ',
+  notePlaceholder: '何を勉強しましたか？',
+  delete: '記録を削除',
+  deleteDialog: {
+    title: 'この記録を削除しますか？',
+    message: '合計時間のほか、ひもづく参考書や予定の進み具合からも差し引かれます。',
+    confirmLabel: '削除',
+  },
+  errors: {
+    subjectRequired: '科目を追加するか選んでください。',
+    futureDate: '今日以前の日付を選んでください。',
+    minutesRange: '1〜1,440分の整数で入力してください。',
+    noteLength: 'メモは500文字以内で入力してください。',
+  },
+};

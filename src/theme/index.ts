@@ -1,0 +1,7 @@
+export type { ColorRole, Colors } from './colors';
+export * from './fonts';
+export * from './radii';
+export * from './shadows';
+export * from './spacing';
+export * from './theme';
+export * from './useReducedMotion';

@@ -1,0 +1,15 @@
+import { EMPTY_APP_DATA, type AppData } from '../../src/domain/appData';
+import { getTrailingRange } from '../../src/domain/dates/dateRange';
+import type { LocalDate } from '../../src/domain/dates/localDate';
+import { DATA_SETS, type DataSetName } from './dataSets';
+import { createRandom } from './random';
+import { addRecords, addSubjects } from './records';
+
+const GENERATORS = [addSubjects, addRecords];
+
+/** Generates a data set that ends on `today`. The same arguments give the same data. */
+export function generateDataSet(name: DataSetName, today: LocalDate, seed = 1): AppData {
+  const range = getTrailingRange(today, DATA_SETS[name].dayCount);
+  const context = { name, today, range, random: createRandom(seed) };
+  return GENERATORS.reduce((data, addEntities) => addEntities(data, context), EMPTY_APP_DATA);
+}

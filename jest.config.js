@@ -1,0 +1,33 @@
+// A zone with DST and a negative UTC offset exposes date arithmetic that depends on the zone.
+process.env.TZ = 'America/New_York';
+
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'gifted-charts-core',
+  'lucide-react-native',
+  'nanoid',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+module.exports = {
+  // With a cold cache, React Native's lazily loaded modules are transformed inside the first test.
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}']),
+    createProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
+  ],
+};

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { idSchema } from '../collections/entity';
+import { localDateSchema, weekdaySchema } from '../dates/localDate';
+
+export const MAX_BOOK_TITLE_LENGTH = 100;
+export const MAX_BOOK_UNITS = 99_999;
+
+const unitCountSchema = z.int().min(1).max(MAX_BOOK_UNITS);
+
+/** A bare file name: it has no path separator, so it cannot resolve outside the covers directory. */
+export const coverFileNameSchema = z.string().regex(/^[\w-]{1,64}\.[a-z]{3,4}$/);
+
+/** Valid from `effectiveDate` until the `effectiveDate` of the next rule. */
+export const quotaRuleSchema = z.object({
+  effectiveDate: localDateSchema,
+  dailyQuota: unitCountSchema.nullable(),
+  weekdays: z.array(weekdaySchema),
+  paused: z.boolean(),
+});
+
+export const bookPassSchema = z.object({
+  id: idSchema,
+  totalUnits: unitCountSchema,
+  /** Units done before the book was added. They count toward progress and toward no day. */
+  initialUnits: z.int().min(0).max(MAX_BOOK_UNITS),
+  quotaStart: localDateSchema,
+  finishByDate: localDateSchema.nullable(),
+  quotaRules: z.array(quotaRuleSchema),
+});
+
+export const bookSchema = z.object({
+  id: idSchema,
+  title: z.string().min(1).max(MAX_BOOK_TITLE_LENGTH),
+  subjectId: idSchema,
+  unitLabel: z.enum(['pages', 'problems', 'chapters']),
+  coverFileName: coverFileNameSchema.nullable(),
+  /** Oldest first; the last one is the current pass. */
+  passes: z.tuple([bookPassSchema], bookPassSchema),
+});
+
+export type QuotaRule = z.infer<typeof quotaRuleSchema>;
+export type BookPass = z.infer<typeof bookPassSchema>;
+export type Book = z.infer<typeof bookSchema>;

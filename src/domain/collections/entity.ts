@@ -1,0 +1,31 @@
+// Hermes has no crypto.getRandomValues, and an id needs to be unique, not unpredictable.
+import { nanoid } from 'nanoid/non-secure';
+import { z } from 'zod';
+
+export interface Entity {
+  id: string;
+}
+
+export const idSchema = z.string().min(1);
+
+export function createId(): string {
+  return nanoid(16);
+}
+
+export function findById<T extends Entity>(
+  list: readonly T[],
+  id: string | null | undefined,
+): T | undefined {
+  return list.find(entity => entity.id === id);
+}
+
+/** Replaces the element with the id of `entity` at its index, or appends `entity`. */
+export function upsertById<T extends Entity>(list: readonly T[], entity: T): T[] {
+  return findById(list, entity.id)
+    ? list.map(existing => (existing.id === entity.id ? entity : existing))
+    : [...list, entity];
+}
+
+export function removeById<T extends Entity>(list: readonly T[], id: string): T[] {
+  return list.filter(entity => entity.id !== id);
+}

@@ -1,0 +1,109 @@
+import { isInRange, type DateRange } from '../dates/dateRange';
+import { getMonth, type LocalDate, type LocalMonth } from '../dates/localDate';
+import { groupBy } from './aggregate';
+import { findById, removeById, upsertById, type Entity } from './entity';
+
+export interface DatedEntity extends Entity {
+  date: LocalDate;
+}
+
+/**
+ * Items partitioned by the month of their `date`, in insertion order. An update keeps the identity
+ * of every other month's array; persistence and `memoizeByMonth` depend on that.
+ */
+export type MonthlyLists<T> = Readonly<Record<LocalMonth, readonly T[]>>;
+
+export function groupByMonth<T extends DatedEntity>(items: readonly T[]): MonthlyLists<T> {
+  return Object.fromEntries(groupBy(items, item => getMonth(item.date)));
+}
+
+/** Returns the non-empty month arrays that overlap `range` (default: all), oldest first. */
+export function getMonthLists<T>(lists: MonthlyLists<T>, range?: DateRange): (readonly T[])[] {
+  const months = Object.keys(lists);
+  const selectedMonths = range
+    ? months.filter(month => month >= getMonth(range.startDate) && month <= getMonth(range.endDate))
+    : months;
+  return selectedMonths
+    .sort()
+    .map(month => lists[month] ?? [])
+    .filter(list => list.length > 0);
+}
+
+export function listAllItems<T>(lists: MonthlyLists<T>): T[] {
+  return getMonthLists(lists).flat();
+}
+
+export function listItemsInRange<T extends DatedEntity>(
+  lists: MonthlyLists<T>,
+  range: DateRange,
+): T[] {
+  return getMonthLists(lists, range).flatMap(list =>
+    list.filter(item => isInRange(item.date, range)),
+  );
+}
+
+export function listItemsOnDate<T extends DatedEntity>(
+  lists: MonthlyLists<T>,
+  date: LocalDate,
+): T[] {
+  return (lists[getMonth(date)] ?? []).filter(item => item.date === date);
+}
+
+/** Searches the newest month first, where most look-ups end. */
+export function findItem<T extends DatedEntity>(lists: MonthlyLists<T>, id: string): T | undefined {
+  for (const list of getMonthLists(lists).reverse()) {
+    const item = findById(list, id);
+    if (item) {
+      return item;
+    }
+  }
+  return undefined;
+}
+
+export function removeItem<T extends DatedEntity>(
+  lists: MonthlyLists<T>,
+  item: T,
+): MonthlyLists<T> {
+  const month = getMonth(item.date);
+  return { ...lists, [month]: removeById(lists[month] ?? [], item.id) };
+}
+
+/** Inserts or replaces `item`, and moves it if its `date` is now in another month. */
+export function upsertItem<T extends DatedEntity>(
+  lists: MonthlyLists<T>,
+  item: T,
+): MonthlyLists<T> {
+  const month = getMonth(item.date);
+  const previous = findItem(lists, item.id);
+  const baseLists =
+    previous && getMonth(previous.date) !== month ? removeItem(lists, previous) : lists;
+  return { ...baseLists, [month]: upsertById(lists[month] ?? [], item) };
+}
+
+/** Applies `changes` to each item that satisfies `isMatch`. */
+export function updateItems<T extends DatedEntity>(
+  lists: MonthlyLists<T>,
+  isMatch: (item: T) => boolean,
+  changes: Partial<Omit<T, 'id' | 'date'>>,
+): MonthlyLists<T> {
+  return Object.fromEntries(
+    Object.entries(lists).map(([month, list]) => [
+      month,
+      list.some(isMatch)
+        ? list.map(item => (isMatch(item) ? { ...item, ...changes } : item))
+        : list,
+    ]),
+  );
+}
+
+/** Caches `summarize` on the identity of a month's array, so that an edit recomputes one month. */
+export function memoizeByMonth<T, Summary extends object>(
+  summarize: (list: readonly T[]) => Summary,
+): (list: readonly T[]) => Summary {
+  const cache = new WeakMap<readonly T[], Summary>();
+  return list => {
+    const summary = cache.get(list) ?? summarize(list);
+    cache.set(list, summary);
+    return summary;
+  };
+}

@@ -1,0 +1,21 @@
+import { getMonthRange, getWeekRange, listDates } from './dateRange';
+
+it.each([
+  ['a year end', ['2026-12-31', '2027-01-01', '2027-01-02']],
+  ['a leap day', ['2028-02-28', '2028-02-29', '2028-03-01']],
+  ['the start of DST', ['2027-03-13', '2027-03-14', '2027-03-15']],
+  ['the end of DST', ['2026-10-31', '2026-11-01', '2026-11-02']],
+])('lists each date once across %s', (_description, expected) => {
+  expect(listDates({ startDate: expected[0], endDate: expected[2] })).toEqual(expected);
+});
+
+it.each([
+  [1, { startDate: '2026-11-09', endDate: '2026-11-15' }],
+  [0, { startDate: '2026-11-15', endDate: '2026-11-21' }],
+])('finds the week of a Sunday when weekStartsOn is %i', (weekStartsOn, expected) => {
+  expect(getWeekRange('2026-11-15', weekStartsOn)).toEqual(expected);
+});
+
+it('ends February of a leap year on the 29th', () => {
+  expect(getMonthRange('2028-02').endDate).toBe('2028-02-29');
+});

@@ -1,0 +1,34 @@
+import moment from 'moment';
+import { z } from 'zod';
+
+/** `HH:mm` on a 24-hour clock. */
+export type LocalTime = string;
+/** `YYYY-MM-DDTHH:mm` with no time zone. */
+export type LocalDateTime = string;
+
+export const localTimeSchema = z.iso.time({ precision: -1 });
+export const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 });
+
+export const MS_PER_MINUTE = 60_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+
+/** The length of a record or a plan. */
+export const durationMinutesSchema = z.int().min(1).max(MINUTES_PER_DAY);
+
+/** Returns the wall-clock time of `timestampMs` in the device's time zone. */
+export function toLocalTime(timestampMs: number): LocalTime {
+  return moment(timestampMs).format('HH:mm');
+}
+
+export function getTime(dateTime: LocalDateTime): LocalTime {
+  return dateTime.slice(11, 16);
+}
+
+export function getHour(time: LocalTime): number {
+  return Number(time.slice(0, 2));
+}
+
+export function getMinute(time: LocalTime): number {
+  return Number(time.slice(3, 5));
+}

@@ -1,0 +1,21 @@
+import { findById } from '../collections/entity';
+import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { listSelectableSubjects, type Subject } from '../subjects/subject';
+import type { StudyRecord } from './studyRecord';
+
+const listMonthSubjectIds = memoizeByMonth((monthRecords: readonly StudyRecord[]) => [
+  ...new Set(monthRecords.map(record => record.subjectId).reverse()),
+]);
+
+/** Returns the active subjects, most recently recorded first; those with no record follow in order. */
+export function listRecentSubjects(
+  subjects: readonly Subject[],
+  records: MonthlyLists<StudyRecord>,
+): Subject[] {
+  const activeSubjects = listSelectableSubjects(subjects);
+  const subjectIds = new Set([
+    ...getMonthLists(records).reverse().flatMap(listMonthSubjectIds),
+    ...activeSubjects.map(subject => subject.id),
+  ]);
+  return [...subjectIds].flatMap(subjectId => findById(activeSubjects, subjectId) ?? []);
+}

@@ -1,0 +1,60 @@
+import { addToTotal, groupBy } from '../collections/aggregate';
+import { memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { listDates, type DateRange } from '../dates/dateRange';
+import { getMonth, type LocalDate } from '../dates/localDate';
+import type { Subject, SubjectLookup } from '../subjects/subject';
+import { sumRecordMinutes, type StudyRecord } from './studyRecord';
+
+export interface StudyTotal {
+  totalMinutes: number;
+  minutesBySubjectId: ReadonlyMap<string, number>;
+}
+
+export interface DayTotal extends StudyTotal {
+  date: LocalDate;
+}
+
+export interface SubjectMinutes {
+  subject: Subject;
+  minutes: number;
+}
+
+export function calculateStudyTotal(records: readonly StudyRecord[]): StudyTotal {
+  const minutesBySubjectId = new Map<string, number>();
+  records.forEach(record => addToTotal(minutesBySubjectId, record.subjectId, record.minutes));
+  return { totalMinutes: sumRecordMinutes(records), minutesBySubjectId };
+}
+
+/** Returns the total of each date that has a record in one month's list. */
+export const getMonthDayTotals = memoizeByMonth(
+  (monthRecords: readonly StudyRecord[]): ReadonlyMap<LocalDate, DayTotal> =>
+    new Map(
+      Array.from(
+        groupBy(monthRecords, record => record.date),
+        ([date, dayRecords]) => [date, { date, ...calculateStudyTotal(dayRecords) }],
+      ),
+    ),
+);
+
+export function getDayTotal(records: MonthlyLists<StudyRecord>, date: LocalDate): DayTotal {
+  const monthRecords = records[getMonth(date)];
+  return (
+    (monthRecords && getMonthDayTotals(monthRecords).get(date)) ?? {
+      date,
+      ...calculateStudyTotal([]),
+    }
+  );
+}
+
+/** Returns one total for each date of `range`, including dates with no record. */
+export function listDayTotals(records: MonthlyLists<StudyRecord>, range: DateRange): DayTotal[] {
+  return listDates(range).map(date => getDayTotal(records, date));
+}
+
+/** Returns the subjects of `total` in subject order. */
+export function listSubjectMinutes(total: StudyTotal, getSubject: SubjectLookup): SubjectMinutes[] {
+  return Array.from(total.minutesBySubjectId, ([subjectId, minutes]) => ({
+    subject: getSubject(subjectId),
+    minutes,
+  })).sort((first, second) => first.subject.order - second.subject.order);
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { localDateSchema, weekdaySchema } from '../dates/localDate';
+import { localTimeSchema } from '../dates/localTime';
+import { MAX_DAY_START_HOUR } from '../dates/studyDate';
+
+export const settingsSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  language: z.enum(['system', 'en', 'ja']).default('system'),
+  weekStartsOn: weekdaySchema.default(1),
+  dayStartHour: z.int().min(0).max(MAX_DAY_START_HOUR).default(0),
+  reminderEnabled: z.boolean().default(false),
+  reminderTime: localTimeSchema.default('19:00'),
+  timerMode: z.enum(['stopwatch', 'pomodoro']).default('stopwatch'),
+  silentMode: z.boolean().default(false),
+  pomoFocus: z.int().min(1).max(180).default(25),
+  pomoBreak: z.int().min(1).max(60).default(5),
+  pomoCycles: z.int().min(1).max(12).default(4),
+  vibrationPattern: z.enum(['long', 'double', 'pulse']).default('double'),
+  entitlement: z.enum(['free', 'plusMonthly', 'plusLifetime']).default('free'),
+  /** ISO instant of the last answer from the store. */
+  lastEntitlementCheck: z.iso.datetime().nullable().default(null),
+  lastBackupDate: localDateSchema.nullable().default(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -1,0 +1,7 @@
+export type Unsubscribe = () => void;
+
+export interface AppLifecycle {
+  isInForeground(): boolean;
+  /** Calls `listener` each time the app becomes active again. */
+  subscribeToResume(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,4 @@
+export interface DeviceLocale {
+  /** Returns the element of `languages` that the device prefers most, if it lists any of them. */
+  findBestLanguage<Language extends string>(languages: readonly Language[]): Language | undefined;
+}

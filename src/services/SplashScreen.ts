@@ -1,0 +1,3 @@
+export interface SplashScreen {
+  hideSplash(): Promise<void>;
+}

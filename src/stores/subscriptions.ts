@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../services/AppLifecycle';
+
+export function combineSubscriptions(subscriptions: readonly Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

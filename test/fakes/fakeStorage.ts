@@ -1,0 +1,50 @@
+import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
+
+/** The size above which Android cannot read a value. */
+const MAX_VALUE_BYTES = 2 * 1024 * 1024;
+
+export interface FakeStorage extends KeyValueStorage {
+  values: Map<string, string>;
+  /** The entries of each successful `setMany`, oldest first. */
+  writes: Record<string, string>[];
+  shouldFailReads: boolean;
+  shouldFailWrites: boolean;
+}
+
+export function createFakeStorage(initialValues: Record<string, string> = {}): FakeStorage {
+  function throwIfEnabled(flag: 'shouldFailReads' | 'shouldFailWrites') {
+    if (storage[flag]) {
+      throw new Error(`The call was rejected because ${flag} is true`);
+    }
+  }
+
+  const storage: FakeStorage = {
+    values: new Map(Object.entries(initialValues)),
+    writes: [],
+    shouldFailReads: false,
+    shouldFailWrites: false,
+    async getAllKeys() {
+      throwIfEnabled('shouldFailReads');
+      return [...storage.values.keys()];
+    },
+    async getMany(keys) {
+      throwIfEnabled('shouldFailReads');
+      return Object.fromEntries(keys.map(key => [key, storage.values.get(key) ?? null]));
+    },
+    async setMany(entries) {
+      throwIfEnabled('shouldFailWrites');
+      for (const [key, value] of Object.entries(entries)) {
+        if (Buffer.byteLength(value) > MAX_VALUE_BYTES) {
+          throw new RangeError(`The value of key ${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+        }
+      }
+      Object.entries(entries).forEach(([key, value]) => storage.values.set(key, value));
+      storage.writes.push(entries);
+    },
+    async removeMany(keys) {
+      throwIfEnabled('shouldFailWrites');
+      keys.forEach(key => storage.values.delete(key));
+    },
+  };
+  return storage;
+}

@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useTheme, type ColorRole } from '../../theme';
+
+interface IconProps {
+  source: LucideIcon;
+  color?: ColorRole;
+  size?: number;
+}
+
+/** A decorative icon; its control carries the accessibility label. */
+export function Icon({ source: Source, color = 'text', size = 20 }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Source color={colors[color]} size={size} />
+    </View>
+  );
+}

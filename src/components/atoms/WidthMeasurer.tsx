@@ -1,0 +1,18 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme';
+
+/** The page padding, card padding and card border on both sides. */
+const CARD_INSET = 2 * (spacing.lg + spacing.lg + 1);
+
+/** Passes its measured width to `children`. Until the first layout, it assumes the width of a card's content. */
+export function WidthMeasurer({ children }: { children(width: number): ReactNode }) {
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+
+  return (
+    <View onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      {children(measuredWidth || windowWidth - CARD_INSET)}
+    </View>
+  );
+}

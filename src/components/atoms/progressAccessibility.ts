@@ -1,0 +1,13 @@
+import { clampNumber } from '../../domain/input/numberInput';
+
+/** Returns the accessibility props of a progress indicator; `progress` is a ratio from 0 to 1. */
+export function getProgressAccessibilityProps(label: string, progress: number) {
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(clampNumber(progress, 0, 1) * 100),
+  } as const;
+}

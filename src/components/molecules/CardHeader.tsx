@@ -1,0 +1,46 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { Caption } from '../atoms/Caption';
+import { Icon } from '../atoms/Icon';
+import { Row } from '../atoms/Row';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+
+interface CardHeaderProps {
+  title: string;
+  detail?: string;
+  /** Makes `detail` a button with a chevron; `label` is its accessibility label. */
+  link?: { label: string; onPress(): void };
+  /** Trailing content, such as a badge. */
+  children?: ReactNode;
+}
+
+export function CardHeader({ title, detail, link, children }: CardHeaderProps) {
+  const detailText = detail ? <Caption>{detail}</Caption> : null;
+
+  return (
+    <Row>
+      <Text role="heading" preset="heading" fill>
+        {title}
+      </Text>
+      {children}
+      {link ? (
+        <Touchable aria-label={link.label} onPress={link.onPress} style={styles.link}>
+          <Row justify="flex-end">
+            {detailText}
+            <Icon source={ChevronRight} color="textSecondary" size={18} />
+          </Row>
+        </Touchable>
+      ) : (
+        detailText
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from increasing the header's height.
+  link: { minWidth: MIN_TOUCH_SIZE, marginVertical: -spacing.md },
+});

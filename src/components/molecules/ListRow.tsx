@@ -1,0 +1,66 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { FieldError } from '../atoms/FieldError';
+import { Icon } from '../atoms/Icon';
+import { IconButton } from '../atoms/IconButton';
+import { Row } from '../atoms/Row';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+import { RowContent, type RowLabelProps } from './RowContent';
+
+interface ListRowProps extends RowLabelProps {
+  value?: string;
+  error?: string;
+  disabled?: boolean;
+  onPress(): void;
+  /** Replaces the chevron with a button that clears the value. */
+  onClear?(): void;
+}
+
+/** A row that opens a screen or a picker. Its accessibility label is `<label>, <value>`. */
+export function ListRow({ value, error, disabled, onPress, onClear, ...labelProps }: ListRowProps) {
+  const { t } = useTranslation();
+  const { label } = labelProps;
+
+  return (
+    <View>
+      <Row gap="none">
+        <Touchable
+          aria-label={value ? t('common.labelledValue', { label, value }) : label}
+          accessibilityHint={labelProps.description}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.target}
+        >
+          <RowContent {...labelProps}>
+            {value ? (
+              <Text preset="bodyStrong" align="right" numberOfLines={2} style={styles.value}>
+                {value}
+              </Text>
+            ) : null}
+            {!onClear && <Icon source={ChevronRight} color="textSecondary" size={18} />}
+          </RowContent>
+        </Touchable>
+        {onClear && (
+          <IconButton
+            icon={X}
+            label={t('common.clearField', { label })}
+            variant="plain"
+            onPress={onClear}
+            style={styles.clearButton}
+          />
+        )}
+      </Row>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flex: 1 },
+  value: { maxWidth: '50%' },
+  clearButton: { marginRight: -spacing.md },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Caption } from '../atoms/Caption';
+import { Row } from '../atoms/Row';
+import { Stack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+
+export interface Stat {
+  label: string;
+  value: string;
+}
+
+/** Equal columns of a value above its label. */
+export function StatRow({ stats }: { stats: readonly Stat[] }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row align="flex-start">
+      {stats.map(({ label, value }) => (
+        <Stack
+          key={label}
+          fill
+          accessible
+          role="group"
+          aria-label={t('common.labelledValue', { label, value })}
+        >
+          <Text preset="heading" align="center">
+            {value}
+          </Text>
+          <Caption align="center">{label}</Caption>
+        </Stack>
+      ))}
+    </Row>
+  );
+}

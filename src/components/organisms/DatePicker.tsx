@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addMonths, getMonth, type LocalDate, type Weekday } from '../../domain/dates/localDate';
+import { useFormatters } from '../../i18n/formatters';
+import { createThemedStyles, LIMITED_FONT_SCALE, radii } from '../../theme';
+import { Stack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+import { PeriodStepper } from '../molecules/PeriodStepper';
+import { MonthGrid } from './MonthGrid';
+
+export interface DatePickerProps {
+  value: LocalDate | null;
+  today: LocalDate;
+  weekStartsOn: Weekday;
+  minDate?: LocalDate;
+  maxDate?: LocalDate;
+  onChange(date: LocalDate): void;
+}
+
+export function DatePicker({
+  value,
+  today,
+  weekStartsOn,
+  minDate = '1970-01-01',
+  maxDate = '9999-12-31',
+  onChange,
+}: DatePickerProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const [visibleDate, setVisibleDate] = useState(value ?? today);
+  const month = getMonth(visibleDate);
+
+  const renderDay = (date: LocalDate) => (
+    <Touchable
+      role="radio"
+      aria-label={formatDate(date, 'long')}
+      aria-checked={date === value}
+      disabled={date < minDate || date > maxDate}
+      onPress={() => onChange(date)}
+      style={[styles.day, date === today && styles.today, date === value && styles.selectedDay]}
+    >
+      <Text
+        preset="bodyStrong"
+        color={date === value ? 'onSelected' : 'text'}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
+        {formatDate(date, 'day')}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Stack gap="sm" style={styles.container}>
+      <PeriodStepper
+        title={formatDate(visibleDate, 'monthYear')}
+        previousLabel={t('common.previousMonth')}
+        nextLabel={t('common.nextMonth')}
+        hasPrevious={month > getMonth(minDate)}
+        hasNext={month < getMonth(maxDate)}
+        onStep={offset => setVisibleDate(addMonths(visibleDate, offset))}
+      />
+      <MonthGrid month={month} weekStartsOn={weekStartsOn} renderDay={renderDay} />
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  // Fits six weeks, so that the month buttons keep their position from month to month.
+  container: { minHeight: 354 },
+  day: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: 1, borderRadius: radii.md },
+  today: { borderWidth: 1.5, borderColor: colors.selected },
+  selectedDay: { backgroundColor: colors.selected },
+}));

@@ -1,0 +1,45 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalDate } from '../../domain/dates/localDate';
+import { useFormatters } from '../../i18n/formatters';
+import { ListRow } from '../molecules/ListRow';
+import { DatePicker, type DatePickerProps } from './DatePicker';
+import { Sheet } from './Sheet';
+
+interface DateRowProps extends DatePickerProps {
+  label: string;
+  error?: string;
+  /** Makes the date optional. */
+  onClear?(): void;
+}
+
+export function DateRow({ label, error, onChange, onClear, ...pickerProps }: DateRowProps) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const { value, today } = pickerProps;
+
+  function handleChange(date: LocalDate) {
+    setIsOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={CalendarIcon}
+        label={label}
+        value={value ? formatRelativeDate(value, today) : t('common.notSet')}
+        error={error}
+        onPress={() => setIsOpen(true)}
+        onClear={value ? onClear : undefined}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <DatePicker {...pickerProps} onChange={handleChange} />
+        </Sheet>
+      )}
+    </>
+  );
+}

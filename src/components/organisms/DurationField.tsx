@@ -1,0 +1,125 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentRef, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, useWindowDimensions } from 'react-native';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates/localTime';
+import { clampNumber, parseNumberInput } from '../../domain/input/numberInput';
+import { useFormatters } from '../../i18n/formatters';
+import { createThemedStyles, textPresets, useTheme } from '../../theme';
+import { Caption } from '../atoms/Caption';
+import { Chip } from '../atoms/Chip';
+import { FieldError } from '../atoms/FieldError';
+import { IconButton } from '../atoms/IconButton';
+import { Row } from '../atoms/Row';
+import { Stack } from '../atoms/Stack';
+import { ChipGroup } from '../molecules/ChipGroup';
+
+const STEP_MINUTES = 5;
+const DEFAULT_PRESETS = [15, 25, 30, 45, 60, 90];
+const DIGIT_WIDTH = 30;
+/** The window width at which six 44-point presets fit across a card. */
+const SINGLE_ROW_MIN_WIDTH = 375;
+
+interface DurationFieldProps {
+  label?: string;
+  /** The minutes as typed. */
+  value: string;
+  error?: string;
+  presets?: readonly number[];
+  maxMinutes?: number;
+  onChange(text: string): void;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function DurationField({
+  label,
+  value,
+  error,
+  presets = DEFAULT_PRESETS,
+  maxMinutes = MINUTES_PER_DAY,
+  onChange,
+  ref,
+}: DurationFieldProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'common.durationField' });
+  const { formatDuration } = useFormatters();
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const minutes = parseNumberInput(value) || 0;
+
+  /** Moves to the adjacent multiple of STEP_MINUTES. */
+  function stepMinutes(direction: -1 | 1) {
+    const roundSteps = direction === 1 ? Math.floor : Math.ceil;
+    const nextMinutes = (roundSteps(minutes / STEP_MINUTES) + direction) * STEP_MINUTES;
+    onChange(String(clampNumber(nextMinutes, 1, maxMinutes)));
+  }
+
+  return (
+    <Stack gap="xs">
+      <Row justify="space-between">
+        <Caption>{label ?? t('label')}</Caption>
+        {minutes >= MINUTES_PER_HOUR && minutes <= maxMinutes && (
+          <Caption>{formatDuration(minutes)}</Caption>
+        )}
+      </Row>
+      <Row>
+        <IconButton
+          icon={Minus}
+          label={t('decrease', { minutes: STEP_MINUTES })}
+          disabled={minutes <= 1}
+          onPress={() => stepMinutes(-1)}
+        />
+        <Row fill gap="xs" justify="center">
+          <TextInput
+            ref={ref}
+            aria-label={t('inputLabel')}
+            value={value}
+            onChangeText={onChange}
+            inputMode="numeric"
+            selectTextOnFocus
+            allowFontScaling={false}
+            placeholder="0"
+            placeholderTextColor={colors.outline}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            style={[styles.input, { width: clampNumber(value.length, 2, 4) * DIGIT_WIDTH }]}
+          />
+          <Caption style={styles.unit}>{t('unit')}</Caption>
+        </Row>
+        <IconButton
+          icon={Plus}
+          label={t('increase', { minutes: STEP_MINUTES })}
+          disabled={minutes >= maxMinutes}
+          onPress={() => stepMinutes(1)}
+        />
+      </Row>
+      <FieldError message={error} />
+      <ChipGroup>
+        {presets.map(preset => (
+          <Chip
+            key={preset}
+            label={String(preset)}
+            aria-label={t('preset', { minutes: preset })}
+            isSelected={preset === minutes}
+            onPress={() => onChange(String(preset))}
+            style={[styles.preset, width / fontScale < SINGLE_ROW_MIN_WIDTH && styles.widePreset]}
+          />
+        ))}
+      </ChipGroup>
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    height: 56,
+    padding: 0,
+    color: colors.text,
+    fontFamily: textPresets.figure.fontFamily,
+    fontSize: textPresets.figure.fontSize,
+    textAlign: 'center',
+  },
+  unit: { marginTop: 18 },
+  preset: { flexGrow: 1 },
+  widePreset: { flexBasis: '30%' },
+}));

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Book } from '../../domain/books/book';
+import { getTime } from '../../domain/dates/localTime';
+import type { StudyRecord } from '../../domain/records/studyRecord';
+import type { Subject } from '../../domain/subjects/subject';
+import { useFormatters } from '../../i18n/formatters';
+import { radii, spacing } from '../../theme';
+import { Caption } from '../atoms/Caption';
+import { Row } from '../atoms/Row';
+import { Stack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+
+interface RecordRowProps {
+  record: StudyRecord;
+  subject: Subject;
+  book?: Book;
+  onPress(): void;
+}
+
+export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const duration = formatDuration(record.minutes);
+  const details = [record.startAt && getTime(record.startAt), book?.title].filter(Boolean);
+  const label = [subject.name, duration, ...details, record.note]
+    .filter(Boolean)
+    .join(t('common.listSeparator'));
+
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+      <Row gap="md">
+        <View style={[styles.colorBar, { backgroundColor: subject.color }]} />
+        <Stack fill>
+          <Text preset="bodyStrong">{subject.name}</Text>
+          {details.length > 0 && <Caption>{details.join(' · ')}</Caption>}
+          {record.note !== '' && <Text preset="caption">{record.note}</Text>}
+        </Stack>
+        <Text preset="bodyStrong">{duration}</Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { paddingVertical: spacing.sm },
+  colorBar: { width: 4, alignSelf: 'stretch', borderRadius: radii.pill },
+});

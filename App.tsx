@@ -1,0 +1,34 @@
+import './src/i18n';
+import { ErrorBoundary } from './src/components/organisms/ErrorBoundary';
+import { AppearanceProvider } from './src/context/AppearanceProvider';
+import { DialogProvider } from './src/context/DialogContext';
+import { ServicesContext } from './src/context/ServicesContext';
+import { StorageAlerts } from './src/context/StorageAlerts';
+import { StoreProvider } from './src/context/StoreContext';
+import { ToastProvider } from './src/context/ToastContext';
+import { TodayProvider } from './src/context/TodayContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services';
+
+/** The entry point provides `services` and the safe-area context. */
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider>
+        {/* Inside StoreProvider, so that a render error does not drop unsaved changes. */}
+        <ErrorBoundary>
+          <AppearanceProvider>
+            <TodayProvider>
+              <DialogProvider>
+                <ToastProvider>
+                  <RootNavigator />
+                </ToastProvider>
+                <StorageAlerts />
+              </DialogProvider>
+            </TodayProvider>
+          </AppearanceProvider>
+        </ErrorBoundary>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Toast } from '../components/molecules/Toast';
+import { createThemedStyles, spacing } from '../theme';
+import { useDialogs } from './DialogContext';
+import { useAppStore } from './StoreContext';
+
+/** Reports corrupted data once at launch, and a failed save until a later save succeeds. */
+export function StorageAlerts() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { requestChoice } = useDialogs();
+  const { persistence } = useAppStore();
+  const hasSaveFailed = useStore(persistence.status, status => status.hasSaveFailed);
+
+  const reportCorruption = useEffectEvent(() =>
+    requestChoice({
+      title: t('common.failures.corruptedTitle'),
+      message: t('common.failures.corruptedMessage'),
+      cancelLabel: t('common.ok'),
+      choices: [],
+    }),
+  );
+
+  useEffect(() => {
+    if (persistence.corruptedKeys.length > 0) {
+      reportCorruption();
+    }
+  }, [persistence]);
+
+  if (!hasSaveFailed) {
+    return null;
+  }
+  // In the layout flow under the navigator, so that it covers no control while it stays.
+  return (
+    <View style={[styles.container, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <Toast
+        message={t('common.failures.saveFailed')}
+        action={{ label: t('common.retry'), onPress: persistence.saveChanges }}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.dangerSurface,
+  },
+}));

@@ -1,0 +1,72 @@
+import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { FailureScreen } from '../components/templates/FailureScreen';
+import type { AppData } from '../domain/appData';
+import { NewerSchemaError } from '../repositories/storedValue';
+import { openAppStore, type AppStore } from '../stores/appStore';
+import { applyLanguage } from '../stores/languageSync';
+import { startSubscribers } from '../stores/startSubscribers';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+const StoreContext = createContext<AppStore | null>(null);
+
+/** Loads the store behind the splash screen, and renders `children` once it has loaded. */
+export function StoreProvider({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [loadResult, setLoadResult] = useState<{ store?: AppStore; error?: unknown }>();
+  const store = loadResult?.store;
+
+  const loadStore = useCallback(async () => {
+    setLoadResult(undefined);
+    try {
+      const loadedStore = await openAppStore(services.storage);
+      applyLanguage(loadedStore.getState().settings.language, services.deviceLocale);
+      setLoadResult({ store: loadedStore });
+    } catch (error) {
+      console.warn('openAppStore failed', error);
+      applyLanguage('system', services.deviceLocale);
+      setLoadResult({ error });
+    }
+  }, [services]);
+
+  useEffect(() => {
+    loadStore();
+  }, [loadStore]);
+
+  useEffect(() => {
+    if (loadResult) {
+      services.splashScreen.hideSplash();
+    }
+  }, [loadResult, services]);
+
+  useEffect(() => store && startSubscribers(store, services), [store, services]);
+
+  if (!loadResult) {
+    return null;
+  }
+  if (!store) {
+    const messageKey =
+      loadResult.error instanceof NewerSchemaError ? 'newerVersionMessage' : 'loadMessage';
+    return (
+      <FailureScreen
+        title={t('common.failures.loadTitle')}
+        message={t(`common.failures.${messageKey}`)}
+        onRetry={loadStore}
+      />
+    );
+  }
+  return <StoreContext value={store}>{children}</StoreContext>;
+}
+
+/** Returns the store to pass to actions. It does not subscribe the component. */
+export function useAppStore(): AppStore {
+  return useRequiredContext(StoreContext, 'StoreProvider');
+}
+
+/** Subscribes to `selector`, which must return a stored reference or a primitive. */
+export function useAppData<T>(selector: (data: AppData) => T): T {
+  return useStore(useAppStore(), selector);
+}

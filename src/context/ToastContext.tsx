@@ -1,0 +1,56 @@
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Stack } from '../components/atoms/Stack';
+import { Toast, type ToastProps } from '../components/molecules/Toast';
+import { spacing } from '../theme';
+import { useRequiredContext } from './useRequiredContext';
+
+const TOAST_DURATION_MS = 5000;
+/** Under the title bar, where the toast is clear of the keyboard and of the primary buttons. */
+const TOAST_TOP_OFFSET = 72;
+
+type ShowToast = (toast: ToastProps) => void;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastProps | null>(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  function handleActionPress() {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <Stack fill>
+      <ToastContext value={setToast}>{children}</ToastContext>
+      {toast && (
+        <View style={[styles.overlay, { top: insets.top + TOAST_TOP_OFFSET }]}>
+          <Toast
+            message={toast.message}
+            action={toast.action && { label: toast.action.label, onPress: handleActionPress }}
+          />
+        </View>
+      )}
+    </Stack>
+  );
+}
+
+/** Returns a function that shows a temporary message, replacing any current one. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,23 @@
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+/** Returns the props that bind a picker to the form field `name`. */
+export function useFieldProps<Input extends FieldValues, Name extends FieldPath<Input>, Output>(
+  control: Control<Input, unknown, Output>,
+  name: Name,
+) {
+  const { field, fieldState } = useController({ control, name });
+
+  return {
+    // A failed submit focuses the first invalid field that attaches its ref.
+    ref: field.ref,
+    value: field.value,
+    error: fieldState.error?.message,
+    onChange: (value: FieldPathValue<Input, Name>) => field.onChange(value),
+  };
+}

@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppData } from '../context/StoreContext';
+import { findById } from '../domain/collections/entity';
+import type { SubjectLookup } from '../domain/subjects/subject';
+import { useTheme } from '../theme';
+
+/** A subject that was lost to corrupted storage resolves to a placeholder, so its records still count. */
+export function useSubjectLookup(): SubjectLookup {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const subjects = useAppData(data => data.subjects);
+
+  return useCallback(
+    id =>
+      findById(subjects, id) ?? {
+        id,
+        name: t('subjects.unknown'),
+        color: colors.outline,
+        order: Number.MAX_SAFE_INTEGER,
+        archived: true,
+      },
+    [subjects, t, colors],
+  );
+}

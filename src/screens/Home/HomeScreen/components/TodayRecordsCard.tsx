@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../../components/atoms/Caption';
+import { Card } from '../../../../components/atoms/Card';
+import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { DividedList } from '../../../../components/molecules/DividedList';
+import { RecordRow } from '../../../../components/organisms/RecordRow';
+import { useAppData } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
+import { findById } from '../../../../domain/collections/entity';
+import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
+import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+
+export function TodayRecordsCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const records = useAppData(data => data.records);
+  const books = useAppData(data => data.books);
+  const getSubject = useSubjectLookup();
+  const todayRecords = sortRecordsByStart(listItemsOnDate(records, today));
+
+  return (
+    <Card gap="sm">
+      <CardHeader title={t('home.todayRecords')} />
+      {todayRecords.length === 0 ? (
+        <Caption>{t('home.noRecordsToday')}</Caption>
+      ) : (
+        <DividedList>
+          {todayRecords.map(record => (
+            <RecordRow
+              key={record.id}
+              record={record}
+              subject={getSubject(record.subjectId)}
+              book={findById(books, record.bookId)}
+              onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
+            />
+          ))}
+        </DividedList>
+      )}
+    </Card>
+  );
+}

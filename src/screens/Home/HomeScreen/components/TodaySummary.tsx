@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Flame from 'lucide-react-native/icons/flame';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Caption } from '../../../../components/atoms/Caption';
+import { DurationFigure } from '../../../../components/atoms/DurationFigure';
+import { Icon } from '../../../../components/atoms/Icon';
+import { IconButton } from '../../../../components/atoms/IconButton';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { useAppData } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
+import { calculateStreaks } from '../../../../domain/records/streak';
+import { getDayTotal } from '../../../../domain/records/studyTotals';
+import { useFormatters } from '../../../../i18n/formatters';
+import { spacing } from '../../../../theme';
+
+export function TodaySummary() {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const navigation = useNavigation();
+  const today = useToday();
+  const records = useAppData(data => data.records);
+  const { totalMinutes } = getDayTotal(records, today);
+  const { currentDayCount } = calculateStreaks(records, today);
+
+  return (
+    <Stack style={styles.container}>
+      <Row>
+        <Stack fill>
+          <Caption>{formatDate(today, 'long')}</Caption>
+          <DurationFigure
+            role="heading"
+            aria-label={t('home.todayTotal', { duration: formatDuration(totalMinutes) })}
+            minutes={totalMinutes}
+          />
+        </Stack>
+        <IconButton
+          icon={SettingsIcon}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Row>
+      <Row gap="xs">
+        <Icon source={Flame} color="accent" size={16} />
+        <Caption>
+          {currentDayCount > 0
+            ? t('home.streak', { dayCount: currentDayCount })
+            : t('home.noStreak')}
+        </Caption>
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ container: { paddingTop: spacing.lg } });

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/atoms/Button';
+import { Card } from '../../../../components/atoms/Card';
+import { EmptyState } from '../../../../components/molecules/EmptyState';
+
+export function WelcomeCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card isRaised>
+      <EmptyState icon={Sprout} title={t('home.welcomeTitle')} message={t('home.welcomeMessage')}>
+        <Button label={t('home.firstRecord')} onPress={() => navigation.navigate('RecordEditor')} />
+      </EmptyState>
+    </Card>
+  );
+}

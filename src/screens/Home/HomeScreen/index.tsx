@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { Screen } from '../../../components/templates/Screen';
+import { useAppData } from '../../../context/StoreContext';
+import { getMonthLists } from '../../../domain/collections/monthlyLists';
+import { HomeFooter } from './components/HomeFooter';
+import { TodayRecordsCard } from './components/TodayRecordsCard';
+import { TodaySummary } from './components/TodaySummary';
+import { WeekCard } from './components/WeekCard';
+import { WelcomeCard } from './components/WelcomeCard';
+import { styles } from './styles';
+
+export function HomeScreen() {
+  const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
+
+  return (
+    <Screen hero={<TodaySummary />} footer={<HomeFooter />}>
+      {hasRecords ? <WeekCard /> : <WelcomeCard />}
+      {hasRecords && <TodayRecordsCard />}
+      <View style={styles.recordButtonSpacer} />
+    </Screen>
+  );
+}

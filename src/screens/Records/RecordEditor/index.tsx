@@ -1,0 +1,63 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { FormTextField } from '../../../components/molecules/FormTextField';
+import { SubjectPicker } from '../../../components/organisms/SubjectPicker';
+import { EditorScreen } from '../../../components/templates/EditorScreen';
+import { useAppStore } from '../../../context/StoreContext';
+import { MAX_NOTE_LENGTH } from '../../../domain/records/studyRecord';
+import { useEditor } from '../../../hooks/useEditor';
+import { useFieldProps } from '../../../hooks/useFieldProps';
+import { useSubjectPickerProps } from '../../../hooks/useSubjectPickerProps';
+import type { StackScreenProps } from '../../../navigation/types';
+import { deleteRecord } from '../../../stores/recordActions';
+import { TimeSection } from './components/TimeSection';
+import { useRecordForm } from './hooks/useRecordForm';
+
+export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { form, storedRecord, saveForm } = useRecordForm(route.params);
+  const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
+  const subjectPickerProps = useSubjectPickerProps();
+  const subjectField = useFieldProps(form.control, 'subjectId');
+
+  return (
+    <EditorScreen
+      title={t(storedRecord ? 'records.editTitle' : 'records.newTitle')}
+      onClose={handleClose}
+      onSave={handleSave}
+    >
+      <Card>
+        <SubjectPicker {...subjectPickerProps} {...subjectField} />
+      </Card>
+      <FormProvider {...form}>
+        <TimeSection />
+      </FormProvider>
+      <Card>
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('records.note')}
+          placeholder={t('records.notePlaceholder')}
+          characterLimit={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </Card>
+      {storedRecord && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('records.delete')}
+          onPress={() =>
+            confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>
+              deleteRecord(store, storedRecord),
+            )
+          }
+        />
+      )}
+    </EditorScreen>
+  );
+}

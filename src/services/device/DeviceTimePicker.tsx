@@ -1,0 +1,57 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button } from '../../components/atoms/Button';
+import { Stack } from '../../components/atoms/Stack';
+import { Sheet } from '../../components/organisms/Sheet';
+import { getHour, getMinute, toLocalTime, type LocalTime } from '../../domain/dates/localTime';
+import { useTheme } from '../../theme';
+import type { TimePickerProps } from '../TimePicker';
+
+/** Uses a date with no DST transition, on which every `time` exists. */
+function toPickerDate(time: LocalTime): Date {
+  return new Date(2026, 0, 15, getHour(time), getMinute(time));
+}
+
+function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps) {
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleCancel = useEffectEvent(onCancel);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: true,
+      value: toPickerDate(initialTime),
+      onValueChange: (_event, date) => handleConfirm(toLocalTime(date.getTime())),
+      onDismiss: () => handleCancel(),
+    });
+  }, [initialTime]);
+
+  return null;
+}
+
+function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerProps) {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const [time, setTime] = useState(initialTime);
+
+  return (
+    <Sheet title={title} onClose={onCancel}>
+      <Stack align="center">
+        <DateTimePicker
+          mode="time"
+          display="spinner"
+          themeVariant={isDark ? 'dark' : 'light'}
+          value={toPickerDate(time)}
+          onValueChange={(_event, date) => setTime(toLocalTime(date.getTime()))}
+        />
+      </Stack>
+      <Button label={t('common.done')} onPress={() => onConfirm(time)} />
+    </Sheet>
+  );
+}
+
+export function DeviceTimePicker(props: TimePickerProps) {
+  return Platform.OS === 'android' ? <AndroidTimeDialog {...props} /> : <IosTimeSheet {...props} />;
+}

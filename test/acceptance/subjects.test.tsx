@@ -1,0 +1,109 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildStudyRecord, ENGLISH, MATH } from '../builders';
+import { advanceClock, enterText, pressButton, selectOption } from '../interactions';
+import { renderApp } from '../renderApp';
+
+async function openSubjects(data = { subjects: [MATH, ENGLISH] }) {
+  const app = await renderApp({ data });
+  await pressButton('Settings');
+  await pressButton('Subjects');
+  return app;
+}
+
+async function addSubjectNamed(name) {
+  await pressButton('Add subject');
+  await enterText('Subject name', name);
+  await pressButton('Save');
+}
+
+it('adds a subject with a trimmed name and the next colour', async () => {
+  const app = await openSubjects();
+  await addSubjectNamed(' Physics ');
+
+  expect((await app.readStoredData()).subjects[2]).toMatchObject({
+    name: 'Physics',
+    color: '#1F9D62',
+  });
+});
+
+it('saves once on a double tap', async () => {
+  const app = await openSubjects({ subjects: [] });
+  await pressButton('Add subject');
+  await enterText('Subject name', 'Physics');
+  const { onClick } = screen.getByRole('button', { name: 'Save' }).props;
+  await act(async () => {
+    onClick({});
+    onClick({});
+  });
+  await advanceClock(0);
+
+  expect((await app.readStoredData()).subjects).toHaveLength(1);
+});
+
+it.each(['math', ' Math ', 'ＭＡＴＨ'])('rejects %j as a duplicate of Math', async name => {
+  await openSubjects();
+  await addSubjectNamed(name);
+
+  expect(screen.getByText('You already have a subject with this name.')).toBeOnTheScreen();
+});
+
+it.each([' ', 'a'.repeat(31)])('rejects the name %j for its length', async name => {
+  await openSubjects();
+  await addSubjectNamed(name);
+
+  expect(screen.getByText('Enter a name of 1 to 30 characters.')).toBeOnTheScreen();
+});
+
+it('saves an edited name and colour', async () => {
+  const app = await openSubjects();
+  await pressButton('Edit Math');
+  await enterText('Subject name', 'Calculus');
+  await selectOption('Purple');
+  await pressButton('Save');
+
+  expect((await app.readStoredData()).subjects[0]).toEqual({
+    ...MATH,
+    name: 'Calculus',
+    color: '#9160E0',
+  });
+});
+
+it('reorders subjects', async () => {
+  await openSubjects();
+  await pressButton('Move English up');
+
+  expect(screen.getAllByRole('button', { name: /^Edit / })[0]).toHaveAccessibleName('Edit English');
+});
+
+it('archives a subject', async () => {
+  await openSubjects();
+  await pressButton('Edit Math');
+  await pressButton('Archive subject');
+
+  expect(screen.getByRole('button', { name: 'Restore Math' })).toBeOnTheScreen();
+});
+
+describe('an archived subject', () => {
+  const data = { subjects: [{ ...MATH, archived: true }, ENGLISH], records: [buildStudyRecord()] };
+
+  it('is absent from the subject picker', async () => {
+    await renderApp({ data });
+    await pressButton('+ Record');
+
+    expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
+    expect(screen.queryByRole('radio', { name: 'Math' })).toBeNull();
+  });
+
+  it('stays in the chart', async () => {
+    await renderApp({ data });
+
+    expect(screen.getByRole('button', { name: 'Today: 30m, Math 30m' })).toBeOnTheScreen();
+  });
+
+  it('can be restored', async () => {
+    await openSubjects(data);
+    await pressButton('Restore Math');
+
+    expect(screen.getByRole('button', { name: 'Edit Math' })).toBeOnTheScreen();
+  });
+});

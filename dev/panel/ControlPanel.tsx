@@ -1,0 +1,11 @@
+import { StorageControls } from './StorageControls';
+import type { PanelProps } from './controls';
+
+export function ControlPanel({ services }: PanelProps) {
+  return (
+    <>
+      <h1>Preview controls</h1>
+      <StorageControls services={services} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { openPreview } from '../preview';
+import { recordScreens } from './records';
+
+/**
+ * Each screen has a `name` and a `navigate(page)` that starts on Home. Optional: `dataSets`
+ * (default: empty and sample) and `query` (more URL parameters).
+ */
+const SCREENS = [...recordScreens];
+
+/** Longer than the fade of a modal. */
+const TRANSITION_MS = 400;
+
+/** One entry per screen and data set, for the screenshots and the accessibility checks. */
+export const SCREEN_STATES = SCREENS.flatMap(
+  ({ name, navigate, dataSets = ['empty', 'sample'], query }) =>
+    dataSets.map(data => ({
+      title: `${name}-${data}`,
+      async openScreen(page) {
+        await openPreview(page, { data, ...query });
+        await navigate(page);
+        await page.waitForTimeout(TRANSITION_MS);
+      },
+    })),
+);

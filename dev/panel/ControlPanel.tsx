@@ -1,3 +1,6 @@
+import { AlertControls } from './AlertControls';
+import { PhotoControls } from './PhotoControls';
+import { PlusControls } from './PlusControls';
 import { StorageControls } from './StorageControls';
 import type { PanelProps } from './controls';
 
@@ -6,6 +9,9 @@ export function ControlPanel({ services }: PanelProps) {
     <>
       <h1>Preview controls</h1>
       <StorageControls services={services} />
+      <AlertControls services={services} />
+      <PhotoControls services={services} />
+      <PlusControls services={services} />
     </>
   );
 }

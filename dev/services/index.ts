@@ -1,7 +1,15 @@
 import type { Services } from '../../src/services';
 import { PreviewTimePicker } from './PreviewTimePicker';
+import { createPreviewAdSlot } from './previewAdSlot';
+import { createPreviewBilling } from './previewBilling';
+import { createPreviewCoverStorage } from './previewCoverStorage';
+import { createPreviewFileExchange } from './previewFileExchange';
+import { createPreviewHaptics } from './previewHaptics';
+import { createPreviewKeepAwake } from './previewKeepAwake';
 import { createPreviewLifecycle } from './previewLifecycle';
 import { createPreviewLocale } from './previewLocale';
+import { createPreviewNotifier } from './previewNotifier';
+import { createPreviewPhotoPicker } from './previewPhotoPicker';
 import { createPreviewStorage } from './previewStorage';
 
 export function createPreviewServices() {
@@ -11,6 +19,14 @@ export function createPreviewServices() {
     deviceLocale: createPreviewLocale(navigator.language),
     // The preview has no splash screen.
     splashScreen: { hideSplash: async () => {} },
+    notifier: createPreviewNotifier(),
+    haptics: createPreviewHaptics(),
+    keepAwake: createPreviewKeepAwake(),
+    coverStorage: createPreviewCoverStorage(),
+    photoPicker: createPreviewPhotoPicker(),
+    billing: createPreviewBilling(),
+    adSlot: createPreviewAdSlot(),
+    fileExchange: createPreviewFileExchange(),
     TimePicker: PreviewTimePicker,
   } satisfies Services;
 }

@@ -1,11 +1,27 @@
 import { openPreview } from '../preview';
+import { analysisScreens } from './analysis';
+import { bookScreens } from './books';
+import { dataScreens } from './data';
+import { planScreens } from './plans';
+import { plusScreens } from './plus';
 import { recordScreens } from './records';
+import { scoreScreens } from './scores';
+import { timerScreens } from './timer';
 
 /**
  * Each screen has a `name` and a `navigate(page)` that starts on Home. Optional: `dataSets`
  * (default: empty and sample) and `query` (more URL parameters).
  */
-const SCREENS = [...recordScreens];
+const SCREENS = [
+  ...recordScreens,
+  ...timerScreens,
+  ...analysisScreens,
+  ...bookScreens,
+  ...plusScreens,
+  ...planScreens,
+  ...scoreScreens,
+  ...dataScreens,
+];
 
 /** Longer than the fade of a modal. */
 const TRANSITION_MS = 400;

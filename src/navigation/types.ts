@@ -1,9 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange } from '../domain/dates/dateRange';
+import type { LocalDate } from '../domain/dates/localDate';
 import type { RecordPrefill } from '../domain/records/recordForm';
 
 export type TabParamList = {
   Home: undefined;
+  Calendar: undefined;
+  Timer: undefined;
+  Tests: undefined;
+  Books: undefined;
 };
 
 export type StackParamList = {
@@ -13,6 +19,23 @@ export type StackParamList = {
   Settings: undefined;
   Subjects: undefined;
   SubjectEditor: { subjectId: string } | undefined;
+  Analysis: undefined;
+  History: { range?: DateRange; subjectId?: string; bookId?: string } | undefined;
+  Goals: undefined;
+  BookDetail: { bookId: string };
+  BookQuotaDays: { bookId: string; passId: string };
+  DayReview: { date: LocalDate };
+  SubjectTrend: { subjectId: string };
+  Legal: { page: 'terms' | 'privacy' };
+  Export: undefined;
+  Restore: undefined;
+  DeleteAllData: undefined;
+  GoalEditor: { goalId: string } | undefined;
+  BookEditor: { bookId: string; startsNewPass?: boolean } | undefined;
+  LogProgress: { bookId: string; date?: LocalDate };
+  PlanEditor: { date: LocalDate; planId?: string };
+  TestEditor: { testId: string } | undefined;
+  Purchase: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

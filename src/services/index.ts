@@ -1,6 +1,14 @@
+import type { AdSlot } from './AdSlot';
 import type { AppLifecycle } from './AppLifecycle';
+import type { Billing } from './Billing';
+import type { CoverStorage } from './CoverStorage';
 import type { DeviceLocale } from './DeviceLocale';
+import type { FileExchange } from './FileExchange';
+import type { Haptics } from './Haptics';
+import type { KeepAwake } from './KeepAwake';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { Notifier } from './Notifier';
+import type { PhotoPicker } from './PhotoPicker';
 import type { SplashScreen } from './SplashScreen';
 import type { TimePicker } from './TimePicker';
 
@@ -10,5 +18,13 @@ export interface Services {
   lifecycle: AppLifecycle;
   deviceLocale: DeviceLocale;
   splashScreen: SplashScreen;
+  notifier: Notifier;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  coverStorage: CoverStorage;
+  photoPicker: PhotoPicker;
+  billing: Billing;
+  adSlot: AdSlot;
+  fileExchange: FileExchange;
   TimePicker: TimePicker;
 }

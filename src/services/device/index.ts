@@ -3,7 +3,15 @@ import BootSplash from 'react-native-bootsplash';
 import { findBestLanguageTag } from 'react-native-localize';
 import type { Services } from '..';
 import { DeviceTimePicker } from './DeviceTimePicker';
+import { createDeviceAdSlot } from './deviceAdSlot';
+import { createDeviceBilling } from './deviceBilling';
+import { createDeviceCoverStorage } from './deviceCoverStorage';
+import { createDeviceFileExchange } from './deviceFileExchange';
+import { createDeviceHaptics } from './deviceHaptics';
+import { createDeviceKeepAwake } from './deviceKeepAwake';
 import { createDeviceLifecycle } from './deviceLifecycle';
+import { createDeviceNotifier } from './deviceNotifier';
+import { createDevicePhotoPicker } from './devicePhotoPicker';
 
 /** Names the database file. Changing it makes existing data unreachable. */
 const DATABASE_NAME = 'kotsulog';
@@ -14,6 +22,14 @@ export function createDeviceServices(): Services {
     lifecycle: createDeviceLifecycle(),
     deviceLocale: { findBestLanguage: languages => findBestLanguageTag(languages)?.languageTag },
     splashScreen: { hideSplash: () => BootSplash.hide({ fade: true }) },
+    notifier: createDeviceNotifier(),
+    haptics: createDeviceHaptics(),
+    keepAwake: createDeviceKeepAwake(),
+    coverStorage: createDeviceCoverStorage(),
+    photoPicker: createDevicePhotoPicker(),
+    billing: createDeviceBilling(),
+    adSlot: createDeviceAdSlot(),
+    fileExchange: createDeviceFileExchange(),
     TimePicker: DeviceTimePicker,
   };
 }

@@ -2,7 +2,11 @@ import { View } from 'react-native';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { getMonthLists } from '../../../domain/collections/monthlyLists';
+import { GoalsCard } from './components/GoalsCard';
 import { HomeFooter } from './components/HomeFooter';
+import { PlansCard } from './components/PlansCard';
+import { QuotasCard } from './components/QuotasCard';
+import { TimerChips } from './components/TimerChips';
 import { TodayRecordsCard } from './components/TodayRecordsCard';
 import { TodaySummary } from './components/TodaySummary';
 import { WeekCard } from './components/WeekCard';
@@ -13,8 +17,19 @@ export function HomeScreen() {
   const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
 
   return (
-    <Screen hero={<TodaySummary />} footer={<HomeFooter />}>
+    <Screen
+      hero={
+        <>
+          <TodaySummary />
+          <TimerChips />
+        </>
+      }
+      footer={<HomeFooter />}
+    >
       {hasRecords ? <WeekCard /> : <WelcomeCard />}
+      <QuotasCard />
+      <PlansCard />
+      <GoalsCard />
       {hasRecords && <TodayRecordsCard />}
       <View style={styles.recordButtonSpacer} />
     </Screen>

@@ -13,13 +13,14 @@ import { useFieldProps } from '../../../hooks/useFieldProps';
 import { useSubjectPickerProps } from '../../../hooks/useSubjectPickerProps';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteRecord } from '../../../stores/recordActions';
+import { BookSection } from './components/BookSection';
 import { TimeSection } from './components/TimeSection';
 import { useRecordForm } from './hooks/useRecordForm';
 
 export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { form, storedRecord, saveForm } = useRecordForm(route.params);
+  const { form, draft, storedRecord, saveForm } = useRecordForm(route.params);
   const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
   const subjectPickerProps = useSubjectPickerProps();
   const subjectField = useFieldProps(form.control, 'subjectId');
@@ -34,7 +35,8 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
         <SubjectPicker {...subjectPickerProps} {...subjectField} />
       </Card>
       <FormProvider {...form}>
-        <TimeSection />
+        <TimeSection draft={draft} isNewRecord={!storedRecord} />
+        <BookSection draft={draft} />
       </FormProvider>
       <Card>
         <FormTextField

@@ -1,16 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/templates/Screen';
 import type { StackScreenProps } from '../../../navigation/types';
+import { DataSection } from './components/DataSection';
 import { DisplaySection } from './components/DisplaySection';
+import { PlusSection } from './components/PlusSection';
+import { ReminderSection } from './components/ReminderSection';
 import { StudySection } from './components/StudySection';
+import { TimerSection } from './components/TimerSection';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
   const { t } = useTranslation();
 
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
+      <PlusSection />
       <StudySection />
+      <TimerSection />
+      <ReminderSection />
       <DisplaySection />
+      <DataSection />
     </Screen>
   );
 }

@@ -6,11 +6,11 @@ import { DateRow } from '../../../../components/organisms/DateRow';
 import { DurationField } from '../../../../components/organisms/DurationField';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
 import { useServices } from '../../../../context/ServicesContext';
-import type { RecordFormInput } from '../../../../domain/records/recordForm';
+import type { RecordDraft, RecordFormInput } from '../../../../domain/records/recordForm';
 import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 
-export function TimeSection() {
+export function TimeSection(_props: { draft: RecordDraft; isNewRecord: boolean }) {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
   const calendarProps = useCalendarProps();

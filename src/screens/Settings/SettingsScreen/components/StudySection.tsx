@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
@@ -34,6 +35,11 @@ export function StudySection() {
         icon={Shapes}
         label={t('subjects.title')}
         onPress={() => navigation.navigate('Subjects')}
+      />
+      <ListRow
+        icon={Target}
+        label={t('settings.goals')}
+        onPress={() => navigation.navigate('Goals')}
       />
       <SelectRow
         icon={CalendarRange}

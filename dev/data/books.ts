@@ -1,0 +1,6 @@
+import type { AppData } from '../../src/domain/appData';
+import type { GeneratorContext } from './dataSets';
+
+export function addBooks(data: AppData, _context: GeneratorContext): AppData {
+  return data;
+}

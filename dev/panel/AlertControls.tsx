@@ -1,0 +1,5 @@
+import type { PanelProps } from './controls';
+
+export function AlertControls(_props: PanelProps) {
+  return null;
+}

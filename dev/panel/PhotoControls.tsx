@@ -1,0 +1,5 @@
+import type { PanelProps } from './controls';
+
+export function PhotoControls(_props: PanelProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AdSlot } from '../../src/services/AdSlot';
+
+export function createPreviewAdSlot() {
+  return {} as AdSlot;
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '../../src/services/Billing';
+
+export function createPreviewBilling() {
+  return {} as Billing;
+}

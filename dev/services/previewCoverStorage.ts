@@ -1,0 +1,5 @@
+import type { CoverStorage } from '../../src/services/CoverStorage';
+
+export function createPreviewCoverStorage() {
+  return {} as CoverStorage;
+}

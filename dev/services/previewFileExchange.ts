@@ -1,0 +1,5 @@
+import type { FileExchange } from '../../src/services/FileExchange';
+
+export function createPreviewFileExchange() {
+  return {} as FileExchange;
+}

@@ -1,0 +1,5 @@
+import type { KeepAwake } from '../../src/services/KeepAwake';
+
+export function createPreviewKeepAwake() {
+  return {} as KeepAwake;
+}

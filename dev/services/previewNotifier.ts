@@ -1,0 +1,5 @@
+import type { Notifier } from '../../src/services/Notifier';
+
+export function createPreviewNotifier() {
+  return {} as Notifier;
+}

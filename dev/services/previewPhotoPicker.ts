@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../../src/services/PhotoPicker';
+
+export function createPreviewPhotoPicker() {
+  return {} as PhotoPicker;
+}

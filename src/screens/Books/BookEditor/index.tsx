@@ -1,0 +1,3 @@
+export function BookEditor() {
+  return null;
+}

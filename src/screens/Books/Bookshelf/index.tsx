@@ -1,0 +1,3 @@
+export function Bookshelf() {
+  return null;
+}

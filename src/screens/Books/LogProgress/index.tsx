@@ -1,0 +1,3 @@
+export function LogProgress() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeleteAllDataScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GoalsScreen() {
+  return null;
+}

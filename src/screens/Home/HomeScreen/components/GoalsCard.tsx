@@ -1,0 +1,3 @@
+export function GoalsCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlansCard() {
+  return null;
+}

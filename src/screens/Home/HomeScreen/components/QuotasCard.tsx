@@ -1,0 +1,3 @@
+export function QuotasCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerChips() {
+  return null;
+}

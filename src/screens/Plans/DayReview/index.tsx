@@ -1,0 +1,3 @@
+export function DayReview() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubjectTrend() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimerScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AdSlot } from '../AdSlot';
+
+export function createDeviceAdSlot() {
+  return {} as AdSlot;
+}

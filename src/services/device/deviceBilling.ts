@@ -1,0 +1,5 @@
+import type { Billing } from '../Billing';
+
+export function createDeviceBilling() {
+  return {} as Billing;
+}

@@ -1,0 +1,5 @@
+import type { CoverStorage } from '../CoverStorage';
+
+export function createDeviceCoverStorage() {
+  return {} as CoverStorage;
+}

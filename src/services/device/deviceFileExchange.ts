@@ -1,0 +1,5 @@
+import type { FileExchange } from '../FileExchange';
+
+export function createDeviceFileExchange() {
+  return {} as FileExchange;
+}

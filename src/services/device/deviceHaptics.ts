@@ -1,0 +1,5 @@
+import type { Haptics } from '../Haptics';
+
+export function createDeviceHaptics() {
+  return {} as Haptics;
+}

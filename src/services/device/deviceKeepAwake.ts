@@ -1,0 +1,5 @@
+import type { KeepAwake } from '../KeepAwake';
+
+export function createDeviceKeepAwake() {
+  return {} as KeepAwake;
+}

@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../PhotoPicker';
+
+export function createDevicePhotoPicker() {
+  return {} as PhotoPicker;
+}

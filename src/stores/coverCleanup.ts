@@ -1,0 +1,7 @@
+import type { Services } from '../services';
+import type { Unsubscribe } from '../services/AppLifecycle';
+import type { AppStore } from './appStore';
+
+export function startCoverCleanup(_store: AppStore, _services: Services): Unsubscribe {
+  return () => {};
+}

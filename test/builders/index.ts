@@ -1,6 +1,6 @@
-import { EMPTY_APP_DATA } from '../src/domain/appData';
-import { createId } from '../src/domain/collections/entity';
-import { groupByMonth } from '../src/domain/collections/monthlyLists';
+import { EMPTY_APP_DATA } from '../../src/domain/appData';
+import { createId } from '../../src/domain/collections/entity';
+import { groupByMonth } from '../../src/domain/collections/monthlyLists';
 
 /** A Friday. `renderApp` starts its clock at noon on this date. */
 export const TODAY = '2027-01-08';

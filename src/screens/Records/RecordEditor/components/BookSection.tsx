@@ -1,0 +1,5 @@
+import type { RecordDraft } from '../../../../domain/records/recordForm';
+
+export function BookSection(_props: { draft: RecordDraft }) {
+  return null;
+}

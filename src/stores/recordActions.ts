@@ -1,9 +1,10 @@
-import { removeItem, upsertItem } from '../domain/collections/monthlyLists';
+import { removeItem } from '../domain/collections/monthlyLists';
+import { upsertLinkedRecord } from '../domain/plans/planEdits';
 import type { StudyRecord } from '../domain/records/studyRecord';
 import type { AppStore } from './appStore';
 
 export function saveRecord(store: AppStore, record: StudyRecord): void {
-  store.setState(({ records }) => ({ records: upsertItem(records, record) }));
+  store.setState(data => upsertLinkedRecord(data, record));
 }
 
 export function deleteRecord(store: AppStore, record: StudyRecord): void {

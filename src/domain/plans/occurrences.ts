@@ -1,0 +1,70 @@
+import { groupBy, sumBy } from '../collections/aggregate';
+import { memoizeByMonth } from '../collections/monthlyLists';
+import { countDaysInRange, isInRange, listDates, type DateRange } from '../dates/dateRange';
+import {
+  DAYS_PER_WEEK,
+  getWeekday,
+  listWeekdays,
+  type LocalDate,
+  type Weekday,
+} from '../dates/localDate';
+import { getPlanTemplate, type Plan, type PlanSeries, type SeriesVersion } from './plan';
+import { listVersions } from './planSeries';
+
+/** One dated instance of a series. It is generated on read, and keeps its `id` once it is stored. */
+type PlanOccurrence = Plan & { seriesId: string };
+
+// Like a month's list, an `exceptions` array keeps its identity until it is edited.
+const getExceptionSet = memoizeByMonth((exceptions: readonly LocalDate[]) => new Set(exceptions));
+const groupExceptionsByWeekday = memoizeByMonth((exceptions: readonly LocalDate[]) =>
+  groupBy(getExceptionSet(exceptions), getWeekday),
+);
+
+export function getOccurrenceId(seriesId: string, date: LocalDate): string {
+  return `${seriesId}@${date}`;
+}
+
+/** The result has no dates if `version` does not overlap `range`. */
+function clampRange(range: DateRange, { startDate, untilDate }: SeriesVersion): DateRange {
+  return {
+    startDate: startDate > range.startDate ? startDate : range.startDate,
+    endDate: untilDate !== null && untilDate < range.endDate ? untilDate : range.endDate,
+  };
+}
+
+function includesWeekday(version: SeriesVersion, weekday: Weekday): boolean {
+  return version.rule === 'daily' || version.weekdays.includes(weekday);
+}
+
+export function listOccurrences(series: PlanSeries, range: DateRange): PlanOccurrence[] {
+  const exceptions = getExceptionSet(series.exceptions);
+  return listVersions(series).flatMap(version =>
+    listDates(clampRange(range, version))
+      .filter(date => !exceptions.has(date) && includesWeekday(version, getWeekday(date)))
+      .map(date => ({
+        ...getPlanTemplate(version),
+        id: getOccurrenceId(series.id, date),
+        seriesId: series.id,
+        date,
+        done: false,
+      })),
+  );
+}
+
+/** Returns the length of `listOccurrences(series, range)` without generating the occurrences. */
+export function countOccurrences(series: PlanSeries, range: DateRange): number {
+  const exceptionsByWeekday = groupExceptionsByWeekday(series.exceptions);
+  return sumBy(listVersions(series), version => {
+    const versionRange = clampRange(range, version);
+    const dayCount = countDaysInRange(versionRange);
+    const weekdays = listWeekdays(getWeekday(versionRange.startDate));
+    return sumBy(weekdays.entries(), ([firstDayIndex, weekday]) => {
+      if (firstDayIndex >= dayCount || !includesWeekday(version, weekday)) {
+        return 0;
+      }
+      const dateCount = Math.ceil((dayCount - firstDayIndex) / DAYS_PER_WEEK);
+      const exceptions = exceptionsByWeekday.get(weekday) ?? [];
+      return dateCount - exceptions.filter(date => isInRange(date, versionRange)).length;
+    });
+  });
+}

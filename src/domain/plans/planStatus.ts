@@ -1,0 +1,70 @@
+import type { AppData } from '../appData';
+import { addToTotal } from '../collections/aggregate';
+import { listItemsInRange, memoizeByMonth } from '../collections/monthlyLists';
+import type { DateRange } from '../dates/dateRange';
+import { getMonth } from '../dates/localDate';
+import { getHour, getMinute, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates/localTime';
+import type { StudyRecord } from '../records/studyRecord';
+import { listOccurrences } from './occurrences';
+import type { Plan } from './plan';
+
+/** Invariant: a record's `planId` names a stored plan that has the record's date and subject. */
+export type PlanData = Pick<AppData, 'plans' | 'planSeries' | 'records'>;
+
+export interface PlanStatus {
+  plan: Plan;
+  linkedMinutes: number;
+  /** True if the plan is ticked, or if `linkedMinutes` reaches its planned minutes. */
+  isDone: boolean;
+}
+
+const getMonthLinkedMinutes = memoizeByMonth((monthRecords: readonly StudyRecord[]) => {
+  const minutesByPlanId = new Map<string | null, number>();
+  monthRecords.forEach(record => addToTotal(minutesByPlanId, record.planId, record.minutes));
+  return minutesByPlanId;
+});
+
+export function getPlanStatus({ records }: PlanData, plan: Plan): PlanStatus {
+  const monthRecords = records[getMonth(plan.date)];
+  const linkedMinutes = (monthRecords && getMonthLinkedMinutes(monthRecords).get(plan.id)) ?? 0;
+  return { plan, linkedMinutes, isDone: plan.done || linkedMinutes >= plan.plannedMinutes };
+}
+
+/** Returns the stored plans and the generated occurrences in `range`, unsorted. */
+export function listPlans({ plans, planSeries }: PlanData, range: DateRange): Plan[] {
+  return [
+    ...listItemsInRange(plans, range),
+    ...planSeries.flatMap(series => listOccurrences(series, range)),
+  ];
+}
+
+/** Returns the minutes from the start of the study date; a plan without a time comes last. */
+function getStartOffsetMinutes({ startTime }: Plan, dayStartHour: number): number {
+  if (startTime === null) {
+    return MINUTES_PER_DAY;
+  }
+  const minutes = (getHour(startTime) - dayStartHour) * MINUTES_PER_HOUR + getMinute(startTime);
+  return (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
+/** Compares code units. On Hermes, `localeCompare` calls into the platform's collator. */
+function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Sorts by date and start time, then by title and id, so that storing an occurrence never moves it. */
+export function listPlanStatuses(
+  data: PlanData,
+  range: DateRange,
+  dayStartHour: number,
+): PlanStatus[] {
+  return listPlans(data, range)
+    .sort(
+      (first, second) =>
+        compareStrings(first.date, second.date) ||
+        getStartOffsetMinutes(first, dayStartHour) - getStartOffsetMinutes(second, dayStartHour) ||
+        compareStrings(first.title, second.title) ||
+        compareStrings(first.id, second.id),
+    )
+    .map(plan => getPlanStatus(data, plan));
+}

@@ -4,8 +4,9 @@ import { localDateSchema, weekdaySchema } from '../dates/localDate';
 
 export const MAX_BOOK_TITLE_LENGTH = 100;
 export const MAX_BOOK_UNITS = 99_999;
+export const UNIT_LABELS = ['pages', 'problems', 'chapters'] as const;
 
-const unitCountSchema = z.int().min(1).max(MAX_BOOK_UNITS);
+export const unitCountSchema = z.int().min(1).max(MAX_BOOK_UNITS);
 
 /** A bare file name: it has no path separator, so it cannot resolve outside the covers directory. */
 export const coverFileNameSchema = z.string().regex(/^[\w-]{1,64}\.[a-z]{3,4}$/);
@@ -25,6 +26,7 @@ export const bookPassSchema = z.object({
   initialUnits: z.int().min(0).max(MAX_BOOK_UNITS),
   quotaStart: localDateSchema,
   finishByDate: localDateSchema.nullable(),
+  /** Oldest first; none is effective before `quotaStart`. */
   quotaRules: z.array(quotaRuleSchema),
 });
 
@@ -32,7 +34,7 @@ export const bookSchema = z.object({
   id: idSchema,
   title: z.string().min(1).max(MAX_BOOK_TITLE_LENGTH),
   subjectId: idSchema,
-  unitLabel: z.enum(['pages', 'problems', 'chapters']),
+  unitLabel: z.enum(UNIT_LABELS),
   coverFileName: coverFileNameSchema.nullable(),
   /** Oldest first; the last one is the current pass. */
   passes: z.tuple([bookPassSchema], bookPassSchema),
@@ -41,3 +43,12 @@ export const bookSchema = z.object({
 export type QuotaRule = z.infer<typeof quotaRuleSchema>;
 export type BookPass = z.infer<typeof bookPassSchema>;
 export type Book = z.infer<typeof bookSchema>;
+export type UnitLabel = Book['unitLabel'];
+
+export function getCurrentPass({ passes }: Book): BookPass {
+  return passes[passes.length - 1] ?? passes[0];
+}
+
+export function listCoverFileNames(books: readonly Book[]): string[] {
+  return books.flatMap(book => book.coverFileName ?? []);
+}

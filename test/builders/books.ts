@@ -1,0 +1,42 @@
+import { buildStudyRecord, MATH, YESTERDAY } from '.';
+
+export function buildQuotaRule(overrides = {}) {
+  return {
+    effectiveDate: YESTERDAY,
+    dailyQuota: 10,
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    paused: false,
+    ...overrides,
+  };
+}
+
+/** By default: 300 units, with a quota of 10 on every day from `quotaStart`. */
+export function buildBookPass({ quotaStart = YESTERDAY, ...overrides } = {}) {
+  return {
+    id: 'calculus-1',
+    totalUnits: 300,
+    initialUnits: 0,
+    quotaStart,
+    finishByDate: null,
+    quotaRules: [buildQuotaRule({ effectiveDate: quotaStart })],
+    ...overrides,
+  };
+}
+
+/** `pass` overrides the book's only pass, whose id is `<book id>-1`. */
+export function buildBook({ id = 'calculus', pass = {}, ...overrides } = {}) {
+  return {
+    id,
+    title: 'Calculus Drills',
+    subjectId: MATH.id,
+    unitLabel: 'pages',
+    coverFileName: null,
+    passes: [buildBookPass({ id: `${id}-1`, ...pass })],
+    ...overrides,
+  };
+}
+
+/** By default, a record of the first pass of `buildBook({ id: bookId })`. */
+export function buildBookRecord({ bookId = 'calculus', ...overrides } = {}) {
+  return buildStudyRecord({ bookId, bookPassId: `${bookId}-1`, unitsDone: 10, ...overrides });
+}

@@ -1,7 +1,38 @@
+import { listCoverFileNames } from '../domain/books/book';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
 import type { AppStore } from './appStore';
 
-export function startCoverCleanup(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+/**
+ * Deletes each cover file that a state change stops referencing. Other unreferenced files are
+ * deleted only at launch, because a restore writes its covers before the books that name them.
+ */
+export function startCoverCleanup(store: AppStore, { coverStorage }: Services): Unsubscribe {
+  const { persistence } = store;
+
+  async function deleteUnreferencedCovers(fileNames: readonly string[]) {
+    const referencedNames = new Set(listCoverFileNames(store.getState().books));
+    const unreferencedNames = fileNames.filter(fileName => !referencedNames.has(fileName));
+    await Promise.all(unreferencedNames.map(fileName => coverStorage.deleteCover(fileName)));
+  }
+
+  /** After a failed save, the stored books still reference `fileNames`. */
+  async function deleteCoversAfterSave(fileNames: readonly string[]) {
+    await persistence.saveChanges();
+    if (!persistence.status.getState().hasSaveFailed) {
+      await deleteUnreferencedCovers(fileNames);
+    }
+  }
+
+  const logFailure = (error: unknown) => console.warn('Cover cleanup failed', error);
+
+  // A book that failed to load may reference any of the files.
+  if (!persistence.corruptedKeys.includes('books')) {
+    coverStorage.listCoverFileNames().then(deleteUnreferencedCovers).catch(logFailure);
+  }
+  return store.subscribe((state, previous) => {
+    if (state.books !== previous.books) {
+      deleteCoversAfterSave(listCoverFileNames(previous.books)).catch(logFailure);
+    }
+  });
 }

@@ -1,10 +1,11 @@
 import type { AppData } from '../../src/domain/appData';
+import { findById } from '../../src/domain/collections/entity';
 import { groupByMonth } from '../../src/domain/collections/monthlyLists';
-import { listDates } from '../../src/domain/dates/dateRange';
-import { countDaysBetween, type LocalDate } from '../../src/domain/dates/localDate';
+import { countDaysBetween } from '../../src/domain/dates/localDate';
 import type { StudyRecord } from '../../src/domain/records/studyRecord';
 import { createSubject, type Subject } from '../../src/domain/subjects/subject';
-import { DATA_SETS, type GeneratorContext } from './dataSets';
+import type { GeneratorContext } from './dataSets';
+import { generateSessions, type Session } from './sessions';
 
 const SUBJECT_PROFILES = [
   {
@@ -41,49 +42,31 @@ const SUBJECT_PROFILES = [
 const WEIGHTED_PROFILES = SUBJECT_PROFILES.flatMap(profile =>
   Array.from({ length: profile.weight }, () => profile),
 );
-const START_HOURS = [6, 7, 9, 10, 13, 15, 16, 17, 19, 20, 21, 22];
-const SAMPLE_STREAK_DAY_COUNT = 12;
+/** The last profile has no record in this many final days, so that Analysis names it. */
+const IDLE_DAY_COUNT = 9;
+const RECENT_PROFILES = WEIGHTED_PROFILES.filter(profile => profile !== SUBJECT_PROFILES.at(-1));
 
-/** The sample has occasional days off before its current streak; the benchmark sets have none. */
-function listStudyDates({ name, range, today, random }: GeneratorContext): LocalDate[] {
-  return listDates(range).filter(
-    date =>
-      name !== 'sample' ||
-      countDaysBetween(date, today) < SAMPLE_STREAK_DAY_COUNT ||
-      random.nextBoolean(0.88),
-  );
-}
-
-function generateDayRecords(
-  date: LocalDate,
-  recordCount: number,
-  { random }: GeneratorContext,
-): StudyRecord[] {
-  const hours = new Set<number>();
-  while (hours.size < recordCount) {
-    // The larger of two indexes favours the evening.
-    const hourIndex = Math.max(
-      random.nextInt(0, START_HOURS.length - 1),
-      random.nextInt(0, START_HOURS.length - 2),
-    );
-    hours.add(START_HOURS[hourIndex] as number);
-  }
-  return START_HOURS.filter(hour => hours.has(hour)).map(hour => {
-    const profile = random.pickItem(WEIGHTED_PROFILES);
-    return {
-      id: random.nextId(),
-      subjectId: profile.id,
-      date,
-      startAt: random.nextBoolean(0.9) ? `${date}T${String(hour).padStart(2, '0')}:00` : null,
-      minutes: random.pickItem([20, 25, 30, 40, 45, 50, 50, 55, 60, 60]),
-      bookId: null,
-      bookPassId: null,
-      unitsDone: null,
-      note: random.nextBoolean(0.4) ? random.pickItem(profile.notes) : '',
-      planId: null,
-      source: random.nextBoolean(0.5) ? 'timer' : 'manual',
-    };
-  });
+function generateRecord(
+  { date, startTime, minutes, subjectId }: Session,
+  { today, random }: GeneratorContext,
+): StudyRecord {
+  const isRecent = countDaysBetween(date, today) < IDLE_DAY_COUNT;
+  const profile =
+    findById(SUBJECT_PROFILES, subjectId) ??
+    random.pickItem(isRecent ? RECENT_PROFILES : WEIGHTED_PROFILES);
+  return {
+    id: random.nextId(),
+    subjectId: profile.id,
+    date,
+    startAt: date === today || random.nextBoolean(0.92) ? `${date}T${startTime}` : null,
+    minutes,
+    bookId: null,
+    bookPassId: null,
+    unitsDone: null,
+    note: random.nextBoolean(0.4) ? random.pickItem(profile.notes) : '',
+    planId: null,
+    source: random.nextBoolean(0.5) ? 'timer' : 'manual',
+  };
 }
 
 export function addSubjects(data: AppData): AppData {
@@ -95,11 +78,6 @@ export function addSubjects(data: AppData): AppData {
 }
 
 export function addRecords(data: AppData, context: GeneratorContext): AppData {
-  const dates = listStudyDates(context);
-  const countRecordsBefore = (dateIndex: number) =>
-    Math.round((dateIndex * DATA_SETS[context.name].recordCount) / dates.length);
-  const records = dates.flatMap((date, index) =>
-    generateDayRecords(date, countRecordsBefore(index + 1) - countRecordsBefore(index), context),
-  );
+  const records = generateSessions(context).map(session => generateRecord(session, context));
   return { ...data, records: groupByMonth(records) };
 }

@@ -44,3 +44,36 @@ export function getMonthRange(month: LocalMonth): DateRange {
   const startDate = `${month}-01`;
   return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
 }
+
+export function getYearRange(date: LocalDate): DateRange {
+  const year = date.slice(0, 4);
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+/** Returns the dates in both ranges. If there are none, `startDate` is after `endDate`. */
+export function intersectRanges(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+/** Returns the dates of `range` up to and including `today`. */
+export function getElapsedRange(range: DateRange, today: LocalDate): DateRange {
+  return intersectRanges(range, { ...range, endDate: today });
+}
+
+/** Returns the consecutive whole units (such as weeks or months) that overlap `range`. */
+export function listUnitRanges(
+  range: DateRange,
+  getUnitRange: (date: LocalDate) => DateRange,
+): DateRange[] {
+  const unitRanges: DateRange[] = [];
+  let date = range.startDate;
+  while (isInRange(date, range)) {
+    const unitRange = getUnitRange(date);
+    unitRanges.push(unitRange);
+    date = addDays(unitRange.endDate, 1);
+  }
+  return unitRanges;
+}

@@ -1,6 +1,6 @@
-import { addToTotal, groupBy } from '../collections/aggregate';
-import { memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
-import { listDates, type DateRange } from '../dates/dateRange';
+import { addToTotal, groupBy, sumBy } from '../collections/aggregate';
+import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { isInRange, listDates, type DateRange } from '../dates/dateRange';
 import { getMonth, type LocalDate } from '../dates/localDate';
 import type { Subject, SubjectLookup } from '../subjects/subject';
 import { sumRecordMinutes, type StudyRecord } from './studyRecord';
@@ -49,6 +49,27 @@ export function getDayTotal(records: MonthlyLists<StudyRecord>, date: LocalDate)
 /** Returns one total for each date of `range`, including dates with no record. */
 export function listDayTotals(records: MonthlyLists<StudyRecord>, range: DateRange): DayTotal[] {
   return listDates(range).map(date => getDayTotal(records, date));
+}
+
+/** Returns the totals of the dates in `range` that have a record, in no particular order. */
+export function listStudyDays(records: MonthlyLists<StudyRecord>, range: DateRange): DayTotal[] {
+  return getMonthLists(records, range)
+    .flatMap(monthRecords => [...getMonthDayTotals(monthRecords).values()])
+    .filter(day => isInRange(day.date, range));
+}
+
+export function calculateRangeTotal(
+  records: MonthlyLists<StudyRecord>,
+  range: DateRange,
+): StudyTotal {
+  const days = listStudyDays(records, range);
+  const minutesBySubjectId = new Map<string, number>();
+  for (const day of days) {
+    day.minutesBySubjectId.forEach((minutes, subjectId) =>
+      addToTotal(minutesBySubjectId, subjectId, minutes),
+    );
+  }
+  return { totalMinutes: sumBy(days, day => day.totalMinutes), minutesBySubjectId };
 }
 
 /** Returns the subjects of `total` in subject order. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flame from 'lucide-react-native/icons/flame';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +37,11 @@ export function TodaySummary() {
             minutes={totalMinutes}
           />
         </Stack>
+        <IconButton
+          icon={ChartColumn}
+          label={t('analysis.title')}
+          onPress={() => navigation.navigate('Analysis')}
+        />
         <IconButton
           icon={SettingsIcon}
           label={t('settings.title')}

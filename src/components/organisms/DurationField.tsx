@@ -15,7 +15,7 @@ import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
 import { ChipGroup } from '../molecules/ChipGroup';
 
-const STEP_MINUTES = 5;
+const DEFAULT_STEP_MINUTES = 5;
 const DEFAULT_PRESETS = [15, 25, 30, 45, 60, 90];
 const DIGIT_WIDTH = 30;
 /** The window width at which six 44-point presets fit across a card. */
@@ -27,6 +27,9 @@ interface DurationFieldProps {
   value: string;
   error?: string;
   presets?: readonly number[];
+  /** Labels the presets, which then form rows of three. */
+  formatPreset?(minutes: number): string;
+  stepMinutes?: number;
   maxMinutes?: number;
   onChange(text: string): void;
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -37,6 +40,8 @@ export function DurationField({
   value,
   error,
   presets = DEFAULT_PRESETS,
+  formatPreset,
+  stepMinutes = DEFAULT_STEP_MINUTES,
   maxMinutes = MINUTES_PER_DAY,
   onChange,
   ref,
@@ -47,11 +52,12 @@ export function DurationField({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const minutes = parseNumberInput(value) || 0;
+  const hasWidePresets = formatPreset !== undefined || width / fontScale < SINGLE_ROW_MIN_WIDTH;
 
-  /** Moves to the adjacent multiple of STEP_MINUTES. */
-  function stepMinutes(direction: -1 | 1) {
+  /** Moves to the adjacent multiple of `stepMinutes`. */
+  function stepDuration(direction: -1 | 1) {
     const roundSteps = direction === 1 ? Math.floor : Math.ceil;
-    const nextMinutes = (roundSteps(minutes / STEP_MINUTES) + direction) * STEP_MINUTES;
+    const nextMinutes = (roundSteps(minutes / stepMinutes) + direction) * stepMinutes;
     onChange(String(clampNumber(nextMinutes, 1, maxMinutes)));
   }
 
@@ -66,9 +72,9 @@ export function DurationField({
       <Row>
         <IconButton
           icon={Minus}
-          label={t('decrease', { minutes: STEP_MINUTES })}
+          label={t('decrease', { minutes: stepMinutes })}
           disabled={minutes <= 1}
-          onPress={() => stepMinutes(-1)}
+          onPress={() => stepDuration(-1)}
         />
         <Row fill gap="xs" justify="center">
           <TextInput
@@ -88,9 +94,9 @@ export function DurationField({
         </Row>
         <IconButton
           icon={Plus}
-          label={t('increase', { minutes: STEP_MINUTES })}
+          label={t('increase', { minutes: stepMinutes })}
           disabled={minutes >= maxMinutes}
-          onPress={() => stepMinutes(1)}
+          onPress={() => stepDuration(1)}
         />
       </Row>
       <FieldError message={error} />
@@ -98,11 +104,11 @@ export function DurationField({
         {presets.map(preset => (
           <Chip
             key={preset}
-            label={String(preset)}
-            aria-label={t('preset', { minutes: preset })}
+            label={formatPreset?.(preset) ?? String(preset)}
+            aria-label={formatPreset?.(preset) ?? t('preset', { minutes: preset })}
             isSelected={preset === minutes}
             onPress={() => onChange(String(preset))}
-            style={[styles.preset, width / fontScale < SINGLE_ROW_MIN_WIDTH && styles.widePreset]}
+            style={[styles.preset, hasWidePresets && styles.widePreset]}
           />
         ))}
       </ChipGroup>

@@ -14,6 +14,12 @@ export type DateFormat = keyof typeof en.common.dateFormats;
 
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
+/** Formats whole minutes as `2:15`, for a cell that is too narrow for units. */
+export function formatCompactDuration(totalMinutes: number): string {
+  const minutes = String(totalMinutes % MINUTES_PER_HOUR).padStart(2, '0');
+  return `${Math.floor(totalMinutes / MINUTES_PER_HOUR)}:${minutes}`;
+}
+
 export function createFormatters(t: TFunction, language: string) {
   /** Formats whole minutes as `45m`, `2h 15m` or `3h`. */
   function formatDuration(totalMinutes: number): string {

@@ -1,1 +1,6 @@
-export interface Haptics {}
+import type { VibrationPattern } from '../domain/timer/vibrationPattern';
+
+export interface Haptics {
+  /** Works only while the app is in the foreground. */
+  playPattern(pattern: VibrationPattern): void;
+}

@@ -1,1 +1,4 @@
-export interface KeepAwake {}
+export interface KeepAwake {
+  /** There is no reference count: the last call wins, so `startTimerSync` is the only caller. */
+  setKeepAwake(isEnabled: boolean): void;
+}

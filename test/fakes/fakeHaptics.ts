@@ -1,3 +1,9 @@
 export function createFakeHaptics() {
-  return {};
+  /** `{ pattern, playedAtMs }` for each call, oldest first. */
+  const vibrations = [];
+
+  return {
+    vibrations,
+    playPattern: pattern => vibrations.push({ pattern, playedAtMs: Date.now() }),
+  };
 }

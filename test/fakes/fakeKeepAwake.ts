@@ -1,3 +1,9 @@
 export function createFakeKeepAwake() {
-  return {};
+  const keepAwake = {
+    isEnabled: false,
+    setKeepAwake(isEnabled) {
+      keepAwake.isEnabled = isEnabled;
+    },
+  };
+  return keepAwake;
 }

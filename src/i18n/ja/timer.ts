@@ -1,4 +1,75 @@
 import type { Translation } from '../Translation';
 import type { en } from '../en';
 
-export const timer: Translation<typeof en.timer> = {};
+export const timer: Translation<typeof en.timer> = {
+  mode: 'タイマーの種類',
+  modes: { stopwatch: 'ストップウォッチ', pomodoro: 'ポモドーロ' },
+  start: 'スタート',
+  startSubject: '{{name}}のタイマーをスタート',
+  pause: '一時停止',
+  resume: '再開',
+  stop: '終了',
+  openTimer: 'タイマーを開く',
+
+  target: '勉強する内容',
+  targetTitle: '何を勉強しますか？',
+  chooseSubject: '科目を選ぶ',
+  book: '参考書',
+  noBook: '参考書なし',
+
+  progress: 'タイマーの進み具合',
+  phases: {
+    stopwatch: 'ストップウォッチ',
+    countdown: 'カウントダウン',
+    focus: '集中 {{cycleNumber}}/{{cycleCount}}',
+    break: '休憩 {{cycleNumber}}/{{breakCount}}',
+  },
+  paused: '一時停止中',
+  focused: 'ここまで{{duration}}集中',
+  plannedFocus: '集中は合計{{duration}}',
+  ready: '準備ができたらスタート',
+  startedAt: '{{time}}に開始',
+
+  pomodoro: {
+    focusMinutes: '集中',
+    breakMinutes: '休憩',
+    cycleCount: 'セット数',
+    decrease: '1減らす',
+    increase: '1増やす',
+    sessionHint: '今回だけの設定です。いつもの値は「設定」で変えられます。',
+    defaultsHint:
+      'ポモドーロはこの設定で始まります。最後のセットの後に休憩はないので、1セットなら過去問用のカウントダウンになります。',
+  },
+
+  silent: 'サイレント',
+  silentHint: 'バイブのみ・画面は常時オン',
+  vibration: 'バイブレーション',
+  vibrationPatterns: { long: '長め', double: '2回', pulse: '小刻み' },
+
+  tooShort: '1分未満だったので、記録しませんでした。',
+  alreadyStarted: 'すでに計測中です。終了してから次を始めてください。',
+  unsavedResult: '先に、前回計った時間を保存するか破棄してください。',
+  longSession:
+    'ストップウォッチが{{duration}}動いていました。保存する前に勉強時間を確認してください。',
+  discardDialog: {
+    title: '計った時間を破棄しますか？',
+    message: '今回の勉強時間は記録されません。',
+    confirmLabel: '破棄する',
+    cancelLabel: '残す',
+  },
+
+  permissionDenied:
+    '通知がオフのため、お知らせできるのはKotsulogを開いている間だけです。時間はそのまま計測されます。',
+  inexactAlarms: 'Kotsulogを閉じている間や画面オフの間は、お知らせが遅れることがあります。',
+  allowExactAlarms: 'アラームを許可する',
+
+  alerts: {
+    breakTitle: '休憩の時間です',
+    breakBody: '集中 {{cycleNumber}}/{{cycleCount}} が終わりました。{{duration}}休みましょう。',
+    focusTitle: '集中の時間です',
+    focusBody: '集中 {{cycleNumber}}/{{cycleCount}}（{{duration}}）を始めましょう。',
+    finishedTitle: '終了です。おつかれさま！',
+    finishedBody: '{{duration}}集中しました。Kotsulogを開いて記録しましょう。',
+  },
+  channels: { sound: 'タイマー（{{pattern}}）', silent: 'サイレントタイマー（{{pattern}}）' },
+};

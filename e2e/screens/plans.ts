@@ -1,1 +1,63 @@
-export const planScreens = [];
+import { clickButtons, getControl, openTab } from '../preview';
+
+const SERIES_ROW = /^Integration practice,/;
+const PLUS_SAMPLE = { dataSets: ['sample'], query: { tier: 'plus' } };
+
+async function openFromCalendar(page, ...buttonNames) {
+  await openTab(page, 'Calendar');
+  await clickButtons(page, ...buttonNames);
+}
+
+export const planScreens = [
+  { name: 'calendar', navigate: page => openFromCalendar(page) },
+  {
+    name: 'calendar-previous-month',
+    dataSets: ['small'],
+    navigate: page => openFromCalendar(page, 'Previous month'),
+  },
+  { name: 'day-review', navigate: page => openFromCalendar(page, /^Friday, January 8/) },
+  {
+    name: 'day-review-future',
+    dataSets: ['sample'],
+    navigate: page => openFromCalendar(page, /^Friday, January 15/),
+  },
+  { name: 'plan-editor', navigate: page => openFromCalendar(page, 'Add plan') },
+  {
+    name: 'plan-editor-errors',
+    ...PLUS_SAMPLE,
+    async navigate(page) {
+      await openFromCalendar(page, 'Add plan');
+      await getControl(page, 'switch', 'Repeat').click();
+      await getControl(page, 'radio', 'Weekly').click();
+      await getControl(page, 'checkbox', 'Friday').click();
+      await getControl(page, 'switch', 'Reminder').click();
+      await clickButtons(page, 'Save');
+    },
+  },
+  { name: 'plan-editor-series', ...PLUS_SAMPLE, navigate: page => clickButtons(page, SERIES_ROW) },
+  {
+    name: 'plan-editor-lapsed',
+    dataSets: ['sample'],
+    navigate: page => clickButtons(page, SERIES_ROW),
+  },
+  {
+    name: 'plan-edit-dialog',
+    ...PLUS_SAMPLE,
+    navigate: page => clickButtons(page, SERIES_ROW, 'Save'),
+  },
+  {
+    name: 'plan-delete-dialog',
+    ...PLUS_SAMPLE,
+    navigate: page => clickButtons(page, SERIES_ROW, 'Delete plan'),
+  },
+  {
+    name: 'plan-link-sheet',
+    dataSets: ['sample'],
+    async navigate(page) {
+      await clickButtons(page, '+ Record');
+      await getControl(page, 'radio', 'Physics').click();
+      await clickButtons(page, /^Plan,/);
+    },
+  },
+  { name: 'plan-report', ...PLUS_SAMPLE, navigate: page => clickButtons(page, 'Analysis') },
+];

@@ -51,20 +51,21 @@ export function listOccurrences(series: PlanSeries, range: DateRange): PlanOccur
   );
 }
 
-/** Returns the length of `listOccurrences(series, range)` without generating the occurrences. */
-export function countOccurrences(series: PlanSeries, range: DateRange): number {
-  const exceptionsByWeekday = groupExceptionsByWeekday(series.exceptions);
-  return sumBy(listVersions(series), version => {
-    const versionRange = clampRange(range, version);
-    const dayCount = countDaysInRange(versionRange);
-    const weekdays = listWeekdays(getWeekday(versionRange.startDate));
-    return sumBy(weekdays.entries(), ([firstDayIndex, weekday]) => {
-      if (firstDayIndex >= dayCount || !includesWeekday(version, weekday)) {
-        return 0;
-      }
-      const dateCount = Math.ceil((dayCount - firstDayIndex) / DAYS_PER_WEEK);
-      const exceptions = exceptionsByWeekday.get(weekday) ?? [];
-      return dateCount - exceptions.filter(date => isInRange(date, versionRange)).length;
-    });
+/** Counts the occurrences of `version` in `range` without generating them. */
+export function countOccurrences(
+  version: SeriesVersion,
+  exceptions: readonly LocalDate[],
+  range: DateRange,
+): number {
+  const versionRange = clampRange(range, version);
+  const dayCount = countDaysInRange(versionRange);
+  const weekdays = listWeekdays(getWeekday(versionRange.startDate)).slice(0, dayCount);
+  return sumBy(weekdays.entries(), ([firstDayIndex, weekday]) => {
+    if (!includesWeekday(version, weekday)) {
+      return 0;
+    }
+    const dateCount = Math.ceil((dayCount - firstDayIndex) / DAYS_PER_WEEK);
+    const weekdayExceptions = groupExceptionsByWeekday(exceptions).get(weekday) ?? [];
+    return dateCount - weekdayExceptions.filter(date => isInRange(date, versionRange)).length;
   });
 }

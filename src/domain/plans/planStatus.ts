@@ -3,8 +3,9 @@ import { addToTotal } from '../collections/aggregate';
 import { listItemsInRange, memoizeByMonth } from '../collections/monthlyLists';
 import type { DateRange } from '../dates/dateRange';
 import { getMonth } from '../dates/localDate';
-import { getHour, getMinute, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../dates/localTime';
+import { MINUTES_PER_DAY } from '../dates/localTime';
 import type { StudyRecord } from '../records/studyRecord';
+import { getDayOffsetMinutes } from './dayTimeline';
 import { listOccurrences } from './occurrences';
 import type { Plan } from './plan';
 
@@ -38,33 +39,33 @@ export function listPlans({ plans, planSeries }: PlanData, range: DateRange): Pl
   ];
 }
 
-/** Returns the minutes from the start of the study date; a plan without a time comes last. */
-function getStartOffsetMinutes({ startTime }: Plan, dayStartHour: number): number {
-  if (startTime === null) {
-    return MINUTES_PER_DAY;
-  }
-  const minutes = (getHour(startTime) - dayStartHour) * MINUTES_PER_HOUR + getMinute(startTime);
-  return (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-}
-
 /** Compares code units. On Hermes, `localeCompare` calls into the platform's collator. */
 function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
-/** Sorts by date and start time, then by title and id, so that storing an occurrence never moves it. */
+/**
+ * Sorts by date and start time, with untimed plans last. Ties sort by title and id, so that storing
+ * an occurrence never changes its index.
+ */
 export function listPlanStatuses(
   data: PlanData,
   range: DateRange,
   dayStartHour: number,
 ): PlanStatus[] {
+  const getOffsetMinutes = ({ startTime }: Plan) =>
+    startTime === null ? MINUTES_PER_DAY : getDayOffsetMinutes(startTime, dayStartHour);
   return listPlans(data, range)
     .sort(
       (first, second) =>
         compareStrings(first.date, second.date) ||
-        getStartOffsetMinutes(first, dayStartHour) - getStartOffsetMinutes(second, dayStartHour) ||
+        getOffsetMinutes(first) - getOffsetMinutes(second) ||
         compareStrings(first.title, second.title) ||
         compareStrings(first.id, second.id),
     )
     .map(plan => getPlanStatus(data, plan));
+}
+
+export function countPlans(statuses: readonly PlanStatus[]) {
+  return { planCount: statuses.length, doneCount: statuses.filter(status => status.isDone).length };
 }

@@ -1,3 +1,46 @@
-export function PlanEditor() {
-  return null;
+import Trash from 'lucide-react-native/icons/trash';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { Notice } from '../../../components/molecules/Notice';
+import { EditorScreen } from '../../../components/templates/EditorScreen';
+import type { StackScreenProps } from '../../../navigation/types';
+import { DetailsSection } from './components/DetailsSection';
+import { ReminderSection } from './components/ReminderSection';
+import { RepeatSection } from './components/RepeatSection';
+import { usePlanEditor } from './hooks/usePlanEditor';
+
+export function PlanEditor({ route, navigation }: StackScreenProps<'PlanEditor'>) {
+  const { t } = useTranslation();
+  const { form, isNew, isLocked, handleSave, handleClose, handleDelete } = usePlanEditor(
+    route.params,
+  );
+
+  return (
+    <EditorScreen
+      title={t(isNew ? 'plans.editor.newTitle' : 'plans.editor.editTitle')}
+      onClose={handleClose}
+      onSave={handleSave}
+    >
+      {isLocked && (
+        <Notice
+          message={t('plans.editor.lapsedSeries')}
+          action={{ label: t('plans.seePlus'), onPress: () => navigation.navigate('Purchase') }}
+        />
+      )}
+      <FormProvider {...form}>
+        <DetailsSection />
+        <RepeatSection />
+        <ReminderSection />
+      </FormProvider>
+      {!isNew && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('plans.editor.delete')}
+          onPress={handleDelete}
+        />
+      )}
+    </EditorScreen>
+  );
 }

@@ -1,3 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../../components/atoms/Card';
+import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { DividedList } from '../../../../components/molecules/DividedList';
+import { ListRow } from '../../../../components/molecules/ListRow';
+import { RowGroup } from '../../../../components/molecules/RowGroup';
+import { PlanRow } from '../../../../components/organisms/PlanRow';
+import { useToday } from '../../../../context/TodayContext';
+import { countPlans } from '../../../../domain/plans/planStatus';
+import { usePlanRowProps } from '../../../../hooks/usePlanRowProps';
+import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
+
 export function PlansCard() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const statuses = usePlanStatuses(today);
+  const getRowProps = usePlanRowProps();
+
+  if (statuses.length === 0) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon={CalendarPlus}
+          label={t('plans.calendar.planToday')}
+          description={t('plans.todayEmpty')}
+          onPress={() => navigation.navigate('PlanEditor', { date: today })}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <Card gap="sm">
+      <CardHeader
+        title={t('plans.todayTitle')}
+        detail={t('plans.doneCount', countPlans(statuses))}
+        link={{
+          label: t('plans.reviewToday'),
+          onPress: () => navigation.navigate('DayReview', { date: today }),
+        }}
+      />
+      <DividedList>
+        {statuses.map(status => (
+          <PlanRow key={status.plan.id} {...getRowProps(status)} />
+        ))}
+      </DividedList>
+    </Card>
+  );
 }

@@ -1,16 +1,19 @@
+import Link from 'lucide-react-native/icons/link';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { DateRow } from '../../../../components/organisms/DateRow';
 import { DurationField } from '../../../../components/organisms/DurationField';
+import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
 import { useServices } from '../../../../context/ServicesContext';
 import type { RecordDraft, RecordFormInput } from '../../../../domain/records/recordForm';
 import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { usePlanLinkProps } from '../hooks/usePlanLinkProps';
 
-export function TimeSection(_props: { draft: RecordDraft; isNewRecord: boolean }) {
+export function TimeSection({ draft, isNewRecord }: { draft: RecordDraft; isNewRecord: boolean }) {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
   const calendarProps = useCalendarProps();
@@ -18,6 +21,7 @@ export function TimeSection(_props: { draft: RecordDraft; isNewRecord: boolean }
   const minutesField = useFieldProps(control, 'minutes');
   const dateField = useFieldProps(control, 'date');
   const startTimeField = useFieldProps(control, 'startTime');
+  const planLinkProps = usePlanLinkProps(draft, isNewRecord);
 
   return (
     <>
@@ -37,6 +41,14 @@ export function TimeSection(_props: { draft: RecordDraft; isNewRecord: boolean }
           onClear={() => startTimeField.onChange(null)}
           {...startTimeField}
         />
+        {planLinkProps && (
+          <SelectRow
+            icon={Link}
+            label={t('plans.plan')}
+            hint={t('plans.linkHint')}
+            {...planLinkProps}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import type { SubjectComparison } from '../../domain/plans/planComparison';
+import { useFormatters } from '../../i18n/formatters';
+import { MeterRow } from '../molecules/MeterRow';
+
+/** A subject's actual minutes against its planned minutes. Unplanned study fills the bar. */
+export function ComparisonMeter({ subject, plannedMinutes, actualMinutes }: SubjectComparison) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const isPlanned = plannedMinutes > 0;
+
+  return (
+    <MeterRow
+      label={subject.name}
+      color={subject.color}
+      value={formatDuration(actualMinutes)}
+      detail={
+        isPlanned
+          ? t('plans.ofPlanned', { planned: formatDuration(plannedMinutes) })
+          : t('plans.notPlanned')
+      }
+      progress={isPlanned ? actualMinutes / plannedMinutes : 1}
+    />
+  );
+}

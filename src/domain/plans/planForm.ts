@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { createId } from '../collections/entity';
+import type { LocalDate } from '../dates/localDate';
+import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
+import { createTextInputSchema } from '../input/textInput';
+import { getPlanTemplate, planSchema, recurrenceSchema, type Plan, type Recurrence } from './plan';
+
+const DEFAULT_PLANNED_MINUTES = 60;
+
+/** The occurrences of a series that an edit applies to. */
+export type EditScope = 'single' | 'future';
+
+type PlanFormMessages = Record<
+  | 'titleLength'
+  | 'subjectRequired'
+  | 'minutesRange'
+  | 'weekdayRequired'
+  | 'untilBeforeStart'
+  | 'startTimeRequired',
+  string
+>;
+
+/** Compares by value, ignoring the `weekdays` of a daily rule. */
+function isSameRecurrence(first: Recurrence | null, second: Recurrence | null): boolean {
+  return (
+    first?.rule === second?.rule &&
+    first?.untilDate === second?.untilDate &&
+    (first?.rule !== 'weekly' || first.weekdays.join() === second?.weekdays.join())
+  );
+}
+
+function endsBefore(recurrence: Recurrence | null, date: LocalDate): boolean {
+  return (recurrence?.untilDate ?? date) < date;
+}
+
+/** `storedRecurrence` is null unless the form edits an occurrence. */
+export function createPlanFormSchema(
+  storedRecurrence: Recurrence | null,
+  messages: PlanFormMessages,
+) {
+  const fields = planSchema.shape;
+  return recurrenceSchema
+    .extend({
+      title: createTextInputSchema(fields.title, messages.titleLength),
+      subjectId: createTextInputSchema(fields.subjectId, messages.subjectRequired),
+      date: fields.date,
+      startTime: fields.startTime,
+      plannedMinutes: createNumberInputSchema(fields.plannedMinutes, messages.minutesRange),
+      reminderOffsetMin: fields.reminderOffsetMin,
+      isRepeating: z.boolean(),
+    })
+    .refine(
+      ({ reminderOffsetMin, startTime }) => reminderOffsetMin === null || startTime !== null,
+      {
+        path: ['startTime'],
+        message: messages.startTimeRequired,
+      },
+    )
+    .refine(
+      ({ isRepeating, rule, weekdays }) => !isRepeating || rule === 'daily' || weekdays.length > 0,
+      {
+        path: ['weekdays'],
+        message: messages.weekdayRequired,
+      },
+    )
+    .refine(
+      // One occurrence may move past the end of its series.
+      values =>
+        !values.isRepeating ||
+        !endsBefore(values, values.date) ||
+        isSameRecurrence(values, storedRecurrence),
+      { path: ['untilDate'], message: messages.untilBeforeStart },
+    )
+    .transform(({ isRepeating, rule, weekdays, untilDate, ...planFields }) => ({
+      planFields,
+      recurrence: isRepeating ? { rule, weekdays, untilDate } : null,
+    }));
+}
+
+export type PlanFormInput = z.input<ReturnType<typeof createPlanFormSchema>>;
+export type PlanFormValues = z.output<ReturnType<typeof createPlanFormSchema>>;
+
+export function createPlanDraft(date: LocalDate, subjectId: string): Plan {
+  return {
+    id: createId(),
+    title: '',
+    subjectId,
+    date,
+    startTime: null,
+    plannedMinutes: DEFAULT_PLANNED_MINUTES,
+    reminderOffsetMin: null,
+    seriesId: null,
+    done: false,
+  };
+}
+
+export function toPlanFormInput(plan: Plan, recurrence: Recurrence | null): PlanFormInput {
+  return {
+    ...getPlanTemplate(plan),
+    date: plan.date,
+    plannedMinutes: toNumberInput(plan.plannedMinutes),
+    isRepeating: recurrence !== null,
+    ...(recurrence ?? { rule: 'daily', weekdays: [], untilDate: null }),
+  };
+}
+
+/**
+ * Returns the scopes in which `values` can be saved: a new rule cannot apply to one occurrence,
+ * and no series can start after its `untilDate`.
+ */
+export function listEditScopes(
+  storedRecurrence: Recurrence,
+  { planFields, recurrence }: PlanFormValues,
+): EditScope[] {
+  if (!isSameRecurrence(storedRecurrence, recurrence)) {
+    return ['future'];
+  }
+  return endsBefore(recurrence, planFields.date) ? ['single'] : ['single', 'future'];
+}

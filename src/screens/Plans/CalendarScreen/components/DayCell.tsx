@@ -1,0 +1,102 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../../components/atoms/Icon';
+import { Row } from '../../../../components/atoms/Row';
+import { Text } from '../../../../components/atoms/Text';
+import { Touchable } from '../../../../components/atoms/Touchable';
+import type { LocalDate } from '../../../../domain/dates/localDate';
+import { formatCompactDuration, useFormatters } from '../../../../i18n/formatters';
+import {
+  createThemedStyles,
+  LIMITED_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+} from '../../../../theme';
+
+const MAX_DOT_COUNT = 3;
+
+/** In descending order of `minMinutes`. */
+const SHADES = [
+  { minMinutes: 210, color: 'heatHigh' },
+  { minMinutes: 120, color: 'heatMedium' },
+  { minMinutes: 1, color: 'heatLow' },
+] as const;
+
+interface DayCellProps {
+  date: LocalDate;
+  isToday: boolean;
+  studiedMinutes: number;
+  /** The subject colour of each plan. */
+  planColors: readonly string[];
+  onPress(): void;
+}
+
+export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: DayCellProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const shade = SHADES.find(({ minMinutes }) => studiedMinutes >= minMinutes);
+  const label = [
+    formatDate(date, 'long'),
+    isToday && t('common.today'),
+    shade && t('plans.calendar.studied', { duration: formatDuration(studiedMinutes) }),
+    planColors.length > 0 && t('plans.calendar.planCount', { count: planColors.length }),
+  ]
+    .filter(Boolean)
+    .join(t('common.listSeparator'));
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.cell, shade && { backgroundColor: colors[shade.color] }]}
+    >
+      {isToday && <View style={styles.todayOutline} />}
+      <Text preset="bodyStrong" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+        {formatDate(date, 'day')}
+      </Text>
+      {shade && (
+        <Text
+          preset="axis"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {formatCompactDuration(studiedMinutes)}
+        </Text>
+      )}
+      <Row gap="none" style={styles.dots}>
+        {planColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: color }]} />
+        ))}
+        {planColors.length > MAX_DOT_COUNT && <Icon source={Plus} size={9} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cell: {
+    minHeight: 60,
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    marginHorizontal: 1,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  // An overlay, because a border would narrow the content of one cell.
+  todayOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: colors.selected,
+    borderRadius: radii.md,
+  },
+  dots: { height: 14 },
+  dot: { width: 8, height: 8, borderWidth: 1, borderColor: colors.card, borderRadius: radii.pill },
+}));

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/atoms/Button';
+import { Card } from '../../../../components/atoms/Card';
+import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { ComparisonMeter } from '../../../../components/organisms/ComparisonMeter';
+import { useToday } from '../../../../context/TodayContext';
+import { useDayComparisons } from '../../../../hooks/useDayComparisons';
+
+export function TodayComparisonCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const date = useToday();
+  const comparisons = useDayComparisons(date);
+
+  return (
+    <Card>
+      <CardHeader
+        title={t('plans.calendar.todayTitle')}
+        link={{
+          label: t('plans.reviewToday'),
+          onPress: () => navigation.navigate('DayReview', { date }),
+        }}
+      />
+      {comparisons.map(comparison => (
+        <ComparisonMeter key={comparison.subject.id} {...comparison} />
+      ))}
+      {comparisons.length === 0 && (
+        <EmptyState icon={CalendarPlus} message={t('plans.calendar.todayEmpty')}>
+          <Button
+            label={t('plans.calendar.planToday')}
+            onPress={() => navigation.navigate('PlanEditor', { date })}
+          />
+        </EmptyState>
+      )}
+    </Card>
+  );
+}

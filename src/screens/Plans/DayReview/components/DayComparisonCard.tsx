@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Caption } from '../../../../components/atoms/Caption';
+import { Card } from '../../../../components/atoms/Card';
+import { DurationFigure } from '../../../../components/atoms/DurationFigure';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { ComparisonMeter } from '../../../../components/organisms/ComparisonMeter';
+import { useToday } from '../../../../context/TodayContext';
+import type { LocalDate } from '../../../../domain/dates/localDate';
+import { sumComparisons } from '../../../../domain/plans/planComparison';
+import { useDayComparisons } from '../../../../hooks/useDayComparisons';
+import { useFormatters } from '../../../../i18n/formatters';
+
+/** The headline is the studied time, or the planned time if `date` is in the future. */
+export function DayComparisonCard({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const isFuture = date > useToday();
+  const comparisons = useDayComparisons(date);
+  const { plannedMinutes, actualMinutes } = sumComparisons(comparisons);
+
+  return (
+    <Card isRaised>
+      <Stack>
+        <Caption>{t(isFuture ? 'plans.review.planned' : 'plans.review.studied')}</Caption>
+        <Row wrap align="baseline" style={styles.headline}>
+          <DurationFigure minutes={isFuture ? plannedMinutes : actualMinutes} />
+          {!isFuture && plannedMinutes > 0 && (
+            <Caption>{t('plans.ofPlanned', { planned: formatDuration(plannedMinutes) })}</Caption>
+          )}
+        </Row>
+      </Stack>
+      {comparisons.map(comparison => (
+        <ComparisonMeter key={comparison.subject.id} {...comparison} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { rowGap: 0 } });

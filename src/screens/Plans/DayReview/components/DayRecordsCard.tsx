@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/atoms/Button';
+import { Card } from '../../../../components/atoms/Card';
+import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { DividedList } from '../../../../components/molecules/DividedList';
+import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { RecordRow } from '../../../../components/organisms/RecordRow';
+import { useAppData } from '../../../../context/StoreContext';
+import { findById } from '../../../../domain/collections/entity';
+import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
+import type { LocalDate } from '../../../../domain/dates/localDate';
+import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { DayTimeline } from './DayTimeline';
+
+export function DayRecordsCard({ date }: { date: LocalDate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useAppData(data => data.records);
+  const books = useAppData(data => data.books);
+  const getSubject = useSubjectLookup();
+  const dayRecords = sortRecordsByStart(listItemsOnDate(records, date));
+
+  return (
+    <Card gap="sm">
+      <CardHeader title={t('plans.review.timeline')} />
+      <DayTimeline date={date} records={dayRecords} />
+      {dayRecords.length > 0 ? (
+        <DividedList>
+          {dayRecords.map(record => (
+            <RecordRow
+              key={record.id}
+              record={record}
+              subject={getSubject(record.subjectId)}
+              book={findById(books, record.bookId)}
+              onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
+            />
+          ))}
+        </DividedList>
+      ) : (
+        <EmptyState icon={NotebookPen} message={t('plans.review.noRecords')} />
+      )}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('plans.review.addRecord')}
+        onPress={() => navigation.navigate('RecordEditor', { prefill: { date } })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../../components/molecules/RowGroup';
+import { SwitchRow } from '../../../../components/molecules/SwitchRow';
+import { SelectRow } from '../../../../components/organisms/SelectRow';
+import type { PlanFormInput } from '../../../../domain/plans/planForm';
+import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
+import { useFormatters } from '../../../../i18n/formatters';
+
+const OFFSETS_MINUTES = [0, 5, 10, 15, 30, 60, 120];
+const DEFAULT_OFFSET_MINUTES = 10;
+
+export function ReminderSection() {
+  const { t } = useTranslation('translation', { keyPrefix: 'plans.editor' });
+  const { formatDuration } = useFormatters();
+  const navigation = useNavigation();
+  const isPlus = useIsPlusActive();
+  const { control, clearErrors } = useFormContext<PlanFormInput>();
+  const { value, onChange } = useFieldProps(control, 'reminderOffsetMin');
+  const isEnabled = value !== null;
+
+  async function handleSwitchChange(shouldEnable: boolean) {
+    if (!shouldEnable) {
+      onChange(null);
+      clearErrors('startTime');
+    } else if (!isPlus) {
+      navigation.navigate('Purchase');
+    } else {
+      onChange(DEFAULT_OFFSET_MINUTES);
+    }
+  }
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={Bell}
+        label={t('reminder')}
+        description={isPlus ? undefined : t(isEnabled ? 'reminderPaused' : 'needsPlus')}
+        value={isEnabled}
+        onChange={handleSwitchChange}
+      />
+      {isEnabled && (
+        <SelectRow
+          icon={AlarmClock}
+          label={t('reminderOffset')}
+          options={OFFSETS_MINUTES.map(minutes => ({
+            value: minutes,
+            label:
+              minutes === 0
+                ? t('atStart')
+                : t('beforeStart', { duration: formatDuration(minutes) }),
+          }))}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </RowGroup>
+  );
+}

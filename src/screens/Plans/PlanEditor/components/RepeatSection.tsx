@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Stack } from '../../../../components/atoms/Stack';
+import { RowGroup } from '../../../../components/molecules/RowGroup';
+import { SegmentedControl } from '../../../../components/molecules/SegmentedControl';
+import { SwitchRow } from '../../../../components/molecules/SwitchRow';
+import { DateRow } from '../../../../components/organisms/DateRow';
+import { WeekdayPicker } from '../../../../components/organisms/WeekdayPicker';
+import { getWeekday } from '../../../../domain/dates/localDate';
+import { recurrenceSchema, type Recurrence } from '../../../../domain/plans/plan';
+import type { PlanFormInput } from '../../../../domain/plans/planForm';
+import { useCalendarProps } from '../../../../hooks/useCalendarProps';
+import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
+import { spacing } from '../../../../theme';
+
+export function RepeatSection() {
+  const { t } = useTranslation('translation', { keyPrefix: 'plans.editor' });
+  const navigation = useNavigation();
+  const isPlus = useIsPlusActive();
+  const calendarProps = useCalendarProps();
+  const { control, clearErrors } = useFormContext<PlanFormInput>();
+  const date = useWatch({ control, name: 'date' });
+  const repeatField = useFieldProps(control, 'isRepeating');
+  const ruleField = useFieldProps(control, 'rule');
+  const weekdaysField = useFieldProps(control, 'weekdays');
+  const untilField = useFieldProps(control, 'untilDate');
+
+  // The form revalidates only the edited field, and this error also depends on `date`.
+  useEffect(() => clearErrors('untilDate'), [date, clearErrors]);
+
+  function handleRepeatChange(isRepeating: boolean) {
+    if (isPlus || !isRepeating) {
+      repeatField.onChange(isRepeating);
+    } else {
+      navigation.navigate('Purchase');
+    }
+  }
+
+  function handleRuleChange(rule: Recurrence['rule']) {
+    ruleField.onChange(rule);
+    if (weekdaysField.value.length === 0) {
+      weekdaysField.onChange([getWeekday(date)]);
+    }
+  }
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={Repeat}
+        label={t('repeat')}
+        description={isPlus ? undefined : t('needsPlus')}
+        value={repeatField.value}
+        onChange={handleRepeatChange}
+      />
+      {repeatField.value && (
+        <Stack gap="md" style={styles.rule}>
+          <SegmentedControl
+            label={t('frequency')}
+            options={recurrenceSchema.shape.rule.options.map(value => ({
+              value,
+              label: t(`rules.${value}`),
+            }))}
+            value={ruleField.value}
+            onChange={handleRuleChange}
+          />
+          {ruleField.value === 'weekly' && (
+            <WeekdayPicker
+              label={t('weekdays')}
+              weekStartsOn={calendarProps.weekStartsOn}
+              {...weekdaysField}
+            />
+          )}
+        </Stack>
+      )}
+      {repeatField.value && (
+        <DateRow
+          label={t('until')}
+          minDate={date}
+          onClear={() => untilField.onChange(null)}
+          {...calendarProps}
+          {...untilField}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ rule: { paddingVertical: spacing.md } });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,6 +11,8 @@ interface ButtonProps extends TouchableProps {
   variant?: ButtonVariant;
   size?: 'regular' | 'large';
   icon?: LucideIcon;
+  /** Replaces the icon with a spinner. */
+  isBusy?: boolean;
 }
 
 export function Button({
@@ -18,6 +20,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  isBusy,
   style,
   ...props
 }: ButtonProps) {
@@ -28,6 +31,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
       style={[
         styles.button,
         isLarge && styles.large,
@@ -36,7 +40,8 @@ export function Button({
       ]}
       {...props}
     >
-      {icon && <Icon source={icon} color={foreground} size={18} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isBusy && <Icon source={icon} color={foreground} size={18} />}
       <Text preset={isLarge ? 'heading' : 'bodyStrong'} color={foreground} align="center">
         {label}
       </Text>

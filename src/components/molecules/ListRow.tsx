@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../theme';
 import { FieldError } from '../atoms/FieldError';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
@@ -15,14 +15,25 @@ interface ListRowProps extends RowLabelProps {
   value?: string;
   error?: string;
   disabled?: boolean;
+  /** Replaces the chevron with a spinner. */
+  isBusy?: boolean;
   onPress(): void;
   /** Replaces the chevron with a button that clears the value. */
   onClear?(): void;
 }
 
 /** A row that opens a screen or a picker. Its accessibility label is `<label>, <value>`. */
-export function ListRow({ value, error, disabled, onPress, onClear, ...labelProps }: ListRowProps) {
+export function ListRow({
+  value,
+  error,
+  disabled,
+  isBusy,
+  onPress,
+  onClear,
+  ...labelProps
+}: ListRowProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { label } = labelProps;
 
   return (
@@ -31,6 +42,7 @@ export function ListRow({ value, error, disabled, onPress, onClear, ...labelProp
         <Touchable
           aria-label={value ? t('common.labelledValue', { label, value }) : label}
           accessibilityHint={labelProps.description}
+          aria-busy={isBusy}
           disabled={disabled}
           onPress={onPress}
           style={styles.target}
@@ -41,7 +53,8 @@ export function ListRow({ value, error, disabled, onPress, onClear, ...labelProp
                 {value}
               </Text>
             ) : null}
-            {!onClear && <Icon source={ChevronRight} color="textSecondary" size={18} />}
+            {isBusy && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
+            {!onClear && !isBusy && <Icon source={ChevronRight} color="textSecondary" size={18} />}
           </RowContent>
         </Touchable>
         {onClear && (

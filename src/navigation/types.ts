@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateRange } from '../domain/dates/dateRange';
 import type { LocalDate } from '../domain/dates/localDate';
 import type { RecordPrefill } from '../domain/records/recordForm';
+import type { TestType } from '../domain/scores/score';
 
 export type TabParamList = {
   Home: undefined;
@@ -25,7 +26,8 @@ export type StackParamList = {
   BookDetail: { bookId: string };
   BookQuotaDays: { bookId: string; passId: string };
   DayReview: { date: LocalDate };
-  SubjectTrend: { subjectId: string };
+  /** A null `testType` shows all types. */
+  SubjectTrend: { subjectId: string; testType: TestType | null };
   Legal: { page: 'terms' | 'privacy' };
   Export: undefined;
   Restore: undefined;
@@ -34,7 +36,8 @@ export type StackParamList = {
   BookEditor: { bookId: string; startsNewPass?: boolean } | undefined;
   LogProgress: { bookId: string; date?: LocalDate };
   PlanEditor: { date: LocalDate; planId?: string };
-  TestEditor: { testId: string } | undefined;
+  /** Edits `testId`, or creates a test of `testType` (default: the type of the newest test). */
+  TestEditor: { testId?: string; testType?: TestType | null };
   Purchase: undefined;
 };
 

@@ -48,6 +48,7 @@ export const common = {
     year: 'YYYY',
     monthYear: 'MMMM YYYY',
     monthDay: 'MMM D',
+    monthDayShort: 'MMM D',
     monthDayYear: 'MMM D, YYYY',
     weekdayMonthDay: 'ddd, MMM D',
     weekdayMonthDayYear: 'ddd, MMM D, YYYY',

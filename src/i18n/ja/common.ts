@@ -55,6 +55,7 @@ export const common: Translation<typeof en.common> = {
     year: 'YYYY年',
     monthYear: 'YYYY年M月',
     monthDay: 'M月D日',
+    monthDayShort: 'M/D',
     monthDayYear: 'YYYY年M月D日',
     weekdayMonthDay: 'M月D日(ddd)',
     weekdayMonthDayYear: 'YYYY年M月D日(ddd)',

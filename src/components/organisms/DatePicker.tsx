@@ -31,6 +31,14 @@ export function DatePicker({
   const styles = useStyles();
   const [visibleDate, setVisibleDate] = useState(value ?? today);
   const month = getMonth(visibleDate);
+  const hasPrevious = month > getMonth(minDate);
+  const hasNext = month < getMonth(maxDate);
+
+  function stepMonth(offset: -1 | 1) {
+    if (offset === -1 ? hasPrevious : hasNext) {
+      setVisibleDate(addMonths(visibleDate, offset));
+    }
+  }
 
   const renderDay = (date: LocalDate) => (
     <Touchable
@@ -57,11 +65,16 @@ export function DatePicker({
         title={formatDate(visibleDate, 'monthYear')}
         previousLabel={t('common.previousMonth')}
         nextLabel={t('common.nextMonth')}
-        hasPrevious={month > getMonth(minDate)}
-        hasNext={month < getMonth(maxDate)}
-        onStep={offset => setVisibleDate(addMonths(visibleDate, offset))}
+        hasPrevious={hasPrevious}
+        hasNext={hasNext}
+        onStep={stepMonth}
       />
-      <MonthGrid month={month} weekStartsOn={weekStartsOn} renderDay={renderDay} />
+      <MonthGrid
+        month={month}
+        weekStartsOn={weekStartsOn}
+        renderDay={renderDay}
+        onStep={stepMonth}
+      />
     </Stack>
   );
 }

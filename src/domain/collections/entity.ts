@@ -19,6 +19,11 @@ export function findById<T extends Entity>(
   return list.find(entity => entity.id === id);
 }
 
+/** The key type includes null, so that an optional reference can be looked up as it is. */
+export function indexById<T extends Entity>(list: readonly T[]): ReadonlyMap<string | null, T> {
+  return new Map(list.map(entity => [entity.id, entity]));
+}
+
 /** Replaces the element with the id of `entity` at its index, or appends `entity`. */
 export function upsertById<T extends Entity>(list: readonly T[], entity: T): T[] {
   return findById(list, entity.id)

@@ -25,6 +25,11 @@ function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps
       value: toPickerDate(initialTime),
       onValueChange: (_event, date) => handleConfirm(toLocalTime(date.getTime())),
       onDismiss: () => handleCancel(),
+      // Without `onError` the library discards the error, and this component would stay mounted.
+      onError: error => {
+        console.warn('DateTimePickerAndroid.open failed', error);
+        handleCancel();
+      },
     });
   }, [initialTime]);
 
@@ -42,6 +47,8 @@ function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerPro
         <DateTimePicker
           mode="time"
           display="spinner"
+          // iOS has no `is24Hour`. The wheels of a 24-hour locale show only digits.
+          locale="en-GB"
           themeVariant={isDark ? 'dark' : 'light'}
           value={toPickerDate(time)}
           onValueChange={(_event, date) => setTime(toLocalTime(date.getTime()))}

@@ -1,0 +1,25 @@
+import { version } from '../../package.json';
+import { LANGUAGES } from '../../src/i18n';
+import { findMatches, hasProjectFile } from './projectFiles';
+
+const BUILD_FILE = 'android/app/build.gradle';
+const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+
+it.each(findMatches('src/theme/fonts.ts', /'(BricolageGrotesque-\w+)'/g))(
+  'bundles the font %s',
+  fontFamily => {
+    const [assetDirectory] = findMatches(BUILD_FILE, /assets\.srcDirs \+= \["(.+)"\]/g);
+
+    expect(hasProjectFile(`android/app/${assetDirectory}/fonts/${fontFamily}.ttf`)).toBe(true);
+  },
+);
+
+it("lists the app's languages in the locale configuration", () => {
+  const locales = findMatches(`${RESOURCE_DIRECTORY}/xml/locales_config.xml`, /:name="(.+)"/g);
+
+  expect(locales).toEqual(LANGUAGES);
+});
+
+it('has the version of package.json', () => {
+  expect(findMatches(BUILD_FILE, /versionName "(.+)"/g)).toEqual([version]);
+});

@@ -1,6 +1,8 @@
 import { generateDataSet } from '../../dev/data';
 import { buildStudyRecord, TODAY } from '../../test/builders';
+import { captureWarnings } from '../../test/captureWarnings';
 import { createFakeStorage } from '../../test/fakes/fakeStorage';
+import { EMPTY_APP_DATA } from '../domain/appData';
 import { listAllItems, upsertItem } from '../domain/collections/monthlyLists';
 import { openRepository } from './appDataRepository';
 import { encodeValue } from './storedValue';
@@ -83,4 +85,42 @@ it('quarantines corrupted text with the first write that succeeds', async () => 
   await saveData(initialData);
 
   expect(listQuarantinedTexts(storage)).toEqual([CORRUPTED_TEXT]);
+});
+
+describe('replaceData', () => {
+  async function openWithQuarantinedText() {
+    const storage = createCorruptedStorage();
+    const repository = await openRepository(storage);
+    await repository.saveData(repository.initialData);
+    return { storage, ...repository };
+  }
+
+  it('removes the keys of obsolete months and of quarantined text', async () => {
+    const { storage, replaceData } = await openWithQuarantinedText();
+
+    await replaceData(EMPTY_APP_DATA);
+
+    expect([...storage.values.keys()].filter(key => key.includes('/'))).toEqual([]);
+  });
+
+  it('leaves those keys empty if their removal fails', async () => {
+    captureWarnings();
+    const { storage, replaceData } = await openWithQuarantinedText();
+    storage.removeMany = () => Promise.reject(new Error('removeMany rejected'));
+
+    await replaceData(EMPTY_APP_DATA);
+
+    expect(storage.values.get('records/2027-01')).toBe(encodeValue([]));
+    expect(listQuarantinedTexts(storage)).toEqual([encodeValue([])]);
+  });
+
+  it('discards corrupted text that is not quarantined yet', async () => {
+    const storage = createCorruptedStorage();
+    const { replaceData, saveData } = await openRepository(storage);
+
+    await replaceData(EMPTY_APP_DATA);
+    await saveData(EMPTY_APP_DATA);
+
+    expect([...storage.values.values()]).not.toContain(CORRUPTED_TEXT);
+  });
 });

@@ -4,14 +4,21 @@ import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { decodeAppData, QUARANTINE_PREFIX, toValuesByKey } from './storageLayout';
 import { encodeValue } from './storedValue';
 
+/** Calls of `saveData` and `replaceData` must not overlap. */
 export interface AppDataRepository {
   initialData: AppData;
   corruptedKeys: string[];
-  /**
-   * Writes each key whose value changed since the last successful save, in one transaction.
-   * Calls must not overlap.
-   */
+  /** Writes each key whose value changed since the last successful write, in one transaction. */
   saveData(data: AppData): Promise<void>;
+  /** Overwrites every key, quarantined text included. Rejects only if it changed nothing. */
+  replaceData(data: AppData): Promise<void>;
+}
+
+/** A key that `values` lacks is emptied, because a removal cannot join a `setMany` transaction. */
+function encodeEntries(keys: string[], values: Map<string, unknown>): Record<string, string> {
+  return Object.fromEntries(
+    keys.map(key => [key, encodeValue(values.has(key) ? values.get(key) : [])]),
+  );
 }
 
 /**
@@ -32,13 +39,10 @@ export async function openRepository(storage: KeyValueStorage): Promise<AppDataR
 
   async function saveData(data: AppData): Promise<void> {
     const values = toValuesByKey(data);
-    const entries = { ...quarantineEntries };
-    for (const key of new Set([...savedValues.keys(), ...values.keys()])) {
-      if (values.get(key) !== savedValues.get(key)) {
-        // An obsolete month is emptied, because a removal cannot join a `setMany` transaction.
-        entries[key] = encodeValue(values.has(key) ? values.get(key) : []);
-      }
-    }
+    const changedKeys = [...new Set([...savedValues.keys(), ...values.keys()])].filter(
+      key => values.get(key) !== savedValues.get(key),
+    );
+    const entries = { ...quarantineEntries, ...encodeEntries(changedKeys, values) };
     if (Object.keys(entries).length > 0) {
       await storage.setMany(entries);
     }
@@ -46,5 +50,15 @@ export async function openRepository(storage: KeyValueStorage): Promise<AppDataR
     quarantineEntries = {};
   }
 
-  return { initialData, corruptedKeys: [...corruptedTextByKey.keys()], saveData };
+  async function replaceData(data: AppData): Promise<void> {
+    const values = toValuesByKey(data);
+    const obsoleteKeys = (await storage.getAllKeys()).filter(key => !values.has(key));
+    await storage.setMany(encodeEntries([...values.keys(), ...obsoleteKeys], values));
+    savedValues = values;
+    quarantineEntries = {};
+    // The keys are already empty, so the replacement is complete even if they remain.
+    await storage.removeMany(obsoleteKeys).catch(error => console.warn('removeMany failed', error));
+  }
+
+  return { initialData, corruptedKeys: [...corruptedTextByKey.keys()], saveData, replaceData };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-
-export const SCHEMA_VERSION = 1;
+import { parseJson } from '../domain/input/jsonInput';
+import { SCHEMA_VERSION } from '../domain/schemaVersion';
 
 const envelopeSchema = z.object({ schemaVersion: z.int().min(1), data: z.unknown().optional() });
 
@@ -18,14 +18,6 @@ export interface DecodeResult<T> {
 
 export function encodeValue(data: unknown): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /**

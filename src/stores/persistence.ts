@@ -9,6 +9,11 @@ export interface Persistence {
   corruptedKeys: readonly string[];
   /** Writes all unsaved changes. Never rejects: a failure sets `hasSaveFailed`. */
   saveChanges(): Promise<void>;
+  /**
+   * Writes the result of `getReplacement` over all stored data, and only then sets the state. If it
+   * rejects, storage and the state are unchanged.
+   */
+  replaceData(getReplacement: (current: AppData) => AppData): Promise<void>;
 }
 
 /**
@@ -32,9 +37,19 @@ export function startPersistence(
     }
   }
 
+  function replaceData(getReplacement: (current: AppData) => AppData): Promise<void> {
+    return enqueueWrite(async () => {
+      const stateBeforeWrite = store.getState();
+      const replacement = getReplacement(stateBeforeWrite);
+      await repository.replaceData(replacement);
+      // A value that `getReplacement` keeps, such as the entitlement, can change during the write.
+      store.setState(state => (state === stateBeforeWrite ? replacement : getReplacement(state)));
+    });
+  }
+
   store.subscribe(saveChanges);
   // Quarantines corrupted values now, so that the next launch does not report them again.
   saveChanges();
 
-  return { status, corruptedKeys: repository.corruptedKeys, saveChanges };
+  return { status, corruptedKeys: repository.corruptedKeys, saveChanges, replaceData };
 }

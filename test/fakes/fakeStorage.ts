@@ -9,6 +9,8 @@ export interface FakeStorage extends KeyValueStorage {
   writes: Record<string, string>[];
   shouldFailReads: boolean;
   shouldFailWrites: boolean;
+  /** The time that each `setMany` stays pending. */
+  writeDelayMs: number;
 }
 
 export function createFakeStorage(initialValues: Record<string, string> = {}): FakeStorage {
@@ -23,6 +25,7 @@ export function createFakeStorage(initialValues: Record<string, string> = {}): F
     writes: [],
     shouldFailReads: false,
     shouldFailWrites: false,
+    writeDelayMs: 0,
     async getAllKeys() {
       throwIfEnabled('shouldFailReads');
       return [...storage.values.keys()];
@@ -32,6 +35,9 @@ export function createFakeStorage(initialValues: Record<string, string> = {}): F
       return Object.fromEntries(keys.map(key => [key, storage.values.get(key) ?? null]));
     },
     async setMany(entries) {
+      if (storage.writeDelayMs > 0) {
+        await new Promise(resolve => setTimeout(resolve, storage.writeDelayMs));
+      }
       throwIfEnabled('shouldFailWrites');
       for (const [key, value] of Object.entries(entries)) {
         if (Buffer.byteLength(value) > MAX_VALUE_BYTES) {

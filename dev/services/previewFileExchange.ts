@@ -1,5 +1,28 @@
 import type { FileExchange } from '../../src/services/FileExchange';
 
-export function createPreviewFileExchange() {
-  return {} as FileExchange;
+/** A download stands in for the share sheet, and a file input for the document picker. */
+export function createPreviewFileExchange(): FileExchange {
+  const objectUrls: string[] = [];
+
+  return {
+    async shareFile({ name, mimeType, text }) {
+      const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      objectUrls.push(href);
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      return 'shared';
+    },
+    async pickFile() {
+      const input = Object.assign(document.createElement('input'), { type: 'file' });
+      await new Promise(resolve => {
+        input.addEventListener('change', resolve);
+        input.addEventListener('cancel', resolve);
+        input.click();
+      });
+      const file = input.files?.[0];
+      return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
+    },
+    async deleteTemporaryFiles() {
+      objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+    },
+  };
 }

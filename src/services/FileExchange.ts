@@ -1,1 +1,25 @@
-export interface FileExchange {}
+export interface TextFile {
+  /** A bare ASCII file name, with its extension. */
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+/** `unknown`: the platform does not distinguish a completed share from a cancelled one. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
+
+export interface PickedFile {
+  sizeBytes: number;
+  /** Decodes the file as UTF-8. Call it at most once. */
+  readText(): Promise<string>;
+}
+
+/** Passes files out of the app through the share sheet, and into it through the document picker. */
+export interface FileExchange {
+  /** Writes `file` as UTF-8 to a temporary directory, and opens the share sheet for it. */
+  shareFile(file: TextFile): Promise<ShareOutcome>;
+  /** Resolves to null if the picker is cancelled. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Deletes the app's own copies of shared and picked files. */
+  deleteTemporaryFiles(): Promise<void>;
+}

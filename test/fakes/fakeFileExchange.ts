@@ -1,3 +1,40 @@
-export function createFakeFileExchange() {
-  return {};
+import type {
+  FileExchange,
+  PickedFile,
+  ShareOutcome,
+  TextFile,
+} from '../../src/services/FileExchange';
+
+export interface FakeFileExchange extends FileExchange {
+  /** The files passed to `shareFile` and not deleted since, oldest first. */
+  temporaryFiles: TextFile[];
+  shareOutcome: ShareOutcome;
+  /** The result of `pickFile`; null cancels the picker. */
+  pickedFile: PickedFile | null;
+  shouldFailWrites: boolean;
+}
+
+export function buildPickedFile(text: string): PickedFile {
+  return { sizeBytes: Buffer.byteLength(text), readText: async () => text };
+}
+
+export function createFakeFileExchange(): FakeFileExchange {
+  const fileExchange: FakeFileExchange = {
+    temporaryFiles: [],
+    shareOutcome: 'shared',
+    pickedFile: null,
+    shouldFailWrites: false,
+    async shareFile(file) {
+      if (fileExchange.shouldFailWrites) {
+        throw new Error('shareFile rejected because shouldFailWrites is true');
+      }
+      fileExchange.temporaryFiles.push(file);
+      return fileExchange.shareOutcome;
+    },
+    pickFile: async () => fileExchange.pickedFile,
+    async deleteTemporaryFiles() {
+      fileExchange.temporaryFiles = [];
+    },
+  };
+  return fileExchange;
 }

@@ -1,3 +1,4 @@
+import { findById } from '../domain/collections/entity';
 import { upsertItem } from '../domain/collections/monthlyLists';
 import type { Plan } from '../domain/plans/plan';
 import { editPlan, removePlan } from '../domain/plans/planEdits';
@@ -28,7 +29,10 @@ export function updatePlan(store: AppStore, plan: Plan, changes: Partial<Plan>):
   store.setState(data => editPlan(data, plan, changes));
 }
 
-/** `scope` applies only if `plan` belongs to a series. */
+/**
+ * `scope` applies only if `plan` belongs to a series. A null `recurrence` with the scope `future`
+ * ends the series and leaves `plan` as a single plan.
+ */
 export function savePlanEdit(
   store: AppStore,
   plan: Plan,
@@ -37,12 +41,19 @@ export function savePlanEdit(
 ): void {
   const editedPlan = { ...plan, ...planFields };
   store.setState(data => {
-    if (plan.seriesId === null && recurrence) {
-      return convertToSeries(data, plan, editedPlan, recurrence);
+    const series = findById(data.planSeries, plan.seriesId);
+    if (!series) {
+      const editedData = editPlan(data, plan, planFields);
+      return recurrence ? convertToSeries(editedData, editedPlan, recurrence) : editedData;
     }
-    return scope === 'future'
-      ? editFutureOccurrences(data, plan, editedPlan, recurrence)
-      : editPlan(data, plan, editedPlan);
+    if (scope === 'single') {
+      return editPlan(data, plan, planFields);
+    }
+    if (recurrence) {
+      return editFutureOccurrences(data, plan, editedPlan, recurrence);
+    }
+    const detachedData = editPlan(data, plan, { ...planFields, seriesId: null });
+    return removeOccurrences(detachedData, series.id, plan.date);
   });
 }
 

@@ -50,7 +50,7 @@ function useSwipeHandlers(onStep: MonthGridProps['onStep']) {
         Math.abs(dx) > SWIPE_START_DISTANCE && Math.abs(dx) > Math.abs(dy),
       onPanResponderRelease: (_event, { dx }) => {
         if (Math.abs(dx) > SWIPE_END_DISTANCE) {
-          onStepRef.current?.(dx < 0 ? 1 : -1);
+          onStepRef.current(dx < 0 ? 1 : -1);
         }
       },
     }),
@@ -63,7 +63,7 @@ interface MonthGridProps {
   weekStartsOn: Weekday;
   renderDay: DayRenderer;
   /** Called for a swipe to the previous (-1) or next (1) month. */
-  onStep?(offset: -1 | 1): void;
+  onStep(offset: -1 | 1): void;
 }
 
 export function MonthGrid({ month, weekStartsOn, renderDay, onStep }: MonthGridProps) {

@@ -32,8 +32,8 @@ function clampRange(range: DateRange, { startDate, untilDate }: SeriesVersion): 
   };
 }
 
-function includesWeekday(version: SeriesVersion, weekday: Weekday): boolean {
-  return version.rule === 'daily' || version.weekdays.includes(weekday);
+export function includesWeekday({ rule, weekdays }: Recurrence, weekday: Weekday): boolean {
+  return rule === 'daily' || weekdays.includes(weekday);
 }
 
 export function listOccurrences(series: PlanSeries, range: DateRange): PlanOccurrence[] {

@@ -7,7 +7,7 @@ import { addException } from './planSeries';
 import { listPlans, type PlanData } from './planStatus';
 
 /** Stores a generated occurrence as a `Plan` and an exception. A stored `plan` changes nothing. */
-function materializePlan(data: PlanData, plan: Plan): PlanData {
+export function materializePlan(data: PlanData, plan: Plan): PlanData {
   if (findById(listItemsOnDate(data.plans, plan.date), plan.id)) {
     return data;
   }
@@ -20,10 +20,15 @@ function materializePlan(data: PlanData, plan: Plan): PlanData {
   };
 }
 
-function unlinkRecords({ records }: PlanData, plan: Plan): PlanData['records'] {
-  return listItemsOnDate(records, plan.date)
-    .filter(record => record.planId === plan.id)
-    .reduce((lists, record) => upsertItem(lists, { ...record, planId: null }), records);
+export function listLinkedRecords({ records }: PlanData, plan: Plan): StudyRecord[] {
+  return listItemsOnDate(records, plan.date).filter(record => record.planId === plan.id);
+}
+
+function unlinkRecords(data: PlanData, plan: Plan): PlanData['records'] {
+  return listLinkedRecords(data, plan).reduce(
+    (records, record) => upsertItem(records, { ...record, planId: null }),
+    data.records,
+  );
 }
 
 /** Applies `changes` to `plan` alone. A new date or subject unlinks its records. */

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { createId } from '../collections/entity';
-import type { LocalDate } from '../dates/localDate';
+import { getWeekday, type LocalDate } from '../dates/localDate';
 import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
+import { includesWeekday } from './occurrences';
 import { getPlanTemplate, planSchema, recurrenceSchema, type Plan, type Recurrence } from './plan';
 
 const DEFAULT_PLANNED_MINUTES = 60;
@@ -29,8 +30,8 @@ function isSameRecurrence(first: Recurrence | null, second: Recurrence | null): 
   );
 }
 
-function endsBefore(recurrence: Recurrence | null, date: LocalDate): boolean {
-  return (recurrence?.untilDate ?? date) < date;
+function endsBefore({ untilDate }: Recurrence, date: LocalDate): boolean {
+  return untilDate !== null && untilDate < date;
 }
 
 /** `storedRecurrence` is null unless the form edits an occurrence. */
@@ -106,7 +107,7 @@ export function toPlanFormInput(plan: Plan, recurrence: Recurrence | null): Plan
 
 /**
  * Returns the scopes in which `values` can be saved: a new rule cannot apply to one occurrence,
- * and no series can start after its `untilDate`.
+ * and a date outside the rule cannot apply to the later ones.
  */
 export function listEditScopes(
   storedRecurrence: Recurrence,
@@ -115,5 +116,8 @@ export function listEditScopes(
   if (!isSameRecurrence(storedRecurrence, recurrence)) {
     return ['future'];
   }
-  return endsBefore(recurrence, planFields.date) ? ['single'] : ['single', 'future'];
+  const isCoveredByRule =
+    includesWeekday(storedRecurrence, getWeekday(planFields.date)) &&
+    !endsBefore(storedRecurrence, planFields.date);
+  return isCoveredByRule ? ['single', 'future'] : ['single'];
 }

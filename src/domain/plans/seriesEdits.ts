@@ -3,13 +3,28 @@ import { createId, findById, removeById, upsertById } from '../collections/entit
 import { listAllItems, removeItem, updateItems } from '../collections/monthlyLists';
 import type { LocalDate } from '../dates/localDate';
 import { getOccurrenceId } from './occurrences';
-import type { Plan, PlanSeries, Recurrence } from './plan';
-import { editPlan } from './planEdits';
+import { getPlanTemplate, type Plan, type PlanSeries, type Recurrence } from './plan';
+import {
+  editPlan,
+  listLinkedRecords,
+  materializePlan,
+  removePlan,
+  upsertLinkedRecord,
+} from './planEdits';
 import { addException, createVersion, endSeriesBefore, listVersionsBefore } from './planSeries';
 import { getPlanStatus, type PlanData } from './planStatus';
 
 function hasLinkedRecords(data: PlanData, plan: Plan): boolean {
   return getPlanStatus(data, plan).linkedMinutes > 0;
+}
+
+function hasProgress(data: PlanData, plan: Plan): boolean {
+  return plan.done || hasLinkedRecords(data, plan);
+}
+
+/** True for an occurrence whose date differs from the one on which it was generated. */
+function isMoved({ id, seriesId, date }: Plan): boolean {
+  return seriesId !== null && id !== getOccurrenceId(seriesId, date);
 }
 
 export function createSeries(plan: Plan, recurrence: Recurrence): PlanSeries {
@@ -21,18 +36,17 @@ export function createSeries(plan: Plan, recurrence: Recurrence): PlanSeries {
   };
 }
 
-/** Starts a series from the single `plan`, which keeps its id, tick and links as the first occurrence. */
-export function convertToSeries(
-  data: PlanData,
-  plan: Plan,
-  editedPlan: Plan,
-  recurrence: Recurrence,
-): PlanData {
-  const series = addException(createSeries(editedPlan, recurrence), editedPlan.date);
-  return {
-    ...editPlan(data, plan, { ...editedPlan, seriesId: series.id }),
-    planSeries: [...data.planSeries, series],
-  };
+/** Replaces the single `plan` by a series. Its tick and links pass to the occurrence on its date. */
+export function convertToSeries(data: PlanData, plan: Plan, recurrence: Recurrence): PlanData {
+  const series = createSeries(plan, recurrence);
+  const convertedData = { ...removePlan(data, plan), planSeries: [...data.planSeries, series] };
+  if (!hasProgress(data, plan)) {
+    return convertedData;
+  }
+  const occurrence = { ...plan, id: getOccurrenceId(series.id, plan.date), seriesId: series.id };
+  return listLinkedRecords(data, plan)
+    .map(record => ({ ...record, planId: occurrence.id }))
+    .reduce(upsertLinkedRecord, materializePlan(convertedData, occurrence));
 }
 
 /**
@@ -62,49 +76,38 @@ export function removeOccurrences(
 }
 
 /**
- * Replaces the occurrence `plan` and the later ones by repeats of `editedPlan`. Later occurrences
- * that were deleted, moved, ticked or linked stay as they are. A null `recurrence` ends the series
- * and leaves `editedPlan` as a single plan.
+ * Replaces the occurrence `plan` and the later ones by repeats of `editedPlan` from its date.
+ * Occurrences that were deleted, moved, ticked or linked are not generated again.
  */
 export function editFutureOccurrences(
   data: PlanData,
   plan: Plan,
   editedPlan: Plan,
-  recurrence: Recurrence | null,
+  recurrence: Recurrence,
 ): PlanData {
-  const seriesId = recurrence ? plan.seriesId : null;
-  const editedData = editPlan(data, plan, { ...editedPlan, seriesId });
+  const editedData = editPlan(data, plan, isMoved(plan) ? editedPlan : getPlanTemplate(editedPlan));
   const series = findById(editedData.planSeries, plan.seriesId);
-  const splitDate = editedPlan.date < plan.date ? editedPlan.date : plan.date;
   if (!series) {
     return editedData;
   }
-  if (!recurrence) {
-    return removeOccurrences(editedData, series.id, splitDate);
-  }
-
-  const isRegenerated = (storedPlan: Plan) =>
-    storedPlan.seriesId === series.id &&
-    storedPlan.date >= splitDate &&
-    storedPlan.id === getOccurrenceId(series.id, storedPlan.date) &&
-    !storedPlan.done &&
-    !hasLinkedRecords(editedData, storedPlan);
-  const regeneratedPlans = listAllItems(editedData.plans).filter(isRegenerated);
-  const regeneratedDates = new Set(regeneratedPlans.map(({ date }) => date));
+  const splitDate = editedPlan.date < plan.date ? editedPlan.date : plan.date;
+  const replacedPlans = listAllItems(editedData.plans)
+    .filter(({ seriesId, date }) => seriesId === series.id && date >= splitDate)
+    .filter(storedPlan => !isMoved(storedPlan) && !hasProgress(editedData, storedPlan));
+  const replacedDates = new Set(replacedPlans.map(({ date }) => date));
   const editedSeries = {
     ...createVersion(editedPlan, recurrence),
     id: series.id,
-    exceptions: series.exceptions.filter(date => !regeneratedDates.has(date)),
+    exceptions: series.exceptions.filter(date => !replacedDates.has(date)),
     earlierVersions: listVersionsBefore(series, splitDate),
   };
-  // A plan that this edit moves is the occurrence of its new date.
-  const isMoved = editedPlan.date !== plan.date && !isRegenerated(editedPlan);
   return {
     records: editedData.records,
-    plans: regeneratedPlans.reduce(removeItem, editedData.plans),
+    plans: replacedPlans.reduce(removeItem, editedData.plans),
     planSeries: upsertById(
       editedData.planSeries,
-      isMoved ? addException(editedSeries, editedPlan.date) : editedSeries,
+      // A moved `plan` stays stored, as the first occurrence of the new version.
+      isMoved(plan) ? addException(editedSeries, editedPlan.date) : editedSeries,
     ),
   };
 }

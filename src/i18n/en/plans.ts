@@ -20,7 +20,7 @@ export const plans = {
     planCount_one: '{{count}} plan',
     planCount_other: '{{count}} plans',
     todayTitle: 'Today: plan vs actual',
-    todayEmpty: 'Plan what to study, then see how the day went.',
+    todayEmpty: 'Make a plan to compare with your study.',
     planToday: 'Plan today',
   },
   review: {

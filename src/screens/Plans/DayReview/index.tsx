@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { PeriodStepper } from '../../../components/molecules/PeriodStepper';
 import { Screen } from '../../../components/templates/Screen';
 import { useToday } from '../../../context/TodayContext';
 import { addDays } from '../../../domain/dates/localDate';
-import { useFormatters } from '../../../i18n/formatters';
 import type { StackScreenProps } from '../../../navigation/types';
 import { DayComparisonCard } from './components/DayComparisonCard';
 import { DayPlansCard } from './components/DayPlansCard';
 import { DayQuotasCard } from './components/DayQuotasCard';
 import { DayRecordsCard } from './components/DayRecordsCard';
+import { DayStepper } from './components/DayStepper';
 
 export function DayReview({ route, navigation }: StackScreenProps<'DayReview'>) {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
   const today = useToday();
   const { date } = route.params;
 
@@ -21,10 +19,8 @@ export function DayReview({ route, navigation }: StackScreenProps<'DayReview'>) 
       title={t('plans.review.title')}
       onBack={navigation.goBack}
       hero={
-        <PeriodStepper
-          title={formatRelativeDate(date, today)}
-          previousLabel={t('plans.review.previousDay')}
-          nextLabel={t('plans.review.nextDay')}
+        <DayStepper
+          date={date}
           onStep={offset => navigation.setParams({ date: addDays(date, offset) })}
         />
       }

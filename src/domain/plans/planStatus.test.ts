@@ -1,0 +1,32 @@
+import { buildAppData, buildStudyRecord, TODAY } from '../../../test/builders';
+import { buildPlan } from '../../../test/builders/plans';
+import { getPlanStatus, listPlanStatuses } from './planStatus';
+
+describe('getPlanStatus', () => {
+  it.each([
+    { minutes: 59, planId: 'plan', expected: false },
+    { minutes: 60, planId: 'plan', expected: true },
+    { minutes: 60, planId: null, expected: false },
+  ])(
+    'has isDone $expected for $minutes of 60 minutes with planId $planId',
+    ({ expected, ...record }) => {
+      const data = buildAppData({ records: [buildStudyRecord(record)] });
+
+      expect(getPlanStatus(data, buildPlan({ id: 'plan' })).isDone).toBe(expected);
+    },
+  );
+});
+
+describe('listPlanStatuses', () => {
+  it('sorts a time before dayStartHour after the evening, and an untimed plan last', () => {
+    const plans = [null, '01:00', '22:00', '06:00'].map(startTime => buildPlan({ startTime }));
+
+    const statuses = listPlanStatuses(
+      buildAppData({ plans }),
+      { startDate: TODAY, endDate: TODAY },
+      4,
+    );
+
+    expect(statuses.map(({ plan }) => plan.startTime)).toEqual(['06:00', '22:00', '01:00', null]);
+  });
+});

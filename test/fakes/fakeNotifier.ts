@@ -14,7 +14,6 @@ export function createFakeNotifier() {
   const delivered = [];
   const permissionAnswers = createEmitter();
   const presses = createEmitter();
-  let launchTopic = null;
 
   function deliverDueNotifications() {
     for (const [id, { notification, deliverAtMs }] of pendingById) {
@@ -32,6 +31,8 @@ export function createFakeNotifier() {
     canScheduleExactly: true,
     supportsVibrationPatterns: false,
     shouldFailScheduling: false,
+    /** The topic of the press that launches the app. */
+    launchTopic: null,
 
     listPending() {
       deliverDueNotifications();
@@ -43,11 +44,7 @@ export function createFakeNotifier() {
       deliverDueNotifications();
       return delivered;
     },
-    /** While the app is not running, this is the press that launches it. */
-    pressNotification(topic) {
-      launchTopic = presses.hasListeners() ? null : topic;
-      presses.emitEvent(topic);
-    },
+    pressNotification: presses.emitEvent,
 
     getStatus: async () => ({
       permission: notifier.permission,
@@ -98,10 +95,11 @@ export function createFakeNotifier() {
     },
 
     subscribeToPress(listener) {
-      if (launchTopic) {
-        Promise.resolve(launchTopic).then(notifier.pressNotification);
+      const unsubscribe = presses.addListener(listener);
+      if (notifier.launchTopic) {
+        listener(notifier.launchTopic);
       }
-      return presses.addListener(listener);
+      return unsubscribe;
     },
   };
   return notifier;

@@ -1,19 +1,14 @@
 import notifee, {
   AndroidNotificationSetting,
   AuthorizationStatus,
-  EventType,
-  type Event,
-  type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import {
-  notificationTopicSchema,
-  type NotificationTopic,
-} from '../../domain/reminders/notificationTopic';
 import type { AlertOptions, LocalNotification, Notifier, NotifierStatus } from '../Notifier';
 import { createEmitter } from '../emitter';
+import { createDeviceLifecycle } from './deviceLifecycle';
 import { buildChannel, buildNotification, buildTrigger } from './notifeePayloads';
+import { createAndroidPressSubscriber, createIosPressSubscriber } from './notifeePresses';
 
 function toStatus({ authorizationStatus, android }: NotificationSettings): NotifierStatus {
   return {
@@ -32,37 +27,6 @@ async function prepareNotification(notification: LocalNotification, options: Ale
   const channel = buildChannel(notification, options);
   await notifee.createChannel(channel);
   return buildNotification(notification, options, channel.id);
-}
-
-/** Listens from launch, and holds a press that arrives before the navigator has subscribed. */
-function createPressSubscriber(): Notifier['subscribeToPress'] {
-  const presses = createEmitter<NotificationTopic>();
-  let unreportedNotification: Notification | undefined;
-
-  function reportPress(notification: Notification | undefined) {
-    unreportedNotification = presses.hasListeners() ? undefined : notification;
-    const topic = notificationTopicSchema.safeParse(notification?.data).data;
-    if (topic) {
-      presses.emitEvent(topic);
-    }
-  }
-
-  async function handleEvent({ type, detail }: Event) {
-    if (type === EventType.PRESS) {
-      reportPress(detail.notification);
-    }
-  }
-
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(handleEvent);
-
-  return listener => {
-    // The press that launched the app is the initial notification on Android, and an event on iOS.
-    notifee
-      .getInitialNotification()
-      .then(initial => reportPress(initial?.notification ?? unreportedNotification));
-    return presses.addListener(listener);
-  };
 }
 
 export function createDeviceNotifier(): Notifier {
@@ -99,6 +63,8 @@ export function createDeviceNotifier(): Notifier {
     cancelNotification: id => notifee.cancelTriggerNotification(id),
     cancelAllNotifications: () => notifee.cancelTriggerNotifications(),
 
-    subscribeToPress: createPressSubscriber(),
+    subscribeToPress: isAndroid
+      ? createAndroidPressSubscriber(createDeviceLifecycle())
+      : createIosPressSubscriber(),
   };
 }

@@ -8,6 +8,7 @@ import {
   type Notification,
   type TimestampTrigger,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { MS_PER_MINUTE } from '../../domain/dates/localTime';
 import { VIBRATION_TIMINGS } from '../../domain/timer/vibrationPattern';
 import { i18n } from '../../i18n';
@@ -49,6 +50,11 @@ export function buildChannel(
   };
 }
 
+/** On Android, Notifee parses the title and the body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
+
 export function buildNotification(
   { id, title, body, topic }: LocalNotification,
   { isVibrationOnly }: AlertOptions,
@@ -57,8 +63,8 @@ export function buildNotification(
   const isTimerAlert = topic.kind === 'timer';
   return {
     id,
-    title,
-    body,
+    title: escapeText(title),
+    body: escapeText(body),
     data: topic,
     android: {
       channelId,

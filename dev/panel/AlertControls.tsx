@@ -1,5 +1,30 @@
-import type { PanelProps } from './controls';
+import { useStore } from 'zustand';
+import { alertLog } from '../services/alertLog';
+import { PanelSection, PanelToggle, type PanelProps } from './controls';
 
-export function AlertControls(_props: PanelProps) {
-  return null;
+export function AlertControls({ services: { notifier } }: PanelProps) {
+  const { entries } = useStore(alertLog);
+
+  return (
+    <PanelSection title="Notifications and vibration">
+      <PanelToggle
+        label="Deny notifications"
+        initialValue={false}
+        onChange={isDenied =>
+          notifier.updateStatus({ permission: isDenied ? 'denied' : 'granted' })
+        }
+      />
+      <PanelToggle
+        label="Deny exact alarms"
+        initialValue={false}
+        onChange={isDenied => notifier.updateStatus({ canScheduleExactly: !isDenied })}
+      />
+      {entries.length === 0 && <small>Notifications and vibrations appear here.</small>}
+      {entries.map(({ id, text, onPress }) => (
+        <small key={id}>
+          {text} {onPress && <button onClick={onPress}>Open</button>}
+        </small>
+      ))}
+    </PanelSection>
+  );
 }

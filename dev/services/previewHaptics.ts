@@ -1,5 +1,6 @@
 import type { Haptics } from '../../src/services/Haptics';
+import { logAlert } from './alertLog';
 
-export function createPreviewHaptics() {
-  return {} as Haptics;
+export function createPreviewHaptics(): Haptics {
+  return { playPattern: pattern => logAlert(`Vibration: ${pattern}`) };
 }

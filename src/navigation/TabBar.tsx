@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/atoms/Icon';
 import { Text } from '../components/atoms/Text';
 import { Touchable } from '../components/atoms/Touchable';
+import { useAppData } from '../context/StoreContext';
 import {
   createThemedStyles,
   LIMITED_FONT_SCALE,
@@ -12,6 +13,7 @@ import {
   shadows,
   spacing,
 } from '../theme';
+import { RunningTimerBar } from './RunningTimerBar';
 import { TABS } from './tabs';
 
 /** Below this window width, the selected tab has room for its label but not for its icon. */
@@ -21,9 +23,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < ICON_AND_LABEL_MIN_WIDTH;
+  const session = useAppData(data => data.timerSession);
+  const isTimerTab = TABS[state.index]?.name === 'Timer';
 
   return (
-    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <View
+      style={[
+        styles.container,
+        isTimerTab && styles.navyContainer,
+        { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+      ]}
+    >
+      {session && !isTimerTab && (
+        <RunningTimerBar session={session} onPress={() => navigation.navigate('Timer')} />
+      )}
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, icon }, index) => {
           const isSelected = index === state.index;
@@ -60,10 +73,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = createThemedStyles(colors => ({
   container: {
+    gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.page,
   },
+  navyContainer: { backgroundColor: colors.header },
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,7 +1,89 @@
+import { listPendingAlerts } from '../domain/reminders/pendingAlerts';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
 import type { AppStore } from './appStore';
+import { toNotificationRequest, type NotificationRequest } from './notificationContent';
+import { createSerialQueue } from './serialQueue';
+import { combineSubscriptions } from './subscriptions';
 
-export function startNotificationSync(_store: AppStore, _services: Services): Unsubscribe {
-  return () => {};
+/**
+ * A notification that became due less than this long ago is being delivered, and is not cancelled.
+ * The end of a Pomodoro changes the store at the instant that its last alert is due.
+ */
+const DELIVERY_GRACE_MS = 5000;
+
+/** Keeps the scheduled notifications equal to `listPendingAlerts`. */
+export function startNotificationSync(
+  store: AppStore,
+  { notifier, lifecycle }: Services,
+): Unsubscribe {
+  const enqueueTask = createSerialQueue();
+  let scheduledById = new Map<string, NotificationRequest>();
+
+  function isBeingDelivered(id: string): boolean {
+    const notification = scheduledById.get(id)?.notification;
+    if (!notification || notification.repeatsDaily) {
+      return false;
+    }
+    const overdueMs = Date.now() - notification.fireAtMs;
+    return overdueMs >= 0 && overdueMs < DELIVERY_GRACE_MS;
+  }
+
+  async function cancelObsolete(requests: readonly NotificationRequest[]) {
+    const expectedIds = new Set([
+      ...requests.map(({ notification }) => notification.id),
+      ...[...scheduledById.keys()].filter(isBeingDelivered),
+    ]);
+    scheduledById = new Map([...scheduledById].filter(([id]) => expectedIds.has(id)));
+
+    const obsoleteIds = (await notifier.getPendingIds()).filter(id => !expectedIds.has(id));
+    if (expectedIds.size === 0 && obsoleteIds.length > 0) {
+      await notifier.cancelAllNotifications();
+    } else {
+      await Promise.all(obsoleteIds.map(id => notifier.cancelNotification(id)));
+    }
+  }
+
+  async function scheduleRequest(request: NotificationRequest) {
+    const { id } = request.notification;
+    try {
+      await notifier.scheduleNotification(request.notification, request.options);
+      scheduledById.set(id, request);
+    } catch (error) {
+      console.warn(`scheduleNotification failed for id ${id}`, error);
+    }
+  }
+
+  function isScheduled(request: NotificationRequest): boolean {
+    return JSON.stringify(request) === JSON.stringify(scheduledById.get(request.notification.id));
+  }
+
+  async function reconcileNotifications(scope: 'changed' | 'all') {
+    const { permission } = await notifier.getStatus();
+    const data = store.getState();
+    const alerts = permission === 'granted' ? listPendingAlerts(data, Date.now()) : [];
+    const requests = alerts.map(alert => toNotificationRequest(alert, data));
+
+    // Cancelling first keeps the pending count within the platform's limit.
+    await cancelObsolete(requests);
+    for (const request of requests) {
+      if (scope === 'all' || !isScheduled(request)) {
+        await scheduleRequest(request);
+      }
+    }
+  }
+
+  function enqueueReconciliation(scope: 'changed' | 'all') {
+    enqueueTask(() => reconcileNotifications(scope)).catch(error =>
+      console.warn('reconcileNotifications failed', error),
+    );
+  }
+
+  enqueueReconciliation('all');
+  return combineSubscriptions([
+    store.subscribe(() => enqueueReconciliation('changed')),
+    notifier.subscribeToPermissionAnswer(() => enqueueReconciliation('changed')),
+    // In the background the exact-alarm permission can change, and Android's daily repeat can drift.
+    lifecycle.subscribeToResume(() => enqueueReconciliation('all')),
+  ]);
 }

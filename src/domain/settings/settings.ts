@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { localDateSchema, weekdaySchema } from '../dates/localDate';
 import { localTimeSchema } from '../dates/localTime';
 import { MAX_DAY_START_HOUR } from '../dates/studyDate';
+import { pomodoroConfigSchema, type PomodoroConfig } from '../timer/pomodoro';
+import { vibrationPatternSchema } from '../timer/vibrationPattern';
 
 export const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
@@ -12,10 +14,10 @@ export const settingsSchema = z.object({
   reminderTime: localTimeSchema.default('19:00'),
   timerMode: z.enum(['stopwatch', 'pomodoro']).default('stopwatch'),
   silentMode: z.boolean().default(false),
-  pomoFocus: z.int().min(1).max(180).default(25),
-  pomoBreak: z.int().min(1).max(60).default(5),
-  pomoCycles: z.int().min(1).max(12).default(4),
-  vibrationPattern: z.enum(['long', 'double', 'pulse']).default('double'),
+  pomoFocus: pomodoroConfigSchema.shape.focusMinutes.default(25),
+  pomoBreak: pomodoroConfigSchema.shape.breakMinutes.default(5),
+  pomoCycles: pomodoroConfigSchema.shape.cycleCount.default(4),
+  vibrationPattern: vibrationPatternSchema.default('double'),
   entitlement: z.enum(['free', 'plusMonthly', 'plusLifetime']).default('free'),
   /** ISO instant of the last answer from the store. */
   lastEntitlementCheck: z.iso.datetime().nullable().default(null),
@@ -25,3 +27,15 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export function getDefaultPomodoro({ pomoFocus, pomoBreak, pomoCycles }: Settings): PomodoroConfig {
+  return { focusMinutes: pomoFocus, breakMinutes: pomoBreak, cycleCount: pomoCycles };
+}
+
+export function toPomodoroSettings({
+  focusMinutes,
+  breakMinutes,
+  cycleCount,
+}: PomodoroConfig): Partial<Settings> {
+  return { pomoFocus: focusMinutes, pomoBreak: breakMinutes, pomoCycles: cycleCount };
+}

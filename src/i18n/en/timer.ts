@@ -8,7 +8,6 @@ export const timer = {
   stop: 'Stop',
   openTimer: 'Open timer',
 
-  target: 'Studying',
   targetTitle: 'What are you studying?',
   chooseSubject: 'Choose a subject',
   book: 'Book',
@@ -16,7 +15,7 @@ export const timer = {
 
   progress: 'Timer progress',
   phases: {
-    stopwatch: 'Stopwatch',
+    finished: 'Finished',
     countdown: 'Countdown',
     focus: 'Focus {{cycleNumber}} of {{cycleCount}}',
     break: 'Break {{cycleNumber}} of {{breakCount}}',
@@ -31,6 +30,7 @@ export const timer = {
     focusMinutes: 'Focus',
     breakMinutes: 'Break',
     cycleCount: 'Cycles',
+    valueWithUnit: '{{value}} {{unit}}',
     decrease: 'One less',
     increase: 'One more',
     sessionHint: 'For this session only. Set your defaults in Settings.',
@@ -38,6 +38,7 @@ export const timer = {
       "Each Pomodoro starts with these. There's no break after the last cycle, so one cycle is a countdown for a past paper.",
   },
 
+  settingsTitle: 'Pomodoro timer',
   silent: 'Silent',
   silentHint: 'Vibration only, screen stays on',
   vibration: 'Vibration',

@@ -11,7 +11,6 @@ export const timer: Translation<typeof en.timer> = {
   stop: '終了',
   openTimer: 'タイマーを開く',
 
-  target: '勉強する内容',
   targetTitle: '何を勉強しますか？',
   chooseSubject: '科目を選ぶ',
   book: '参考書',
@@ -19,7 +18,7 @@ export const timer: Translation<typeof en.timer> = {
 
   progress: 'タイマーの進み具合',
   phases: {
-    stopwatch: 'ストップウォッチ',
+    finished: '終了',
     countdown: 'カウントダウン',
     focus: '集中 {{cycleNumber}}/{{cycleCount}}',
     break: '休憩 {{cycleNumber}}/{{breakCount}}',
@@ -34,6 +33,7 @@ export const timer: Translation<typeof en.timer> = {
     focusMinutes: '集中',
     breakMinutes: '休憩',
     cycleCount: 'セット数',
+    valueWithUnit: '{{value}}{{unit}}',
     decrease: '1減らす',
     increase: '1増やす',
     sessionHint: '今回だけの設定です。いつもの値は「設定」で変えられます。',
@@ -41,6 +41,7 @@ export const timer: Translation<typeof en.timer> = {
       'ポモドーロはこの設定で始まります。最後のセットの後に休憩はないので、1セットなら過去問用のカウントダウンになります。',
   },
 
+  settingsTitle: 'ポモドーロタイマー',
   silent: 'サイレント',
   silentHint: 'バイブのみ・画面は常時オン',
   vibration: 'バイブレーション',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { FormTextField } from '../../../components/molecules/FormTextField';
+import { Notice } from '../../../components/molecules/Notice';
 import { SubjectPicker } from '../../../components/organisms/SubjectPicker';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppStore } from '../../../context/StoreContext';
@@ -16,12 +17,22 @@ import { deleteRecord } from '../../../stores/recordActions';
 import { BookSection } from './components/BookSection';
 import { TimeSection } from './components/TimeSection';
 import { useRecordForm } from './hooks/useRecordForm';
+import { useTimerResult } from './hooks/useTimerResult';
 
 export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { form, draft, storedRecord, saveForm } = useRecordForm(route.params);
-  const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
+  const timerResult = useTimerResult(route.params?.prefill);
+  const { handleSave, handleClose, confirmDelete } = useEditor({
+    form,
+    onSave(values) {
+      // Both actions share one write, so a kill can neither lose the result nor offer it twice.
+      saveForm(values);
+      timerResult?.clearResult();
+    },
+    discardGuard: timerResult?.discardGuard,
+  });
   const subjectPickerProps = useSubjectPickerProps();
   const subjectField = useFieldProps(form.control, 'subjectId');
 
@@ -31,6 +42,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
       onClose={handleClose}
       onSave={handleSave}
     >
+      {timerResult?.durationWarning && <Notice message={timerResult.durationWarning} />}
       <Card>
         <SubjectPicker {...subjectPickerProps} {...subjectField} />
       </Card>

@@ -1,3 +1,37 @@
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../../components/atoms/Chip';
+import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { useAppData } from '../../../../context/StoreContext';
+import { listRecentSubjects } from '../../../../domain/records/recentSubjects';
+import { useStartTimer } from '../../../../hooks/useStartTimer';
+
+const MAX_CHIP_COUNT = 6;
+
+/** Starts the timer for a recent subject. During a session, the bar above the tabs replaces it. */
 export function TimerChips() {
-  return null;
+  const { t } = useTranslation();
+  const startTimer = useStartTimer();
+  const subjects = useAppData(data => data.subjects);
+  const records = useAppData(data => data.records);
+  const hasSession = useAppData(data => data.timerSession !== null);
+  const recentSubjects = listRecentSubjects(subjects, records).slice(0, MAX_CHIP_COUNT);
+
+  if (hasSession || recentSubjects.length === 0) {
+    return null;
+  }
+  return (
+    <ChipGroup isScrollable>
+      {recentSubjects.map(({ id, name, color }) => (
+        <Chip
+          key={id}
+          label={name}
+          aria-label={t('timer.startSubject', { name })}
+          dotColor={color}
+          trailingIcon={Play}
+          onPress={() => startTimer({ subjectId: id, bookId: null, planId: null })}
+        />
+      ))}
+    </ChipGroup>
+  );
 }

@@ -1,3 +1,47 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/molecules/Notice';
+import { RowGroup } from '../../../../components/molecules/RowGroup';
+import { SwitchRow } from '../../../../components/molecules/SwitchRow';
+import { TimeRow } from '../../../../components/organisms/TimeRow';
+import { useServices } from '../../../../context/ServicesContext';
+import { useNotifierStatus } from '../../../../hooks/useNotifierStatus';
+import { useSettingProps } from '../../../../hooks/useSettingProps';
+
 export function ReminderSection() {
-  return null;
+  const { t } = useTranslation();
+  const { notifier, TimePicker } = useServices();
+  const isDenied = useNotifierStatus()?.permission === 'denied';
+  const { value: isEnabled, onChange: setIsEnabled } = useSettingProps('reminderEnabled');
+  const timeProps = useSettingProps('reminderTime');
+  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
+
+  async function handleToggle(shouldEnable: boolean) {
+    setIsEnabled(shouldEnable && (await notifier.requestPermission()) === 'granted');
+    setHasRequestedPermission(shouldEnable);
+  }
+
+  return (
+    <>
+      <RowGroup title={t('reminders.title')}>
+        <SwitchRow
+          icon={Bell}
+          label={t('reminders.daily')}
+          value={isEnabled}
+          onChange={handleToggle}
+        />
+        {isEnabled && <TimeRow label={t('reminders.time')} Picker={TimePicker} {...timeProps} />}
+      </RowGroup>
+      {isDenied && (isEnabled || hasRequestedPermission) && (
+        <Notice
+          message={t('reminders.permissionDenied')}
+          action={{
+            label: t('common.openSystemSettings'),
+            onPress: notifier.openNotificationSettings,
+          }}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import type { NotifierStatus } from '../services/Notifier';
+import { combineSubscriptions } from '../stores/subscriptions';
+
+/** Returns null until the first read. It updates after a prompt, and on return from system settings. */
+export function useNotifierStatus(): NotifierStatus | null {
+  const { notifier, lifecycle } = useServices();
+  const [status, setStatus] = useState<NotifierStatus | null>(null);
+
+  useEffect(() => {
+    function refreshStatus() {
+      notifier.getStatus().then(setStatus, error => console.warn('getStatus failed', error));
+    }
+
+    refreshStatus();
+    return combineSubscriptions([
+      notifier.subscribeToPermissionAnswer(refreshStatus),
+      lifecycle.subscribeToResume(refreshStatus),
+    ]);
+  }, [notifier, lifecycle]);
+
+  return status;
+}

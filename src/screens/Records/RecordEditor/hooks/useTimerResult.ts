@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../../../context/StoreContext';
+import type { RecordPrefill } from '../../../../domain/records/recordForm';
+import { getResultMinutes, needsDurationCheck } from '../../../../domain/timer/timerResult';
+import { useFormatters } from '../../../../i18n/formatters';
+import { clearTimer } from '../../../../stores/timerActions';
+
+/** Returns what the editor adds for a stopped timer session, or null if `prefill` is not from one. */
+export function useTimerResult(prefill: RecordPrefill | undefined) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const store = useAppStore();
+  // Read once: the screen keeps rendering during its exit transition after the session is cleared.
+  const [session] = useState(() => store.getState().timerSession);
+
+  if (prefill?.source !== 'timer' || !session) {
+    return null;
+  }
+  const clearResult = () => clearTimer(store);
+  return {
+    clearResult,
+    discardGuard: {
+      dialog: t('timer.discardDialog', { returnObjects: true }),
+      onDiscard: clearResult,
+    },
+    durationWarning: needsDurationCheck(session)
+      ? t('timer.longSession', { duration: formatDuration(getResultMinutes(session)) })
+      : null,
+  };
+}

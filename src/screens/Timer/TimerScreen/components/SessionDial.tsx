@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { MS_PER_MINUTE, toLocalTime } from '../../../../domain/dates/localTime';
+import type { TimerSession } from '../../../../domain/timer/timerSession';
+import { useTimerProgress } from '../../../../hooks/useTimerProgress';
+import { useFormatters } from '../../../../i18n/formatters';
+import { TimerDial } from './TimerDial';
+
+/** The only part of the screen that re-renders on a tick. */
+export function SessionDial({ session }: { session: TimerSession }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const progress = useTimerProgress(session);
+  const detail = session.pomodoro
+    ? t('timer.focused', { duration: formatDuration(Math.floor(progress.focusMs / MS_PER_MINUTE)) })
+    : t('timer.startedAt', { time: toLocalTime(session.startedAtMs) });
+
+  return (
+    <TimerDial
+      pomodoro={session.pomodoro}
+      progress={progress}
+      detail={detail}
+      isPaused={session.status === 'paused'}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/atoms/Button';
+import { Caption } from '../../../../components/atoms/Caption';
+import { Chip } from '../../../../components/atoms/Chip';
+import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { Sheet } from '../../../../components/organisms/Sheet';
+import type { Book } from '../../../../domain/books/book';
+import { findById } from '../../../../domain/collections/entity';
+import type { Subject } from '../../../../domain/subjects/subject';
+import { changeTargetSubject, type TimerTarget } from '../../../../domain/timer/timerSession';
+
+interface TargetSheetProps {
+  subjects: readonly Subject[];
+  books: readonly Book[];
+  initialTarget: TimerTarget;
+  onConfirm(target: TimerTarget): void;
+  onAddSubject(): void;
+  /** Also called after a confirmation. */
+  onClose(): void;
+}
+
+export function TargetSheet({
+  subjects,
+  books,
+  initialTarget,
+  onConfirm,
+  onAddSubject,
+  onClose,
+}: TargetSheetProps) {
+  const { t } = useTranslation();
+  const [target, setTarget] = useState(initialTarget);
+  const subjectBooks = books.filter(book => book.subjectId === target.subjectId);
+
+  function handleDone() {
+    onClose();
+    onConfirm(target);
+  }
+
+  return (
+    <Sheet title={t('timer.targetTitle')} onClose={onClose}>
+      <Caption>{t('subjects.subject')}</Caption>
+      <ChipGroup>
+        {subjects.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            label={name}
+            dotColor={color}
+            isSelected={id === target.subjectId}
+            onPress={() => setTarget(changeTargetSubject(target, id))}
+          />
+        ))}
+        <Chip
+          icon={Plus}
+          label={t('subjects.newChip')}
+          aria-label={t('subjects.newTitle')}
+          onPress={onAddSubject}
+        />
+      </ChipGroup>
+      {books.length > 0 && (
+        <>
+          <Caption>{t('timer.book')}</Caption>
+          <ChipGroup>
+            <Chip
+              label={t('timer.noBook')}
+              isSelected={!findById(subjectBooks, target.bookId)}
+              onPress={() => setTarget({ ...target, bookId: null })}
+            />
+            {subjectBooks.map(({ id, title }) => (
+              <Chip
+                key={id}
+                label={title}
+                isSelected={id === target.bookId}
+                onPress={() => setTarget({ ...target, bookId: id })}
+              />
+            ))}
+          </ChipGroup>
+        </>
+      )}
+      <Button label={t('common.done')} onPress={handleDone} />
+    </Sheet>
+  );
+}

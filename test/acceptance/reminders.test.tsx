@@ -1,0 +1,170 @@
+import { act, screen } from '@testing-library/react-native';
+import { MATH, TODAY } from '../builders';
+import { buildPlan, buildPlanSeries } from '../builders/plans';
+import { renderAppWithPlus } from '../builders/plus';
+import {
+  buildTimerSession,
+  getMinuteTimestamp,
+  renderTimerApp,
+  startPomodoro,
+} from '../builders/timer';
+import {
+  advanceClock,
+  openTab,
+  pressButton,
+  pressControl,
+  selectRowOption,
+  selectRowTime,
+} from '../interactions';
+
+const ENABLED = { settings: { reminderEnabled: true } };
+const PLAN_REMINDER = { startTime: '18:00', reminderOffsetMin: 10 };
+
+const toTimestamp = localDateTime => new Date(localDateTime).getTime();
+const toggleReminder = () => pressControl('switch', 'Daily reminder');
+
+async function openSettings(options) {
+  const app = await renderTimerApp(options);
+  await pressButton('Settings');
+  return app;
+}
+
+function renderWithPlans(data) {
+  return renderAppWithPlus({ data: { subjects: [MATH], ...data } });
+}
+
+async function pressNotification({ services }, topic) {
+  await act(async () => services.notifier.pressNotification(topic));
+  await advanceClock(0);
+}
+
+describe('acceptance check 11: enabling reminders with permission denied', () => {
+  async function enableWithoutPermission() {
+    const app = await openSettings({ notifier: { permission: 'denied' } });
+    await toggleReminder();
+    return app;
+  }
+
+  it('reverts the toggle', async () => {
+    await enableWithoutPermission();
+
+    expect(screen.getByRole('switch', { name: 'Daily reminder' })).not.toBeChecked();
+  });
+
+  it('shows a link to the system settings', async () => {
+    const { services } = await enableWithoutPermission();
+    await pressButton('Open settings');
+
+    expect(services.notifier.openNotificationSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the daily reminder', () => {
+  it('repeats daily from the selected time', async () => {
+    const { services } = await openSettings();
+    await toggleReminder();
+    await selectRowTime('Reminder time', '20:30');
+
+    expect(services.notifier.listPending()).toMatchObject([
+      { title: 'Time to study', fireAtMs: toTimestamp(`${TODAY}T20:30`), repeatsDaily: true },
+    ]);
+  });
+
+  it('is cancelled when it is turned off', async () => {
+    const { services } = await openSettings(ENABLED);
+    await toggleReminder();
+
+    expect(services.notifier.listPending()).toEqual([]);
+  });
+
+  it('returns to its wall-clock time on resume after a DST change', async () => {
+    const app = await renderTimerApp({ ...ENABLED, now: '2027-03-12T12:00' });
+    await app.resumeApp('2027-03-15T12:00');
+
+    expect(app.services.notifier.listPending()).toMatchObject([
+      { fireAtMs: toTimestamp('2027-03-15T19:00') },
+    ]);
+  });
+
+  it('follows a change of language', async () => {
+    const { services } = await openSettings(ENABLED);
+    await selectRowOption('Language', '日本語');
+
+    expect(services.notifier.listPending()).toMatchObject([{ title: '勉強の時間です' }]);
+  });
+
+  it('warns when the permission is revoked while it is on', async () => {
+    const app = await openSettings(ENABLED);
+    app.services.notifier.permission = 'denied';
+    await app.resumeApp();
+
+    expect(screen.getByText(/^Notifications are off for Kotsulog/)).toBeOnTheScreen();
+  });
+});
+
+describe('plan reminders', () => {
+  it('name the plan and fire before its start', async () => {
+    const { services } = await renderWithPlans({ plans: [buildPlan(PLAN_REMINDER)] });
+
+    expect(services.notifier.listPending()).toMatchObject([
+      {
+        title: 'Integrals',
+        body: 'Math at 18:00, for 1h',
+        fireAtMs: toTimestamp(`${TODAY}T17:50`),
+      },
+    ]);
+  });
+
+  it('of three daily series leave room among 50 for the timer and the daily reminder', async () => {
+    const { services } = await renderWithPlans({
+      planSeries: ['first', 'second', 'third'].map(id => buildPlanSeries({ id, ...PLAN_REMINDER })),
+      settings: { reminderEnabled: true, timerMode: 'pomodoro' },
+    });
+    await pressButton('Start timer for Math');
+
+    const kinds = services.notifier.listPending().map(({ topic }) => topic.kind);
+    expect(kinds.sort()).toEqual([
+      'dailyReminder',
+      ...Array(42).fill('planReminder'),
+      ...Array(7).fill('timer'),
+    ]);
+  });
+
+  it('stop when Plus lapses', async () => {
+    const app = await renderWithPlans({ planSeries: [buildPlanSeries(PLAN_REMINDER)] });
+    app.services.billing.entitlement = 'free';
+    await app.resumeApp();
+
+    expect(app.services.notifier.listPending()).toEqual([]);
+  });
+});
+
+describe('a press on a notification', () => {
+  it.each([
+    ['timer', 'Timer'],
+    ['dailyReminder', 'Home'],
+  ])('of kind %s opens the %s tab', async (kind, tabName) => {
+    const app = await renderTimerApp();
+    await openTab('Tests');
+    await pressNotification(app, { kind });
+
+    expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+  });
+
+  it('opens its screen when it launches the app', async () => {
+    const app = await renderTimerApp({ timerSession: buildTimerSession() });
+    app.services.notifier.launchTopic = { kind: 'timer' };
+    await app.restartApp(getMinuteTimestamp(26));
+
+    expect(screen.getByRole('timer')).toHaveTextContent('04:00');
+  });
+
+  it('does not ask to discard the result of a finished Pomodoro', async () => {
+    const app = await startPomodoro();
+    await app.resumeApp(getMinuteTimestamp(56));
+    await pressNotification(app, { kind: 'timer' });
+
+    expect(screen.queryByText('Discard this session?')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Duration in minutes')).toHaveDisplayValue('50');
+  });
+});

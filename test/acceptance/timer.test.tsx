@@ -1,0 +1,218 @@
+import { screen } from '@testing-library/react-native';
+import { buildStudyRecord, ENGLISH } from '../builders';
+import { buildBook } from '../builders/books';
+import {
+  getMinuteTimestamp,
+  MINUTE_MS,
+  renderTimerApp,
+  runThroughMinutes,
+  startPomodoro,
+  startStopwatch,
+} from '../builders/timer';
+import {
+  advanceClock,
+  openTab,
+  pressButton,
+  pressControl,
+  selectOption,
+  selectRowOption,
+} from '../interactions';
+
+const getDigits = () => screen.getByRole('timer');
+
+async function selectSheetOption(fieldLabel, optionName) {
+  await selectRowOption(fieldLabel, optionName);
+  await pressButton('Done');
+}
+
+describe('acceptance check 3: a silent 25/5 × 2 Pomodoro that runs to the end', () => {
+  async function runToEnd() {
+    const app = await renderTimerApp({ settings: { timerMode: 'stopwatch', pomoCycles: 4 } });
+    await openTab('Timer');
+    await selectOption('Pomodoro');
+    await selectSheetOption('Cycles', '2');
+    await pressControl('switch', 'Silent');
+    await pressButton('Start');
+    await runThroughMinutes(app, 25, 30, 55);
+    return app.services;
+  }
+
+  it('vibrates at each phase change', async () => {
+    const { haptics } = await runToEnd();
+
+    expect(haptics.vibrations.map(({ playedAtMs }) => playedAtMs)).toEqual(
+      [25, 30, 55].map(getMinuteTimestamp),
+    );
+  });
+
+  it('plays no sound', async () => {
+    const { notifier } = await runToEnd();
+
+    expect(notifier.listDelivered().map(alert => alert.isVibrationOnly)).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  });
+
+  it('opens Record Editor with 50 minutes', async () => {
+    await runToEnd();
+
+    expect(screen.getByLabelText('Duration in minutes')).toHaveDisplayValue('50');
+  });
+});
+
+describe('acceptance check 4: 10 minutes in the background', () => {
+  it('reduces the remaining time by 10 minutes', async () => {
+    const app = await startPomodoro();
+    await app.resumeApp(getMinuteTimestamp(10));
+
+    expect(getDigits()).toHaveTextContent('15:00');
+  });
+});
+
+describe('a running timer', () => {
+  it('is in the second focus with 15:00 left if killed at minute 10 and reopened at 40', async () => {
+    const app = await startPomodoro();
+    await app.resumeApp(getMinuteTimestamp(10));
+    await app.restartApp(getMinuteTimestamp(40));
+    await openTab('Timer');
+
+    expect(screen.getByText('Focus 2 of 2')).toBeOnTheScreen();
+    expect(getDigits()).toHaveTextContent('15:00');
+  });
+
+  it('updates the display each second', async () => {
+    await startPomodoro();
+    await advanceClock(1000);
+
+    expect(getDigits()).toHaveTextContent('24:59');
+  });
+
+  it('writes nothing on a tick', async () => {
+    const { services } = await startPomodoro();
+    const writeCount = services.storage.writes.length;
+    await advanceClock(MINUTE_MS);
+
+    expect(services.storage.writes).toHaveLength(writeCount);
+  });
+
+  it('does not re-render the buttons on a tick', async () => {
+    await startPomodoro();
+    const { props } = screen.getByRole('button', { name: 'Pause' });
+    await advanceClock(3000);
+
+    expect(screen.getByRole('button', { name: 'Pause' }).props.style).toBe(props.style);
+  });
+
+  it('stays paused across a restart', async () => {
+    const app = await startPomodoro();
+    await app.resumeApp(getMinuteTimestamp(10));
+    await pressButton('Pause');
+    await app.restartApp(getMinuteTimestamp(90));
+
+    expect(screen.getByRole('button', { name: 'Open timer, Paused, 15:00' })).toBeOnTheScreen();
+  });
+
+  it('shows no negative time after the clock is set backwards', async () => {
+    const app = await startStopwatch();
+    await app.resumeApp(getMinuteTimestamp(-60));
+
+    expect(getDigits()).toHaveTextContent('00:00');
+  });
+
+  it('cannot change its mode', async () => {
+    await startPomodoro();
+
+    expect(screen.getByRole('radio', { name: 'Stopwatch' })).toBeDisabled();
+  });
+});
+
+describe('the bar on the other tabs', () => {
+  it('shows the current time', async () => {
+    await startPomodoro();
+    await openTab('Home');
+    await advanceClock(5000);
+
+    expect(screen.getByLabelText('Open timer, Focus 1 of 2, 24:55')).toBeOnTheScreen();
+  });
+
+  it('returns to the timer', async () => {
+    await startStopwatch();
+    await openTab('Home');
+    await pressButton(/^Open timer/);
+
+    expect(screen.getByRole('tab', { name: 'Timer' })).toBeSelected();
+  });
+});
+
+describe('setting up a session', () => {
+  it('selects the last-recorded subject', async () => {
+    await renderTimerApp({ records: [buildStudyRecord({ subjectId: ENGLISH.id })] });
+    await openTab('Timer');
+
+    expect(screen.getByRole('button', { name: 'Subject, English' })).toBeOnTheScreen();
+  });
+
+  it('starts from Home in the last-used mode', async () => {
+    await renderTimerApp();
+    await openTab('Timer');
+    await selectOption('Stopwatch');
+    await openTab('Home');
+    await pressButton('Start timer for English');
+    await advanceClock(2000);
+
+    expect(getDigits()).toHaveTextContent('00:02');
+  });
+
+  it('starts with the selected book', async () => {
+    const app = await renderTimerApp({ books: [buildBook()] });
+    await openTab('Timer');
+    await selectSheetOption('Subject', 'Calculus Drills');
+    await pressButton('Start');
+
+    expect(screen.getByText('Math · Calculus Drills')).toBeOnTheScreen();
+    expect((await app.readStoredData()).timerSession.bookId).toBe('calculus');
+  });
+
+  it('reaches a length between the presets in steps of one minute', async () => {
+    await renderTimerApp();
+    await openTab('Timer');
+    await pressButton('Focus, 25 min');
+    await pressButton('One more');
+    await pressButton('Done');
+
+    expect(getDigits()).toHaveTextContent('26:00');
+  });
+
+  it.each([
+    [1, 'One less'],
+    [180, 'One more'],
+  ])('does not step past a focus of %i minutes', async (pomoFocus, buttonName) => {
+    await renderTimerApp({ settings: { pomoFocus } });
+    await openTab('Timer');
+    await pressButton(/^Focus,/);
+
+    expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+  });
+
+  it('returns to the default lengths after a session with other lengths', async () => {
+    await renderTimerApp();
+    await openTab('Timer');
+    await selectSheetOption('Focus', '80');
+    await pressButton('Start');
+    await pressButton('Stop');
+
+    expect(getDigits()).toHaveTextContent('25:00');
+  });
+
+  it('uses the default lengths from Settings', async () => {
+    await renderTimerApp();
+    await pressButton('Settings');
+    await selectSheetOption('Focus', '50');
+    await pressButton('Back');
+    await pressButton('Start timer for Math');
+
+    expect(getDigits()).toHaveTextContent('50:00');
+  });
+});

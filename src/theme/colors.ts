@@ -72,4 +72,6 @@ export const navyColors: Colors = {
   text: '#FFFFFF',
   textSecondary: '#BCC1DA',
   selected: '#FFFFFF',
+  tabBar: lightColors.tabBar,
+  tabItem: lightColors.tabItem,
 };

@@ -8,7 +8,13 @@ import {
   type LocalDate,
   type Weekday,
 } from '../dates/localDate';
-import { getPlanTemplate, type Plan, type PlanSeries, type SeriesVersion } from './plan';
+import {
+  getPlanTemplate,
+  type Plan,
+  type PlanSeries,
+  type Recurrence,
+  type SeriesVersion,
+} from './plan';
 import { listVersions } from './planSeries';
 
 /** One dated instance of a series. It is generated on read, and keeps its `id` once it is stored. */

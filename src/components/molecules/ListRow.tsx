@@ -74,6 +74,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   target: { flex: 1 },
-  value: { maxWidth: '50%' },
+  value: { flexShrink: 0, maxWidth: '45%' },
   clearButton: { marginRight: -spacing.md },
 });

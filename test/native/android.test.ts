@@ -23,3 +23,17 @@ it("lists the app's languages in the locale configuration", () => {
 it('has the version of package.json', () => {
   expect(findMatches(BUILD_FILE, /versionName "(.+)"/g)).toEqual([version]);
 });
+
+describe("the notifier's icon", () => {
+  const [iconName] = findMatches('src/services/device/notifeePayloads.ts', /SMALL_ICON = '(.+)'/g);
+
+  it('exists as a drawable', () => {
+    expect(hasProjectFile(`${RESOURCE_DIRECTORY}/drawable/${iconName}.xml`)).toBe(true);
+  });
+
+  it('is kept from resource shrinking', () => {
+    const keepFile = `${RESOURCE_DIRECTORY}/raw/app_kotsulog_keep.xml`;
+
+    expect(findMatches(keepFile, /@drawable\/(\w+)/g)).toContain(iconName);
+  });
+});

@@ -41,3 +41,12 @@ it.each(LANGUAGES)('has every usage description in %s', language => {
 it('has the version of package.json in both build configurations', () => {
   expect(findMatches(PROJECT, /MARKETING_VERSION = (.+);/g)).toEqual([version, version]);
 });
+
+it("bundles the notifier's silent sound", () => {
+  const [fileName] = findMatches(
+    'src/services/device/notifeePayloads.ts',
+    /SILENT_SOUND = '(.+)'/g,
+  );
+
+  expect(resourceNames).toContain(fileName);
+});

@@ -27,13 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isTimerTab = TABS[state.index]?.name === 'Timer';
 
   return (
-    <View
-      style={[
-        styles.container,
-        isTimerTab && styles.navyContainer,
-        { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-      ]}
-    >
+    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
       {session && !isTimerTab && (
         <RunningTimerBar session={session} onPress={() => navigation.navigate('Timer')} />
       )}
@@ -78,7 +72,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.md,
     backgroundColor: colors.page,
   },
-  navyContainer: { backgroundColor: colors.header },
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { ThemeContext } from '../theme';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import type { TabParamList } from './types';
@@ -7,7 +9,18 @@ import { useTimerResultNavigation } from './useTimerResultNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+/** The Timer tab is navy down to the bottom edge, behind the tab bar too. */
+function ThemedTabBar(props: BottomTabBarProps) {
+  const themeName = useContext(ThemeContext);
+
+  return (
+    <ThemeContext value={TABS[props.state.index]?.name === 'Timer' ? 'navy' : themeName}>
+      <TabBar {...props} />
+    </ThemeContext>
+  );
+}
+
+const renderTabBar = (props: BottomTabBarProps) => <ThemedTabBar {...props} />;
 
 export function TabNavigator() {
   // The tabs are the root of the stack, so these stay mounted under every other screen.

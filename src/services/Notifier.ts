@@ -36,7 +36,7 @@ export interface Notifier {
   getStatus(): Promise<NotifierStatus>;
   /** Shows the system prompt if the student has not answered it yet. */
   requestPermission(): Promise<NotificationPermission>;
-  /** Calls `listener` after each `requestPermission` has its answer. */
+  /** Calls `listener` when `requestPermission` has the answer for a permission that was denied. */
   subscribeToPermissionAnswer(listener: () => void): Unsubscribe;
   openNotificationSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;

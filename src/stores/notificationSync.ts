@@ -1,3 +1,4 @@
+import type { AppData } from '../domain/appData';
 import { listPendingAlerts } from '../domain/reminders/pendingAlerts';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
@@ -19,6 +20,7 @@ export function startNotificationSync(
 ): Unsubscribe {
   const enqueueTask = createSerialQueue();
   let scheduledById = new Map<string, NotificationRequest>();
+  let reconciledData: AppData | undefined;
 
   function isBeingDelivered(id: string): boolean {
     const notification = scheduledById.get(id)?.notification;
@@ -37,11 +39,7 @@ export function startNotificationSync(
     scheduledById = new Map([...scheduledById].filter(([id]) => expectedIds.has(id)));
 
     const obsoleteIds = (await notifier.getPendingIds()).filter(id => !expectedIds.has(id));
-    if (expectedIds.size === 0 && obsoleteIds.length > 0) {
-      await notifier.cancelAllNotifications();
-    } else {
-      await Promise.all(obsoleteIds.map(id => notifier.cancelNotification(id)));
-    }
+    await Promise.all(obsoleteIds.map(id => notifier.cancelNotification(id)));
   }
 
   async function scheduleRequest(request: NotificationRequest) {
@@ -59,8 +57,13 @@ export function startNotificationSync(
   }
 
   async function reconcileNotifications(scope: 'changed' | 'all') {
+    // Consecutive actions enqueue one task each, and the first of those reads the final state.
+    if (scope === 'changed' && store.getState() === reconciledData) {
+      return;
+    }
     const { permission } = await notifier.getStatus();
     const data = store.getState();
+    reconciledData = data;
     const alerts = permission === 'granted' ? listPendingAlerts(data, Date.now()) : [];
     const requests = alerts.map(alert => toNotificationRequest(alert, data));
 
@@ -82,7 +85,7 @@ export function startNotificationSync(
   enqueueReconciliation('all');
   return combineSubscriptions([
     store.subscribe(() => enqueueReconciliation('changed')),
-    notifier.subscribeToPermissionAnswer(() => enqueueReconciliation('changed')),
+    notifier.subscribeToPermissionAnswer(() => enqueueReconciliation('all')),
     // In the background the exact-alarm permission can change, and Android's daily repeat can drift.
     lifecycle.subscribeToResume(() => enqueueReconciliation('all')),
   ]);

@@ -26,7 +26,7 @@ export const timer: Translation<typeof en.timer> = {
   paused: '一時停止中',
   focused: 'ここまで{{duration}}集中',
   plannedFocus: '集中は合計{{duration}}',
-  ready: '準備ができたらスタート',
+  ready: 'いつでもどうぞ',
   startedAt: '{{time}}に開始',
 
   pomodoro: {
@@ -43,7 +43,7 @@ export const timer: Translation<typeof en.timer> = {
 
   settingsTitle: 'ポモドーロタイマー',
   silent: 'サイレント',
-  silentHint: 'バイブのみ・画面は常時オン',
+  silentHint: 'バイブのみ・常時点灯',
   vibration: 'バイブレーション',
   vibrationPatterns: { long: '長め', double: '2回', pulse: '小刻み' },
 

@@ -38,6 +38,9 @@ export function createDeviceNotifier(): Notifier {
 
     getStatus,
     async requestPermission() {
+      if ((await getStatus()).permission === 'granted') {
+        return 'granted';
+      }
       const { permission } = toStatus(await notifee.requestPermission());
       permissionAnswers.emitEvent();
       return permission;

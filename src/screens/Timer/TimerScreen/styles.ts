@@ -2,9 +2,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  // The target, the dial and the buttons share the height that the other rows leave.
-  main: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.md },
-  buttons: { width: '100%', maxWidth: 320, gap: spacing.md },
+  main: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.sm },
+  buttons: { width: '100%', maxWidth: 320, marginTop: spacing.sm, gap: spacing.md },
   primaryButton: { flex: 4 },
   secondaryButton: { flex: 3 },
 });

@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../../components/molecules/Notice';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
+import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
 import { useServices } from '../../../../context/ServicesContext';
 import { useNotifierStatus } from '../../../../hooks/useNotifierStatus';
@@ -12,7 +12,7 @@ import { useSettingProps } from '../../../../hooks/useSettingProps';
 export function ReminderSection() {
   const { t } = useTranslation();
   const { notifier, TimePicker } = useServices();
-  const isDenied = useNotifierStatus()?.permission === 'denied';
+  const notifierStatus = useNotifierStatus();
   const { value: isEnabled, onChange: setIsEnabled } = useSettingProps('reminderEnabled');
   const timeProps = useSettingProps('reminderTime');
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
@@ -33,13 +33,11 @@ export function ReminderSection() {
         />
         {isEnabled && <TimeRow label={t('reminders.time')} Picker={TimePicker} {...timeProps} />}
       </RowGroup>
-      {isDenied && (isEnabled || hasRequestedPermission) && (
-        <Notice
-          message={t('reminders.permissionDenied')}
-          action={{
-            label: t('common.openSystemSettings'),
-            onPress: notifier.openNotificationSettings,
-          }}
+      {(isEnabled || hasRequestedPermission) && (
+        <AlertPermissionNotice
+          status={notifierStatus}
+          deniedMessage={t('reminders.permissionDenied')}
+          notifier={notifier}
         />
       )}
     </>

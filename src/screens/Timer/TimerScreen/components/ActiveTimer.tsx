@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Row';
+import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
+import { useServices } from '../../../../context/ServicesContext';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
 import type { TimerSession } from '../../../../domain/timer/timerSession';
+import { useNotifierStatus } from '../../../../hooks/useNotifierStatus';
 import {
   pauseTimer,
   resumeTimer,
@@ -15,12 +18,13 @@ import {
   stopTimer,
 } from '../../../../stores/timerActions';
 import { styles } from '../styles';
-import { AlertNotice } from './AlertNotice';
 import { SessionDial } from './SessionDial';
 import { TargetPicker } from './TargetPicker';
 
 export function ActiveTimer({ session }: { session: TimerSession }) {
   const { t } = useTranslation();
+  const { notifier } = useServices();
+  const notifierStatus = useNotifierStatus();
   const store = useAppStore();
   const showToast = useToast();
   const isPaused = session.status === 'paused';
@@ -55,7 +59,14 @@ export function ActiveTimer({ session }: { session: TimerSession }) {
           />
         </Row>
       </View>
-      {session.pomodoro && <AlertNotice />}
+      {session.pomodoro && (
+        <AlertPermissionNotice
+          tone="neutral"
+          status={notifierStatus}
+          deniedMessage={t('timer.permissionDenied')}
+          notifier={notifier}
+        />
+      )}
     </>
   );
 }

@@ -49,7 +49,6 @@ export function TargetPicker({ value, onChange }: TargetPickerProps) {
       {isOpen && (
         <TargetSheet
           subjects={subjects}
-          books={books}
           initialTarget={value}
           onConfirm={onChange}
           onAddSubject={handleAddSubject}

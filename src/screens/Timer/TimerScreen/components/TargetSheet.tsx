@@ -6,14 +6,14 @@ import { Caption } from '../../../../components/atoms/Caption';
 import { Chip } from '../../../../components/atoms/Chip';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { Sheet } from '../../../../components/organisms/Sheet';
-import type { Book } from '../../../../domain/books/book';
+import { useAppData } from '../../../../context/StoreContext';
+import { listSelectableBooks } from '../../../../domain/books/bookProgress';
 import { findById } from '../../../../domain/collections/entity';
 import type { Subject } from '../../../../domain/subjects/subject';
 import { changeTargetSubject, type TimerTarget } from '../../../../domain/timer/timerSession';
 
 interface TargetSheetProps {
   subjects: readonly Subject[];
-  books: readonly Book[];
   initialTarget: TimerTarget;
   onConfirm(target: TimerTarget): void;
   onAddSubject(): void;
@@ -23,15 +23,16 @@ interface TargetSheetProps {
 
 export function TargetSheet({
   subjects,
-  books,
   initialTarget,
   onConfirm,
   onAddSubject,
   onClose,
 }: TargetSheetProps) {
   const { t } = useTranslation();
+  const books = useAppData(data => data.books);
+  const records = useAppData(data => data.records);
   const [target, setTarget] = useState(initialTarget);
-  const subjectBooks = books.filter(book => book.subjectId === target.subjectId);
+  const subjectBooks = listSelectableBooks(books, records, target.subjectId, target.bookId);
 
   function handleDone() {
     onClose();

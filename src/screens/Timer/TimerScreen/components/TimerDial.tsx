@@ -9,13 +9,15 @@ import { formatPhase } from '../../../../i18n/timerLabels';
 import { LIMITED_FONT_SCALE, useTheme } from '../../../../theme';
 
 const MIN_DIAMETER = 200;
-const MAX_DIAMETER = 300;
+const MAX_DIAMETER = 320;
+const WINDOW_WIDTH_RATIO = 0.74;
 /** Leaves room for the buttons without scrolling on a small phone. */
 const WINDOW_HEIGHT_RATIO = 0.35;
 const RING_THICKNESS = 12;
 /** Font size per point of diameter, for `18:04` and for `1:18:04`. */
 const SHORT_DIGITS_RATIO = 0.25;
 const LONG_DIGITS_RATIO = 0.18;
+const LINE_HEIGHT_RATIO = 1.2;
 
 interface TimerDialProps {
   pomodoro: PomodoroConfig | null;
@@ -28,8 +30,9 @@ interface TimerDialProps {
 export function TimerDial({ pomodoro, progress, detail, isPaused }: TimerDialProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const windowHeight = useWindowDimensions().height;
-  const diameter = clampNumber(windowHeight * WINDOW_HEIGHT_RATIO, MIN_DIAMETER, MAX_DIAMETER);
+  const { width, height } = useWindowDimensions();
+  const availableDiameter = Math.min(width * WINDOW_WIDTH_RATIO, height * WINDOW_HEIGHT_RATIO);
+  const diameter = clampNumber(Math.round(availableDiameter), MIN_DIAMETER, MAX_DIAMETER);
   const digits = formatTimerDigits(progress.displayMs);
   const hasHours = digits.length > '00:00'.length;
   const fontSize = diameter * (hasHours ? LONG_DIGITS_RATIO : SHORT_DIGITS_RATIO);
@@ -50,7 +53,7 @@ export function TimerDial({ pomodoro, progress, detail, isPaused }: TimerDialPro
         role="timer"
         preset="figure"
         allowFontScaling={false}
-        style={[styles.digits, { fontSize, lineHeight: fontSize * 1.2 }]}
+        style={[styles.digits, { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
       >
         {digits}
       </Text>

@@ -2,12 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MATH, TODAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
 import { renderAppWithPlus } from '../builders/plus';
-import {
-  buildTimerSession,
-  getMinuteTimestamp,
-  renderTimerApp,
-  startPomodoro,
-} from '../builders/timer';
+import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
 import {
   advanceClock,
   openTab,
@@ -16,6 +11,7 @@ import {
   selectRowOption,
   selectRowTime,
 } from '../interactions';
+import { renderTimerApp, startPomodoro } from '../timerFlows';
 
 const ENABLED = { settings: { reminderEnabled: true } };
 const PLAN_REMINDER = { startTime: '18:00', reminderOffsetMin: 10 };
@@ -130,6 +126,22 @@ describe('plan reminders', () => {
     ]);
   });
 
+  it('are cancelled when the plan is ticked', async () => {
+    const { services } = await renderWithPlans({ plans: [buildPlan(PLAN_REMINDER)] });
+    await pressControl('checkbox', 'Integrals');
+
+    expect(services.notifier.listPending()).toEqual([]);
+  });
+
+  it('are cancelled when the plan is deleted', async () => {
+    const { services } = await renderWithPlans({ plans: [buildPlan(PLAN_REMINDER)] });
+    await pressButton(/^Integrals/);
+    await pressButton('Delete plan');
+    await pressButton('Delete');
+
+    expect(services.notifier.listPending()).toEqual([]);
+  });
+
   it('stop when Plus lapses', async () => {
     const app = await renderWithPlans({ planSeries: [buildPlanSeries(PLAN_REMINDER)] });
     app.services.billing.entitlement = 'free';
@@ -149,6 +161,15 @@ describe('a press on a notification', () => {
     await pressNotification(app, { kind });
 
     expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+  });
+
+  it("of a plan opens the Day Review of the plan's date", async () => {
+    const plan = buildPlan({ ...PLAN_REMINDER, date: '2027-01-12' });
+    const app = await renderWithPlans({ plans: [plan] });
+    await pressNotification(app, app.services.notifier.listPending()[0].topic);
+
+    expect(screen.getByRole('heading', { name: 'Day review' })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Integrals' })).toBeOnTheScreen();
   });
 
   it('opens its screen when it launches the app', async () => {

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH } from '../builders';
 import { buildBook } from '../builders/books';
-import {
-  getMinuteTimestamp,
-  MINUTE_MS,
-  renderTimerApp,
-  runThroughMinutes,
-  startPomodoro,
-  startStopwatch,
-} from '../builders/timer';
+import { buildPlan } from '../builders/plans';
+import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
 import {
   advanceClock,
   openTab,
@@ -17,6 +11,7 @@ import {
   selectOption,
   selectRowOption,
 } from '../interactions';
+import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../timerFlows';
 
 const getDigits = () => screen.getByRole('timer');
 
@@ -119,6 +114,15 @@ describe('a running timer', () => {
     await app.resumeApp(getMinuteTimestamp(-60));
 
     expect(getDigits()).toHaveTextContent('00:00');
+  });
+
+  it('is not replaced by the start button of a plan', async () => {
+    const app = await startStopwatch({ plans: [buildPlan()] });
+    await app.resumeApp(getMinuteTimestamp(10));
+    await openTab('Home');
+    await pressButton('Start timer for Integrals');
+
+    expect(getDigits()).toHaveTextContent('10:00');
   });
 
   it('cannot change its mode', async () => {

@@ -56,8 +56,8 @@ export function createFakeNotifier() {
         await new Promise(resolve => setTimeout(resolve));
         notifier.permission = notifier.promptAnswer;
         notifier.promptAnswer = null;
+        permissionAnswers.emitEvent();
       }
-      permissionAnswers.emitEvent();
       return notifier.permission;
     },
     subscribeToPermissionAnswer: permissionAnswers.addListener,

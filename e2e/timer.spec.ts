@@ -1,0 +1,30 @@
+import { expect, test } from '@playwright/test';
+import { clickButtons, getControl, openPreview, openTab } from './preview';
+
+test('a timed session survives a reload and is saved as a record', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Timer');
+  await clickButtons(page, 'Start');
+  await expect
+    .poll(() => page.evaluate(() => window.previewServices.storage.getAllKeys()))
+    .toContain('timerSession');
+
+  await page.reload();
+  await clickButtons(page, /^Open timer/);
+  await page.clock.fastForward('40:00');
+  await clickButtons(page, 'Stop');
+  await page.getByLabel('Subject name').fill('Math');
+  await clickButtons(page, 'Save');
+  await openTab(page, 'Home');
+
+  await expect(page.getByLabel('Studied today: 40m')).toBeVisible();
+});
+
+test("the timer's buttons need no scrolling on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { data: 'sample' });
+
+  await clickButtons(page, 'Start timer for Math');
+
+  await expect(getControl(page, 'button', 'Stop')).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,6 @@
-import { useAppData } from '../context/StoreContext';
 import { isPlusActive } from '../domain/entitlement/entitlement';
+import { useClockSelector } from './useClockSelector';
 
 export function useIsPlusActive(): boolean {
-  return useAppData(data => isPlusActive(data.settings, Date.now()));
+  return useClockSelector((data, nowMs) => isPlusActive(data.settings, nowMs));
 }

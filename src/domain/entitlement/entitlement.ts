@@ -1,18 +1,24 @@
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates/localTime';
 import type { Settings } from '../settings/settings';
 
-const OFFLINE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+export const OFFLINE_GRACE_DAYS = 7;
+
+const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAYS * MS_PER_DAY;
+/** Allows for a clock correction. Without a limit, a clock set back would keep Plus for years. */
+const MAX_CLOCK_ROLLBACK_MS = MS_PER_DAY;
 
 export type Entitlement = Settings['entitlement'];
 export type ProductId = Exclude<Entitlement, 'free'>;
 
-/** Plus is active until OFFLINE_GRACE_MS after the last store answer that confirmed it. */
+/** Plus is active until OFFLINE_GRACE_MS after the last billing response that confirmed it. */
 export function isPlusActive(
   { entitlement, lastEntitlementCheck }: Settings,
   nowMs: number,
 ): boolean {
-  return (
-    entitlement !== 'free' &&
-    lastEntitlementCheck !== null &&
-    nowMs - Date.parse(lastEntitlementCheck) <= OFFLINE_GRACE_MS
-  );
+  if (entitlement === 'free' || lastEntitlementCheck === null) {
+    return false;
+  }
+  const elapsedMs = nowMs - Date.parse(lastEntitlementCheck);
+  return elapsedMs >= -MAX_CLOCK_ROLLBACK_MS && elapsedMs <= OFFLINE_GRACE_MS;
 }

@@ -1,3 +1,43 @@
-export function LegalScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/atoms/Caption';
+import { Card } from '../../../components/atoms/Card';
+import { Stack } from '../../../components/atoms/Stack';
+import { Text } from '../../../components/atoms/Text';
+import { Screen } from '../../../components/templates/Screen';
+import { OFFLINE_GRACE_DAYS } from '../../../domain/entitlement/entitlement';
+import { useStorefrontName } from '../../../hooks/useStorefrontName';
+import type { StackScreenProps } from '../../../navigation/types';
+
+export function LegalScreen({ navigation, route }: StackScreenProps<'Legal'>) {
+  const { t } = useTranslation();
+  const storefront = useStorefrontName();
+  const { title, summary, lastUpdated, sections } = t(`plus.legal.${route.params.page}`, {
+    returnObjects: true,
+    storefront,
+    graceDays: OFFLINE_GRACE_DAYS,
+  });
+
+  return (
+    <Screen
+      title={title}
+      onBack={navigation.goBack}
+      hero={
+        <>
+          <Text preset="title">{summary}</Text>
+          <Caption>{lastUpdated}</Caption>
+        </>
+      }
+    >
+      <Card gap="xl" isRaised>
+        {Object.values(sections).map(({ heading, body }) => (
+          <Stack key={heading} gap="xs">
+            <Text role="heading" preset="heading">
+              {heading}
+            </Text>
+            <Text color="textSecondary">{body}</Text>
+          </Stack>
+        ))}
+      </Card>
+    </Screen>
+  );
 }

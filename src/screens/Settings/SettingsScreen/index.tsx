@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/templates/Screen';
 import type { StackScreenProps } from '../../../navigation/types';
+import { AboutSection } from './components/AboutSection';
 import { DataSection } from './components/DataSection';
 import { DisplaySection } from './components/DisplaySection';
 import { PlusSection } from './components/PlusSection';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
       <ReminderSection />
       <DisplaySection />
       <DataSection />
+      <AboutSection />
     </Screen>
   );
 }

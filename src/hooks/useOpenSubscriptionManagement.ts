@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
+import { useStorefrontName } from './useStorefrontName';
+
+export function useOpenSubscriptionManagement(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const showToast = useToast();
+  const storefront = useStorefrontName();
+
+  return async function openSubscriptionManagement() {
+    try {
+      await billing.openSubscriptionManagement();
+    } catch (error) {
+      console.warn('openSubscriptionManagement failed', error);
+      showToast({ message: t('plus.manageFailed', { storefront }) });
+    }
+  };
+}

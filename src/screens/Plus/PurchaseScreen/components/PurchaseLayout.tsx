@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Caption } from '../../../../components/atoms/Caption';
+import { Stack } from '../../../../components/atoms/Stack';
+import { Text } from '../../../../components/atoms/Text';
+import { Screen } from '../../../../components/templates/Screen';
+import type { ProductId } from '../../../../domain/entitlement/entitlement';
+import { createThemedStyles, spacing } from '../../../../theme';
+import { BenefitsCard } from './BenefitsCard';
+import { WeekIllustration } from './WeekIllustration';
+
+interface PurchaseLayoutProps {
+  /** The product that the headline confirms, or null for the free tier. */
+  ownedId: ProductId | null;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+export function PurchaseLayout({ ownedId, footer, children }: PurchaseLayoutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Screen
+      title={t('plus.title')}
+      onClose={navigation.goBack}
+      hero={
+        <Stack gap="xs">
+          <WeekIllustration />
+          <Text role="heading" preset="title" align="center">
+            {t(ownedId ? `plus.products.${ownedId}.owned` : 'plus.headline')}
+          </Text>
+          <Caption align="center">{t(ownedId ? 'plus.thanks' : 'plus.tagline')}</Caption>
+        </Stack>
+      }
+      footer={
+        <Stack
+          gap="sm"
+          style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+        >
+          {footer}
+        </Stack>
+      }
+    >
+      <BenefitsCard />
+      {children}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useServices } from '../../../../context/ServicesContext';
+import { useAppStore } from '../../../../context/StoreContext';
+import type { ProductId } from '../../../../domain/entitlement/entitlement';
+import type { Product } from '../../../../services/Billing';
+import { purchasePlus, restoreEntitlement } from '../../../../stores/entitlementActions';
+
+export type BillingCall = 'getProducts' | 'purchaseProduct' | 'restorePurchases';
+export type BillingResult = 'pending' | 'restored' | 'nothingToRestore' | `${BillingCall}Failed`;
+
+/** Loads the products on mount, and tracks the progress and result of the latest billing call. */
+export function useBillingCalls() {
+  const store = useAppStore();
+  const { billing } = useServices();
+  const [products, setProducts] = useState<Product[]>([]);
+  const [activeCall, setActiveCall] = useState<BillingCall | null>('getProducts');
+  const [result, setResult] = useState<BillingResult | null>(null);
+  const latestCallIdRef = useRef(0);
+
+  async function trackCall(call: BillingCall, sendRequest: () => Promise<BillingResult | null>) {
+    const callId = ++latestCallIdRef.current;
+    setActiveCall(call);
+    setResult(null);
+    const callResult = await sendRequest().catch(error => {
+      console.warn(`${call} failed`, error);
+      return `${call}Failed` as const;
+    });
+    if (callId === latestCallIdRef.current) {
+      setActiveCall(null);
+      setResult(callResult);
+    }
+  }
+
+  const loadProducts = () =>
+    trackCall('getProducts', async () => {
+      const loadedProducts = await billing.getProducts();
+      setProducts(loadedProducts);
+      return loadedProducts.length === 0 ? 'getProductsFailed' : null;
+    });
+
+  const purchaseProduct = (productId: ProductId) =>
+    trackCall('purchaseProduct', async () => {
+      const outcome = await purchasePlus(store, billing, productId);
+      return outcome === 'pending' ? 'pending' : null;
+    });
+
+  const restorePurchases = () =>
+    trackCall('restorePurchases', async () => {
+      const entitlement = await restoreEntitlement(store, billing);
+      return entitlement === 'free' ? 'nothingToRestore' : 'restored';
+    });
+
+  const loadInitialProducts = useEffectEvent(loadProducts);
+  useEffect(() => {
+    loadInitialProducts();
+  }, []);
+
+  return {
+    products,
+    activeCall,
+    result,
+    loadProducts,
+    purchaseProduct,
+    restorePurchases,
+    /** A billing call cannot be aborted, so its response still applies when it arrives. */
+    dismissActiveCall: () => setActiveCall(null),
+  };
+}

@@ -1,5 +1,34 @@
-import type { PanelProps } from './controls';
+import { AD_STATES, getAdParameter } from '../services/previewAdSlot';
+import { PanelSection, PanelSelect, type PanelProps } from './controls';
 
-export function PlusControls(_props: PanelProps) {
-  return null;
+export function PlusControls({ services: { billing } }: PanelProps) {
+  return (
+    <PanelSection title="Plus">
+      <PanelSelect
+        label="Store connection"
+        options={['online', 'offline', 'stalled']}
+        initialValue={billing.connection}
+        onChange={connection => {
+          billing.connection = connection;
+          billing.releaseStalledCalls();
+        }}
+      />
+      <PanelSelect
+        label="Purchase outcome"
+        options={['purchased', 'pending', 'cancelled', 'refused']}
+        initialValue={billing.purchaseOutcome}
+        onChange={outcome => {
+          billing.purchaseOutcome = outcome;
+        }}
+      />
+      <button onClick={billing.approvePendingPurchase}>Approve the pending purchase</button>
+      <button onClick={() => billing.publishEntitlement('free')}>Expire Plus</button>
+      <PanelSelect
+        label="Ad state"
+        options={AD_STATES}
+        initialValue={getAdParameter()}
+        onChange={adState => window.parent.location.assign(`/?ad=${adState}`)}
+      />
+    </PanelSection>
+  );
 }

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes';
 import { renderApp } from '../renderApp';
 
@@ -9,4 +10,8 @@ export function renderAppWithPlus({
 } = {}) {
   services.billing.entitlement = entitlement;
   return renderApp({ ...options, services });
+}
+
+export function queryAdBanner() {
+  return screen.queryByRole('button', { name: 'Ad: Repeat your plans with Kotsulog Plus' });
 }

@@ -1,5 +1,7 @@
+import { PlusBanner } from '../../components/organisms/PlusBanner';
 import type { AdSlot } from '../AdSlot';
 
-export function createDeviceAdSlot() {
-  return {} as AdSlot;
+/** The privacy page states that the app uses no ad network; update it before adding one. */
+export function createDeviceAdSlot(): AdSlot {
+  return { Banner: PlusBanner };
 }

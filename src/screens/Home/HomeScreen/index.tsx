@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { getMonthLists } from '../../../domain/collections/monthlyLists';
+import { useIsPlusActive } from '../../../hooks/useIsPlusActive';
 import { GoalsCard } from './components/GoalsCard';
 import { HomeFooter } from './components/HomeFooter';
 import { PlansCard } from './components/PlansCard';
@@ -15,6 +16,7 @@ import { styles } from './styles';
 
 export function HomeScreen() {
   const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
+  const hasAdSlot = !useIsPlusActive();
 
   return (
     <Screen
@@ -24,14 +26,17 @@ export function HomeScreen() {
           <TimerChips />
         </>
       }
-      footer={<HomeFooter />}
+      footer={<HomeFooter hasAdSlot={hasAdSlot} />}
     >
       {hasRecords ? <WeekCard /> : <WelcomeCard />}
       <QuotasCard />
       <PlansCard />
       <GoalsCard />
       {hasRecords && <TodayRecordsCard />}
-      <View style={styles.recordButtonSpacer} />
+      <View
+        testID="home-spacer"
+        style={[styles.recordButtonSpacer, hasAdSlot && styles.adSlotOffset]}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { AD_BANNER_HEIGHT } from '../../../services/AdSlot';
 import { shadows, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
@@ -11,4 +12,14 @@ export const styles = StyleSheet.create({
   },
   // Lets the last card scroll clear of the floating record button.
   recordButtonSpacer: { height: 48 },
+  // The slot overlays the content and its offset is constant, so a collapsed ad moves nothing.
+  adSlot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: AD_BANNER_HEIGHT,
+    overflow: 'hidden',
+  },
+  adSlotOffset: { marginBottom: AD_BANNER_HEIGHT },
 });

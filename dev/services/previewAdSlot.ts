@@ -1,5 +1,0 @@
-import type { AdSlot } from '../../src/services/AdSlot';
-
-export function createPreviewAdSlot() {
-  return {} as AdSlot;
-}

@@ -3,6 +3,10 @@ import type { Billing, PurchaseOutcome } from '../services/Billing';
 import type { AppStore } from './appStore';
 import { updateSettings } from './settingsActions';
 
+export function getLastCheck(store: AppStore): string | null {
+  return store.getState().settings.lastEntitlementCheck;
+}
+
 /** Saves a billing response, which restarts the offline grace period. */
 export function saveEntitlement(store: AppStore, entitlement: Entitlement): void {
   // The free tier has no grace period, so confirming it needs no write.
@@ -24,7 +28,11 @@ export async function purchasePlus(
 }
 
 export async function restoreEntitlement(store: AppStore, billing: Billing): Promise<Entitlement> {
+  const lastCheckAtRequest = getLastCheck(store);
   const entitlement = await billing.restorePurchases();
-  saveEntitlement(store, entitlement);
+  // A late `free` response must not revoke a purchase that was saved after the request.
+  if (entitlement !== 'free' || getLastCheck(store) === lastCheckAtRequest) {
+    saveEntitlement(store, entitlement);
+  }
   return entitlement;
 }

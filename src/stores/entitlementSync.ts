@@ -1,7 +1,7 @@
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
 import type { AppStore } from './appStore';
-import { saveEntitlement } from './entitlementActions';
+import { getLastCheck, saveEntitlement } from './entitlementActions';
 import { combineSubscriptions } from './subscriptions';
 
 /** Checks the entitlement now, on resume and on each purchase update. A failure changes nothing. */
@@ -9,16 +9,15 @@ export function startEntitlementSync(
   store: AppStore,
   { billing, lifecycle }: Services,
 ): Unsubscribe {
-  const getLastCheck = () => store.getState().settings.lastEntitlementCheck;
   let latestRequestId = 0;
 
   async function checkEntitlement(): Promise<void> {
     const requestId = ++latestRequestId;
-    const lastCheckAtRequest = getLastCheck();
+    const lastCheckAtRequest = getLastCheck(store);
     try {
       const entitlement = await billing.getCurrentEntitlement();
-      // The response is stale if another check started, or a purchase or restore was saved, since.
-      if (requestId === latestRequestId && getLastCheck() === lastCheckAtRequest) {
+      // A later check, purchase or restore makes this response stale.
+      if (requestId === latestRequestId && getLastCheck(store) === lastCheckAtRequest) {
         saveEntitlement(store, entitlement);
       }
     } catch (error) {

@@ -171,6 +171,18 @@ describe('Restore purchases', () => {
     expect(screen.getByText('You have Plus Lifetime')).toBeOnTheScreen();
   });
 
+  it('does not revoke a later purchase with a slow response', async () => {
+    const { billing, readEntitlement } = await openPurchase();
+    billing.connection = 'stalled';
+    await pressButton('Restore purchases');
+    await pressButton('Cancel');
+    billing.connection = 'online';
+    await pressButton(SUBSCRIBE);
+    await releaseStalledCalls(billing);
+
+    expect(await readEntitlement()).toBe('plusMonthly');
+  });
+
   it('shows a message and keeps the entitlement when the store is unreachable', async () => {
     captureWarnings();
     const { readEntitlement } = await openPurchase({ connection: 'offline' }, renderAppWithPlus);

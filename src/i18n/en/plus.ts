@@ -66,7 +66,7 @@ export const plus = {
     label: 'Ad: Repeat your plans with Kotsulog Plus',
   },
   settings: {
-    freeHint: 'Upgrade or restore',
+    freeHint: 'Buy or restore',
     activeHint: 'All features, no ads',
     unconfirmed:
       "Plus is paused because your purchase couldn't be confirmed. Go online and reopen Kotsulog to get it back. Nothing has been deleted.",

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { ActionBar } from '../../../../components/molecules/ActionBar';
 import { Screen } from '../../../../components/templates/Screen';
 import type { ProductId } from '../../../../domain/entitlement/entitlement';
-import { createThemedStyles, spacing } from '../../../../theme';
 import { BenefitsCard } from './BenefitsCard';
 import { WeekIllustration } from './WeekIllustration';
 
@@ -21,8 +20,6 @@ interface PurchaseLayoutProps {
 export function PurchaseLayout({ ownedId, footer, children }: PurchaseLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
 
   return (
     <Screen
@@ -37,27 +34,10 @@ export function PurchaseLayout({ ownedId, footer, children }: PurchaseLayoutProp
           <Caption align="center">{t(ownedId ? 'plus.thanks' : 'plus.tagline')}</Caption>
         </Stack>
       }
-      footer={
-        <Stack
-          gap="sm"
-          style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
-        >
-          {footer}
-        </Stack>
-      }
+      footer={<ActionBar>{footer}</ActionBar>}
     >
       <BenefitsCard />
       {children}
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  footer: {
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));

@@ -41,8 +41,9 @@ function getSampleWeight(date: LocalDate, { today, random }: GeneratorContext): 
   ) {
     return 0;
   }
+  // Today is halfway through a revision period.
   const isRevising =
-    (ageDayCount + EXAM_INTERVAL_DAY_COUNT / 2) % EXAM_INTERVAL_DAY_COUNT < REVISION_DAY_COUNT;
+    (ageDayCount + REVISION_DAY_COUNT / 2) % EXAM_INTERVAL_DAY_COUNT < REVISION_DAY_COUNT;
   const trend = 1.2 - (0.4 * ageDayCount) / DATA_SETS.sample.dayCount;
   const noise = random.nextInt(60, 140) / 100;
   return (WEEKDAY_WEIGHTS[getWeekday(date)] ?? 1) * (isRevising ? 1.4 : 1) * trend * noise;

@@ -8,7 +8,7 @@ import {
 } from '../domain/dates/dateRange';
 import { useFormatters } from '../i18n/formatters';
 
-const MAX_DAY_COUNT_WITHOUT_YEAR = 140;
+const MAX_DAY_COUNT_WITHOUT_YEAR = 31;
 
 /** Returns a function that formats `Dec 28 – Jan 3`, with years unless the range is short and ends this year. */
 export function useRangeFormatter(): (range: DateRange) => string {
@@ -17,12 +17,20 @@ export function useRangeFormatter(): (range: DateRange) => string {
   const today = useToday();
 
   return range => {
-    const isRecent =
-      isInRange(range.endDate, getYearRange(today)) &&
-      countDaysInRange(range) <= MAX_DAY_COUNT_WITHOUT_YEAR;
-    const format = isRecent ? 'monthDay' : 'monthDayYear';
-    const startDate = formatDate(range.startDate, format);
-    const endDate = formatDate(range.endDate, format);
-    return startDate === endDate ? startDate : t('analysis.dateRange', { startDate, endDate });
+    const endYear = getYearRange(range.endDate);
+    const needsYear =
+      !isInRange(today, endYear) || countDaysInRange(range) > MAX_DAY_COUNT_WITHOUT_YEAR;
+    if (range.startDate === range.endDate) {
+      return formatDate(range.startDate, needsYear ? 'monthDayYear' : 'monthDay');
+    }
+    const hasSharedYear = needsYear && isInRange(range.startDate, endYear);
+    const format = needsYear && !hasSharedYear ? 'monthDayYear' : 'monthDay';
+    const dates = t('analysis.dateRange', {
+      startDate: formatDate(range.startDate, format),
+      endDate: formatDate(range.endDate, format),
+    });
+    return hasSharedYear
+      ? t('analysis.datesInYear', { dates, year: formatDate(range.endDate, 'year') })
+      : dates;
   };
 }

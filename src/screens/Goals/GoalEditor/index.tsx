@@ -1,3 +1,96 @@
-export function GoalEditor() {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import Pause from 'lucide-react-native/icons/pause';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { RowGroup } from '../../../components/molecules/RowGroup';
+import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
+import { SwitchRow } from '../../../components/molecules/SwitchRow';
+import { EditorScreen } from '../../../components/templates/EditorScreen';
+import { useAppData, useAppStore } from '../../../context/StoreContext';
+import { useToday } from '../../../context/TodayContext';
+import { createId, findById } from '../../../domain/collections/entity';
+import { GOAL_KINDS, type Goal } from '../../../domain/goals/goal';
+import {
+  createGoalFormSchema,
+  toGoalFormInput,
+  type GoalFormInput,
+  type GoalFormValues,
+} from '../../../domain/goals/goalForm';
+import { useEditor } from '../../../hooks/useEditor';
+import { useFieldProps } from '../../../hooks/useFieldProps';
+import type { StackScreenProps } from '../../../navigation/types';
+import { deleteGoal, saveGoal } from '../../../stores/goalActions';
+import { DatedFields } from './components/DatedFields';
+import { MinutesFields } from './components/MinutesFields';
+
+export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const today = useToday();
+  const goals = useAppData(data => data.goals);
+  // Read once: the screen keeps rendering during its exit transition after a delete.
+  const [storedGoal] = useState(() => findById(goals, route.params?.goalId));
+
+  const messages = t('goals.errors', { returnObjects: true });
+  const form = useForm<GoalFormInput, unknown, GoalFormValues>({
+    resolver: zodResolver(createGoalFormSchema({ storedGoal, goals, today, messages })),
+    defaultValues: toGoalFormInput(storedGoal),
+  });
+  const { handleSave, handleClose, confirmDelete } = useEditor({
+    form,
+    onSave: values => saveGoal(store, { ...values, id: storedGoal?.id ?? createId() }),
+  });
+  const kindField = useFieldProps(form.control, 'kind');
+  const activeField = useFieldProps(form.control, 'active');
+
+  function handleKindChange(kind: Goal['kind']) {
+    kindField.onChange(kind);
+    form.clearErrors();
+  }
+
+  return (
+    <EditorScreen
+      title={t(storedGoal ? 'goals.editTitle' : 'goals.newTitle')}
+      onClose={handleClose}
+      onSave={handleSave}
+    >
+      <SegmentedControl
+        label={t('goals.kind')}
+        options={GOAL_KINDS.map(kind => ({ value: kind, label: t(`goals.kinds.${kind}`) }))}
+        value={kindField.value}
+        onChange={handleKindChange}
+      />
+      {kindField.value === 'dated' ? (
+        <DatedFields control={form.control} />
+      ) : (
+        <MinutesFields control={form.control} kind={kindField.value} />
+      )}
+      {storedGoal && (
+        <>
+          <RowGroup>
+            <SwitchRow
+              icon={Pause}
+              label={t('goals.pause')}
+              description={t('goals.pauseHint')}
+              value={!activeField.value}
+              onChange={isPaused => activeField.onChange(!isPaused)}
+            />
+          </RowGroup>
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={t('goals.delete')}
+            onPress={() =>
+              confirmDelete(t('goals.deleteDialog', { returnObjects: true }), () =>
+                deleteGoal(store, storedGoal.id),
+              )
+            }
+          />
+        </>
+      )}
+    </EditorScreen>
+  );
 }

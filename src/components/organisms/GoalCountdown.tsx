@@ -1,0 +1,51 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { countDaysBetween, type LocalDate } from '../../domain/dates/localDate';
+import type { DatedGoal } from '../../domain/goals/goal';
+import { useFormatters } from '../../i18n/formatters';
+import { createThemedStyles, radii } from '../../theme';
+import { Caption } from '../atoms/Caption';
+import { Icon } from '../atoms/Icon';
+import { Row } from '../atoms/Row';
+import { Stack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+
+export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const dayCount = countDaysBetween(today, goal.targetDate);
+  const date = formatDate(goal.targetDate, 'weekdayMonthDayYear');
+  const hasPassed = dayCount < 0;
+  const status =
+    dayCount > 0
+      ? t('goals.daysLeft', { count: dayCount })
+      : t(hasPassed ? 'goals.passed' : 'common.today');
+
+  return (
+    <Row
+      gap="md"
+      accessible
+      role="group"
+      aria-label={[goal.label, status, date].join(t('common.listSeparator'))}
+    >
+      <Stack align="center" justify="center" style={[styles.icon, hasPassed && styles.passedIcon]}>
+        <Icon source={Flag} color={hasPassed ? 'textSecondary' : 'onAccent'} size={18} />
+      </Stack>
+      <Stack fill>
+        <Row wrap gap="none">
+          <Text preset="bodyStrong">{`${goal.label} · `}</Text>
+          <Text preset="bodyStrong" color={hasPassed ? 'textSecondary' : 'accentText'}>
+            {status}
+          </Text>
+        </Row>
+        <Caption>{date}</Caption>
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  icon: { width: 40, height: 40, borderRadius: radii.md, backgroundColor: colors.accentSoft },
+  passedIcon: { backgroundColor: colors.muted },
+}));

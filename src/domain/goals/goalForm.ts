@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { DAYS_PER_WEEK, localDateSchema, type LocalDate } from '../dates/localDate';
+import { MINUTES_PER_DAY } from '../dates/localTime';
+import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
+import { createTextInputSchema } from '../input/textInput';
+import { MAX_GOAL_LABEL_LENGTH, type Goal } from './goal';
+
+export const MAX_TARGET_MINUTES = {
+  dailyMinutes: MINUTES_PER_DAY,
+  weeklyMinutes: MINUTES_PER_DAY * DAYS_PER_WEEK,
+};
+
+type GoalFormMessages = Record<
+  'dailyMinutes' | 'weeklyMinutes' | 'duplicate' | 'labelLength' | 'targetDate',
+  string
+>;
+
+interface GoalFormContext {
+  /** The goal being edited, if it is not new. */
+  storedGoal?: Goal;
+  goals: readonly Goal[];
+  today: LocalDate;
+  messages: GoalFormMessages;
+}
+
+/** Parses to a goal without its `id`. The fields of other kinds are ignored, whatever they hold. */
+export function createGoalFormSchema({ storedGoal, goals, today, messages }: GoalFormContext) {
+  const otherActiveGoals = goals.filter(goal => goal.active && goal.id !== storedGoal?.id);
+
+  const createMinutesSchema = <Kind extends keyof typeof MAX_TARGET_MINUTES>(kind: Kind) =>
+    z.object({
+      kind: z.literal(kind),
+      subjectId: z.string().nullable(),
+      targetMinutes: createNumberInputSchema(
+        z.int().min(1).max(MAX_TARGET_MINUTES[kind]),
+        messages[kind],
+      ),
+      label: z.string().transform(() => ''),
+      targetDate: z
+        .string()
+        .nullable()
+        .transform(() => null),
+      active: z.boolean(),
+    });
+
+  const datedSchema = z.object({
+    kind: z.literal('dated'),
+    subjectId: z
+      .string()
+      .nullable()
+      .transform(() => null),
+    targetMinutes: z.string().transform(() => null),
+    label: createTextInputSchema(
+      z.string().min(1).max(MAX_GOAL_LABEL_LENGTH),
+      messages.labelLength,
+    ),
+    targetDate: localDateSchema
+      .nullable()
+      // A goal that has passed keeps its date when its other fields are edited.
+      .pipe(
+        z
+          .string(messages.targetDate)
+          .refine(date => date >= today || date === storedGoal?.targetDate, messages.targetDate),
+      ),
+    active: z.boolean(),
+  });
+
+  return z
+    .discriminatedUnion('kind', [
+      createMinutesSchema('dailyMinutes'),
+      createMinutesSchema('weeklyMinutes'),
+      datedSchema,
+    ])
+    .refine(
+      ({ kind, subjectId, active }) =>
+        kind === 'dated' ||
+        !active ||
+        !otherActiveGoals.some(goal => goal.kind === kind && goal.subjectId === subjectId),
+      { path: ['subjectId'], message: messages.duplicate },
+    );
+}
+
+export type GoalFormInput = z.input<ReturnType<typeof createGoalFormSchema>>;
+export type GoalFormValues = z.output<ReturnType<typeof createGoalFormSchema>>;
+
+export function toGoalFormInput(goal?: Goal): GoalFormInput {
+  return {
+    kind: goal?.kind ?? 'dailyMinutes',
+    subjectId: goal?.subjectId ?? null,
+    targetMinutes: toNumberInput(goal?.targetMinutes),
+    label: goal?.label ?? '',
+    targetDate: goal?.targetDate ?? null,
+    active: goal?.active ?? true,
+  };
+}

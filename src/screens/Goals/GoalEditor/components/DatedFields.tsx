@@ -1,0 +1,43 @@
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../../components/atoms/Card';
+import { FormTextField } from '../../../../components/molecules/FormTextField';
+import { RowGroup } from '../../../../components/molecules/RowGroup';
+import { DateRow } from '../../../../components/organisms/DateRow';
+import { MAX_GOAL_LABEL_LENGTH } from '../../../../domain/goals/goal';
+import type { GoalFormInput, GoalFormValues } from '../../../../domain/goals/goalForm';
+import { useCalendarProps } from '../../../../hooks/useCalendarProps';
+import { useFieldProps } from '../../../../hooks/useFieldProps';
+
+interface DatedFieldsProps {
+  control: Control<GoalFormInput, unknown, GoalFormValues>;
+}
+
+export function DatedFields({ control }: DatedFieldsProps) {
+  const { t } = useTranslation();
+  const calendarProps = useCalendarProps();
+  const dateField = useFieldProps(control, 'targetDate');
+
+  return (
+    <>
+      <Card>
+        <FormTextField
+          control={control}
+          name="label"
+          label={t('goals.label')}
+          placeholder={t('goals.labelPlaceholder')}
+          characterLimit={MAX_GOAL_LABEL_LENGTH}
+          returnKeyType="done"
+        />
+      </Card>
+      <RowGroup>
+        <DateRow
+          label={t('common.date')}
+          minDate={calendarProps.today}
+          {...calendarProps}
+          {...dateField}
+        />
+      </RowGroup>
+    </>
+  );
+}

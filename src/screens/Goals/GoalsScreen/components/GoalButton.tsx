@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../../../components/atoms/Icon';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { Touchable } from '../../../../components/atoms/Touchable';
+import { spacing } from '../../../../theme';
+import type { ReactNode } from 'react';
+
+/** Opens the editor of `goalId`. The text of `children` is its accessibility label. */
+export function GoalButton({ goalId, children }: { goalId: string; children: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      accessibilityHint={t('goals.editTitle')}
+      onPress={() => navigation.navigate('GoalEditor', { goalId })}
+      style={styles.target}
+    >
+      <Row>
+        <Stack fill>{children}</Stack>
+        <Icon source={ChevronRight} color="textSecondary" size={18} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ target: { paddingVertical: spacing.md } });

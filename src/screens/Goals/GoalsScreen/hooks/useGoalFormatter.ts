@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { Goal } from '../../../../domain/goals/goal';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useFormatters } from '../../../../i18n/formatters';
+
+/** Returns a function that names a goal: `3h a day`, `Math · 7h a week` or its label. */
+export function useGoalFormatter(): (goal: Goal) => string {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const getSubject = useSubjectLookup();
+
+  return goal => {
+    if (goal.kind === 'dated') {
+      return goal.label;
+    }
+    const target = t(`goals.target.${goal.kind}`, { duration: formatDuration(goal.targetMinutes) });
+    return goal.subjectId === null ? target : `${getSubject(goal.subjectId).name} · ${target}`;
+  };
+}

@@ -1,1 +1,15 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  search: 'Search notes',
+  clearSearch: 'Clear search',
+  book: 'Book',
+  allBooks: 'All books',
+  totalTime: 'Study time',
+  recordCount: 'Records',
+  logAgain: 'Log again: {{name}}, {{duration}}',
+  loggedAgain: 'Logged {{duration}} of {{name}} for today',
+  empty: 'Every session you log will be here, day by day.',
+  addRecord: 'Add record',
+  noMatches: 'No records match.',
+  clearFilters: 'Show all records',
+};

@@ -1,0 +1,80 @@
+import { getCurrentPass, type Book } from '../books/book';
+import { groupBy } from '../collections/aggregate';
+import { createId, findById } from '../collections/entity';
+import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { isInRange, type DateRange } from '../dates/dateRange';
+import type { LocalDate } from '../dates/localDate';
+import { normalizeText } from '../input/textInput';
+import { sortRecordsByStart, sumRecordMinutes, type StudyRecord } from './studyRecord';
+
+export interface HistoryFilter {
+  /** Each of its words must occur in the note, in any case or character width. */
+  query: string;
+  subjectId: string | null;
+  bookId: string | null;
+  range?: DateRange;
+}
+
+export interface HistoryDay {
+  date: LocalDate;
+  records: readonly StudyRecord[];
+  totalMinutes: number;
+}
+
+export const EMPTY_HISTORY_FILTER: HistoryFilter = { query: '', subjectId: null, bookId: null };
+
+function createHistoryDay(date: LocalDate, records: readonly StudyRecord[]): HistoryDay {
+  return { date, records, totalMinutes: sumRecordMinutes(records) };
+}
+
+const listMonthDays = memoizeByMonth((monthRecords: readonly StudyRecord[]) =>
+  Array.from(
+    groupBy(monthRecords, record => record.date),
+    ([date, dayRecords]) => createHistoryDay(date, sortRecordsByStart(dayRecords).reverse()),
+  ).sort((first, second) => (first.date < second.date ? 1 : -1)),
+);
+
+/** Returns the records that match `filter`, grouped by day. Days and records are newest first. */
+export function listHistoryDays(
+  records: MonthlyLists<StudyRecord>,
+  { query, subjectId, bookId, range }: HistoryFilter,
+): HistoryDay[] {
+  const days = getMonthLists(records, range)
+    .reverse()
+    .flatMap(listMonthDays)
+    .filter(day => !range || isInRange(day.date, range));
+  const words = normalizeText(query).match(/\S+/g) ?? [];
+  if (words.length === 0 && subjectId === null && bookId === null) {
+    return days;
+  }
+  const isMatch = (record: StudyRecord) =>
+    (subjectId === null || record.subjectId === subjectId) &&
+    (bookId === null || record.bookId === bookId) &&
+    words.every(word => normalizeText(record.note).includes(word));
+  return days
+    .map(day => createHistoryDay(day.date, day.records.filter(isMatch)))
+    .filter(day => day.records.length > 0);
+}
+
+/**
+ * Returns a new record on `date` with the subject, minutes, note and book of `record`. The start
+ * time, units and plan describe the original session only, so they are not copied.
+ */
+export function copyRecord(
+  record: StudyRecord,
+  date: LocalDate,
+  books: readonly Book[],
+): StudyRecord {
+  const book = findById(books, record.bookId);
+  return {
+    ...record,
+    id: createId(),
+    date,
+    startAt: null,
+    bookId: book?.id ?? null,
+    bookPassId: book ? getCurrentPass(book).id : null,
+    unitsDone: null,
+    planId: null,
+    source: 'manual',
+  };
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../../components/atoms/Card';
+import { IconButton } from '../../../../components/atoms/IconButton';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { DividedList } from '../../../../components/molecules/DividedList';
+import { RecordRow } from '../../../../components/organisms/RecordRow';
+import { useAppData, useAppStore } from '../../../../context/StoreContext';
+import { useToast } from '../../../../context/ToastContext';
+import { useToday } from '../../../../context/TodayContext';
+import { findById } from '../../../../domain/collections/entity';
+import { copyRecord, type HistoryDay } from '../../../../domain/records/history';
+import type { StudyRecord } from '../../../../domain/records/studyRecord';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useFormatters } from '../../../../i18n/formatters';
+import { deleteRecord, saveRecord } from '../../../../stores/recordActions';
+import { spacing } from '../../../../theme';
+
+export const HistoryDayCard = memo(function HistoryDayCard({ day }: { day: HistoryDay }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatRelativeDate } = useFormatters();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const showToast = useToast();
+  const today = useToday();
+  const books = useAppData(data => data.books);
+  const getSubject = useSubjectLookup();
+  const title = formatRelativeDate(day.date, today);
+  const total = formatDuration(day.totalMinutes);
+
+  const describeRecord = (record: StudyRecord) => ({
+    name: getSubject(record.subjectId).name,
+    duration: formatDuration(record.minutes),
+  });
+
+  function handleLogAgain(record: StudyRecord) {
+    const copy = copyRecord(record, today, books);
+    saveRecord(store, copy);
+    showToast({
+      message: t('history.loggedAgain', describeRecord(copy)),
+      action: { label: t('common.undo'), onPress: () => deleteRecord(store, copy) },
+    });
+  }
+
+  return (
+    <Card gap="sm" style={styles.card}>
+      <CardHeader
+        title={title}
+        detail={total}
+        link={{
+          label: t('common.labelledValue', { label: title, value: total }),
+          onPress: () => navigation.navigate('DayReview', { date: day.date }),
+        }}
+      />
+      <DividedList>
+        {day.records.map(record => (
+          <Row key={record.id} gap="none">
+            <Stack fill>
+              <RecordRow
+                record={record}
+                subject={getSubject(record.subjectId)}
+                book={findById(books, record.bookId)}
+                onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
+              />
+            </Stack>
+            <IconButton
+              icon={CopyPlus}
+              variant="link"
+              label={t('history.logAgain', describeRecord(record))}
+              onPress={() => handleLogAgain(record)}
+              style={styles.logAgainButton}
+            />
+          </Row>
+        ))}
+      </DividedList>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.md, paddingBottom: spacing.sm },
+  logAgainButton: { marginRight: -spacing.md },
+});

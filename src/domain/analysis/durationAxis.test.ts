@@ -8,14 +8,22 @@ it.each([
   [960, { stepMinutes: 360, sectionCount: 3 }],
   [6000, { stepMinutes: 2400, sectionCount: 3 }],
 ])('selects round sections for %i minutes', (maxMinutes, expected) => {
-  expect(calculateDurationAxis(maxMinutes)).toEqual(expected);
+  expect(calculateDurationAxis(maxMinutes, 3)).toEqual(expected);
+});
+
+it('selects a smaller step when maxSectionCount allows it', () => {
+  expect(calculateDurationAxis(245, 5)).toEqual({ stepMinutes: 60, sectionCount: 5 });
 });
 
 it('covers any maxMinutes', () => {
   fc.assert(
-    fc.property(fc.nat(1_000_000), maxMinutes => {
-      const { stepMinutes, sectionCount } = calculateDurationAxis(maxMinutes);
-      expect(stepMinutes * sectionCount).toBeGreaterThanOrEqual(maxMinutes);
-    }),
+    fc.property(
+      fc.nat(1_000_000),
+      fc.integer({ min: 2, max: 6 }),
+      (maxMinutes, maxSectionCount) => {
+        const { stepMinutes, sectionCount } = calculateDurationAxis(maxMinutes, maxSectionCount);
+        expect(stepMinutes * sectionCount).toBeGreaterThanOrEqual(maxMinutes);
+      },
+    ),
   );
 });

@@ -7,11 +7,10 @@ export interface DurationAxis {
 
 const MINUTE_STEPS = [5, 10, 15, 30];
 const HOUR_STEPS = [1, 2, 3, 4, 5, 6, 8];
-const MAX_SECTION_COUNT = 3;
 
 /** Returns the axis with the smallest round step whose sections cover `maxMinutes`. */
-export function calculateDurationAxis(maxMinutes: number): DurationAxis {
-  const minStepMinutes = maxMinutes / MAX_SECTION_COUNT;
+export function calculateDurationAxis(maxMinutes: number, maxSectionCount: number): DurationAxis {
+  const minStepMinutes = maxMinutes / maxSectionCount;
   const magnitude = 10 ** Math.max(0, Math.floor(Math.log10(minStepMinutes / MINUTES_PER_HOUR)));
   const toMinutes = (hours: number) => hours * magnitude * MINUTES_PER_HOUR;
   const stepMinutes =

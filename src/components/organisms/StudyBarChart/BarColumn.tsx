@@ -10,18 +10,21 @@ export const X_AXIS_HEIGHT = 26;
 
 interface BarColumnProps {
   bar: StudyBar;
+  hasAxisLabel: boolean;
   isSelected: boolean;
   onPress(): void;
 }
 
 /** The full-height touch target, axis label and accessibility label of one bar. */
-export function BarColumn({ bar, isSelected, onPress }: BarColumnProps) {
+export function BarColumn({ bar, hasAxisLabel, isSelected, onPress }: BarColumnProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const styles = useStyles();
   const label = [
     `${bar.title}: ${formatDuration(bar.totalMinutes)}`,
-    ...bar.segments.map(({ subject, minutes }) => `${subject.name} ${formatDuration(minutes)}`),
+    ...(bar.segments ?? []).map(
+      ({ subject, minutes }) => `${subject.name} ${formatDuration(minutes)}`,
+    ),
   ].join(t('common.listSeparator'));
 
   return (
@@ -31,7 +34,7 @@ export function BarColumn({ bar, isSelected, onPress }: BarColumnProps) {
       onPress={onPress}
       style={[styles.column, isSelected && styles.selectedColumn]}
     >
-      {bar.axisLabel !== undefined && (
+      {hasAxisLabel && (
         <Stack align="center" justify="center" style={styles.axisLabel}>
           <Text
             preset={bar.isCurrent ? 'badge' : 'axis'}

@@ -1,83 +1,95 @@
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { calculateDurationAxis } from '../../../domain/analysis/durationAxis';
-import { MINUTES_PER_HOUR } from '../../../domain/dates/localTime';
 import { LIMITED_FONT_SCALE, useTheme } from '../../../theme';
+import { applyOpacity } from '../../../theme/opacity';
 import { Caption } from '../../atoms/Caption';
 import { BarColumn, X_AXIS_HEIGHT } from './BarColumn';
+import { calculatePlotLayout } from './plotLayout';
 import type { StudyBar } from './types';
 
-const Y_AXIS_WIDTH = 34;
 /** gifted-charts draws its top rule this far below the top of its container. */
 const PLOT_TOP = 10;
-const MAX_BAR_WIDTH = 26;
-const BAR_WIDTH_RATIO = 0.64;
-/** gifted-charts reads `stacks[0]` of every bar. */
-const EMPTY_STACKS = [{ value: 0, color: 'transparent' }];
+/** The gap under a segment is taken from its height, so a thinner segment has none. */
+const MIN_HEIGHT_WITH_GAP = 3;
+const UNSELECTED_OPACITY = 0.4;
 
-interface BarPlotProps {
+export interface BarPlotOptions {
+  /** The height of the plot area. */
+  height: number;
+  /** Draws a dashed line at this value. */
+  goalMinutes?: number;
+  /** The colour of bars that have no segments. */
+  color?: string;
+}
+
+interface BarPlotProps extends BarPlotOptions {
   bars: readonly StudyBar[];
   width: number;
-  height: number;
-  goalMinutes?: number;
   selectedKey?: string;
   onSelect(key: string): void;
 }
 
-export function BarPlot({ bars, width, height, goalMinutes, selectedKey, onSelect }: BarPlotProps) {
+export function BarPlot({
+  bars,
+  width,
+  height,
+  goalMinutes,
+  color,
+  selectedKey,
+  onSelect,
+}: BarPlotProps) {
   const { colors } = useTheme();
-  const { stepMinutes, sectionCount } = calculateDurationAxis(
-    Math.max(goalMinutes ?? 0, ...bars.map(bar => bar.totalMinutes)),
-  );
-  const columnWidth = (width - Y_AXIS_WIDTH) / bars.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
-  const barSpacing = columnWidth - barWidth;
-  const plotWidth = width - Y_AXIS_WIDTH - barSpacing;
+  const { maxMinutes, sectionCount, tickLabels, yAxisWidth, barWidth, barSpacing, hasAxisLabel } =
+    calculatePlotLayout(bars, { width, height }, goalMinutes);
+  const plotWidth = width - yAxisWidth - barSpacing;
 
-  const stackData = bars.map(({ segments }) => ({
-    stacks:
-      segments.length === 0
-        ? EMPTY_STACKS
-        : segments.map(({ subject, minutes }, index) => ({
-            value: minutes,
-            color: subject.color,
-            borderRadius: barWidth / 8,
-            marginBottom: index === 0 ? 0 : 1,
-          })),
-  }));
-
-  // The unit symbols are the same in every language, which keeps the axis narrow.
-  const formatTick = (minutes: number) =>
-    stepMinutes < MINUTES_PER_HOUR ? `${minutes}m` : `${minutes / MINUTES_PER_HOUR}h`;
+  const stackData = bars.map(({ key, totalMinutes, segments = [] }) => {
+    const opacity = selectedKey === undefined || key === selectedKey ? 1 : UNSELECTED_OPACITY;
+    // gifted-charts reads `stacks[0]` of every bar, so an empty bar has one stack of 0.
+    const stacks =
+      segments.length > 0
+        ? segments.map(({ subject, minutes }) => ({ value: minutes, color: subject.color }))
+        : [{ value: totalMinutes, color: color ?? colors.accent }];
+    return {
+      stacks: stacks.map((stack, index) => ({
+        value: stack.value,
+        color: applyOpacity(stack.color, opacity),
+        borderRadius: barWidth / 7,
+        marginBottom:
+          index > 0 && (stack.value / maxMinutes) * height >= MIN_HEIGHT_WITH_GAP ? 1 : 0,
+      })),
+    };
+  });
 
   return (
     <View style={{ height: PLOT_TOP + height + X_AXIS_HEIGHT }}>
-      <View style={styles.columns}>
-        {bars.map(bar => (
+      <View style={[styles.columns, { marginLeft: yAxisWidth }]}>
+        {bars.map((bar, index) => (
           <BarColumn
             key={bar.key}
             bar={bar}
+            hasAxisLabel={hasAxisLabel(index)}
             isSelected={bar.key === selectedKey}
             onPress={() => onSelect(bar.key)}
           />
         ))}
       </View>
       <View aria-hidden style={styles.drawing}>
-        {Array.from({ length: sectionCount + 1 }, (_, index) => (
+        {tickLabels.map((tickLabel, index) => (
           <Caption
             key={index}
             preset="axis"
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={[styles.tick, { top: height * (1 - index / sectionCount) }]}
           >
-            {formatTick(index * stepMinutes)}
+            {tickLabel}
           </Caption>
         ))}
         <BarChart
           stackData={stackData}
           width={plotWidth}
           height={height}
-          maxValue={stepMinutes * sectionCount}
+          maxValue={maxMinutes}
           noOfSections={sectionCount}
           barWidth={barWidth}
           spacing={barSpacing}
@@ -86,7 +98,7 @@ export function BarPlot({ bars, width, height, goalMinutes, selectedKey, onSelec
           disableScroll
           disablePress
           hideYAxisText
-          yAxisLabelWidth={Y_AXIS_WIDTH + barSpacing / 2}
+          yAxisLabelWidth={yAxisWidth + barSpacing / 2}
           yAxisExtraHeight={PLOT_TOP}
           yAxisThickness={0}
           xAxisColor={colors.border}
@@ -108,7 +120,7 @@ export function BarPlot({ bars, width, height, goalMinutes, selectedKey, onSelec
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row', marginLeft: Y_AXIS_WIDTH },
+  columns: { flex: 1, flexDirection: 'row' },
   drawing: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   tick: { position: 'absolute', lineHeight: 2 * PLOT_TOP },
 });

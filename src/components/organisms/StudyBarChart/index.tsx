@@ -1,25 +1,25 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Stack } from '../../atoms/Stack';
 import { WidthMeasurer } from '../../atoms/WidthMeasurer';
+import { ChartDetails, type ChartLink } from '../../molecules/ChartDetails';
 import { EmptyChart } from '../../molecules/EmptyChart';
-import { BarDetails } from './BarDetails';
-import { BarPlot } from './BarPlot';
+import { BarPlot, type BarPlotOptions } from './BarPlot';
 import type { StudyBar } from './types';
 
 export type { StudyBar };
 
-interface StudyBarChartProps {
-  bars: readonly StudyBar[];
-  /** The height of the plot area. */
-  height: number;
-  /** Draws a dashed line at this value. */
-  goalMinutes?: number;
-  /** Renders links under the values of the selected bar. */
-  renderActions?(bar: StudyBar): ReactNode;
+interface StudyBarChartProps<Bar> extends BarPlotOptions {
+  bars: readonly Bar[];
+  /** Returns the links under the values of the selected bar. */
+  getLinks?(bar: Bar): ChartLink[];
 }
 
-/** Study time as bars stacked by subject. Tapping a bar shows its values. */
-export function StudyBarChart({ bars, height, goalMinutes, renderActions }: StudyBarChartProps) {
+/** Study time as bars, optionally stacked by subject. Tapping a bar shows its values. */
+export function StudyBarChart<Bar extends StudyBar>({
+  bars,
+  getLinks,
+  ...plotOptions
+}: StudyBarChartProps<Bar>) {
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedBar = bars.find(bar => bar.key === selectedKey);
 
@@ -27,20 +27,31 @@ export function StudyBarChart({ bars, height, goalMinutes, renderActions }: Stud
     return <EmptyChart />;
   }
   return (
-    <Stack gap="md">
+    <Stack gap="sm">
       <WidthMeasurer>
         {width => (
           <BarPlot
+            {...plotOptions}
             bars={bars}
             width={width}
-            height={height}
-            goalMinutes={goalMinutes}
             selectedKey={selectedBar?.key}
             onSelect={key => setSelectedKey(key === selectedKey ? undefined : key)}
           />
         )}
       </WidthMeasurer>
-      {selectedBar && <BarDetails bar={selectedBar}>{renderActions?.(selectedBar)}</BarDetails>}
+      {selectedBar && (
+        <ChartDetails
+          title={selectedBar.title}
+          totalMinutes={selectedBar.totalMinutes}
+          rows={(selectedBar.segments ?? []).map(({ subject, minutes }) => ({
+            key: subject.id,
+            label: subject.name,
+            color: subject.color,
+            minutes,
+          }))}
+          links={getLinks?.(selectedBar)}
+        />
+      )}
     </Stack>
   );
 }

@@ -5,11 +5,11 @@ export interface StudyBar {
   key: string;
   /** The full name of the bar's period, such as `Fri, Jan 8`. */
   title: string;
-  /** The text under the bar. Omit it on some bars of a dense chart. */
-  axisLabel?: string;
+  /** The text under the bar. A dense chart shows it for some bars only. */
+  axisLabel: string;
   /** Emphasises the axis label of the period that contains today. */
-  isCurrent: boolean;
+  isCurrent?: boolean;
   totalMinutes: number;
-  /** From bottom to top. */
-  segments: readonly SubjectMinutes[];
+  /** From bottom to top. Without them, the bar has a single colour. */
+  segments?: readonly SubjectMinutes[];
 }

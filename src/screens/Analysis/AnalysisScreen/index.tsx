@@ -1,32 +1,44 @@
+import History from 'lucide-react-native/icons/history';
+import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/atoms/Card';
+import { Chip } from '../../../components/atoms/Chip';
+import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
+import { Stack } from '../../../components/atoms/Stack';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
-import { StatRow } from '../../../components/molecules/StatRow';
 import { SubjectFilter } from '../../../components/organisms/SubjectFilter';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { PERIOD_KINDS } from '../../../domain/analysis/period';
 import type { StackScreenProps } from '../../../navigation/types';
 import { BooksCard } from './components/BooksCard';
-import { PeriodHeader } from './components/PeriodHeader';
 import { PlanReportCard } from './components/PlanReportCard';
+import { StudyDaysCard } from './components/StudyDaysCard';
+import { SubjectsCard } from './components/SubjectsCard';
+import { SummaryCard } from './components/SummaryCard';
+import { TimeOfDayCard } from './components/TimeOfDayCard';
+import { WeekdaysCard } from './components/WeekdaysCard';
 import { useAnalysisScope } from './hooks/useAnalysisScope';
-import { usePlanCompletionStat } from './hooks/usePlanCompletionStat';
 
 export function AnalysisScreen({ navigation }: StackScreenProps<'Analysis'>) {
   const { t } = useTranslation();
   const subjects = useAppData(data => data.subjects);
   const { scope, selectKind, selectSubject, stepPeriod } = useAnalysisScope();
   const { period, subjectId } = scope;
-  const planStat = usePlanCompletionStat(period.range, subjectId);
 
   return (
     <Screen
       title={t('analysis.title')}
       onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon={History}
+          label={t('history.title')}
+          onPress={() => navigation.navigate('History', { subjectId: subjectId ?? undefined })}
+        />
+      }
       hero={
-        <>
+        <Stack gap="xs">
           <SegmentedControl
             label={t('analysis.period')}
             options={PERIOD_KINDS.map(kind => ({
@@ -37,17 +49,25 @@ export function AnalysisScreen({ navigation }: StackScreenProps<'Analysis'>) {
             onChange={selectKind}
           />
           <Row>
-            <SubjectFilter subjects={subjects} value={subjectId} onChange={selectSubject} />
+            <Row fill>
+              <SubjectFilter subjects={subjects} value={subjectId} onChange={selectSubject} />
+            </Row>
+            <Chip
+              icon={Target}
+              label={t('goals.title')}
+              onPress={() => navigation.navigate('Goals')}
+            />
           </Row>
-        </>
+        </Stack>
       }
     >
-      <Card isRaised>
-        <PeriodHeader scope={scope} onStep={stepPeriod} />
-        {planStat && <StatRow stats={[planStat]} />}
-      </Card>
-      {period.kind === 'week' && <PlanReportCard range={period.range} subjectId={subjectId} />}
+      <SummaryCard scope={scope} onStep={stepPeriod} />
+      <SubjectsCard scope={scope} />
+      <StudyDaysCard scope={scope} />
+      <TimeOfDayCard scope={scope} />
+      <WeekdaysCard scope={scope} />
       <BooksCard range={period.range} subjectId={subjectId} />
+      {period.kind === 'week' && <PlanReportCard range={period.range} subjectId={subjectId} />}
     </Screen>
   );
 }

@@ -23,7 +23,11 @@ export function TodayRecordsCard() {
 
   return (
     <Card gap="sm">
-      <CardHeader title={t('home.todayRecords')} />
+      <CardHeader
+        title={t('home.todayRecords')}
+        detail={t('history.title')}
+        link={{ label: t('history.title'), onPress: () => navigation.navigate('History') }}
+      />
       {todayRecords.length === 0 ? (
         <Caption>{t('home.noRecordsToday')}</Caption>
       ) : (

@@ -11,9 +11,11 @@ import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { useAppData } from '../../../../context/StoreContext';
-import { useToday } from '../../../../context/TodayContext';
+import { findDailyGoal } from '../../../../domain/goals/goal';
+import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
 import { calculateStreaks } from '../../../../domain/records/streak';
 import { getDayTotal } from '../../../../domain/records/studyTotals';
+import { useGoalContext } from '../../../../hooks/useGoalContext';
 import { useFormatters } from '../../../../i18n/formatters';
 import { spacing } from '../../../../theme';
 
@@ -21,10 +23,23 @@ export function TodaySummary() {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const navigation = useNavigation();
-  const today = useToday();
-  const records = useAppData(data => data.records);
+  const goalContext = useGoalContext();
+  const dailyGoal = useAppData(data => findDailyGoal(data.goals, null));
+  const { records, today } = goalContext;
   const { totalMinutes } = getDayTotal(records, today);
   const { currentDayCount } = calculateStreaks(records, today);
+
+  const statuses: string[] = [
+    currentDayCount > 0 ? t('home.streak', { dayCount: currentDayCount }) : t('home.noStreak'),
+  ];
+  if (dailyGoal) {
+    const { remainingMinutes } = calculateGoalProgress(dailyGoal, goalContext);
+    statuses.push(
+      remainingMinutes > 0
+        ? t('home.goalRemaining', { duration: formatDuration(remainingMinutes) })
+        : t('home.goalReached'),
+    );
+  }
 
   return (
     <Stack style={styles.container}>
@@ -50,11 +65,7 @@ export function TodaySummary() {
       </Row>
       <Row gap="xs">
         <Icon source={Flame} color="accent" size={16} />
-        <Caption>
-          {currentDayCount > 0
-            ? t('home.streak', { dayCount: currentDayCount })
-            : t('home.noStreak')}
-        </Caption>
+        <Caption>{statuses.join(' · ')} </Caption>
       </Row>
     </Stack>
   );

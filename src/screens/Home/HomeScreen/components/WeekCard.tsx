@@ -1,43 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
-import { StudyBarChart, type StudyBar } from '../../../../components/organisms/StudyBarChart';
+import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { sumBy } from '../../../../domain/collections/aggregate';
 import { getTrailingRange } from '../../../../domain/dates/dateRange';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/localDate';
-import { listDayTotals, listSubjectMinutes } from '../../../../domain/records/studyTotals';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { findDailyGoal } from '../../../../domain/goals/goal';
+import { useStudyBars } from '../../../../hooks/useStudyBars';
 import { useFormatters } from '../../../../i18n/formatters';
 
 const CHART_HEIGHT = 96;
 
 export function WeekCard() {
   const { t } = useTranslation();
-  const { formatDate, formatDuration, formatRelativeDate } = useFormatters();
+  const { formatDuration } = useFormatters();
+  const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.records);
-  const getSubject = useSubjectLookup();
-
-  const bars = listDayTotals(records, getTrailingRange(today, DAYS_PER_WEEK)).map(
-    (day): StudyBar => ({
-      key: day.date,
-      title: formatRelativeDate(day.date, today),
-      axisLabel: formatDate(day.date, 'weekday'),
-      isCurrent: day.date === today,
-      totalMinutes: day.totalMinutes,
-      segments: listSubjectMinutes(day, getSubject),
-    }),
-  );
+  const dailyGoal = useAppData(data => findDailyGoal(data.goals, null));
+  const bars = useStudyBars(records, getTrailingRange(today, DAYS_PER_WEEK), 'day');
+  const duration = formatDuration(sumBy(bars, bar => bar.totalMinutes));
 
   return (
     <Card isRaised gap="sm">
       <CardHeader
         title={t('home.lastSevenDays')}
-        detail={formatDuration(sumBy(bars, bar => bar.totalMinutes))}
+        detail={duration}
+        link={{
+          label: t('home.openAnalysis', { duration }),
+          onPress: () => navigation.navigate('Analysis'),
+        }}
       />
-      <StudyBarChart bars={bars} height={CHART_HEIGHT} />
+      <StudyBarChart
+        bars={bars}
+        height={CHART_HEIGHT}
+        goalMinutes={dailyGoal?.targetMinutes}
+        getLinks={({ range }) => [
+          {
+            label: t('analysis.reviewDay'),
+            onPress: () => navigation.navigate('DayReview', { date: range.startDate }),
+          },
+        ]}
+      />
     </Card>
   );
 }

@@ -1,0 +1,49 @@
+import type { StudyBar } from '../components/organisms/StudyBarChart';
+import { useToday } from '../context/TodayContext';
+import { listBuckets, type BucketUnit } from '../domain/analysis/periodTotals';
+import type { MonthlyLists } from '../domain/collections/monthlyLists';
+import { isInRange, type DateRange } from '../domain/dates/dateRange';
+import { DAYS_PER_WEEK, type LocalDate } from '../domain/dates/localDate';
+import type { StudyRecord } from '../domain/records/studyRecord';
+import { listSubjectMinutes } from '../domain/records/studyTotals';
+import { useFormatters } from '../i18n/formatters';
+import { useSubjectLookup } from './useSubjectLookup';
+
+export interface DatedStudyBar extends StudyBar {
+  range: DateRange;
+}
+
+/** Returns one bar, stacked by subject, for each `unit` of `range`. */
+export function useStudyBars(
+  records: MonthlyLists<StudyRecord>,
+  range: DateRange,
+  unit: BucketUnit,
+): DatedStudyBar[] {
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const today = useToday();
+  const getSubject = useSubjectLookup();
+  const buckets = listBuckets(records, range, unit);
+
+  function formatLabels(date: LocalDate) {
+    switch (unit) {
+      case 'day':
+        return {
+          title: formatRelativeDate(date, today),
+          axisLabel: formatDate(date, buckets.length > DAYS_PER_WEEK ? 'day' : 'weekday'),
+        };
+      case 'month':
+        return { title: formatDate(date, 'monthYear'), axisLabel: formatDate(date, 'month') };
+      case 'year':
+        return { title: formatDate(date, 'year'), axisLabel: formatDate(date, 'year') };
+    }
+  }
+
+  return buckets.map(bucket => ({
+    key: `${unit}/${bucket.range.startDate}`,
+    ...formatLabels(bucket.range.startDate),
+    range: bucket.range,
+    isCurrent: isInRange(today, bucket.range),
+    totalMinutes: bucket.totalMinutes,
+    segments: listSubjectMinutes(bucket, getSubject),
+  }));
+}

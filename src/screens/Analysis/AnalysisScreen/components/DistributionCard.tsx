@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../../components/atoms/Caption';
+import { Card } from '../../../../components/atoms/Card';
+import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { StudyBarChart, type StudyBar } from '../../../../components/organisms/StudyBarChart';
+
+const CHART_HEIGHT = 96;
+
+interface DistributionCardProps {
+  title: string;
+  bars: readonly StudyBar[];
+  color: string;
+  footnote?: string;
+}
+
+/** A single-colour bar chart whose header names the highest bar. */
+export function DistributionCard({ title, bars, color, footnote }: DistributionCardProps) {
+  const { t } = useTranslation();
+  const peakBar = bars.reduce((peak, bar) => (bar.totalMinutes > peak.totalMinutes ? bar : peak));
+
+  return (
+    <Card gap="sm">
+      <CardHeader
+        title={title}
+        detail={peakBar.totalMinutes > 0 ? t('analysis.peak', { title: peakBar.title }) : undefined}
+      />
+      <StudyBarChart bars={bars} height={CHART_HEIGHT} color={color} />
+      {footnote !== undefined && <Caption>{footnote}</Caption>}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '../../../../components/atoms/Stack';
+import type { ChartLink } from '../../../../components/molecules/ChartDetails';
+import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
+import { useAppData } from '../../../../context/StoreContext';
+import { getBucketUnit } from '../../../../domain/analysis/periodTotals';
+import { findDailyGoal } from '../../../../domain/goals/goal';
+import { useStudyBars, type DatedStudyBar } from '../../../../hooks/useStudyBars';
+import type { AnalysisScope } from '../hooks/useAnalysisScope';
+import { GoalLegend } from './GoalLegend';
+
+const CHART_HEIGHT = 140;
+
+export function PeriodChart({ scope }: { scope: AnalysisScope }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { period, records, subjectId } = scope;
+  const unit = getBucketUnit(period);
+  const bars = useStudyBars(records, period.range, unit);
+  const dailyGoal = useAppData(data => findDailyGoal(data.goals, subjectId));
+  const hasGoalLine = unit === 'day' && bars.some(bar => bar.totalMinutes > 0);
+  const goalMinutes = hasGoalLine ? dailyGoal?.targetMinutes : undefined;
+
+  function getLinks({ range, totalMinutes }: DatedStudyBar) {
+    const links: ChartLink[] = [];
+    if (totalMinutes > 0) {
+      links.push({
+        label: t('analysis.seeRecords'),
+        onPress: () => navigation.navigate('History', { range, subjectId: subjectId ?? undefined }),
+      });
+    }
+    if (unit === 'day') {
+      links.push({
+        label: t('analysis.reviewDay'),
+        onPress: () => navigation.navigate('DayReview', { date: range.startDate }),
+      });
+    }
+    return links;
+  }
+
+  return (
+    <Stack gap="sm">
+      <StudyBarChart
+        bars={bars}
+        height={CHART_HEIGHT}
+        goalMinutes={goalMinutes}
+        getLinks={getLinks}
+      />
+      {goalMinutes !== undefined && (
+        <GoalLegend
+          goalMinutes={goalMinutes}
+          metDayCount={bars.filter(bar => bar.totalMinutes >= goalMinutes).length}
+        />
+      )}
+    </Stack>
+  );
+}

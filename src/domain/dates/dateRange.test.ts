@@ -1,4 +1,11 @@
-import { getMonthRange, getWeekRange, listDates } from './dateRange';
+import {
+  getElapsedRange,
+  getMonthRange,
+  getWeekRange,
+  getYearRange,
+  listDates,
+  listUnitRanges,
+} from './dateRange';
 
 it.each([
   ['a year end', ['2026-12-31', '2027-01-01', '2027-01-02']],
@@ -18,4 +25,19 @@ it.each([
 
 it('ends February of a leap year on the 29th', () => {
   expect(getMonthRange('2028-02').endDate).toBe('2028-02-29');
+});
+
+it.each([
+  ['2026-12-31', 0],
+  ['2027-01-08', 8],
+  ['2027-02-10', 31],
+])('counts the elapsed dates of January 2027 on %s', (today, expectedCount) => {
+  expect(listDates(getElapsedRange(getMonthRange('2027-01'), today))).toHaveLength(expectedCount);
+});
+
+it('lists the whole units that overlap a range', () => {
+  expect(listUnitRanges({ startDate: '2026-12-31', endDate: '2027-01-01' }, getYearRange)).toEqual([
+    { startDate: '2026-01-01', endDate: '2026-12-31' },
+    { startDate: '2027-01-01', endDate: '2027-12-31' },
+  ]);
 });

@@ -13,7 +13,7 @@ export const goals = {
   remainingPerDay: '{{duration}} to go · {{dailyDuration}} a day',
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
-  passed: 'Passed',
+  passed: 'Date passed',
   newTitle: 'New goal',
   editTitle: 'Edit goal',
   editNamed: 'Edit {{name}}',

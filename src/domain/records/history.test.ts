@@ -1,0 +1,57 @@
+import { buildRecordLists, TODAY, YESTERDAY } from '../../../test/builders';
+import { buildBook, buildBookPass, buildBookRecord } from '../../../test/builders/books';
+import { copyRecord, EMPTY_HISTORY_FILTER, listHistoryDays } from './history';
+
+const listDays = (overridesList, filter = {}) =>
+  listHistoryDays(buildRecordLists(overridesList), { ...EMPTY_HISTORY_FILTER, ...filter });
+
+it('lists days newest first, whatever the order of entry', () => {
+  const days = listDays([{ date: YESTERDAY }, { date: '2026-12-31' }, { date: TODAY }]);
+
+  expect(days.map(day => day.date)).toEqual([TODAY, YESTERDAY, '2026-12-31']);
+});
+
+it("lists a day's records latest first", () => {
+  const [day] = listDays([
+    { startAt: `${TODAY}T20:00`, minutes: 20 },
+    { startAt: `${TODAY}T07:00`, minutes: 7 },
+    { startAt: `${TODAY}T22:00`, minutes: 22 },
+  ]);
+
+  expect(day.records.map(record => record.minutes)).toEqual([22, 20, 7]);
+});
+
+it.each([
+  [' VECTORS ', 'Vectors in space'],
+  ['space\u3000vectors', 'Vectors in space'],
+  ['ｐ．１２', 'p.12'],
+  ['ﾍﾞｸﾄﾙ', '空間ベクトル'],
+  ['(x+', 'f(x+1)'],
+])('matches the query %j with the note %j only', (query, note) => {
+  expect(listDays([{ note }, { note: 'Limits' }], { query })).toMatchObject([
+    { records: [{ note }] },
+  ]);
+});
+
+it('totals only the matching records of a day', () => {
+  const [day] = listDays([{ minutes: 45 }, { subjectId: 'english' }], { subjectId: 'math' });
+
+  expect(day.totalMinutes).toBe(45);
+});
+
+it('copies no start time, units or plan', () => {
+  const record = buildBookRecord({ startAt: `${TODAY}T07:00`, planId: 'plan', source: 'timer' });
+
+  expect(copyRecord(record, TODAY, [buildBook()])).toMatchObject({
+    startAt: null,
+    unitsDone: null,
+    planId: null,
+    source: 'manual',
+  });
+});
+
+it("copies a record into its book's current pass", () => {
+  const book = buildBook({ passes: [buildBookPass(), buildBookPass({ id: 'calculus-2' })] });
+
+  expect(copyRecord(buildBookRecord(), TODAY, [book]).bookPassId).toBe('calculus-2');
+});

@@ -1,6 +1,6 @@
 import type { Services } from '../../src/services';
 import { PreviewTimePicker } from './PreviewTimePicker';
-import { createPreviewAdSlot } from './previewAdSlot';
+import { createPreviewAdSlot, getAdParameter } from './previewAdSlot';
 import { createPreviewBilling } from './previewBilling';
 import { createPreviewCoverStorage } from './previewCoverStorage';
 import { createPreviewFileExchange } from './previewFileExchange';
@@ -25,7 +25,7 @@ export function createPreviewServices() {
     coverStorage: createPreviewCoverStorage(),
     photoPicker: createPreviewPhotoPicker(),
     billing: createPreviewBilling(),
-    adSlot: createPreviewAdSlot(),
+    adSlot: createPreviewAdSlot(getAdParameter()),
     fileExchange: createPreviewFileExchange(),
     TimePicker: PreviewTimePicker,
   } satisfies Services;

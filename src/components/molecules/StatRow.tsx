@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
@@ -9,7 +10,7 @@ export interface Stat {
   value: string;
 }
 
-/** Equal columns of a value above its label. */
+/** Columns of a value above its label. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
   const { t } = useTranslation();
 
@@ -18,7 +19,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
       {stats.map(({ label, value }) => (
         <Stack
           key={label}
-          fill
+          style={styles.column}
           accessible
           role="group"
           aria-label={t('common.labelledValue', { label, value })}
@@ -32,3 +33,6 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
     </Row>
   );
 }
+
+// Columns start from their content's width, so that a long value takes space from a short one.
+const styles = StyleSheet.create({ column: { flexGrow: 1, flexShrink: 1 } });

@@ -1,5 +1,7 @@
 export type { ColorRole, Colors } from './colors';
 export * from './fonts';
+export * from './heatLevels';
+export * from './opacity';
 export * from './radii';
 export * from './shadows';
 export * from './spacing';

@@ -1,4 +1,5 @@
 import { createId } from '../../src/domain/collections/entity';
+import { addDays } from '../../src/domain/dates/localDate';
 import { MATH, TODAY } from '.';
 
 export function buildTest(overrides = {}) {
@@ -24,4 +25,22 @@ export function buildTestResult(overrides = {}) {
     rank: null,
     ...overrides,
   };
+}
+
+/**
+ * Returns `tests` and `testResults` with one Math result per element of `resultOverridesList`. The
+ * tests are named `Mock 1`, `Mock 2`, …, and have consecutive dates that end on `TODAY`.
+ */
+export function buildTestSeries(resultOverridesList) {
+  const tests = resultOverridesList.map((_, index) =>
+    buildTest({
+      id: `mock-${index + 1}`,
+      name: `Mock ${index + 1}`,
+      date: addDays(TODAY, index + 1 - resultOverridesList.length),
+    }),
+  );
+  const testResults = resultOverridesList.map((overrides, index) =>
+    buildTestResult({ testId: tests[index].id, ...overrides }),
+  );
+  return { tests, testResults };
 }

@@ -1,0 +1,34 @@
+import { sumBy } from '../collections/aggregate';
+import type { TestResult } from './score';
+
+export type ScoreFraction = Pick<TestResult, 'score' | 'maxScore'>;
+
+/** Rounds to the one decimal that is displayed, so that 199 of 200 does not read as 100%. */
+export function roundPercentage(percentage: number): number {
+  return Math.round(percentage * 10) / 10;
+}
+
+/** Removes the floating-point error from a sum or difference of decimal scores. */
+function roundPoints(points: number): number {
+  return Number(points.toFixed(6));
+}
+
+export function calculatePercentage({ score, maxScore }: ScoreFraction): number {
+  return (score * 100) / maxScore;
+}
+
+export function calculateTargetPercentage({ targetScore, maxScore }: TestResult): number | null {
+  return targetScore === null ? null : calculatePercentage({ score: targetScore, maxScore });
+}
+
+/** Returns `score - targetScore` in points, or null if there is no target. */
+export function calculateTargetDifference({ score, targetScore }: TestResult): number | null {
+  return targetScore === null ? null : roundPoints(score - targetScore);
+}
+
+export function sumScores(results: readonly TestResult[]): ScoreFraction {
+  return {
+    score: roundPoints(sumBy(results, result => result.score)),
+    maxScore: roundPoints(sumBy(results, result => result.maxScore)),
+  };
+}

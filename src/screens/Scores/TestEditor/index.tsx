@@ -1,3 +1,44 @@
-export function TestEditor() {
-  return null;
+import Trash from 'lucide-react-native/icons/trash';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { EditorScreen } from '../../../components/templates/EditorScreen';
+import { useAppStore } from '../../../context/StoreContext';
+import { useEditor } from '../../../hooks/useEditor';
+import type { StackScreenProps } from '../../../navigation/types';
+import { deleteTest } from '../../../stores/scoreActions';
+import { DetailsSection } from './components/DetailsSection';
+import { ResultsSection } from './components/ResultsSection';
+import { useTestForm } from './hooks/useTestForm';
+
+export function TestEditor({ route }: StackScreenProps<'TestEditor'>) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { form, rowArray, storedTest, changeType, saveForm } = useTestForm(route.params);
+  const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
+
+  return (
+    <EditorScreen
+      title={t(storedTest ? 'scores.editor.editTitle' : 'scores.editor.newTitle')}
+      onClose={handleClose}
+      onSave={handleSave}
+    >
+      <FormProvider {...form}>
+        <DetailsSection onTypeChange={changeType} />
+        <ResultsSection rowArray={rowArray} />
+      </FormProvider>
+      {storedTest && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('scores.editor.delete')}
+          onPress={() =>
+            confirmDelete(t('scores.editor.deleteDialog', { returnObjects: true }), () =>
+              deleteTest(store, storedTest.id),
+            )
+          }
+        />
+      )}
+    </EditorScreen>
+  );
 }

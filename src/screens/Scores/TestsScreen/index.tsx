@@ -1,3 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { IconButton } from '../../../components/atoms/IconButton';
+import { EmptyState } from '../../../components/molecules/EmptyState';
+import { TestTypeFilter } from '../../../components/organisms/TestTypeFilter';
+import { ScreenFrame } from '../../../components/templates/Screen/ScreenFrame';
+import { useAppData } from '../../../context/StoreContext';
+import type { TestType } from '../../../domain/scores/score';
+import { useScoredTests } from '../../../hooks/useScoredTests';
+import { spacing } from '../../../theme';
+import { TestList } from './components/TestList';
+
 export function TestsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasStoredTests = useAppData(data => data.tests.length > 0);
+  const [selectedType, setSelectedType] = useState<TestType | null>(null);
+  const testType = hasStoredTests ? selectedType : null;
+  const tests = useScoredTests(testType);
+  const handleAdd = () => navigation.navigate('TestEditor', { testType });
+
+  const emptyState = (
+    <Card>
+      <EmptyState
+        icon={ClipboardCheck}
+        title={hasStoredTests ? undefined : t('scores.emptyTitle')}
+        message={t(hasStoredTests ? 'scores.emptyType' : 'scores.empty')}
+      >
+        <Button icon={Plus} label={t('scores.add')} onPress={handleAdd} />
+      </EmptyState>
+    </Card>
+  );
+
+  return (
+    <ScreenFrame
+      title={t('common.tabs.Tests')}
+      actions={
+        tests.length > 0 && (
+          <IconButton icon={Plus} variant="primary" label={t('scores.add')} onPress={handleAdd} />
+        )
+      }
+    >
+      {/* Outside the list, so that each type is one tap away at any scroll offset. */}
+      {hasStoredTests && (
+        <View style={styles.filterBar}>
+          <TestTypeFilter value={testType} onChange={setSelectedType} />
+        </View>
+      )}
+      {/* The key resets the scroll offset when the type changes. */}
+      <TestList key={testType} tests={tests} testType={testType} emptyState={emptyState} />
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  filterBar: { paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
+});

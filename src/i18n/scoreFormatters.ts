@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import type { TestResult } from '../domain/scores/score';
+import {
+  calculatePercentage,
+  roundPercentage,
+  type ScoreFraction,
+} from '../domain/scores/scoreMath';
+import type { ScoredTest } from '../domain/scores/testHistory';
+import { useFormatters } from './formatters';
+
+const OPTIONAL_RESULT_FIELDS = ['targetScore', 'deviation', 'rank'] as const;
+
+export function formatPercentage(percentage: number): string {
+  return `${roundPercentage(percentage)}%`;
+}
+
+export function formatScorePercentage(fraction: ScoreFraction): string {
+  return formatPercentage(calculatePercentage(fraction));
+}
+
+export function formatScore({ score, maxScore }: ScoreFraction): string {
+  return `${score} / ${maxScore}`;
+}
+
+/** Formats `difference` as `+4`, `−4` or `±0`. */
+export function formatDifference(difference: number): string {
+  if (difference === 0) {
+    return '±0';
+  }
+  return difference > 0 ? `+${difference}` : `−${-difference}`;
+}
+
+export function useScoreFormatters() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+
+  /** `difference` is the score minus the target, in points. */
+  function formatTargetDistance(difference: number): string {
+    if (difference === 0) {
+      return t('scores.targetDistance.equal');
+    }
+    const direction = difference > 0 ? 'above' : 'below';
+    return t(`scores.targetDistance.${direction}`, { count: Math.abs(difference) });
+  }
+
+  /** Returns the date, then the exam year and the attempt number where they apply. */
+  function listTestDetails({ date, examYear, attemptNumber }: ScoredTest): string[] {
+    return [
+      formatDate(date, 'monthDayYear'),
+      ...(examYear === null ? [] : [t('scores.examYearValue', { year: examYear })]),
+      ...(attemptNumber === 1 ? [] : [t('scores.attempt', { attemptNumber })]),
+    ];
+  }
+
+  /** Returns each optional value that `result` has, with its label. */
+  function listResultDetails(result: TestResult): string[] {
+    return OPTIONAL_RESULT_FIELDS.filter(field => result[field] !== null).map(
+      field => `${t(`scores.fields.${field}`)} ${result[field]}`,
+    );
+  }
+
+  return { formatTargetDistance, listTestDetails, listResultDetails };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Caption } from '../../../../components/atoms/Caption';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { Text } from '../../../../components/atoms/Text';
+import type { TrendPoint } from '../../../../domain/scores/trend';
+import {
+  formatScore,
+  formatScorePercentage,
+  useScoreFormatters,
+} from '../../../../i18n/scoreFormatters';
+
+/** Every value of one result; `children` is the trailing content. */
+export function ResultValues({ point, children }: { point: TrendPoint; children?: ReactNode }) {
+  const { listResultDetails, listTestDetails } = useScoreFormatters();
+  const { test, result } = point;
+  const resultDetails = listResultDetails(result);
+
+  return (
+    <Row>
+      <Stack fill>
+        <Row align="flex-start">
+          <Text preset="bodyStrong" fill>
+            {test.name}
+          </Text>
+          <Text preset="bodyStrong">{formatScore(result)}</Text>
+        </Row>
+        <Row align="flex-start">
+          <Caption fill>{listTestDetails(test).join(' · ')}</Caption>
+          <Caption>{formatScorePercentage(result)}</Caption>
+        </Row>
+        {resultDetails.length > 0 && <Caption>{resultDetails.join(' · ')}</Caption>}
+      </Stack>
+      {children}
+    </Row>
+  );
+}

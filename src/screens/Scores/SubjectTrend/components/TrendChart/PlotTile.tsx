@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import type { TrendPoint } from '../../../../../domain/scores/trend';
+import { OptionalSeries } from './OptionalSeries';
+import { PointColumn } from './PointColumn';
+import { ScoreSeries } from './ScoreSeries';
+import { CHART_HEIGHT, type PlotLayout, type Tile } from './plotLayout';
+
+export interface PlotProps {
+  /** The whole trend, oldest first. */
+  points: readonly TrendPoint[];
+  color: string;
+  selectedId?: string;
+  onSelect(resultId: string): void;
+}
+
+export function PlotTile({
+  points,
+  color,
+  selectedId,
+  onSelect,
+  tile,
+  layout,
+}: PlotProps & { tile: Tile; layout: PlotLayout }) {
+  return (
+    <View style={styles.tile}>
+      {points.slice(tile.startIndex, tile.endIndex).map((point, index) => (
+        <PointColumn
+          key={point.result.id}
+          point={point}
+          previousDate={points[tile.startIndex + index - 1]?.test.date}
+          width={layout.columnWidth}
+          isSelected={point.result.id === selectedId}
+          onPress={() => onSelect(point.result.id)}
+        />
+      ))}
+      <View aria-hidden style={styles.drawing}>
+        <ScoreSeries points={points} color={color} tile={tile} columnWidth={layout.columnWidth} />
+        <OptionalSeries tile={tile} layout={layout} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexDirection: 'row', height: CHART_HEIGHT },
+  drawing: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../../components/atoms/Badge';
+import { ColorDot } from '../../../../components/atoms/ColorDot';
+import { Row } from '../../../../components/atoms/Row';
+import { Text } from '../../../../components/atoms/Text';
+import type { TestResult } from '../../../../domain/scores/score';
+import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
+import type { Subject } from '../../../../domain/subjects/subject';
+import { formatDifference, formatScore } from '../../../../i18n/scoreFormatters';
+
+export function SubjectScoreRow({ subject, result }: { subject: Subject; result: TestResult }) {
+  const { t } = useTranslation();
+  const difference = calculateTargetDifference(result);
+
+  return (
+    <Row>
+      <ColorDot color={subject.color} />
+      <Text fill>{subject.name}</Text>
+      <Row wrap justify="flex-end" style={styles.values}>
+        <Text preset="captionStrong">{formatScore(result)}</Text>
+        {difference !== null && (
+          <Row justify="flex-end" style={styles.badgeColumn}>
+            <Badge
+              label={t('scores.targetDistance.compact', {
+                difference: formatDifference(difference),
+              })}
+              tone={difference < 0 ? 'warning' : 'success'}
+            />
+          </Row>
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { maxWidth: '64%', rowGap: 0 },
+  badgeColumn: { minWidth: 80 },
+});

@@ -1,21 +1,5 @@
-import { clickButtons, getControl, openTab } from '../preview';
-
-/** Opens the Tests tab, then clicks the buttons `names` in order. */
-async function openFromTests(page, ...names) {
-  await openTab(page, 'Tests');
-  await clickButtons(page, ...names);
-}
-
-/** Starts on Home of a fresh install, and leaves the editor open with `values` in Math's row. */
-async function fillFirstTest(page, values) {
-  await openFromTests(page, 'Add test');
-  await page.getByLabel('Test name').fill('Term 2 finals');
-  await page.getByLabel('Subject name').fill('Math');
-  await clickButtons(page, 'Add subject');
-  for (const [field, text] of Object.entries(values)) {
-    await getControl(page, 'textbox', `Math ${field}`).fill(text);
-  }
-}
+import { clickButtons, getControl } from '../preview';
+import { fillFirstTest, openFromTests, openTrendOfScores } from '../scoreFlows';
 
 export const scoreScreens = [
   { name: 'scores-tests', navigate: openFromTests },
@@ -58,22 +42,12 @@ export const scoreScreens = [
   {
     name: 'scores-trend-one-result',
     dataSets: ['empty'],
-    async navigate(page) {
-      await fillFirstTest(page, { score: '75', 'target score': '75', 'deviation value': '60' });
-      await clickButtons(page, 'Save', /^Math trend/);
-    },
+    navigate: page => openTrendOfScores(page, ['75']),
   },
   {
     name: 'scores-trend-same-date',
     dataSets: ['empty'],
-    async navigate(page) {
-      await fillFirstTest(page, { score: '0', 'target score': '50' });
-      await clickButtons(page, 'Save', 'Add test');
-      await page.getByLabel('Test name').fill('Retake');
-      await page.getByLabel('Math score').fill('100');
-      await page.getByLabel('Math target score').fill('80');
-      await clickButtons(page, 'Save', /^Math trend/);
-    },
+    navigate: page => openTrendOfScores(page, ['0', '100']),
   },
   {
     name: 'scores-trend-no-data',

@@ -13,17 +13,9 @@ async function openMathTrend(data) {
 }
 
 const toPercentage = y => ((PLOT_TOP + PLOT_HEIGHT - y) * 100) / PLOT_HEIGHT;
-
-/** Returns the props of the circles that LineChart drew. */
-function listScorePoints() {
-  return screen
-    .getByTestId('score-series', { includeHiddenElements: true })
-    .queryAll(element => element.type === 'RNSVGCircle')
-    .map(circle => circle.props);
-}
-
-const listPlottedPercentages = () => listScorePoints().map(({ cy }) => toPercentage(cy));
 const listMarks = testId => screen.queryAllByTestId(testId, { includeHiddenElements: true });
+const listScorePoints = () => listMarks('score-point').map(circle => circle.props);
+const listPlottedPercentages = () => listScorePoints().map(({ cy }) => toPercentage(cy));
 
 describe('acceptance check 5: a mock exam out of 200', () => {
   it('plots a saved score of 130 at 65%', async () => {
@@ -79,6 +71,18 @@ describe('the trend chart', () => {
     await openMathTrend(buildTestSeries([100, 0, 200].map(score => ({ score }))));
 
     expect(listPlottedPercentages()).toEqual([50, 0, 100]);
+  });
+
+  it('draws the score line through the score points and no others', async () => {
+    await openMathTrend(buildTestSeries([100, 0, 200].map(score => ({ score }))));
+    // The earlier paths are the grid lines.
+    const path = listMarks('score-line')[0]
+      .queryAll(element => element.type === 'RNSVGPath')
+      .at(-1);
+
+    expect(path.props.d.match(/[\d.]+/g).map(Number)).toEqual(
+      listScorePoints().flatMap(({ cx, cy }) => [cx, cy]),
+    );
   });
 
   it('plots two results of one date side by side', async () => {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { TrendPoint } from '../../../../../domain/scores/trend';
-import { OptionalSeries } from './OptionalSeries';
 import { PointColumn } from './PointColumn';
-import { ScoreSeries } from './ScoreSeries';
+import { ScoreLine } from './ScoreLine';
+import { SeriesOverlay } from './SeriesOverlay';
 import { CHART_HEIGHT, type PlotLayout, type Tile } from './plotLayout';
 
 export interface PlotProps {
@@ -34,8 +34,8 @@ export function PlotTile({
         />
       ))}
       <View aria-hidden style={styles.drawing}>
-        <ScoreSeries points={points} color={color} tile={tile} columnWidth={layout.columnWidth} />
-        <OptionalSeries tile={tile} layout={layout} />
+        <ScoreLine points={points} color={color} tile={tile} columnWidth={layout.columnWidth} />
+        <SeriesOverlay color={color} tile={tile} layout={layout} />
       </View>
     </View>
   );

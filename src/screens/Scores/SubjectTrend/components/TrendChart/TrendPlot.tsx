@@ -27,6 +27,7 @@ export function TrendPlot({ width, ...plotProps }: PlotProps & { width: number }
         <ValueAxis range={PERCENTAGE_AXIS} />
         {/* An inverted list starts at its right edge, on the newest result. */}
         <FlatList
+          testID="trend-plot"
           horizontal
           inverted
           data={layout.tiles}

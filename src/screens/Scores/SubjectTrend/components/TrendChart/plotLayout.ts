@@ -1,5 +1,8 @@
 // The chart has one column per result. Coordinates are in points, from the top left of the oldest.
-import { calculateTargetPercentage } from '../../../../../domain/scores/scoreMath';
+import {
+  calculatePercentage,
+  calculateTargetPercentage,
+} from '../../../../../domain/scores/scoreMath';
 import type { AxisRange, TrendPoint } from '../../../../../domain/scores/trend';
 
 /** gifted-charts draws its maximum value this far below the top of its SVG. */
@@ -31,6 +34,8 @@ export interface PlotLayout {
   tiles: Tile[];
   /** SVG path data; empty if no result has a target. */
   targetPath: string;
+  /** One element per column. */
+  scoreMarks: Coordinates[];
   /** One element per column; null where the result has no deviation value. */
   deviationMarks: (Coordinates | null)[];
 }
@@ -69,14 +74,19 @@ export function calculatePlotLayout(
   viewportWidth: number,
 ): PlotLayout {
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, Math.floor(viewportWidth / points.length));
+  const calculateX = (index: number) => (index + 0.5) * columnWidth;
   return {
     columnWidth,
     tiles: listTiles(points.length),
     targetPath: buildTargetPath(points, columnWidth),
+    scoreMarks: points.map(({ result }, index) => ({
+      x: calculateX(index),
+      y: calculateY(calculatePercentage(result), PERCENTAGE_AXIS),
+    })),
     deviationMarks: points.map(({ result: { deviation } }, index) =>
       deviation === null || deviationAxis === null
         ? null
-        : { x: (index + 0.5) * columnWidth, y: calculateY(deviation, deviationAxis) },
+        : { x: calculateX(index), y: calculateY(deviation, deviationAxis) },
     ),
   };
 }

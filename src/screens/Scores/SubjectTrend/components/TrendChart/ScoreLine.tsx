@@ -5,7 +5,7 @@ import type { TrendPoint } from '../../../../../domain/scores/trend';
 import { useTheme } from '../../../../../theme';
 import { PERCENTAGE_AXIS, PLOT_HEIGHT, PLOT_TOP, SECTION_COUNT, type Tile } from './plotLayout';
 
-interface ScoreSeriesProps {
+interface ScoreLineProps {
   points: readonly TrendPoint[];
   color: string;
   tile: Tile;
@@ -13,7 +13,7 @@ interface ScoreSeriesProps {
 }
 
 /** Draws the grid and the score line. Every result has a score, so this series has no gap. */
-export function ScoreSeries({ points, color, tile, columnWidth }: ScoreSeriesProps) {
+export function ScoreLine({ points, color, tile, columnWidth }: ScoreLineProps) {
   const { colors } = useTheme();
   // One more point on each side, which the tile clips, continues the line into the adjacent tiles.
   const startIndex = Math.max(0, tile.startIndex - 1);
@@ -24,7 +24,7 @@ export function ScoreSeries({ points, color, tile, columnWidth }: ScoreSeriesPro
 
   return (
     <View
-      testID="score-series"
+      testID="score-line"
       style={{ width, marginLeft: (startIndex - tile.startIndex) * columnWidth }}
     >
       <LineChart
@@ -38,8 +38,7 @@ export function ScoreSeries({ points, color, tile, columnWidth }: ScoreSeriesPro
         endSpacing={0}
         color={color}
         thickness={3}
-        dataPointsColor={color}
-        dataPointsRadius={5}
+        hideDataPoints
         disableScroll
         hideYAxisText
         yAxisLabelWidth={0}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../collections/entity';
+import { createId, idSchema, upsertById } from '../collections/entity';
 import { localDateSchema, weekdaySchema } from '../dates/localDate';
 
 export const MAX_BOOK_TITLE_LENGTH = 100;
@@ -45,8 +45,26 @@ export type BookPass = z.infer<typeof bookPassSchema>;
 export type Book = z.infer<typeof bookSchema>;
 export type UnitLabel = Book['unitLabel'];
 
+/** The book fields of a record that has no book. */
+export const NO_BOOK = { bookId: null, bookPassId: null, unitsDone: null };
+
 export function getCurrentPass({ passes }: Book): BookPass {
   return passes[passes.length - 1] ?? passes[0];
+}
+
+/** Replaces the pass with the id of `pass`, or appends `pass`. */
+export function upsertPass(
+  { passes: [firstPass, ...laterPasses] }: Book,
+  pass: BookPass,
+): Book['passes'] {
+  return firstPass.id === pass.id
+    ? [pass, ...laterPasses]
+    : [firstPass, ...upsertById(laterPasses, pass)];
+}
+
+/** Image decoders detect the format from the content, so one extension serves every photo. */
+export function createCoverFileName(): string {
+  return `${createId()}.jpg`;
 }
 
 export function listCoverFileNames(books: readonly Book[]): string[] {

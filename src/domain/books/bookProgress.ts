@@ -1,10 +1,15 @@
 import { sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
-import type { DateRange } from '../dates/dateRange';
+import { getEarlierDate } from '../dates/dateOrder';
 import { addDays, type LocalDate } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
 import { getCurrentPass, type Book, type BookPass } from './book';
-import { groupMonthsByPassId, type PassMonth } from './passMonths';
+import { groupMonthsByPassId, sumThroughDate, type PassMonth } from './passMonths';
+import { getLatestRule } from './quotaRules';
+
+export const BOOK_STATUSES = ['inProgress', 'paused', 'finished'] as const;
+
+export type BookStatus = (typeof BOOK_STATUSES)[number];
 
 /** One pass of a book, with the figures that its records determine. */
 export interface BookProgress {
@@ -102,21 +107,33 @@ export function listSelectableBooks(
 
 /** Returns `unitsDone` as it was at the end of `date`. */
 export function countUnitsThrough({ pass, months }: BookProgress, date: LocalDate): number {
-  const loggedUnits = sumBy(months, ({ units, days }) => {
-    const lastDay = days[days.length - 1];
-    return lastDay && lastDay.date <= date
-      ? units
-      : sumBy(days, day => (day.date <= date ? day.units : 0));
-  });
-  return Math.min(pass.totalUnits, pass.initialUnits + loggedUnits);
+  return Math.min(pass.totalUnits, pass.initialUnits + sumThroughDate(months, 'units', date));
 }
 
-/** Returns the increase of `unitsDone` during `range`. */
-export function countUnitsInRange(progress: BookProgress, range: DateRange): number {
-  return (
-    countUnitsThrough(progress, range.endDate) -
-    countUnitsThrough(progress, addDays(range.startDate, -1))
-  );
+/** Returns `unitsDone` as it was at the start of `date`. */
+export function countUnitsBefore(progress: BookProgress, date: LocalDate): number {
+  return countUnitsThrough(progress, addDays(date, -1));
+}
+
+/** Returns `quotaStart`, or the date of the first record if that is earlier. */
+export function getPassStartDate({ pass, months }: BookProgress): LocalDate {
+  return getEarlierDate(pass.quotaStart, months[0]?.days[0]?.date);
+}
+
+/**
+ * Returns the last date of the pass, or null while it is open. An earlier pass that a corrected
+ * record left unfinished ends where the next pass starts.
+ */
+export function getPassEndDate({ book, passNumber, finishedAt }: BookProgress): LocalDate | null {
+  const nextPass = book.passes[passNumber];
+  return finishedAt ?? (nextPass ? addDays(nextPass.quotaStart, -1) : null);
+}
+
+export function getBookStatus({ pass, finishedAt }: BookProgress): BookStatus {
+  if (finishedAt) {
+    return 'finished';
+  }
+  return getLatestRule(pass).paused ? 'paused' : 'inProgress';
 }
 
 /** Rounds down, so that only a finished pass reads 100. */

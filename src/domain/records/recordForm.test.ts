@@ -1,9 +1,14 @@
-import { buildStudyRecord, TODAY } from '../../../test/builders';
+import { buildAppData, buildStudyRecord, TODAY } from '../../../test/builders';
 import { en } from '../../i18n/en';
 import { createRecordDraft, createRecordFormSchema, toRecordFormInput } from './recordForm';
 
 function validateDate(draft, date) {
-  const schema = createRecordFormSchema({ draft, today: TODAY, messages: en.records.errors });
+  const schema = createRecordFormSchema({
+    draft,
+    data: buildAppData(),
+    today: TODAY,
+    messages: en.records.errors,
+  });
   return schema.safeParse({ ...toRecordFormInput(draft), date });
 }
 

@@ -10,14 +10,17 @@ import {
   applyRecordForm,
   createRecordDraft,
   createRecordFormSchema,
+  dropDeletedBook,
   toRecordFormInput,
   type RecordFormValues,
 } from '../../../../domain/records/recordForm';
+import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import type { StackParamList } from '../../../../navigation/types';
 import { saveRecord } from '../../../../stores/recordActions';
 
 export function useRecordForm({ recordId, prefill }: StackParamList['RecordEditor'] = {}) {
   const { t } = useTranslation();
+  const { formatAmountError } = useBookFormatters();
   const store = useAppStore();
   const today = useToday();
 
@@ -26,19 +29,23 @@ export function useRecordForm({ recordId, prefill }: StackParamList['RecordEdito
     recordId ? findItem(store.getState().records, recordId) : undefined,
   );
   const [draft] = useState(() => {
-    const { subjects, records } = store.getState();
+    const { subjects, records, books } = store.getState();
     const subjectId = listRecentSubjects(subjects, records)[0]?.id ?? '';
-    return storedRecord ?? createRecordDraft({ subjectId, ...prefill }, today);
+    return (
+      storedRecord ?? createRecordDraft(dropDeletedBook({ subjectId, ...prefill }, books), today)
+    );
   });
 
   const messages = t('records.errors', { returnObjects: true });
   const form = useForm({
-    resolver: zodResolver(createRecordFormSchema({ draft, today, messages })),
+    resolver: zodResolver(
+      createRecordFormSchema({ draft, data: store.getState(), today, messages, formatAmountError }),
+    ),
     defaultValues: toRecordFormInput(draft),
   });
 
   function saveForm(values: RecordFormValues) {
-    saveRecord(store, applyRecordForm(draft, values, store.getState().settings.dayStartHour));
+    saveRecord(store, applyRecordForm(draft, values, store.getState()));
   }
 
   return { form, draft, storedRecord, saveForm };

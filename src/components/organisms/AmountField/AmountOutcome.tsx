@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import {
+  parseAmountInput,
+  type AmountInput,
+  type AmountTarget,
+} from '../../../domain/books/amountInput';
+import { countMissingUnits, findQuotaDay } from '../../../domain/books/quotaDays';
+import type { LocalDate } from '../../../domain/dates/localDate';
+import { useBookFormatters } from '../../../i18n/bookFormatters';
+import { Caption } from '../../atoms/Caption';
+
+interface AmountOutcomeProps {
+  amount: AmountInput;
+  target: AmountTarget;
+  today: LocalDate;
+}
+
+/** States the quota and the progress that saving `amount` would give. */
+export function AmountOutcome({ amount, target, today }: AmountOutcomeProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'books.amount' });
+  const { formatRatio, formatUnits } = useBookFormatters();
+  const { progress, date } = target;
+  const { totalUnits } = progress.pass;
+  const addedUnits = parseAmountInput(amount, target) ?? 0;
+  const unitsDone = Math.min(totalUnits, progress.unitsDone + addedUnits);
+  const missingUnits = countMissingUnits(findQuotaDay(progress, date, today));
+
+  function describeEffect(): { text?: string; isSuccess?: boolean } {
+    if (unitsDone === totalUnits && !progress.finishedAt) {
+      return { text: t('finishesBook'), isSuccess: true };
+    }
+    if (missingUnits === 0) {
+      return {};
+    }
+    return addedUnits >= missingUnits
+      ? { text: t(date === today ? 'completesToday' : 'completesDay'), isSuccess: true }
+      : { text: t('missing', { count: missingUnits - addedUnits }) };
+  }
+
+  const { text, isSuccess } = describeEffect();
+  const parts = [
+    amount.mode === 'position' &&
+      addedUnits > 0 &&
+      formatUnits(addedUnits, progress.book.unitLabel),
+    text,
+    formatRatio(unitsDone, totalUnits),
+  ];
+
+  return (
+    <Caption color={isSuccess ? 'success' : 'textSecondary'}>
+      {parts.filter(Boolean).join(' · ')}
+    </Caption>
+  );
+}

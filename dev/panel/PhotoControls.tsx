@@ -1,5 +1,18 @@
-import type { PanelProps } from './controls';
+import { PanelSection, PanelToggle, type PanelProps } from './controls';
 
-export function PhotoControls(_props: PanelProps) {
-  return null;
+export function PhotoControls({ services: { photoPicker } }: PanelProps) {
+  return (
+    <PanelSection title="Cover photos">
+      {(['camera', 'library'] as const).map(source => (
+        <PanelToggle
+          key={source}
+          label={`Deny the ${source}`}
+          initialValue={photoPicker.isDenied[source]}
+          onChange={value => {
+            photoPicker.isDenied[source] = value;
+          }}
+        />
+      ))}
+    </PanelSection>
+  );
 }

@@ -1,1 +1,66 @@
-export const bookScreens = [];
+import { clickButtons, getControl, openTab } from '../preview';
+
+/** Opens the Books tab, then clicks the buttons `names`. */
+async function openBooks(page, ...names) {
+  await openTab(page, 'Books');
+  await clickButtons(page, ...names);
+}
+
+async function openShelfBook(page, status, title) {
+  await openBooks(page);
+  await getControl(page, 'radio', status).click();
+  await clickButtons(page, title);
+}
+
+const CALCULUS = /^Calculus Drills, \d+%/;
+
+const sampleScreens = [
+  { name: 'book-detail', navigate: page => openBooks(page, CALCULUS) },
+  {
+    name: 'book-detail-point',
+    navigate: page => openBooks(page, /^Core Vocabulary, \d+%/, /^Yesterday: Actual/),
+  },
+  { name: 'book-detail-no-quota', navigate: page => openBooks(page, /^Vectors, \d+%/) },
+  {
+    name: 'book-detail-paused',
+    navigate: page => openShelfBook(page, /^Paused/, /^Organic Chemistry/),
+  },
+  {
+    name: 'book-detail-finished',
+    navigate: page => openShelfBook(page, /^Finished/, /^Algebra Review/),
+  },
+  { name: 'book-quota-days', navigate: page => openBooks(page, CALCULUS, /^All days/) },
+  { name: 'book-log-progress', navigate: page => openBooks(page, CALCULUS, 'Log progress') },
+  {
+    name: 'book-log-new-record',
+    navigate: page => clickButtons(page, 'Log progress, Mechanics Workbook'),
+  },
+  { name: 'book-editor', navigate: page => openBooks(page, CALCULUS, 'Edit book') },
+  {
+    name: 'book-new-pass',
+    async navigate(page) {
+      await openShelfBook(page, /^Finished/, /^Algebra Review/);
+      await clickButtons(page, 'Start pass 2');
+    },
+  },
+  { name: 'book-record-editor', navigate: page => clickButtons(page, /^Math, .*Calculus Drills/) },
+];
+
+const emptyScreens = [
+  { name: 'book-editor', navigate: page => openBooks(page, 'Add book') },
+  {
+    name: 'book-editor-errors',
+    async navigate(page) {
+      await page.evaluate(() => {
+        window.previewServices.photoPicker.isDenied.camera = true;
+      });
+      await openBooks(page, 'Add book', 'Take photo', 'Save');
+    },
+  },
+];
+
+export const bookScreens = [
+  { name: 'bookshelf', navigate: page => openBooks(page) },
+  ...sampleScreens.map(screen => ({ ...screen, dataSets: ['sample'] })),
+  ...emptyScreens.map(screen => ({ ...screen, dataSets: ['empty'] })),
+];

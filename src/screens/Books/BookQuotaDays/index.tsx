@@ -1,3 +1,78 @@
-export function BookQuotaDays() {
-  return null;
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../../components/atoms/Divider';
+import { EmptyState } from '../../../components/molecules/EmptyState';
+import { Notice } from '../../../components/molecules/Notice';
+import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
+import { QuotaDayRow } from '../../../components/organisms/QuotaDayRow';
+import { ListScreen } from '../../../components/templates/ListScreen';
+import { useAppData } from '../../../context/StoreContext';
+import { useToday } from '../../../context/TodayContext';
+import { getCurrentPass } from '../../../domain/books/book';
+import { calculateBookProgress } from '../../../domain/books/bookProgress';
+import { listQuotaHistory } from '../../../domain/books/quotaDays';
+import { findById } from '../../../domain/collections/entity';
+import type { LocalDate } from '../../../domain/dates/localDate';
+import type { StackScreenProps } from '../../../navigation/types';
+
+type DayFilter = 'all' | 'incomplete';
+
+export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuotaDays'>) {
+  const { t } = useTranslation('translation', { keyPrefix: 'books.quota' });
+  const today = useToday();
+  const { bookId, passId } = route.params;
+  const book = useAppData(data => findById(data.books, bookId));
+  const records = useAppData(data => data.records);
+  const [filter, setFilter] = useState<DayFilter>('all');
+
+  const quotaDays = useMemo(
+    () =>
+      book
+        ? listQuotaHistory(
+            calculateBookProgress(book, records, findById(book.passes, passId)),
+            today,
+          )
+        : [],
+    [book, passId, records, today],
+  );
+  const incompleteDays = quotaDays.filter(day => day.state === 'incomplete');
+  // Log Progress adds to the current pass only.
+  const canLog = book !== undefined && getCurrentPass(book).id === passId;
+  const handleLog = (date: LocalDate) => navigation.navigate('LogProgress', { bookId, date });
+
+  return (
+    <ListScreen
+      title={book?.title ?? t('title')}
+      onBack={navigation.goBack}
+      list={{
+        data: filter === 'all' ? quotaDays : incompleteDays,
+        initialNumToRender: 16,
+        keyExtractor: day => day.date,
+        renderItem: ({ item }) => (
+          <QuotaDayRow quotaDay={item} today={today} onLog={canLog ? handleLog : undefined} />
+        ),
+        ItemSeparatorComponent: Divider,
+        ListEmptyComponent: (
+          <EmptyState
+            icon={CalendarCheck}
+            message={t(filter === 'all' ? 'noDays' : 'noIncompleteDays')}
+          />
+        ),
+      }}
+    >
+      <SegmentedControl<DayFilter>
+        label={t('filter')}
+        options={[
+          { value: 'all', label: t('allDays') },
+          { value: 'incomplete', label: t('incompleteCount', { count: incompleteDays.length }) },
+        ]}
+        value={filter}
+        onChange={setFilter}
+      />
+      {canLog && incompleteDays.length > 0 && (
+        <Notice tone="neutral" message={t('incompleteHint')} />
+      )}
+    </ListScreen>
+  );
 }

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
+import { Text } from '../atoms/Text';
+
+const HEIGHT_RATIO = 1.4;
+/** The hexadecimal alpha of the placeholder's tint. */
+const TINT_ALPHA = '2E';
+const TITLE_MIN_WIDTH = 72;
+const LARGE_TITLE_MIN_WIDTH = 104;
+
+export interface BookCoverSource {
+  title: string;
+  /** The subject's colour, as `#RRGGBB`. */
+  color: string;
+  uri: string | null;
+}
+
+export function getCoverHeight(width: number): number {
+  return Math.round(width * HEIGHT_RATIO);
+}
+
+/** The photo at `uri`, or a title placeholder if there is none or it fails to load. */
+export function BookCover({ title, color, uri, width }: BookCoverSource & { width: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [failedUri, setFailedUri] = useState<string>();
+  const isLarge = width >= LARGE_TITLE_MIN_WIDTH;
+
+  return (
+    <View style={[styles.cover, { width, height: getCoverHeight(width) }]}>
+      {uri && uri !== failedUri ? (
+        <Image
+          accessible
+          role="img"
+          aria-label={t('books.cover.photo', { title })}
+          source={{ uri }}
+          onError={() => setFailedUri(uri)}
+          style={styles.face}
+        />
+      ) : (
+        <>
+          <View style={[styles.spine, { backgroundColor: color }]} />
+          <View style={[styles.face, { backgroundColor: color + TINT_ALPHA }]}>
+            {width >= TITLE_MIN_WIDTH && (
+              <Text
+                preset={isLarge ? 'bodyStrong' : 'badge'}
+                numberOfLines={4}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                style={[styles.title, isLarge && styles.largeTitle]}
+              >
+                {title}
+              </Text>
+            )}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cover: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: 3,
+    borderTopRightRadius: radii.sm,
+    borderBottomRightRadius: radii.sm,
+    backgroundColor: colors.card,
+  },
+  spine: { width: 6 },
+  face: { flex: 1 },
+  title: { paddingTop: spacing.sm, paddingLeft: spacing.xs, paddingRight: 2 },
+  largeTitle: { paddingLeft: spacing.sm },
+}));

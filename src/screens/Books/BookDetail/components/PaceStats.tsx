@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StatRow, type Stat } from '../../../../components/molecules/StatRow';
+import type { BookProgress } from '../../../../domain/books/bookProgress';
+import { calculateTimeSpent, type Forecast } from '../../../../domain/books/forecast';
+import { useFormatters } from '../../../../i18n/formatters';
+
+/** Below this value, a rate is shown with two significant digits instead of as a whole number. */
+const WHOLE_RATE_MIN = 10;
+
+function roundRate(rate: number): number {
+  return rate < WHOLE_RATE_MIN ? Number(rate.toPrecision(2)) : Math.round(rate);
+}
+
+export function PaceStats({
+  progress,
+  forecast,
+}: {
+  progress: BookProgress;
+  forecast: Forecast | null;
+}) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { minutes, minutesPerUnit } = calculateTimeSpent(progress);
+
+  const stats: Stat[] = [{ label: t('books.detail.timeSpent'), value: formatDuration(minutes) }];
+  if (minutesPerUnit !== null) {
+    stats.push({
+      label: t(`books.units.${progress.book.unitLabel}.timePerUnit`),
+      value:
+        minutesPerUnit < WHOLE_RATE_MIN
+          ? t('common.duration.minutes', { minutes: roundRate(minutesPerUnit) })
+          : formatDuration(minutesPerUnit),
+    });
+  }
+  if (forecast) {
+    stats.push({
+      label: t('books.detail.recentPace'),
+      value: t('books.detail.pace', { units: roundRate(forecast.unitsPerDay) }),
+    });
+  }
+  return <StatRow stats={stats} />;
+}

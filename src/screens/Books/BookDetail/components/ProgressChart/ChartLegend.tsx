@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { Caption } from '../../../../../components/atoms/Caption';
+import { Row } from '../../../../../components/atoms/Row';
+import { Text } from '../../../../../components/atoms/Text';
+import { useToday } from '../../../../../context/TodayContext';
+import { SERIES_NAMES, type ProgressPoint } from '../../../../../domain/books/progressSeries';
+import type { LocalDate } from '../../../../../domain/dates/localDate';
+import { useFormatters } from '../../../../../i18n/formatters';
+import type { LineStyles } from './chartLayout';
+
+const SAMPLE_WIDTH = 14;
+
+interface ChartLegendProps {
+  points: readonly ProgressPoint[];
+  selectedDate?: LocalDate;
+  lineStyles: LineStyles;
+}
+
+/** Names each drawn series, and shows its value on `selectedDate`. */
+export function ChartLegend({ points, selectedDate, lineStyles }: ChartLegendProps) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const today = useToday();
+  const selectedPoint = points.find(point => point.date === selectedDate);
+  const describedPoints = selectedPoint ? [selectedPoint] : points;
+  const names = SERIES_NAMES.filter(name => describedPoints.some(point => point[name] !== null));
+
+  return (
+    <>
+      {selectedPoint && (
+        <Text preset="captionStrong" align="center">
+          {formatRelativeDate(selectedPoint.date, today)}
+        </Text>
+      )}
+      <Row wrap gap="md" justify="center" style={styles.legend}>
+        {names.map(name => (
+          <Row key={name} gap="xs">
+            <Svg width={SAMPLE_WIDTH} height={4}>
+              <Line
+                x2={SAMPLE_WIDTH}
+                y1={2}
+                y2={2}
+                stroke={lineStyles[name].color}
+                strokeWidth={lineStyles[name].thickness}
+                strokeDasharray={lineStyles[name].dashArray}
+              />
+            </Svg>
+            <Caption>{t(`books.detail.series.${name}`)}</Caption>
+            {selectedPoint && <Text preset="captionStrong">{selectedPoint[name]}</Text>}
+          </Row>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ legend: { rowGap: 0 } });

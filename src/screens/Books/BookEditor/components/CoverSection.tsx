@@ -1,0 +1,60 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/atoms/Button';
+import { Card } from '../../../../components/atoms/Card';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { BookCover } from '../../../../components/molecules/BookCover';
+import { Notice } from '../../../../components/molecules/Notice';
+import type { BookFormInput } from '../../../../domain/books/bookForm';
+import { useCoverLookup } from '../../../../hooks/useCoverLookup';
+import type { CoverEditor } from '../hooks/useCoverEditor';
+
+export function CoverSection({ editor }: { editor: CoverEditor }) {
+  const { t } = useTranslation();
+  const getCover = useCoverLookup();
+  const { control } = useFormContext<BookFormInput>();
+  const [title, subjectId, coverFileName] = useWatch({
+    control,
+    name: ['title', 'subjectId', 'coverFileName'],
+  });
+  const cover = getCover({ title, subjectId, coverFileName });
+  const { pickedUri, problem, pickCover, removeCover } = editor;
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <BookCover {...cover} uri={pickedUri ?? cover.uri} width={78} />
+        <Stack fill gap="sm">
+          <Button
+            variant="secondary"
+            icon={Camera}
+            label={t('books.cover.camera')}
+            onPress={() => pickCover('camera')}
+          />
+          <Button
+            variant="secondary"
+            icon={ImageIcon}
+            label={t('books.cover.library')}
+            onPress={() => pickCover('library')}
+          />
+          {coverFileName !== null && (
+            <Button variant="link" label={t('books.cover.remove')} onPress={removeCover} />
+          )}
+        </Stack>
+      </Row>
+      {problem && (
+        <Notice
+          message={t(`books.cover.problems.${problem}`)}
+          action={
+            problem === 'cameraDenied'
+              ? { label: t('books.cover.openLibrary'), onPress: () => pickCover('library') }
+              : undefined
+          }
+        />
+      )}
+    </Card>
+  );
+}

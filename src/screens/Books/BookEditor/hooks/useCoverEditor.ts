@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../../../context/ServicesContext';
+import { useToast } from '../../../../context/ToastContext';
+import { createCoverFileName } from '../../../../domain/books/book';
+import type { Photo, PhotoSource } from '../../../../services/PhotoPicker';
+
+type CoverProblem = `${PhotoSource}Denied` | 'pickFailed';
+
+/** Holds a picked photo in memory until `writeCover`, so that an abandoned edit leaves no file. */
+export function useCoverEditor(onFileNameChange: (fileName: string | null) => void) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { photoPicker, coverStorage } = useServices();
+  const [pickedCover, setPickedCover] = useState<Photo & { fileName: string }>();
+  const [problem, setProblem] = useState<CoverProblem>();
+
+  async function pickCover(source: PhotoSource) {
+    setProblem(undefined);
+    try {
+      const result = await photoPicker.pickPhoto(source);
+      if (result.status === 'picked') {
+        const fileName = createCoverFileName();
+        setPickedCover({ ...result.photo, fileName });
+        onFileNameChange(fileName);
+      } else if (result.status === 'denied') {
+        setProblem(`${source}Denied`);
+      }
+    } catch (error) {
+      console.warn(`pickPhoto failed for source ${source}`, error);
+      setProblem('pickFailed');
+    }
+  }
+
+  function removeCover() {
+    setProblem(undefined);
+    setPickedCover(undefined);
+    onFileNameChange(null);
+  }
+
+  /** Stores the picked photo, if there is one. Resolves to false if the write fails. */
+  async function writeCover(): Promise<boolean> {
+    try {
+      if (pickedCover) {
+        await coverStorage.writeCover(pickedCover.fileName, pickedCover.base64);
+      }
+      return true;
+    } catch (error) {
+      console.warn('writeCover failed', error);
+      showToast({ message: t('books.cover.writeFailed') });
+      return false;
+    }
+  }
+
+  return { pickedUri: pickedCover?.uri, problem, pickCover, removeCover, writeCover };
+}
+
+export type CoverEditor = ReturnType<typeof useCoverEditor>;

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../../components/atoms/Badge';
+import { ProgressRing } from '../../../../components/atoms/ProgressRing';
+import { Row } from '../../../../components/atoms/Row';
+import { Text } from '../../../../components/atoms/Text';
+import { Touchable } from '../../../../components/atoms/Touchable';
+import { BookCover } from '../../../../components/molecules/BookCover';
+import { getQuotaTone } from '../../../../components/molecules/quotaTone';
+import { useToday } from '../../../../context/TodayContext';
+import { getPercentDone, type BookProgress } from '../../../../domain/books/bookProgress';
+import { getTodayQuota } from '../../../../domain/books/bookSummary';
+import { useCoverLookup } from '../../../../hooks/useCoverLookup';
+import { useBookFormatters } from '../../../../i18n/bookFormatters';
+import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
+
+type BadgeProps = ComponentProps<typeof Badge>;
+
+export function ShelfBook({ progress, width }: { progress: BookProgress; width: number }) {
+  const { t } = useTranslation();
+  const { formatRatio, formatNoQuotaReason } = useBookFormatters();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const getCover = useCoverLookup();
+  const { book } = progress;
+  const cover = getCover(book);
+  const percent = getPercentDone(progress);
+  const { quotaDay, incompleteDayCount } = getTodayQuota(progress, today);
+
+  function getTodayBadge(): BadgeProps {
+    if (!quotaDay || progress.finishedAt) {
+      return {
+        label: formatNoQuotaReason(progress, today),
+        tone: progress.finishedAt ? 'success' : 'neutral',
+      };
+    }
+    const { state, done, required } = quotaDay;
+    return {
+      label: state === 'done' ? t('books.quota.states.done') : formatRatio(done, required),
+      tone: getQuotaTone(quotaDay, today),
+    };
+  }
+
+  const badges = [getTodayBadge()];
+  if (incompleteDayCount && !progress.finishedAt) {
+    badges.push({
+      label: t('books.quota.incompleteCount', { count: incompleteDayCount }),
+      tone: 'danger',
+    });
+  }
+
+  return (
+    <Touchable
+      aria-label={[book.title, `${percent}%`, ...badges.map(badge => badge.label)].join(
+        t('common.listSeparator'),
+      )}
+      onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
+      style={{ width }}
+    >
+      <View style={styles.cover}>
+        <BookCover {...cover} width={width} />
+        <View aria-hidden style={styles.ring}>
+          <ProgressRing
+            label={t('books.progress')}
+            progress={percent / 100}
+            size={44}
+            thickness={4}
+            color={cover.color}
+          >
+            <Text preset="badge" allowFontScaling={false}>{`${percent}%`}</Text>
+          </ProgressRing>
+        </View>
+      </View>
+      <Row wrap gap="xs" style={styles.badges}>
+        {badges.map(badge => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cover: { borderRadius: radii.sm, boxShadow: shadows.raised },
+  ring: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  badges: { marginTop: 14 },
+}));

@@ -7,6 +7,8 @@ import { getLatestRule } from '../domain/books/quotaRules';
 import type { LocalDate } from '../domain/dates/localDate';
 import { useFormatters } from './formatters';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function useBookFormatters() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -29,7 +31,8 @@ export function useBookFormatters() {
 
   /** Formats as `Jan 28`, with the year if it differs from that of `today`. */
   function formatShortDate(date: LocalDate, today: LocalDate): string {
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear');
+    const format = date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear';
+    return formatDate(date, format).replace(' ', NO_BREAK_SPACE);
   }
 
   /** Names the reason why `progress` has no quota day on `today`. */

@@ -44,18 +44,20 @@ export function buildProgressSeries(
   const lastDate =
     getPassEndDate(progress) ?? getEarlierDate(finishDate, addDays(today, MAX_FORECAST_DAY_COUNT));
   const range = { startDate: addDays(firstDate, -1), endDate: getLaterDate(firstDate, lastDate) };
-  const hasQuota = hasAnyQuota(pass);
 
   const projectUnits = (date: LocalDate) =>
     unitsDone + ((pass.totalUnits - unitsDone) * countDaysBetween(today, date)) / forecastDayCount;
 
-  const points = listSampleDates(range, today).map(date => ({
+  /** The quota line runs from the day before `quotaStart` to the first sample at the total. */
+  const isOnQuotaLine = (date: LocalDate, previousDate = date) =>
+    hasAnyQuota(pass) &&
+    date >= addDays(pass.quotaStart, -1) &&
+    calculateQuotaTarget(progress, previousDate) < pass.totalUnits;
+
+  const points = listSampleDates(range, today).map((date, index, dates) => ({
     date,
     actual: date <= today ? countUnitsThrough(progress, date) : null,
-    quota:
-      hasQuota && date >= addDays(pass.quotaStart, -1)
-        ? calculateQuotaTarget(progress, date)
-        : null,
+    quota: isOnQuotaLine(date, dates[index - 1]) ? calculateQuotaTarget(progress, date) : null,
     forecast: forecastDayCount > 0 && date >= today ? Math.round(projectUnits(date)) : null,
   }));
   return { range, points };

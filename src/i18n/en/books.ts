@@ -82,6 +82,7 @@ export const books = {
     timeSpent: 'Time spent',
     recentPace: 'Recent pace',
     pace: '{{units}} a day',
+    seconds: '{{seconds}}s',
     history: 'Progress history',
     allRecords: 'All records',
     pause: 'Pause this book',
@@ -100,7 +101,7 @@ export const books = {
   },
   log: {
     separateRecord: 'Log as a new session',
-    addsToRecord: "Otherwise it's added to that day's {{duration}} record.",
+    addsToRecord: "Otherwise it's added to your {{duration}} record.",
     finished: 'You finished {{title}}!',
   },
   editor: {

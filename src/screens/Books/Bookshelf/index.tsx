@@ -32,7 +32,7 @@ export function Bookshelf() {
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);
   const subjects = useAppData(data => data.subjects);
-  const [selectedStatus, setSelectedStatus] = useState<BookStatus>('inProgress');
+  const [selectedStatus, setSelectedStatus] = useState<BookStatus>();
   const [selectedSubjectId, setSelectedSubjectId] = useState<string | null>(null);
 
   const bookSubjects = subjects.filter(subject =>
@@ -42,11 +42,13 @@ export function Bookshelf() {
   const subjectId = findById(bookSubjects, selectedSubjectId)?.id ?? null;
   const subjectBooks = books.filter(book => subjectId === null || book.subjectId === subjectId);
   const progressByStatus = groupBy(listBookProgress(subjectBooks, records), getBookStatus);
-  const { rows, coverWidth } = useShelfLayout(progressByStatus.get(selectedStatus) ?? []);
+  const visibleStatus =
+    selectedStatus ?? BOOK_STATUSES.find(status => progressByStatus.has(status)) ?? 'inProgress';
+  const { rows, coverWidth } = useShelfLayout(progressByStatus.get(visibleStatus) ?? []);
 
   /** Clears the filters, so that they cannot hide the new book. */
   function handleAdd() {
-    setSelectedStatus('inProgress');
+    setSelectedStatus(undefined);
     setSelectedSubjectId(null);
     navigation.navigate('BookEditor');
   }
@@ -87,7 +89,7 @@ export function Bookshelf() {
         renderItem: ({ item }) => <ShelfRow progressList={item} coverWidth={coverWidth} />,
         ListEmptyComponent: (
           <Card style={styles.emptyCard}>
-            <EmptyState icon={LibraryBig} message={t(`books.shelf.noMatches.${selectedStatus}`)} />
+            <EmptyState icon={LibraryBig} message={t(`books.shelf.noMatches.${visibleStatus}`)} />
           </Card>
         ),
       }}
@@ -97,7 +99,7 @@ export function Bookshelf() {
           <Chip
             key={status}
             label={`${t(`books.statuses.${status}`)} ${progressByStatus.get(status)?.length ?? 0}`}
-            isSelected={status === selectedStatus}
+            isSelected={status === visibleStatus}
             onPress={() => setSelectedStatus(status)}
           />
         ))}

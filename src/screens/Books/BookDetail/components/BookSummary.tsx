@@ -23,7 +23,7 @@ interface BookSummaryProps {
 
 export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
   const { t } = useTranslation();
-  const { formatUnits } = useBookFormatters();
+  const { formatRatio, formatUnits } = useBookFormatters();
   const getSubject = useSubjectLookup();
   const getCover = useCoverLookup();
   const { book, pass, unitsDone } = progress;
@@ -40,7 +40,15 @@ export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
             {book.title}
           </Text>
           <Caption>{getSubject(book.subjectId).name}</Caption>
-          <Row accessible wrap gap="xs" align="baseline" style={styles.units}>
+          <Row
+            accessible
+            role="group"
+            aria-label={formatRatio(unitsDone, pass.totalUnits, book.unitLabel)}
+            wrap
+            gap="xs"
+            align="baseline"
+            style={styles.units}
+          >
             <Text preset="title">{unitsDone}</Text>
             <Caption>
               {t('books.detail.ofTotal', { total: formatUnits(pass.totalUnits, book.unitLabel) })}

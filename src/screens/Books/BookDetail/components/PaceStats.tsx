@@ -6,6 +6,7 @@ import { useFormatters } from '../../../../i18n/formatters';
 
 /** Below this value, a rate is shown with two significant digits instead of as a whole number. */
 const WHOLE_RATE_MIN = 10;
+const SECONDS_PER_MINUTE = 60;
 
 function roundRate(rate: number): number {
   return rate < WHOLE_RATE_MIN ? Number(rate.toPrecision(2)) : Math.round(rate);
@@ -22,14 +23,20 @@ export function PaceStats({
   const { formatDuration } = useFormatters();
   const { minutes, minutesPerUnit } = calculateTimeSpent(progress);
 
+  function formatUnitTime(unitMinutes: number): string {
+    if (unitMinutes < 1) {
+      return t('books.detail.seconds', { seconds: roundRate(unitMinutes * SECONDS_PER_MINUTE) });
+    }
+    return unitMinutes < WHOLE_RATE_MIN
+      ? t('common.duration.minutes', { minutes: roundRate(unitMinutes) })
+      : formatDuration(unitMinutes);
+  }
+
   const stats: Stat[] = [{ label: t('books.detail.timeSpent'), value: formatDuration(minutes) }];
   if (minutesPerUnit !== null) {
     stats.push({
       label: t(`books.units.${progress.book.unitLabel}.timePerUnit`),
-      value:
-        minutesPerUnit < WHOLE_RATE_MIN
-          ? t('common.duration.minutes', { minutes: roundRate(minutesPerUnit) })
-          : formatDuration(minutesPerUnit),
+      value: formatUnitTime(minutesPerUnit),
     });
   }
   if (forecast) {

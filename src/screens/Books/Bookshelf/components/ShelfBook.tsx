@@ -93,5 +93,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
-  badges: { marginTop: 14 },
+  // The badges clear the shelf board, and may extend into the gap before the next book.
+  badges: { marginTop: 14, marginRight: -10 },
 }));

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import type { TextProps } from '../../../../../components/atoms/Text';
 import { useToday } from '../../../../../context/TodayContext';
-import { useBookFormatters } from '../../../../../i18n/bookFormatters';
+import { addMonths } from '../../../../../domain/dates/localDate';
+import { useFormatters } from '../../../../../i18n/formatters';
 import { LIMITED_FONT_SCALE } from '../../../../../theme';
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chartLayout';
 
 const TODAY_LABEL_WIDTH = 48;
 /** The distance from either end of the axis within which "Today" would overlap a date label. */
-const TODAY_LABEL_MARGIN = 112;
+const TODAY_LABEL_MARGINS = { monthDay: 84, monthDayYear: 136 };
 
 function AxisLabel({ style, ...props }: TextProps) {
   return (
@@ -24,9 +25,10 @@ function AxisLabel({ style, ...props }: TextProps) {
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
   const { t } = useTranslation();
-  const { formatShortDate } = useBookFormatters();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const { range, maxUnits, sectionCount, width, yAxisWidth } = layout;
+  const dateFormat = range.endDate < addMonths(range.startDate, 12) ? 'monthDay' : 'monthDayYear';
   const todayX = layout.getX(today);
 
   return (
@@ -40,15 +42,15 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
         </AxisLabel>
       ))}
       <AxisLabel style={[styles.dateLabel, { left: yAxisWidth }]}>
-        {formatShortDate(range.startDate, today)}
+        {formatDate(range.startDate, dateFormat)}
       </AxisLabel>
-      {Math.min(todayX - yAxisWidth, width - todayX) >= TODAY_LABEL_MARGIN && (
+      {Math.min(todayX - yAxisWidth, width - todayX) >= TODAY_LABEL_MARGINS[dateFormat] && (
         <AxisLabel style={[styles.dateLabel, styles.todayLabel, { left: todayX }]}>
           {t('common.today')}
         </AxisLabel>
       )}
       <AxisLabel style={[styles.dateLabel, styles.endLabel]}>
-        {range.endDate === today ? t('common.today') : formatShortDate(range.endDate, today)}
+        {range.endDate === today ? t('common.today') : formatDate(range.endDate, dateFormat)}
       </AxisLabel>
     </View>
   );

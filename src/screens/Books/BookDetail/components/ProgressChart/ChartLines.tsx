@@ -35,6 +35,8 @@ export function ChartLines({ points, layout, lineStyles }: ChartLinesProps) {
       <LineChart
         data={listItems('actual').map((item, index, items) => ({
           ...item,
+          // An empty label would be replaced by `x`.
+          label: ' ',
           hideDataPoint: index < items.length - 1,
         }))}
         color1={actual.color}

@@ -1,3 +1,5 @@
+import { calculateBookProgress } from '../../src/domain/books/bookProgress';
+import { groupByMonth } from '../../src/domain/collections/monthlyLists';
 import { buildStudyRecord, MATH, YESTERDAY } from '.';
 
 export function buildQuotaRule(overrides = {}) {
@@ -39,4 +41,16 @@ export function buildBook({ id = 'calculus', pass = {}, ...overrides } = {}) {
 /** By default, a record of the first pass of `buildBook({ id: bookId })`. */
 export function buildBookRecord({ bookId = 'calculus', ...overrides } = {}) {
   return buildStudyRecord({ bookId, bookPassId: `${bookId}-1`, unitsDone: 10, ...overrides });
+}
+
+/** Returns one record of the default book for each entry of `unitsByDate`. */
+export function buildBookRecords(unitsByDate) {
+  return Object.entries(unitsByDate).map(([date, unitsDone]) =>
+    buildBookRecord({ date, unitsDone }),
+  );
+}
+
+/** `pass` overrides the pass of the default book. */
+export function buildBookProgress(pass = {}, unitsByDate = {}) {
+  return calculateBookProgress(buildBook({ pass }), groupByMonth(buildBookRecords(unitsByDate)));
 }

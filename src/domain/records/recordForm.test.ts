@@ -1,6 +1,13 @@
-import { buildAppData, buildStudyRecord, TODAY } from '../../../test/builders';
+import { buildAppData, buildStudyRecord, ENGLISH, TODAY } from '../../../test/builders';
+import { buildBook, buildBookPass, buildBookRecord } from '../../../test/builders/books';
 import { en } from '../../i18n/en';
-import { createRecordDraft, createRecordFormSchema, toRecordFormInput } from './recordForm';
+import {
+  applyRecordForm,
+  createRecordDraft,
+  createRecordFormSchema,
+  dropDeletedBook,
+  toRecordFormInput,
+} from './recordForm';
 
 function validateDate(draft, date) {
   const schema = createRecordFormSchema({
@@ -24,4 +31,57 @@ it('accepts the unedited date of a stored record that is after today', () => {
 
 it('replaces a future prefill date with today', () => {
   expect(createRecordDraft({ date: '2027-02-01' }, TODAY).date).toBe(TODAY);
+});
+
+describe('the book of a record', () => {
+  const book = buildBook({
+    passes: [buildBookPass({ initialUnits: 40 }), buildBookPass({ id: 'calculus-2' })],
+  });
+  const noBook = { bookId: null, bookPassId: null, unitsDone: null };
+
+  function editRecord(draft, changes, storedData = {}) {
+    const data = buildAppData({ books: [book], ...storedData });
+    const schema = createRecordFormSchema({
+      draft,
+      data,
+      today: TODAY,
+      messages: en.records.errors,
+    });
+    return applyRecordForm(draft, schema.parse({ ...toRecordFormInput(draft), ...changes }), data);
+  }
+
+  it('resolves to the current pass if the draft names none', () => {
+    expect(editRecord(buildStudyRecord({ bookId: book.id }), {}).bookPassId).toBe('calculus-2');
+  });
+
+  it('stays in its earlier pass after an edit', () => {
+    expect(editRecord(buildBookRecord(), { minutes: '45' }).bookPassId).toBe('calculus-1');
+  });
+
+  it("excludes the record's own units from the position that an amount starts at", () => {
+    const record = buildBookRecord({ unitsDone: 10 });
+    const amount = { mode: 'position', text: '55' };
+
+    expect(editRecord(record, { amount }, { records: [record] }).unitsDone).toBe(15);
+  });
+
+  it('is cleared together with its units', () => {
+    expect(editRecord(buildBookRecord(), { bookId: null })).toMatchObject(noBook);
+  });
+
+  it('is dropped if it was picked under another subject', () => {
+    expect(
+      editRecord(buildStudyRecord(), { bookId: book.id, subjectId: ENGLISH.id }),
+    ).toMatchObject(noBook);
+  });
+
+  it('is kept by a stored record when the book failed to load', () => {
+    const record = buildBookRecord();
+
+    expect(editRecord(record, {}, { books: [] })).toEqual(record);
+  });
+
+  it('is dropped from a prefill if it no longer exists', () => {
+    expect(dropDeletedBook({ bookId: 'deleted', unitsDone: 5 }, [book])).toEqual(noBook);
+  });
 });

@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { ENGLISH, MATH, TODAY, YESTERDAY } from '../../../test/builders';
+import {
+  buildBook,
+  buildBookPass,
+  buildBookProgress,
+  buildBookRecord,
+} from '../../../test/builders/books';
+import { groupByMonth } from '../collections/monthlyLists';
+import { addDays } from '../dates/localDate';
+import {
+  calculateBookProgress,
+  getPassEndDate,
+  getPercentDone,
+  listPassProgress,
+  listSelectableBooks,
+} from './bookProgress';
+
+it('finishes on the date that reaches the total, across months', () => {
+  const unitsByDate = { '2026-11-30': 10, '2026-12-05': 15, '2026-12-06': 5, [TODAY]: 5 };
+
+  expect(buildBookProgress({ totalUnits: 30 }, unitsByDate).finishedAt).toBe('2026-12-06');
+});
+
+it('reports 99% for 299 of 300', () => {
+  expect(getPercentDone(buildBookProgress({ initialUnits: 299 }))).toBe(99);
+});
+
+describe('a book with two passes', () => {
+  const passes = [
+    buildBookPass({ quotaStart: '2027-01-01' }),
+    buildBookPass({ id: 'calculus-2', quotaStart: TODAY }),
+  ];
+  const listPasses = unitsDone =>
+    listPassProgress([buildBook({ passes })], groupByMonth([buildBookRecord({ unitsDone })]));
+
+  it("does not count the first pass's excess units toward the second", () => {
+    expect(listPasses(350)).toMatchObject([{ unitsDone: 300 }, { unitsDone: 0 }]);
+  });
+
+  it('ends an unfinished first pass on the day before the second starts', () => {
+    expect(listPasses(30).map(getPassEndDate)).toEqual([YESTERDAY, null]);
+  });
+});
+
+describe('listSelectableBooks', () => {
+  const books = [
+    buildBook({ id: 'open' }),
+    buildBook({ id: 'finished' }),
+    buildBook({ id: 'english', subjectId: ENGLISH.id }),
+  ];
+  const records = groupByMonth([buildBookRecord({ bookId: 'finished', unitsDone: 300 })]);
+
+  it("returns the subject's unfinished books", () => {
+    expect(listSelectableBooks(books, records, MATH.id)).toMatchObject([{ id: 'open' }]);
+  });
+
+  it('includes a finished book that is selected', () => {
+    expect(listSelectableBooks(books, records, MATH.id, 'finished')).toMatchObject([
+      { id: 'open' },
+      { id: 'finished' },
+    ]);
+  });
+});
+
+describe('for any records', () => {
+  const book = buildBook({ pass: { totalUnits: 200, initialUnits: 20 } });
+  const recordsArbitrary = fc.array(
+    fc
+      .record({
+        date: fc.nat(90).map(age => addDays(TODAY, -age)),
+        unitsDone: fc.option(fc.nat(80)),
+      })
+      .map(buildBookRecord),
+  );
+
+  function calculateFigures(records) {
+    const { unitsDone, finishedAt } = calculateBookProgress(book, groupByMonth(records));
+    return { unitsDone, finishedAt };
+  }
+
+  it('keeps progress between 0 and the total', () => {
+    fc.assert(
+      fc.property(recordsArbitrary, records => {
+        const { unitsDone } = calculateFigures(records);
+        expect(unitsDone).toBeGreaterThanOrEqual(0);
+        expect(unitsDone).toBeLessThanOrEqual(200);
+      }),
+    );
+  });
+
+  it('gives the same progress in any order of entry', () => {
+    const orderingsArbitrary = recordsArbitrary.chain(records =>
+      fc.tuple(fc.constant(records), fc.shuffledSubarray(records, { minLength: records.length })),
+    );
+
+    fc.assert(
+      fc.property(orderingsArbitrary, ([records, shuffledRecords]) => {
+        expect(calculateFigures(shuffledRecords)).toEqual(calculateFigures(records));
+      }),
+    );
+  });
+});

@@ -3,7 +3,11 @@ import { expect, test } from '@playwright/test';
 import { SCREEN_STATES } from './screens';
 
 /** Messages that libraries cause on react-native-web, and that a phone does not log. */
-const LIBRARY_MESSAGES = [/props\.pointerEvents is deprecated/];
+const LIBRARY_MESSAGES = [
+  /props\.pointerEvents is deprecated/,
+  // react-native-progress wraps its SVG arc in an Animated component.
+  /non-boolean attribute[\s\S]*collapsable/,
+];
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })

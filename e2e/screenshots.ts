@@ -18,7 +18,8 @@ const VARIANTS = [
 
 function measureScrollOverflow() {
   const scrollViews = [...document.querySelectorAll('div')].filter(
-    element => getComputedStyle(element).overflowY === 'auto',
+    element =>
+      getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'),
   );
   return Math.max(0, ...scrollViews.map(element => element.scrollHeight - element.clientHeight));
 }

@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { buildStudyRecord } from '../../../test/builders';
+import { buildBook } from '../../../test/builders/books';
+import {
+  BACKUP_DATE,
+  buildBackupText,
+  buildEditedBackupText,
+  COMPLETE_DATA,
+  COVERS,
+} from '../../../test/builders/data';
+import { countUtf8Bytes, parseBackupFile } from './backupFile';
+
+describe('formatBackupFile', () => {
+  it('writes no entitlement', () => {
+    const settings = { entitlement: 'plusLifetime', lastEntitlementCheck: '2027-01-08T00:00:00Z' };
+
+    expect(buildBackupText({ settings })).not.toMatch(/entitlement/i);
+  });
+
+  it('throws for an entity that the reader would reject', () => {
+    expect(() => buildBackupText({ records: [buildStudyRecord({ minutes: 0 })] })).toThrow(
+      /minutes/,
+    );
+  });
+});
+
+describe('parseBackupFile', () => {
+  it('reads what formatBackupFile wrote', () => {
+    expect(parseBackupFile(buildBackupText()).backup).toMatchObject({
+      date: BACKUP_DATE,
+      lists: COMPLETE_DATA,
+      covers: COVERS,
+    });
+  });
+
+  it('reads a file that an editor saved with a BOM, indentation and CRLF', () => {
+    const text = JSON.stringify(JSON.parse(buildBackupText()), null, 2).replaceAll('\n', '\r\n');
+
+    expect(parseBackupFile(`\ufeff${text}\r\n`).backup.lists).toEqual(COMPLETE_DATA);
+  });
+
+  it('reports a file truncated at any length as damaged', () => {
+    const text = buildBackupText();
+
+    const errors = Array.from(text, (_, length) => parseBackupFile(text.slice(0, length)).error);
+
+    expect(new Set(errors)).toEqual(new Set(['damaged']));
+  });
+
+  it.each(['{"schemaVersion":2,"habits":[]}', '{"format":"other"}', '[]', 'null'])(
+    'reports %s as the JSON of another app',
+    text => {
+      expect(parseBackupFile(text)).toEqual({ error: 'otherApp' });
+    },
+  );
+
+  it('reports a newer schemaVersion whatever the shape of its content', () => {
+    const text = '{"format":"kotsulog-backup","schemaVersion":2,"archive":[]}';
+
+    expect(parseBackupFile(text)).toEqual({ error: 'newerVersion' });
+  });
+
+  it.each([
+    ['no schemaVersion', { schemaVersion: undefined }],
+    ['an impossible date', { date: '2027-02-30' }],
+    ['a missing list', { lists: { goals: undefined } }],
+    ['an invalid record', { lists: { records: [buildStudyRecord({ minutes: 0 })] } }],
+    ['an invalid setting', { settings: { dayStartHour: 12 } }],
+    ['a cover that is not base64', { covers: { 'calculus.jpg': '%%%%' } }],
+  ])('reports a backup with %s as damaged', (_description, edits) => {
+    expect(parseBackupFile(buildEditedBackupText(edits))).toEqual({ error: 'damaged' });
+  });
+
+  it.each(['../cover.jpg', '/cover.jpg', 'sub/cover.jpg', '..\\cover.jpg', '%2e%2e%2fa.jpg', '..'])(
+    'rejects the cover name %s',
+    coverFileName => {
+      const text = buildEditedBackupText({
+        lists: { books: [buildBook({ coverFileName })] },
+        covers: { [coverFileName]: 'AAAA' },
+      });
+
+      expect(parseBackupFile(text)).toEqual({ error: 'damaged' });
+    },
+  );
+});
+
+it('counts the UTF-8 bytes of any text', () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: fc.constantFrom(...'a\u007f\u0080é\u07ff\u0800数！😀') }),
+      text => {
+        expect(countUtf8Bytes(text)).toBe(Buffer.byteLength(text));
+      },
+    ),
+  );
+});

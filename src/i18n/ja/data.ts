@@ -1,4 +1,148 @@
 import type { Translation } from '../Translation';
 import type { en } from '../en';
 
-export const data: Translation<typeof en.data> = {};
+export const data: Translation<typeof en.data> = {
+  title: 'データ',
+  footnote:
+    'データは、自分で共有しないかぎりこの端末の外には出ません。ときどきバックアップしておきましょう。機種変更の前は忘れずに。',
+  entities: {
+    records: '記録',
+    subjects: '科目',
+    books: '参考書',
+    plans: '予定',
+    tests: 'テスト',
+    goals: '目標',
+  },
+  backup: {
+    title: 'バックアップ',
+    noBackup: 'まだ作成していません',
+    lastBackup: '前回：{{date}}',
+    working: '作成しています…',
+    done: 'バックアップを作成しました',
+    failed: 'バックアップを作成できませんでした。空き容量を確認して、もう一度試してください。',
+    tooLargeTitle: 'バックアップが大きすぎます',
+    tooLargeMessage:
+      '{{megabytes}}MBを超えるバックアップは復元できないため、作成しませんでした。参考書の表紙写真をいくつか削除して、もう一度試してください。',
+    savedDialog: {
+      title: 'バックアップを保存しましたか？',
+      message: 'この端末では、ファイルを保存・送信できたかどうかをアプリから確認できません。',
+      confirmLabel: '保存した',
+      cancelLabel: '保存していない',
+    },
+  },
+  restore: {
+    title: 'バックアップから復元',
+    heading: 'これまでの記録を引き継ぐ',
+    introduction:
+      '名前が「kotsulog-backup」で始まるファイルを選んでください。復元する前に中身を確認できます。',
+    chooseFile: 'ファイルを選ぶ',
+    chooseAnotherFile: '別のファイルを選ぶ',
+    reading: '確認しています…',
+    readFailed:
+      'ファイルを開けませんでした。クラウド上にある場合は、ダウンロードしてから選んでください。',
+    errors: {
+      damaged:
+        'このファイルは壊れているか、バックアップではありません。別のファイルを選んでください。データは変更されていません。',
+      otherApp:
+        'これはKotsulogのファイルではありません。別のファイルを選んでください。データは変更されていません。',
+      newerVersion:
+        'このバックアップには新しいバージョンのKotsulogが必要です。アプリをアップデートしてください。データは変更されていません。',
+      tooLarge:
+        '{{megabytes}}MBを超えるファイルは読み込めません。別のファイルを選んでください。データは変更されていません。',
+    },
+    backupDate: 'バックアップの作成日',
+    currentColumn: 'この端末',
+    backupColumn: 'バックアップ',
+    countRow: '{{label}}：この端末に{{currentCount}}件、バックアップに{{backupCount}}件',
+    replaceWarning:
+      '復元すると、この端末の勉強データ・表紙写真・設定はすべてバックアップの内容に置き換わります。',
+    timerWarning: '計測中のタイマーは破棄され、その時間は記録されません。',
+    submit: 'このバックアップを復元',
+    working: '復元しています…',
+    dialog: {
+      title: 'データを置き換えますか？',
+      message: 'バックアップに入っていないデータは消えます。元には戻せません。',
+      confirmLabel: '置き換える',
+    },
+    outcomes: {
+      done: 'バックアップから復元しました',
+      failed:
+        '復元できませんでした。データは元のままです。空き容量を確認して、もう一度試してください。',
+    },
+  },
+  export: {
+    title: 'CSVで書き出す',
+    heading: '表計算アプリで開く',
+    introduction:
+      '書き出すデータを選んでください。Excel、Numbers、Googleスプレッドシートで開けます。',
+    footnote: 'CSVファイルからは復元できません。機種変更には「バックアップ」を使ってください。',
+    kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進み具合' },
+    counts: {
+      records_other: '{{count}}件',
+      tests_other: '{{count}}回分',
+      books_other: '{{count}}冊',
+    },
+    empty: 'まだデータがありません',
+    working: '書き出しています…',
+    failed: '書き出せませんでした。空き容量を確認して、もう一度試してください。',
+    sources: { manual: '手入力', timer: 'タイマー' },
+    headers: {
+      records: {
+        date: '日付',
+        startAt: '開始日時',
+        subject: '科目',
+        minutes: '勉強時間（分）',
+        book: '参考書',
+        pass: '周回',
+        amount: '進めた量',
+        unit: '単位',
+        plan: '予定',
+        source: '記録方法',
+        note: 'メモ',
+      },
+      tests: {
+        date: '日付',
+        test: 'テスト名',
+        type: '種類',
+        examYear: '年度',
+        subject: '科目',
+        score: '得点',
+        maxScore: '満点',
+        percentage: '得点率（%）',
+        targetScore: '目標点',
+        deviation: '偏差値',
+        rank: '順位',
+      },
+      books: {
+        book: '参考書',
+        subject: '科目',
+        pass: '周回',
+        unit: '単位',
+        unitsDone: '進めた量',
+        totalUnits: '全体の量',
+        percentage: '進捗率（%）',
+        minutes: '勉強時間（分）',
+        dailyQuota: '1日のノルマ',
+        incompleteDayCount: '未達成の日数',
+        startDate: '開始日',
+        finishByDate: '完了目標日',
+        finishedAt: '完了日',
+      },
+    },
+  },
+  deletion: {
+    title: 'すべてのデータを削除',
+    heading: '削除されるデータ',
+    details:
+      '表紙写真、設定、リマインダー、計測中のタイマーも消えます。言語と外観の設定、Plusの購入、アプリの外に保存したファイルは残ります。',
+    warning: '元には戻せません',
+    fieldLabel: '確認のため「削除」と入力',
+    wordMismatch: '「削除」と入力してください。',
+    submit: 'すべて削除する',
+    working: '削除しています…',
+    outcomes: {
+      done: 'すべてのデータを削除しました',
+      failed: '削除できませんでした。データは残っています。もう一度試してください。',
+    },
+  },
+};

@@ -1,3 +1,61 @@
-export function RestoreScreen() {
-  return null;
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { EmptyState } from '../../../components/molecules/EmptyState';
+import { Notice } from '../../../components/molecules/Notice';
+import { Screen } from '../../../components/templates/Screen';
+import { useServices } from '../../../context/ServicesContext';
+import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backup';
+import type { BackupFileResult } from '../../../domain/backup/backupFile';
+import { useTask } from '../../../hooks/useTask';
+import type { StackScreenProps } from '../../../navigation/types';
+import { readBackup } from '../../../stores/dataActions';
+import { BackupPreview } from './components/BackupPreview';
+
+export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
+  const { t } = useTranslation();
+  const { fileExchange } = useServices();
+  const { isRunning, runTask } = useTask();
+  const [result, setResult] = useState<BackupFileResult | null>(null);
+
+  function handleChooseFile() {
+    setResult(null);
+    runTask(async () => {
+      const file = await fileExchange.pickFile();
+      // Cancelling the picker brings back the previous result.
+      setResult(file ? await readBackup(file) : result);
+    }, t('data.restore.readFailed'));
+  }
+
+  return (
+    <Screen title={t('data.restore.title')} onBack={navigation.goBack}>
+      {result?.error && (
+        <Notice
+          tone="danger"
+          message={t(`data.restore.errors.${result.error}`, { megabytes: MAX_BACKUP_MEGABYTES })}
+        />
+      )}
+      {result?.backup ? (
+        <BackupPreview backup={result.backup} onChooseFile={handleChooseFile} />
+      ) : (
+        <Card>
+          <EmptyState
+            icon={ArchiveRestore}
+            title={t('data.restore.heading')}
+            message={t('data.restore.introduction')}
+          >
+            <Button
+              icon={FolderOpen}
+              label={t(isRunning ? 'data.restore.reading' : 'data.restore.chooseFile')}
+              isBusy={isRunning}
+              onPress={handleChooseFile}
+            />
+          </EmptyState>
+        </Card>
+      )}
+    </Screen>
+  );
 }

@@ -13,6 +13,11 @@ export function WelcomeCard() {
     <Card isRaised>
       <EmptyState icon={Sprout} title={t('home.welcomeTitle')} message={t('home.welcomeMessage')}>
         <Button label={t('home.firstRecord')} onPress={() => navigation.navigate('RecordEditor')} />
+        <Button
+          variant="link"
+          label={t('data.restore.title')}
+          onPress={() => navigation.navigate('Restore')}
+        />
       </EmptyState>
     </Card>
   );

@@ -1,0 +1,94 @@
+import type { AppData } from '../appData';
+import type { UnitLabel } from '../books/book';
+import { getPercentDone, listPassProgress } from '../books/bookProgress';
+import { countIncompleteDays } from '../books/quotaDays';
+import { getLatestRule } from '../books/quotaRules';
+import { groupBy, sumBy } from '../collections/aggregate';
+import { indexById } from '../collections/entity';
+import { listAllItems } from '../collections/monthlyLists';
+import type { LocalDate } from '../dates/localDate';
+import { sortRecordsByStart, type StudyRecord } from '../records/studyRecord';
+import type { TestType } from '../scores/score';
+import { calculatePercentage, roundPercentage } from '../scores/scoreMath';
+import { listScoredTests } from '../scores/testHistory';
+import type { SubjectLookup } from '../subjects/subject';
+
+/** The student's words for ids and enum values. */
+export interface CsvLabels {
+  getSubject: SubjectLookup;
+  units: Record<UnitLabel, { name: string }>;
+  sources: Record<StudyRecord['source'], string>;
+  testTypes: Record<TestType, string>;
+}
+
+function listRecordsInOrder({ records }: AppData): StudyRecord[] {
+  const recordsByDate = groupBy(listAllItems(records), record => record.date);
+  return [...recordsByDate]
+    .sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1))
+    .flatMap(([, dayRecords]) => sortRecordsByStart(dayRecords));
+}
+
+/** Returns one row for each record, oldest first. */
+export function listRecordRows(data: AppData, labels: CsvLabels) {
+  const booksById = indexById(data.books);
+  const plansById = indexById(listAllItems(data.plans));
+
+  return listRecordsInOrder(data).map(record => {
+    const book = booksById.get(record.bookId);
+    const passIndex = book?.passes.findIndex(pass => pass.id === record.bookPassId) ?? -1;
+    return {
+      date: { date: record.date },
+      startAt: { date: record.startAt },
+      subject: labels.getSubject(record.subjectId).name,
+      minutes: record.minutes,
+      book: book?.title ?? null,
+      pass: passIndex === -1 ? null : passIndex + 1,
+      amount: record.unitsDone,
+      unit: book ? labels.units[book.unitLabel].name : null,
+      plan: plansById.get(record.planId)?.title ?? null,
+      source: labels.sources[record.source],
+      note: record.note,
+    };
+  });
+}
+
+/** Returns one row for each result of each test, oldest first. */
+export function listTestResultRows(data: AppData, labels: CsvLabels) {
+  return listScoredTests(data).flatMap(test =>
+    test.results.map(result => ({
+      date: { date: test.date },
+      test: test.name,
+      type: labels.testTypes[test.type],
+      examYear: test.examYear,
+      subject: labels.getSubject(result.subjectId).name,
+      score: result.score,
+      maxScore: result.maxScore,
+      percentage: roundPercentage(calculatePercentage(result)),
+      targetScore: result.targetScore,
+      deviation: result.deviation,
+      rank: result.rank,
+    })),
+  );
+}
+
+/** Returns one row for each pass of each book. */
+export function listBookRows(data: AppData, labels: CsvLabels, today: LocalDate) {
+  return listPassProgress(data.books, data.records).map(progress => {
+    const { book, pass } = progress;
+    return {
+      book: book.title,
+      subject: labels.getSubject(book.subjectId).name,
+      pass: progress.passNumber,
+      unit: labels.units[book.unitLabel].name,
+      unitsDone: progress.unitsDone,
+      totalUnits: pass.totalUnits,
+      percentage: getPercentDone(progress),
+      minutes: sumBy(progress.months, month => month.minutes),
+      dailyQuota: getLatestRule(pass).dailyQuota,
+      incompleteDayCount: countIncompleteDays(progress, today),
+      startDate: { date: pass.quotaStart },
+      finishByDate: { date: pass.finishByDate },
+      finishedAt: { date: progress.finishedAt },
+    };
+  });
+}

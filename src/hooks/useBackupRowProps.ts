@@ -1,0 +1,58 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../context/DialogContext';
+import { useServices } from '../context/ServicesContext';
+import { useAppData, useAppStore } from '../context/StoreContext';
+import { useToast } from '../context/ToastContext';
+import { useToday } from '../context/TodayContext';
+import { MAX_BACKUP_MEGABYTES } from '../domain/backup/backup';
+import { useFormatters } from '../i18n/formatters';
+import { shareBackup } from '../stores/dataActions';
+import { updateSettings } from '../stores/settingsActions';
+import { useTask } from './useTask';
+
+/** Returns the props of a `ListRow` that shares a backup and shows the date of the last one. */
+export function useBackupRowProps() {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const { requestChoice } = useDialogs();
+  const showToast = useToast();
+  const services = useServices();
+  const store = useAppStore();
+  const today = useToday();
+  const lastBackupDate = useAppData(data => data.settings.lastBackupDate);
+  const { isRunning, runTask } = useTask();
+
+  function confirmFileSaved() {
+    const { confirmLabel, ...text } = t('data.backup.savedDialog', { returnObjects: true });
+    return requestChoice({ ...text, choices: [{ value: true, label: confirmLabel }] });
+  }
+
+  async function backUpData() {
+    const options = { date: today, lostSubjectName: t('subjects.unknown') };
+    const outcome = await shareBackup(store, services, options);
+    if (outcome === 'tooLarge') {
+      requestChoice({
+        title: t('data.backup.tooLargeTitle'),
+        message: t('data.backup.tooLargeMessage', { megabytes: MAX_BACKUP_MEGABYTES }),
+        cancelLabel: t('common.ok'),
+        choices: [],
+      });
+    } else if (outcome === 'shared' || (outcome === 'unknown' && (await confirmFileSaved()))) {
+      updateSettings(store, { lastBackupDate: today });
+      showToast({ message: t('data.backup.done') });
+    }
+  }
+
+  const status = lastBackupDate
+    ? t('data.backup.lastBackup', { date: formatRelativeDate(lastBackupDate, today) })
+    : t('data.backup.noBackup');
+
+  return {
+    icon: Archive,
+    label: t('data.backup.title'),
+    description: isRunning ? t('data.backup.working') : status,
+    isBusy: isRunning,
+    onPress: () => runTask(backUpData, t('data.backup.failed')),
+  };
+}

@@ -25,7 +25,12 @@ function denyNotifications(page) {
 
 const SAMPLE_STATES = {
   'timer-pomodoro': openPomodoro,
-  'timer-focus': page => runPomodoro(page, '36:56'),
+  'timer-focus': async page => {
+    await runPomodoro(page, '36:56');
+    await clickButtons(page, 'Subject, Math');
+    await getControl(page, 'radio', 'Calculus Drills').click();
+    await clickButtons(page, 'Done');
+  },
   'timer-break': page => runPomodoro(page, '27:00'),
   'timer-subject-sheet': async page => {
     await openTab(page, 'Timer');

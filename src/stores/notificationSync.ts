@@ -31,14 +31,17 @@ export function startNotificationSync(
     return overdueMs >= 0 && overdueMs < DELIVERY_GRACE_MS;
   }
 
-  async function cancelObsolete(requests: readonly NotificationRequest[]) {
+  async function cancelObsoleteNotifications(
+    pendingIds: readonly string[],
+    requests: readonly NotificationRequest[],
+  ) {
     const expectedIds = new Set([
       ...requests.map(({ notification }) => notification.id),
       ...[...scheduledById.keys()].filter(isBeingDelivered),
     ]);
     scheduledById = new Map([...scheduledById].filter(([id]) => expectedIds.has(id)));
 
-    const obsoleteIds = (await notifier.getPendingIds()).filter(id => !expectedIds.has(id));
+    const obsoleteIds = pendingIds.filter(id => !expectedIds.has(id));
     await Promise.all(obsoleteIds.map(id => notifier.cancelNotification(id)));
   }
 
@@ -52,8 +55,8 @@ export function startNotificationSync(
     }
   }
 
-  function isScheduled(request: NotificationRequest): boolean {
-    return JSON.stringify(request) === JSON.stringify(scheduledById.get(request.notification.id));
+  function hasChanged(request: NotificationRequest): boolean {
+    return JSON.stringify(request) !== JSON.stringify(scheduledById.get(request.notification.id));
   }
 
   async function reconcileNotifications(scope: 'changed' | 'all') {
@@ -62,15 +65,16 @@ export function startNotificationSync(
       return;
     }
     const { permission } = await notifier.getStatus();
+    const pendingIds = await notifier.getPendingIds();
     const data = store.getState();
     reconciledData = data;
     const alerts = permission === 'granted' ? listPendingAlerts(data, Date.now()) : [];
     const requests = alerts.map(alert => toNotificationRequest(alert, data));
 
     // Cancelling first keeps the pending count within the platform's limit.
-    await cancelObsolete(requests);
+    await cancelObsoleteNotifications(pendingIds, requests);
     for (const request of requests) {
-      if (scope === 'all' || !isScheduled(request)) {
+      if (scope === 'all' || !pendingIds.includes(request.notification.id) || hasChanged(request)) {
         await scheduleRequest(request);
       }
     }

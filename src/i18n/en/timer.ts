@@ -10,7 +10,6 @@ export const timer = {
 
   targetTitle: 'What are you studying?',
   chooseSubject: 'Choose a subject',
-  book: 'Book',
   noBook: 'No book',
 
   progress: 'Timer progress',

@@ -13,7 +13,6 @@ export const timer: Translation<typeof en.timer> = {
 
   targetTitle: '何を勉強しますか？',
   chooseSubject: '科目を選ぶ',
-  book: '参考書',
   noBook: '参考書なし',
 
   progress: 'タイマーの進み具合',

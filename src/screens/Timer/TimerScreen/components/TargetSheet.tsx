@@ -61,7 +61,7 @@ export function TargetSheet({
       </ChipGroup>
       {books.length > 0 && (
         <>
-          <Caption>{t('timer.book')}</Caption>
+          <Caption>{t('books.book')}</Caption>
           <ChipGroup>
             <Chip
               label={t('timer.noBook')}

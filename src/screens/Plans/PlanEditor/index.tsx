@@ -30,8 +30,8 @@ export function PlanEditor({ route, navigation }: StackScreenProps<'PlanEditor'>
       )}
       <FormProvider {...form}>
         <DetailsSection />
-        <RepeatSection />
         <ReminderSection />
+        <RepeatSection />
       </FormProvider>
       {!isNew && (
         <Button

@@ -3,12 +3,14 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/molecules/Notice';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import type { PlanFormInput } from '../../../../domain/plans/planForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
+import { useReminderSwitch } from '../../../../hooks/useReminderSwitch';
 import { useFormatters } from '../../../../i18n/formatters';
 
 const OFFSETS_MINUTES = [0, 5, 10, 15, 30, 60, 120];
@@ -23,41 +25,37 @@ export function ReminderSection() {
   const { value, onChange } = useFieldProps(control, 'reminderOffsetMin');
   const isEnabled = value !== null;
 
-  async function handleSwitchChange(shouldEnable: boolean) {
-    if (!shouldEnable) {
-      onChange(null);
-      clearErrors('startTime');
-    } else if (!isPlus) {
-      navigation.navigate('Purchase');
-    } else {
-      onChange(DEFAULT_OFFSET_MINUTES);
-    }
-  }
+  const { handleToggle, deniedNotice } = useReminderSwitch(isEnabled, shouldEnable => {
+    onChange(shouldEnable ? DEFAULT_OFFSET_MINUTES : null);
+    // Only a reminder makes `startTime` required.
+    clearErrors('startTime');
+  });
+  const options = OFFSETS_MINUTES.map(minutes => ({
+    value: minutes,
+    label: minutes === 0 ? t('atStart') : t('beforeStart', { duration: formatDuration(minutes) }),
+  }));
 
   return (
-    <RowGroup>
-      <SwitchRow
-        icon={Bell}
-        label={t('reminder')}
-        description={isPlus ? undefined : t(isEnabled ? 'reminderPaused' : 'needsPlus')}
-        value={isEnabled}
-        onChange={handleSwitchChange}
-      />
-      {isEnabled && (
-        <SelectRow
-          icon={AlarmClock}
-          label={t('reminderOffset')}
-          options={OFFSETS_MINUTES.map(minutes => ({
-            value: minutes,
-            label:
-              minutes === 0
-                ? t('atStart')
-                : t('beforeStart', { duration: formatDuration(minutes) }),
-          }))}
-          value={value}
-          onChange={onChange}
+    <>
+      <RowGroup>
+        <SwitchRow
+          icon={Bell}
+          label={t('reminder')}
+          description={isPlus ? undefined : t(isEnabled ? 'reminderPaused' : 'needsPlus')}
+          value={isEnabled}
+          onChange={isPlus || isEnabled ? handleToggle : () => navigation.navigate('Purchase')}
         />
-      )}
-    </RowGroup>
+        {isEnabled && (
+          <SelectRow
+            icon={AlarmClock}
+            label={t('reminderOffset')}
+            options={options}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      </RowGroup>
+      {isPlus && deniedNotice && <Notice {...deniedNotice} />}
+    </>
   );
 }

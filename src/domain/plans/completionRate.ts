@@ -1,11 +1,11 @@
 import { sumBy } from '../collections/aggregate';
 import { listItemsInRange } from '../collections/monthlyLists';
-import type { DateRange } from '../dates/dateRange';
+import { getElapsedRange, type DateRange } from '../dates/dateRange';
 import type { LocalDate } from '../dates/localDate';
 import { countOccurrences } from './occurrences';
 import type { PlanTemplate } from './plan';
 import { listVersions } from './planSeries';
-import { getPlanStatus, type PlanData } from './planStatus';
+import { isPlanDone, type PlanData } from './planStatus';
 
 /**
  * Returns the ratio of done plans to all plans in `range` up to and including `today`, or null if
@@ -17,11 +17,11 @@ export function calculateCompletionRate(
   today: LocalDate,
   subjectId: string | null,
 ): number | null {
-  const elapsedRange = { ...range, endDate: range.endDate < today ? range.endDate : today };
+  const elapsedRange = getElapsedRange(range, today);
   const isSelected = (item: PlanTemplate) => subjectId === null || item.subjectId === subjectId;
 
   const storedPlans = listItemsInRange(data.plans, elapsedRange).filter(isSelected);
-  const doneCount = storedPlans.filter(plan => getPlanStatus(data, plan).isDone).length;
+  const doneCount = storedPlans.filter(plan => isPlanDone(data, plan)).length;
   // A generated occurrence is never done, because a tick or a link stores it.
   const occurrenceCount = sumBy(data.planSeries, series =>
     sumBy(listVersions(series).filter(isSelected), version =>

@@ -1,6 +1,12 @@
 import { groupBy, sumBy } from '../collections/aggregate';
 import { memoizeByMonth } from '../collections/monthlyLists';
-import { countDaysInRange, isInRange, listDates, type DateRange } from '../dates/dateRange';
+import {
+  countDaysInRange,
+  intersectRanges,
+  isInRange,
+  listDates,
+  type DateRange,
+} from '../dates/dateRange';
 import {
   DAYS_PER_WEEK,
   getWeekday,
@@ -32,10 +38,7 @@ export function getOccurrenceId(seriesId: string, date: LocalDate): string {
 
 /** The result has no dates if `version` does not overlap `range`. */
 function clampRange(range: DateRange, { startDate, untilDate }: SeriesVersion): DateRange {
-  return {
-    startDate: startDate > range.startDate ? startDate : range.startDate,
-    endDate: untilDate !== null && untilDate < range.endDate ? untilDate : range.endDate,
-  };
+  return intersectRanges(range, { startDate, endDate: untilDate ?? range.endDate });
 }
 
 export function includesWeekday({ rule, weekdays }: Recurrence, weekday: Weekday): boolean {

@@ -6,7 +6,7 @@ import { toStudyDate, toTimestampMs } from '../dates/studyDate';
 import { isPlusActive } from '../entitlement/entitlement';
 import type { Plan } from './plan';
 import { listVersions } from './planSeries';
-import { getPlanStatus, listPlans } from './planStatus';
+import { isPlanDone, listPlans } from './planStatus';
 
 const LOOKAHEAD_WEEK_COUNT = 53;
 
@@ -43,7 +43,7 @@ export function listPlanReminders(data: AppData, nowMs: number, maxCount: number
     const week = getTrailingRange(addDays(today, weekCount * DAYS_PER_WEEK - 1), DAYS_PER_WEEK);
     reminders.push(
       ...listPlans({ ...data, planSeries }, week)
-        .filter(plan => !getPlanStatus(data, plan).isDone)
+        .filter(plan => !isPlanDone(data, plan))
         .flatMap(plan => getReminder(plan, dayStartHour) ?? [])
         .filter(({ fireAtMs }) => fireAtMs > nowMs),
     );

@@ -1,18 +1,18 @@
 import { buildAppData, buildStudyRecord, TODAY } from '../../../test/builders';
 import { buildPlan } from '../../../test/builders/plans';
-import { getPlanStatus, listPlanStatuses } from './planStatus';
+import { isPlanDone, listPlanStatuses } from './planStatus';
 
-describe('getPlanStatus', () => {
+describe('isPlanDone', () => {
   it.each([
     { minutes: 59, planId: 'plan', expected: false },
     { minutes: 60, planId: 'plan', expected: true },
     { minutes: 60, planId: null, expected: false },
   ])(
-    'has isDone $expected for $minutes of 60 minutes with planId $planId',
+    'returns $expected for $minutes of 60 minutes with planId $planId',
     ({ expected, ...record }) => {
       const data = buildAppData({ records: [buildStudyRecord(record)] });
 
-      expect(getPlanStatus(data, buildPlan({ id: 'plan' })).isDone).toBe(expected);
+      expect(isPlanDone(data, buildPlan({ id: 'plan' }))).toBe(expected);
     },
   );
 });

@@ -15,7 +15,6 @@ export type PlanData = Pick<AppData, 'plans' | 'planSeries' | 'records'>;
 export interface PlanStatus {
   plan: Plan;
   linkedMinutes: number;
-  /** True if the plan is ticked, or if `linkedMinutes` reaches its planned minutes. */
   isDone: boolean;
 }
 
@@ -25,10 +24,13 @@ const getMonthLinkedMinutes = memoizeByMonth((monthRecords: readonly StudyRecord
   return minutesByPlanId;
 });
 
-export function getPlanStatus({ records }: PlanData, plan: Plan): PlanStatus {
+export function getLinkedMinutes({ records }: PlanData, plan: Plan): number {
   const monthRecords = records[getMonth(plan.date)];
-  const linkedMinutes = (monthRecords && getMonthLinkedMinutes(monthRecords).get(plan.id)) ?? 0;
-  return { plan, linkedMinutes, isDone: plan.done || linkedMinutes >= plan.plannedMinutes };
+  return (monthRecords && getMonthLinkedMinutes(monthRecords).get(plan.id)) ?? 0;
+}
+
+export function isPlanDone(data: PlanData, plan: Plan): boolean {
+  return plan.done || getLinkedMinutes(data, plan) >= plan.plannedMinutes;
 }
 
 /** Returns the stored plans and the generated occurrences in `range`, unsorted. */
@@ -63,7 +65,11 @@ export function listPlanStatuses(
         compareStrings(first.title, second.title) ||
         compareStrings(first.id, second.id),
     )
-    .map(plan => getPlanStatus(data, plan));
+    .map(plan => ({
+      plan,
+      linkedMinutes: getLinkedMinutes(data, plan),
+      isDone: isPlanDone(data, plan),
+    }));
 }
 
 export function countPlans(statuses: readonly PlanStatus[]) {

@@ -12,10 +12,10 @@ import {
   upsertLinkedRecord,
 } from './planEdits';
 import { addException, createVersion, endSeriesBefore, listVersionsBefore } from './planSeries';
-import { getPlanStatus, type PlanData } from './planStatus';
+import { getLinkedMinutes, type PlanData } from './planStatus';
 
 function hasLinkedRecords(data: PlanData, plan: Plan): boolean {
-  return getPlanStatus(data, plan).linkedMinutes > 0;
+  return getLinkedMinutes(data, plan) > 0;
 }
 
 function hasProgress(data: PlanData, plan: Plan): boolean {

@@ -9,6 +9,7 @@ import type { LocalDate } from '../../../../domain/dates/localDate';
 import { formatCompactDuration, useFormatters } from '../../../../i18n/formatters';
 import {
   createThemedStyles,
+  getHeatColor,
   LIMITED_FONT_SCALE,
   radii,
   spacing,
@@ -16,13 +17,6 @@ import {
 } from '../../../../theme';
 
 const MAX_DOT_COUNT = 3;
-
-/** In descending order of `minMinutes`. */
-const SHADES = [
-  { minMinutes: 210, color: 'heatHigh' },
-  { minMinutes: 120, color: 'heatMedium' },
-  { minMinutes: 1, color: 'heatLow' },
-] as const;
 
 interface DayCellProps {
   date: LocalDate;
@@ -38,11 +32,11 @@ export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: 
   const { formatDate, formatDuration } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
-  const shade = SHADES.find(({ minMinutes }) => studiedMinutes >= minMinutes);
+  const heatColor = getHeatColor(studiedMinutes);
   const label = [
     formatDate(date, 'long'),
     isToday && t('common.today'),
-    shade && t('plans.calendar.studied', { duration: formatDuration(studiedMinutes) }),
+    studiedMinutes > 0 && t('plans.calendar.studied', { duration: formatDuration(studiedMinutes) }),
     planColors.length > 0 && t('plans.calendar.planCount', { count: planColors.length }),
   ]
     .filter(Boolean)
@@ -52,13 +46,13 @@ export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: 
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.cell, shade && { backgroundColor: colors[shade.color] }]}
+      style={[styles.cell, heatColor && { backgroundColor: colors[heatColor] }]}
     >
       {isToday && <View style={styles.todayOutline} />}
       <Text preset="bodyStrong" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {formatDate(date, 'day')}
       </Text>
-      {shade && (
+      {studiedMinutes > 0 && (
         <Text
           preset="axis"
           numberOfLines={1}

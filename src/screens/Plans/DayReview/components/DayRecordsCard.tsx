@@ -9,19 +9,17 @@ import { DividedList } from '../../../../components/molecules/DividedList';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { RecordRow } from '../../../../components/organisms/RecordRow';
 import { useAppData } from '../../../../context/StoreContext';
-import { findById } from '../../../../domain/collections/entity';
 import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useRecordRowProps } from '../../../../hooks/useRecordRowProps';
 import { DayTimeline } from './DayTimeline';
 
 export function DayRecordsCard({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const records = useAppData(data => data.records);
-  const books = useAppData(data => data.books);
-  const getSubject = useSubjectLookup();
+  const getRowProps = useRecordRowProps();
   const dayRecords = sortRecordsByStart(listItemsOnDate(records, date));
 
   return (
@@ -31,13 +29,7 @@ export function DayRecordsCard({ date }: { date: LocalDate }) {
       {dayRecords.length > 0 ? (
         <DividedList>
           {dayRecords.map(record => (
-            <RecordRow
-              key={record.id}
-              record={record}
-              subject={getSubject(record.subjectId)}
-              book={findById(books, record.bookId)}
-              onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
-            />
+            <RecordRow key={record.id} {...getRowProps(record)} />
           ))}
         </DividedList>
       ) : (

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
 import {
   countDaysInRange,
@@ -10,7 +11,12 @@ import {
 import { getMonth, type LocalDate } from '../dates/localDate';
 import { getHistoryRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
-import { calculateRangeTotal, type StudyTotal } from '../records/studyTotals';
+import {
+  calculateRangeTotal,
+  listStudyDays,
+  sumDayTotals,
+  type StudyTotal,
+} from '../records/studyTotals';
 import { getComparisonRange, type Period } from './period';
 
 /** The length of time that one bar covers. */
@@ -37,10 +43,14 @@ export interface SubjectShare {
 
 const MAX_DAY_COUNT_FOR_MONTH_UNIT = 731;
 
-const GET_UNIT_RANGE: Record<BucketUnit, (date: LocalDate) => DateRange> = {
-  day: date => ({ startDate: date, endDate: date }),
-  month: date => getMonthRange(getMonth(date)),
-  year: getYearRange,
+/** The dates of one unit share their first `prefixLength` characters. */
+const UNITS: Record<BucketUnit, { prefixLength: number; getRange(date: LocalDate): DateRange }> = {
+  day: {
+    prefixLength: 'YYYY-MM-DD'.length,
+    getRange: date => ({ startDate: date, endDate: date }),
+  },
+  month: { prefixLength: 'YYYY-MM'.length, getRange: date => getMonthRange(getMonth(date)) },
+  year: { prefixLength: 'YYYY'.length, getRange: getYearRange },
 };
 
 export function getBucketUnit({ kind, range }: Period): BucketUnit {
@@ -56,9 +66,12 @@ export function listBuckets(
   range: DateRange,
   unit: BucketUnit,
 ): Bucket[] {
-  return listUnitRanges(range, GET_UNIT_RANGE[unit]).map(unitRange => ({
+  const { prefixLength, getRange } = UNITS[unit];
+  const getKey = (date: LocalDate) => date.slice(0, prefixLength);
+  const daysByKey = groupBy(listStudyDays(records, range), day => getKey(day.date));
+  return listUnitRanges(range, getRange).map(unitRange => ({
     range: unitRange,
-    ...calculateRangeTotal(records, unitRange),
+    ...sumDayTotals(daysByKey.get(getKey(unitRange.startDate)) ?? []),
   }));
 }
 

@@ -39,10 +39,8 @@ export function listHistoryDays(
   records: MonthlyLists<StudyRecord>,
   { query, subjectId, bookId, range }: HistoryFilter,
 ): HistoryDay[] {
-  const days = getMonthLists(records, range)
-    .reverse()
-    .flatMap(listMonthDays)
-    .filter(day => !range || isInRange(day.date, range));
+  const monthDays = getMonthLists(records, range).reverse().flatMap(listMonthDays);
+  const days = range ? monthDays.filter(day => isInRange(day.date, range)) : monthDays;
   const words = normalizeText(query).match(/\S+/g) ?? [];
   if (words.length === 0 && subjectId === null && bookId === null) {
     return days;

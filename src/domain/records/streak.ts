@@ -7,11 +7,30 @@ export interface Streaks {
   longestDayCount: number;
 }
 
-const listMonthEpochDays = memoizeByMonth((monthRecords: readonly StudyRecord[]) =>
-  Array.from(new Set(monthRecords.map(record => record.date)), toEpochDay).sort(
-    (first, second) => first - second,
-  ),
-);
+/** Consecutive epoch days; both ends are inclusive. */
+interface DayInterval {
+  startDay: number;
+  endDay: number;
+}
+
+/** Joins adjacent elements of `intervals`, which must be disjoint and in ascending order. */
+function mergeIntervals(intervals: readonly DayInterval[]): DayInterval[] {
+  const merged: DayInterval[] = [];
+  for (const { startDay, endDay } of intervals) {
+    const previous = merged.at(-1);
+    if (previous?.endDay === startDay - 1) {
+      previous.endDay = endDay;
+    } else {
+      merged.push({ startDay, endDay });
+    }
+  }
+  return merged;
+}
+
+const listMonthIntervals = memoizeByMonth((monthRecords: readonly StudyRecord[]) => {
+  const epochDays = [...new Set(monthRecords.map(record => record.date))].sort().map(toEpochDay);
+  return mergeIntervals(epochDays.map(epochDay => ({ startDay: epochDay, endDay: epochDay })));
+});
 
 /**
  * Counts consecutive dates with a record, up to `today`. The current streak ends on `today`, or on
@@ -19,17 +38,15 @@ const listMonthEpochDays = memoizeByMonth((monthRecords: readonly StudyRecord[])
  */
 export function calculateStreaks(records: MonthlyLists<StudyRecord>, today: LocalDate): Streaks {
   const todayEpochDay = toEpochDay(today);
-  const epochDays = getMonthLists(records)
-    .flatMap(listMonthEpochDays)
-    .filter(epochDay => epochDay <= todayEpochDay);
+  const intervals = mergeIntervals(getMonthLists(records).flatMap(listMonthIntervals));
+  const currentInterval = intervals.find(
+    ({ startDay, endDay }) => startDay <= todayEpochDay && endDay >= todayEpochDay - 1,
+  );
+  const countDays = ({ startDay, endDay }: DayInterval) =>
+    Math.min(endDay, todayEpochDay) - startDay + 1;
 
-  let dayCount = 0;
-  let longestDayCount = 0;
-  let previousEpochDay = -Infinity;
-  for (const epochDay of epochDays) {
-    dayCount = epochDay === previousEpochDay + 1 ? dayCount + 1 : 1;
-    longestDayCount = Math.max(longestDayCount, dayCount);
-    previousEpochDay = epochDay;
-  }
-  return { currentDayCount: previousEpochDay >= todayEpochDay - 1 ? dayCount : 0, longestDayCount };
+  return {
+    currentDayCount: currentInterval ? countDays(currentInterval) : 0,
+    longestDayCount: Math.max(0, ...intervals.map(countDays)),
+  };
 }

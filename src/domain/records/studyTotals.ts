@@ -58,11 +58,7 @@ export function listStudyDays(records: MonthlyLists<StudyRecord>, range: DateRan
     .filter(day => isInRange(day.date, range));
 }
 
-export function calculateRangeTotal(
-  records: MonthlyLists<StudyRecord>,
-  range: DateRange,
-): StudyTotal {
-  const days = listStudyDays(records, range);
+export function sumDayTotals(days: readonly DayTotal[]): StudyTotal {
   const minutesBySubjectId = new Map<string, number>();
   for (const day of days) {
     day.minutesBySubjectId.forEach((minutes, subjectId) =>
@@ -70,6 +66,13 @@ export function calculateRangeTotal(
     );
   }
   return { totalMinutes: sumBy(days, day => day.totalMinutes), minutesBySubjectId };
+}
+
+export function calculateRangeTotal(
+  records: MonthlyLists<StudyRecord>,
+  range: DateRange,
+): StudyTotal {
+  return sumDayTotals(listStudyDays(records, range));
 }
 
 /** Returns the subjects of `total` in subject order. */

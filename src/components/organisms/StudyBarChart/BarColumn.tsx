@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/formatters';
-import { createThemedStyles, LIMITED_FONT_SCALE, radii } from '../../../theme';
+import { applyOpacity, createThemedStyles, LIMITED_FONT_SCALE, radii } from '../../../theme';
 import { Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';
 import { Touchable } from '../../atoms/Touchable';
@@ -51,7 +51,8 @@ export function BarColumn({ bar, hasAxisLabel, isSelected, onPress }: BarColumnP
 
 const useStyles = createThemedStyles(colors => ({
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: radii.sm },
-  selectedColumn: { backgroundColor: colors.muted },
+  // Translucent, because the column lies over its bar.
+  selectedColumn: { backgroundColor: applyOpacity(colors.text, 0.06) },
   // Wider than a column of a dense chart, so that the label does not wrap.
   axisLabel: { width: 56, height: X_AXIS_HEIGHT, pointerEvents: 'none' },
 }));

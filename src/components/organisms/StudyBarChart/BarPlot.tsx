@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { LIMITED_FONT_SCALE, useTheme } from '../../../theme';
-import { applyOpacity } from '../../../theme/opacity';
+import { applyOpacity, LIMITED_FONT_SCALE, useTheme } from '../../../theme';
 import { Caption } from '../../atoms/Caption';
 import { BarColumn, X_AXIS_HEIGHT } from './BarColumn';
 import { calculatePlotLayout } from './plotLayout';
@@ -63,17 +62,6 @@ export function BarPlot({
 
   return (
     <View style={{ height: PLOT_TOP + height + X_AXIS_HEIGHT }}>
-      <View style={[styles.columns, { marginLeft: yAxisWidth }]}>
-        {bars.map((bar, index) => (
-          <BarColumn
-            key={bar.key}
-            bar={bar}
-            hasAxisLabel={hasAxisLabel(index)}
-            isSelected={bar.key === selectedKey}
-            onPress={() => onSelect(bar.key)}
-          />
-        ))}
-      </View>
       <View aria-hidden style={styles.drawing}>
         {tickLabels.map((tickLabel, index) => (
           <Caption
@@ -114,6 +102,17 @@ export function BarPlot({
             width: plotWidth,
           }}
         />
+      </View>
+      <View style={[styles.columns, { marginLeft: yAxisWidth }]}>
+        {bars.map((bar, index) => (
+          <BarColumn
+            key={bar.key}
+            bar={bar}
+            hasAxisLabel={hasAxisLabel(index)}
+            isSelected={bar.key === selectedKey}
+            onPress={() => onSelect(bar.key)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -20,7 +20,7 @@ export function addGoals(data: AppData, { today }: GeneratorContext): AppData {
         id: 'weekly-english',
         kind: 'weeklyMinutes',
         subjectId: 'english',
-        targetMinutes: 300,
+        targetMinutes: 420,
       },
       {
         ...DEFAULTS,

@@ -30,6 +30,12 @@ it('shows the total of each day', async () => {
   expect(screen.getByLabelText('Thu, Dec 31, 2026, 20m')).toBeOnTheScreen();
 });
 
+it('shows the book and units of a record', async () => {
+  await openHistory();
+
+  expect(screen.getByText('Calculus Drills · 10 pages')).toBeOnTheScreen();
+});
+
 it('searches in notes', async () => {
   await openHistory();
   await enterText('Search notes', 'li');

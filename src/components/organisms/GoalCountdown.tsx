@@ -15,7 +15,6 @@ export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDa
   const { formatDate } = useFormatters();
   const styles = useStyles();
   const dayCount = countDaysBetween(today, goal.targetDate);
-  const date = formatDate(goal.targetDate, 'weekdayMonthDayYear');
   const hasPassed = dayCount < 0;
   const status =
     dayCount > 0
@@ -23,12 +22,7 @@ export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDa
       : t(hasPassed ? 'goals.passed' : 'common.today');
 
   return (
-    <Row
-      gap="md"
-      accessible
-      role="group"
-      aria-label={[goal.label, status, date].join(t('common.listSeparator'))}
-    >
+    <Row gap="md">
       <Stack align="center" justify="center" style={[styles.icon, hasPassed && styles.passedIcon]}>
         <Icon source={Flag} color={hasPassed ? 'textSecondary' : 'onAccent'} size={18} />
       </Stack>
@@ -39,7 +33,7 @@ export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDa
             {status}
           </Text>
         </Row>
-        <Caption>{date}</Caption>
+        <Caption>{formatDate(goal.targetDate, 'weekdayMonthDayYear')}</Caption>
       </Stack>
     </Row>
   );

@@ -4,6 +4,7 @@ import type { Book } from '../../domain/books/book';
 import { getTime } from '../../domain/dates/localTime';
 import type { StudyRecord } from '../../domain/records/studyRecord';
 import type { Subject } from '../../domain/subjects/subject';
+import { useBookFormatters } from '../../i18n/bookFormatters';
 import { useFormatters } from '../../i18n/formatters';
 import { radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
@@ -22,8 +23,10 @@ interface RecordRowProps {
 export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const { formatUnits } = useBookFormatters();
   const duration = formatDuration(record.minutes);
-  const details = [record.startAt && getTime(record.startAt), book?.title].filter(Boolean);
+  const units = book && record.unitsDone ? formatUnits(record.unitsDone, book.unitLabel) : null;
+  const details = [record.startAt && getTime(record.startAt), book?.title, units].filter(Boolean);
   const label = [subject.name, duration, ...details, record.note]
     .filter(Boolean)
     .join(t('common.listSeparator'));
@@ -33,11 +36,15 @@ export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
       <Row gap="md">
         <View style={[styles.colorBar, { backgroundColor: subject.color }]} />
         <Stack fill>
-          <Text preset="bodyStrong">{subject.name}</Text>
+          <Row align="flex-start">
+            <Text preset="bodyStrong" fill>
+              {subject.name}
+            </Text>
+            <Text preset="bodyStrong">{duration}</Text>
+          </Row>
           {details.length > 0 && <Caption>{details.join(' · ')}</Caption>}
           {record.note !== '' && <Text preset="caption">{record.note}</Text>}
         </Stack>
-        <Text preset="bodyStrong">{duration}</Text>
       </Row>
     </Touchable>
   );

@@ -13,7 +13,7 @@ import { isInRange } from '../../../../domain/dates/dateRange';
 import { getMonth } from '../../../../domain/dates/localDate';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
 import { useFormatters } from '../../../../i18n/formatters';
-import { HEAT_LEVELS } from '../../../../theme/heatLevels';
+import { HEAT_LEVELS } from '../../../../theme';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { useHeatmapColor } from '../hooks/useHeatmapColor';
 import { HeatmapColumn } from './HeatmapColumn';

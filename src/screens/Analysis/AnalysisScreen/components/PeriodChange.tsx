@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Caption } from '../../../../components/atoms/Caption';
-import { Stack } from '../../../../components/atoms/Stack';
+import { Row } from '../../../../components/atoms/Row';
 import type { CalendarPeriodKind } from '../../../../domain/analysis/period';
 import { useFormatters } from '../../../../i18n/formatters';
 
@@ -23,20 +23,21 @@ export function PeriodChange({ kind, changeMinutes, isInProgress }: PeriodChange
   const comparison = t(`analysis.${isInProgress ? 'versusElapsed' : 'versusPrior'}.${kind}`);
 
   return (
-    <Stack
+    <Row
       accessible
       role="group"
       aria-label={`${change} ${comparison}`}
-      align="flex-end"
+      wrap
+      justify="flex-end"
       style={styles.container}
     >
       <Badge label={change} tone={isIncrease ? 'success' : 'neutral'} />
       <Caption preset="axis" align="right">
         {comparison}
       </Caption>
-    </Stack>
+    </Row>
   );
 }
 
 // The caption wraps beside the total until less than `flexBasis` remains.
-const styles = StyleSheet.create({ container: { flexGrow: 1, flexBasis: 76, gap: 2 } });
+const styles = StyleSheet.create({ container: { flexGrow: 1, flexBasis: 76, rowGap: 2 } });

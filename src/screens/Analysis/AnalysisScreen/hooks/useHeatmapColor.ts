@@ -1,5 +1,4 @@
-import { useTheme } from '../../../../theme';
-import { getHeatColor } from '../../../../theme/heatLevels';
+import { getHeatColor, useTheme } from '../../../../theme';
 
 /** The dark shades are dim so that text is legible on them. A cell has no text, and needs more contrast. */
 const BRIGHTER_COLORS = {

@@ -2,7 +2,6 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { FormTextField } from '../../../../components/molecules/FormTextField';
-import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { DateRow } from '../../../../components/organisms/DateRow';
 import { MAX_GOAL_LABEL_LENGTH } from '../../../../domain/goals/goal';
 import type { GoalFormInput, GoalFormValues } from '../../../../domain/goals/goalForm';
@@ -19,25 +18,22 @@ export function DatedFields({ control }: DatedFieldsProps) {
   const dateField = useFieldProps(control, 'targetDate');
 
   return (
-    <>
-      <Card>
-        <FormTextField
-          control={control}
-          name="label"
-          label={t('goals.label')}
-          placeholder={t('goals.labelPlaceholder')}
-          characterLimit={MAX_GOAL_LABEL_LENGTH}
-          returnKeyType="done"
-        />
-      </Card>
-      <RowGroup>
-        <DateRow
-          label={t('common.date')}
-          minDate={calendarProps.today}
-          {...calendarProps}
-          {...dateField}
-        />
-      </RowGroup>
-    </>
+    <Card gap="xs">
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('goals.label')}
+        placeholder={t('goals.labelPlaceholder')}
+        characterLimit={MAX_GOAL_LABEL_LENGTH}
+        returnKeyType="done"
+      />
+
+      <DateRow
+        label={t('common.date')}
+        minDate={calendarProps.today}
+        {...calendarProps}
+        {...dateField}
+      />
+    </Card>
   );
 }

@@ -59,7 +59,7 @@ export const HistoryDayCard = memo(function HistoryDayCard({ day }: { day: Histo
       />
       <DividedList>
         {day.records.map(record => (
-          <Row key={record.id} gap="none">
+          <Row key={record.id} gap="none" align="flex-start">
             <Stack fill>
               <RecordRow
                 record={record}
@@ -84,5 +84,6 @@ export const HistoryDayCard = memo(function HistoryDayCard({ day }: { day: Histo
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.md, paddingBottom: spacing.sm },
-  logAgainButton: { marginRight: -spacing.md },
+  // Aligns the icon with the first line of the row and with the card's content edge.
+  logAgainButton: { marginTop: -spacing.xs, marginRight: -spacing.md },
 });

@@ -1,0 +1,10 @@
+import { getHeatColor } from './heatLevels';
+
+it.each([
+  [0, undefined],
+  [1, 'heatLow'],
+  [90, 'heatMedium'],
+  [180, 'heatHigh'],
+])('shades %i minutes as %s', (minutes, expectedColor) => {
+  expect(getHeatColor(minutes)).toBe(expectedColor);
+});

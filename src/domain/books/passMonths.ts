@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '../collections/aggregate';
 import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
-import { getMonth, getWeekday, type LocalDate, type Weekday } from '../dates/localDate';
+import { isInRange, type DateRange } from '../dates/dateRange';
+import { getMonth, type LocalDate, type LocalMonth } from '../dates/localDate';
 import { sortRecordsByStart, sumRecordMinutes, type StudyRecord } from '../records/studyRecord';
 
 export interface BookTotals {
@@ -11,13 +12,13 @@ export interface BookTotals {
 /** The records of one pass on one date. */
 export interface PassDay extends BookTotals {
   date: LocalDate;
-  weekday: Weekday;
   records: readonly StudyRecord[];
 }
 
 /** The records of one pass in one month. */
 export interface PassMonth extends BookTotals {
   passId: string | null;
+  month: LocalMonth;
   /** The dates that have a record, oldest first. */
   days: readonly PassDay[];
 }
@@ -34,7 +35,6 @@ function listPassDays(passRecords: readonly StudyRecord[]): PassDay[] {
     groupBy(passRecords, record => record.date),
     ([date, dayRecords]) => ({
       date,
-      weekday: getWeekday(date),
       ...calculateTotals(dayRecords),
       records: sortRecordsByStart(dayRecords),
     }),
@@ -42,11 +42,13 @@ function listPassDays(passRecords: readonly StudyRecord[]): PassDay[] {
 }
 
 const listPassMonths = memoizeByMonth((monthRecords: readonly StudyRecord[]): PassMonth[] => {
+  const month = getMonth(monthRecords[0]?.date ?? '');
   const bookRecords = monthRecords.filter(record => record.bookPassId !== null);
   return Array.from(
     groupBy(bookRecords, record => record.bookPassId),
     ([passId, passRecords]) => ({
       passId,
+      month,
       ...calculateTotals(passRecords),
       days: listPassDays(passRecords),
     }),
@@ -66,19 +68,29 @@ export function sumThroughDate(
   field: keyof BookTotals,
   date: LocalDate,
 ): number {
-  return sumBy(months, month => {
-    const lastDay = month.days.at(-1);
-    return lastDay && lastDay.date <= date
-      ? month[field]
-      : sumBy(month.days, day => (day.date <= date ? day[field] : 0));
-  });
+  const lastMonth = getMonth(date);
+  let sum = 0;
+  for (const passMonth of months) {
+    if (passMonth.month > lastMonth) {
+      break;
+    }
+    sum +=
+      passMonth.month < lastMonth
+        ? passMonth[field]
+        : sumBy(passMonth.days, day => (day.date <= date ? day[field] : 0));
+  }
+  return sum;
+}
+
+export function listDaysInRange(months: readonly PassMonth[], range: DateRange): PassDay[] {
+  const [firstMonth, lastMonth] = [getMonth(range.startDate), getMonth(range.endDate)];
+  return months
+    .filter(({ month }) => month >= firstMonth && month <= lastMonth)
+    .flatMap(({ days }) => days.filter(day => isInRange(day.date, range)));
 }
 
 export function findPassDay(months: readonly PassMonth[], date: LocalDate): PassDay | undefined {
-  const month = getMonth(date);
-  return months
-    .find(({ days }) => days[0]?.date.startsWith(month))
-    ?.days.find(day => day.date === date);
+  return listDaysInRange(months, { startDate: date, endDate: date })[0];
 }
 
 /** Returns the last `maxCount` records, newest first. */

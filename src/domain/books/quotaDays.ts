@@ -1,9 +1,11 @@
 import { sumBy } from '../collections/aggregate';
+import { memoizeByMonth } from '../collections/monthlyLists';
 import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import { listDates, type DateRange } from '../dates/dateRange';
-import { addDays, DAYS_PER_WEEK, type LocalDate } from '../dates/localDate';
+import { addDays, DAYS_PER_WEEK, getMonth, type LocalDate } from '../dates/localDate';
+import type { BookPass } from './book';
 import { countUnitsBefore, getPassEndDate, type BookProgress } from './bookProgress';
-import { findPassDay, type PassDay } from './passMonths';
+import { listDaysInRange, type PassDay } from './passMonths';
 import { getScheduledUnits, summarizeSchedule } from './quotaRules';
 
 export interface QuotaDay {
@@ -37,12 +39,14 @@ export function listQuotaDays(
   const { pass, months } = progress;
   const startDate = getLaterDate(pass.quotaStart, getEarlierDate(range.startDate, today));
   const endDate = getEarlierDate(range.endDate, getPassEndDate(progress));
+  const days = listDaysInRange(months, { startDate, endDate });
+  const unitsByDate = new Map(days.map(day => [day.date, day.units]));
   const quotaDays: QuotaDay[] = [];
   let remainingUnits = pass.totalUnits - countUnitsBefore(progress, startDate);
 
   for (const date of listDates({ startDate, endDate })) {
     const required = Math.min(getScheduledUnits(pass, date), remainingUnits);
-    const done = Math.min(findPassDay(months, date)?.units ?? 0, remainingUnits);
+    const done = Math.min(unitsByDate.get(date) ?? 0, remainingUnits);
     remainingUnits -= date < today ? done : Math.max(done, required);
     if (required > 0 && date >= range.startDate) {
       quotaDays.push(buildQuotaDay(date, required, done, today));
@@ -84,18 +88,33 @@ export function countMissingUnits(quotaDay: QuotaDay | undefined): number {
   return quotaDay ? Math.max(0, quotaDay.required - quotaDay.done) : 0;
 }
 
+const getMetDatesCache = memoizeByMonth<PassDay, WeakMap<BookPass, LocalDate[]>>(
+  () => new WeakMap(),
+);
+
+/** Returns the dates of one month's `days` that met the full quota. An edited pass is a new cache key. */
+function listMetDates(days: readonly PassDay[], pass: BookPass): LocalDate[] {
+  function isQuotaMet({ date, units }: PassDay): boolean {
+    const quota = getScheduledUnits(pass, date);
+    return quota > 0 && units >= quota;
+  }
+
+  const cache = getMetDatesCache(days);
+  const dates = cache.get(pass) ?? days.filter(isQuotaMet).map(day => day.date);
+  cache.set(pass, dates);
+  return dates;
+}
+
 /** Counts the `incomplete` quota days from the schedule and the recorded dates, without listing them. */
 export function countIncompleteDays(progress: BookProgress, today: LocalDate): number {
   const { pass, months, finishedAt } = progress;
   // `finishedAt` is the only date that can be done with less than the full quota.
   const lastOpenDate = finishedAt ? addDays(finishedAt, -1) : getPassEndDate(progress);
   const endDate = getEarlierDate(addDays(today, -1), lastOpenDate);
-
-  function isDone({ date, weekday, units }: PassDay): boolean {
-    const quota = getScheduledUnits(pass, date, weekday);
-    return quota > 0 && date <= endDate && units >= quota;
-  }
-
-  const { dayCount } = summarizeSchedule(pass, { startDate: pass.quotaStart, endDate });
-  return dayCount - sumBy(months, month => month.days.filter(isDone).length);
+  const endMonth = getMonth(endDate);
+  const metDayCount = sumBy(months, ({ month, days }) => {
+    const dates = listMetDates(days, pass);
+    return month < endMonth ? dates.length : dates.filter(date => date <= endDate).length;
+  });
+  return summarizeSchedule(pass, { startDate: pass.quotaStart, endDate }).dayCount - metDayCount;
 }

@@ -11,7 +11,7 @@ import {
 } from '../dates/localDate';
 import type { BookPass, QuotaRule } from './book';
 
-export type QuotaSettings = Omit<QuotaRule, 'effectiveDate'>;
+type QuotaSettings = Omit<QuotaRule, 'effectiveDate'>;
 
 const NO_QUOTA: QuotaSettings = { dailyQuota: null, weekdays: listWeekdays(0), paused: false };
 
@@ -24,18 +24,14 @@ function getActiveQuota(rule: QuotaSettings): number {
 }
 
 /** Returns the quota that the rules set for `date`; 0 on a rest day or a paused day. */
-export function getScheduledUnits(
-  pass: BookPass,
-  date: LocalDate,
-  weekday = getWeekday(date),
-): number {
+export function getScheduledUnits(pass: BookPass, date: LocalDate): number {
   let effectiveRule = NO_QUOTA;
   for (const rule of pass.quotaRules) {
     if (rule.effectiveDate <= date) {
       effectiveRule = rule;
     }
   }
-  return effectiveRule.weekdays.includes(weekday) ? getActiveQuota(effectiveRule) : 0;
+  return effectiveRule.weekdays.includes(getWeekday(date)) ? getActiveQuota(effectiveRule) : 0;
 }
 
 function countWeekdaysInRange(range: DateRange, weekdays: readonly Weekday[]): number {

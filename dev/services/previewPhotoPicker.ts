@@ -1,7 +1,6 @@
 import {
   MAX_PHOTO_SIZE,
   PHOTO_QUALITY,
-  type Photo,
   type PhotoPicker,
   type PhotoSource,
 } from '../../src/services/PhotoPicker';
@@ -22,7 +21,8 @@ function selectImageFile(): Promise<File | undefined> {
   });
 }
 
-async function resizeImage(file: File): Promise<Photo> {
+/** Returns the resized image as base64. */
+async function resizeImage(file: File): Promise<string> {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(1, MAX_PHOTO_SIZE / Math.max(bitmap.width, bitmap.height));
   const canvas = Object.assign(document.createElement('canvas'), {
@@ -31,7 +31,7 @@ async function resizeImage(file: File): Promise<Photo> {
   });
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   const uri = canvas.toDataURL('image/jpeg', PHOTO_QUALITY);
-  return { uri, base64: uri.slice(uri.indexOf(',') + 1) };
+  return uri.slice(uri.indexOf(',') + 1);
 }
 
 /** Both sources open the browser's file chooser. */
@@ -45,7 +45,7 @@ export function createPreviewPhotoPicker(): PreviewPhotoPicker {
         return { status: 'denied' };
       }
       const file = await selectImageFile();
-      return file ? { status: 'picked', photo: await resizeImage(file) } : { status: 'cancelled' };
+      return file ? { status: 'picked', base64: await resizeImage(file) } : { status: 'cancelled' };
     },
   };
 }

@@ -4,13 +4,7 @@ export type PhotoSource = 'camera' | 'library';
 export const MAX_PHOTO_SIZE = 640;
 export const PHOTO_QUALITY = 0.8;
 
-export interface Photo {
-  /** Temporary: for display until the photo is stored. */
-  uri: string;
-  base64: string;
-}
-
-export type PhotoResult = { status: 'picked'; photo: Photo } | { status: 'cancelled' | 'denied' };
+export type PhotoResult = { status: 'picked'; base64: string } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
   /** Asks for permission where `source` needs it. Rejects if `source` is unavailable or fails. */

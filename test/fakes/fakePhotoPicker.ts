@@ -1,7 +1,5 @@
-export const FAKE_PHOTOS = {
-  camera: { uri: 'file:///tmp/camera.jpg', base64: 'Y2FtZXJh' },
-  library: { uri: 'file:///tmp/library.jpg', base64: 'bGlicmFyeQ==' },
-};
+/** The base64 content that each source returns. */
+export const FAKE_PHOTOS = { camera: 'Y2FtZXJh', library: 'bGlicmFyeQ==' };
 
 export function createFakePhotoPicker() {
   /** The outcome for each source: `picked`, `cancelled`, `denied` or `failed`. */
@@ -14,7 +12,7 @@ export function createFakePhotoPicker() {
       if (status === 'failed') {
         throw new Error(`pickPhoto rejected because outcomes.${source} is "failed"`);
       }
-      return status === 'picked' ? { status, photo: FAKE_PHOTOS[source] } : { status };
+      return status === 'picked' ? { status, base64: FAKE_PHOTOS[source] } : { status };
     },
   };
 }

@@ -1,8 +1,10 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { createDevicePhotoPicker } from './devicePhotoPicker';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({ unlink: jest.fn(async () => {}) }));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -21,7 +23,13 @@ beforeEach(() => {
 });
 
 it.each(['camera', 'library'])('returns the photo from the %s', async source => {
-  expect(await pickPhoto(source)).toEqual({ status: 'picked', photo: PHOTO });
+  expect(await pickPhoto(source)).toEqual({ status: 'picked', base64: PHOTO.base64 });
+});
+
+it("deletes the picker's temporary file", async () => {
+  await pickPhoto('library');
+
+  expect(unlink).toHaveBeenCalledWith(PHOTO.uri);
 });
 
 it('requests a resized photo as base64', async () => {

@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import {
   launchCamera,
@@ -17,12 +18,12 @@ const OPTIONS: OptionsCommon = {
   includeBase64: true,
 };
 
-function toPhotoResult({
+async function consumeResponse({
   didCancel,
   errorCode,
   errorMessage,
   assets,
-}: ImagePickerResponse): PhotoResult {
+}: ImagePickerResponse): Promise<PhotoResult> {
   if (didCancel) {
     return { status: 'cancelled' };
   }
@@ -35,7 +36,9 @@ function toPhotoResult({
       `The picker returned no photo (errorCode: ${errorCode}, errorMessage: ${errorMessage})`,
     );
   }
-  return { status: 'picked', photo: { uri, base64 } };
+  // The picker's temporary copy would otherwise outlive the book.
+  await unlink(uri).catch(error => console.warn(`unlink failed for uri ${uri}`, error));
+  return { status: 'picked', base64 };
 }
 
 async function takePhoto(): Promise<PhotoResult> {
@@ -44,12 +47,12 @@ async function takePhoto(): Promise<PhotoResult> {
   if (Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED) {
     return { status: 'denied' };
   }
-  return toPhotoResult(await launchCamera({ ...OPTIONS, presentationStyle: 'fullScreen' }));
+  return consumeResponse(await launchCamera({ ...OPTIONS, presentationStyle: 'fullScreen' }));
 }
 
 export function createDevicePhotoPicker(): PhotoPicker {
   return {
     pickPhoto: async source =>
-      source === 'camera' ? takePhoto() : toPhotoResult(await launchImageLibrary(OPTIONS)),
+      source === 'camera' ? takePhoto() : consumeResponse(await launchImageLibrary(OPTIONS)),
   };
 }

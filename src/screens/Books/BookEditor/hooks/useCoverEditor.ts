@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../context/ServicesContext';
 import { useToast } from '../../../../context/ToastContext';
 import { createCoverFileName } from '../../../../domain/books/book';
-import type { Photo, PhotoSource } from '../../../../services/PhotoPicker';
+import type { PhotoSource } from '../../../../services/PhotoPicker';
 
 type CoverProblem = `${PhotoSource}Denied` | 'pickFailed';
 
@@ -12,7 +12,7 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
   const { t } = useTranslation();
   const showToast = useToast();
   const { photoPicker, coverStorage } = useServices();
-  const [pickedCover, setPickedCover] = useState<Photo & { fileName: string }>();
+  const [pickedCover, setPickedCover] = useState<{ fileName: string; base64: string }>();
   const [problem, setProblem] = useState<CoverProblem>();
 
   async function pickCover(source: PhotoSource) {
@@ -21,7 +21,7 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
       const result = await photoPicker.pickPhoto(source);
       if (result.status === 'picked') {
         const fileName = createCoverFileName();
-        setPickedCover({ ...result.photo, fileName });
+        setPickedCover({ fileName, base64: result.base64 });
         onFileNameChange(fileName);
       } else if (result.status === 'denied') {
         setProblem(`${source}Denied`);
@@ -52,7 +52,8 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
     }
   }
 
-  return { pickedUri: pickedCover?.uri, problem, pickCover, removeCover, writeCover };
+  const pickedUri = pickedCover && `data:image/jpeg;base64,${pickedCover.base64}`;
+  return { pickedUri, problem, pickCover, removeCover, writeCover };
 }
 
 export type CoverEditor = ReturnType<typeof useCoverEditor>;

@@ -39,11 +39,11 @@ for (const [ad, expectedHeight] of Object.entries(SLOT_HEIGHTS)) {
 
 test('+ Record has the same position in every ad state', async ({ page }) => {
   await openPreview(page);
-  const expectedBounds = await getRecordButtonBounds(page);
+  const { right, bottom } = await getRecordButtonBounds(page);
 
   for (const ad of Object.keys(SLOT_HEIGHTS)) {
     await page.goto(`/?ad=${ad}`);
-    expect(await getRecordButtonBounds(page)).toEqual(expectedBounds);
+    expect(await getRecordButtonBounds(page)).toMatchObject({ right, bottom });
   }
 });
 

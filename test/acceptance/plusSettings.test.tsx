@@ -66,3 +66,11 @@ describe.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+it('opens the Privacy Policy from the end of the Terms of Use', async () => {
+  await openSettings('free');
+  await pressButton('Terms of Use');
+  await pressButton('Privacy Policy');
+
+  expect(screen.getByRole('heading', { name: 'Privacy Policy' })).toBeOnTheScreen();
+});

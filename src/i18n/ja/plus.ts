@@ -27,7 +27,7 @@ export const plus: Translation<typeof en.plus> = {
     },
     plusLifetime: {
       period: 'お支払いは1回',
-      purchase: '買い切り{{price}}で購入する',
+      purchase: '買い切りで購入（{{price}}）',
       terms: 'お支払いは1回だけ。更新はありません。',
       owned: '買い切りプラン利用中',
       manageHint: '月額プランを使っていた場合は、請求が続かないようにここから解約してください。',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/atoms/Button';
 import { Caption } from '../../../components/atoms/Caption';
 import { Card } from '../../../components/atoms/Card';
 import { Stack } from '../../../components/atoms/Stack';
@@ -11,7 +12,9 @@ import type { StackScreenProps } from '../../../navigation/types';
 export function LegalScreen({ navigation, route }: StackScreenProps<'Legal'>) {
   const { t } = useTranslation();
   const storefront = useStorefrontName();
-  const { title, summary, lastUpdated, sections } = t(`plus.legal.${route.params.page}`, {
+  const { page } = route.params;
+  const otherPage = page === 'terms' ? 'privacy' : 'terms';
+  const { title, summary, lastUpdated, sections } = t(`plus.legal.${page}`, {
     returnObjects: true,
     storefront,
     graceDays: OFFLINE_GRACE_DAYS,
@@ -38,6 +41,11 @@ export function LegalScreen({ navigation, route }: StackScreenProps<'Legal'>) {
           </Stack>
         ))}
       </Card>
+      <Button
+        variant="link"
+        label={t(`plus.legal.${otherPage}.title`)}
+        onPress={() => navigation.replace('Legal', { page: otherPage })}
+      />
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ for (const { deltaX, deltaY, expected } of [
 
 test('the calendar follows the week-start setting', async ({ page }) => {
   await openPreview(page);
-  await clickButtons(page, 'Settings', /^Week starts/);
+  await clickButtons(page, 'Settings', /^First day of the week/);
   await getControl(page, 'radio', 'Sunday').click();
   await clickButtons(page, 'Back');
   await openTab(page, 'Calendar');

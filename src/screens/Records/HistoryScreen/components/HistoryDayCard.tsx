@@ -21,7 +21,7 @@ import { useFormatters } from '../../../../i18n/formatters';
 import { deleteRecord, saveRecord } from '../../../../stores/recordActions';
 import { spacing } from '../../../../theme';
 
-export const HistoryDayCard = memo(function HistoryDayCard({ day }: { day: HistoryDay }) {
+export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day: HistoryDay }) {
   const { t } = useTranslation();
   const { formatDuration, formatRelativeDate } = useFormatters();
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useAppStore } from '../context/StoreContext';
 import type { AppData } from '../domain/appData';
-import { MS_PER_MINUTE } from '../domain/dates/localTime';
+import { MS_PER_MINUTE } from '../domain/dates/timeUnits';
 import type { Unsubscribe } from '../services/AppLifecycle';
 import { combineSubscriptions } from '../stores/subscriptions';
 

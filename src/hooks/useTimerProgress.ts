@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { getTimerProgress, MS_PER_SECOND, type TimerProgress } from '../domain/timer/timerProgress';
+import { MS_PER_SECOND } from '../domain/dates/timeUnits';
+import { getTimerProgress, type TimerProgress } from '../domain/timer/timerProgress';
 import { getRunningMs, type TimerSession } from '../domain/timer/timerSession';
 import type { Unsubscribe } from '../services/AppLifecycle';
 import { combineSubscriptions } from '../stores/subscriptions';

@@ -4,7 +4,7 @@ import type { UnitLabel } from '../domain/books/book';
 import { countUnitsThrough, getBookStatus, type BookProgress } from '../domain/books/bookProgress';
 import { countMissingUnits, type QuotaDay } from '../domain/books/quotaDays';
 import { getLatestRule } from '../domain/books/quotaRules';
-import type { LocalDate } from '../domain/dates/localDate';
+import { getYear, type LocalDate } from '../domain/dates/localDate';
 import { useFormatters } from './formatters';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -31,7 +31,7 @@ export function useBookFormatters() {
 
   /** Formats as `Jan 28`, with the year if it differs from that of `today`. */
   function formatShortDate(date: LocalDate, today: LocalDate): string {
-    const format = date.slice(0, 4) === today.slice(0, 4) ? 'monthDay' : 'monthDayYear';
+    const format = getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear';
     return formatDate(date, format).replace(' ', NO_BREAK_SPACE);
   }
 

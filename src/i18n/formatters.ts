@@ -3,8 +3,8 @@ import moment from 'moment';
 import 'moment/locale/ja';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween, type LocalDate, type Weekday } from '../domain/dates/localDate';
-import { MINUTES_PER_HOUR } from '../domain/dates/localTime';
+import { countDaysBetween, getYear, type LocalDate, type Weekday } from '../domain/dates/localDate';
+import { MINUTES_PER_HOUR } from '../domain/dates/timeUnits';
 import type { en } from './en';
 
 // Importing a moment locale makes it the global one.
@@ -47,7 +47,7 @@ export function createFormatters(t: TFunction, language: string) {
     if (relativeDayKey) {
       return t(relativeDayKey);
     }
-    const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+    const isSameYear = getYear(date) === getYear(today);
     return formatDate(date, isSameYear ? 'weekdayMonthDay' : 'weekdayMonthDayYear');
   }
 

@@ -1,4 +1,4 @@
-export type { ColorRole, Colors } from './colors';
+export type { ColorRole } from './colors';
 export * from './fonts';
 export * from './heatLevels';
 export * from './opacity';

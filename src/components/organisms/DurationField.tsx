@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentRef, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions } from 'react-native';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates/localTime';
+import { MINUTES_PER_HOUR, MINUTES_PER_DAY } from '../../domain/dates/timeUnits';
 import { clampNumber, parseNumberInput } from '../../domain/input/numberInput';
 import { useFormatters } from '../../i18n/formatters';
 import { createThemedStyles, textPresets, useTheme } from '../../theme';

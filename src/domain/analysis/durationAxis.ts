@@ -1,4 +1,4 @@
-import { MINUTES_PER_HOUR } from '../dates/localTime';
+import { MINUTES_PER_HOUR } from '../dates/timeUnits';
 
 export interface DurationAxis {
   stepMinutes: number;

@@ -8,7 +8,8 @@ import {
   listUnitRanges,
   type DateRange,
 } from '../dates/dateRange';
-import { countDaysBetween, DAYS_PER_WEEK, type Weekday } from '../dates/localDate';
+import { countDaysBetween, type Weekday } from '../dates/localDate';
+import { DAYS_PER_WEEK } from '../dates/timeUnits';
 import { clampNumber } from '../input/numberInput';
 import type { StudyRecord } from '../records/studyRecord';
 import { listDayTotals, type DayTotal } from '../records/studyTotals';

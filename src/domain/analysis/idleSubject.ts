@@ -1,5 +1,6 @@
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
-import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../dates/localDate';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { DAYS_PER_WEEK } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
 import { getMonthDayTotals } from '../records/studyTotals';
 import { listSelectableSubjects, type Subject } from '../subjects/subject';

@@ -5,14 +5,8 @@ import {
   isInRange,
   type DateRange,
 } from '../dates/dateRange';
-import {
-  addDays,
-  addMonths,
-  DAYS_PER_WEEK,
-  getMonth,
-  type LocalDate,
-  type Weekday,
-} from '../dates/localDate';
+import { addDays, addMonths, getMonth, type LocalDate, type Weekday } from '../dates/localDate';
+import { DAYS_PER_WEEK } from '../dates/timeUnits';
 
 export const PERIOD_KINDS = ['week', 'month', 'year', 'all'] as const;
 

@@ -1,10 +1,10 @@
 import { addToTotal, groupBy } from '../collections/aggregate';
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
-import { getHour, getMinute, getTime, MINUTES_PER_HOUR } from '../dates/localTime';
+import { getHour, getMinute, getTime } from '../dates/localTime';
+import { MINUTES_PER_HOUR, HOURS_PER_DAY } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
-
-const HOURS_PER_DAY = 24;
 
 export interface TimeOfDayTotals {
   /** Keyed by wall-clock hour, 0 to 23. Hours with no time are absent. */
@@ -34,7 +34,7 @@ function distributeOverHours(records: readonly StudyRecord[]): TimeOfDayTotals {
   return totals;
 }
 
-const listMonthDays = memoizeByMonth((monthRecords: readonly StudyRecord[]) =>
+const listMonthDays = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
   Array.from(
     groupBy(monthRecords, record => record.date),
     ([date, dayRecords]) => ({ date, ...distributeOverHours(dayRecords) }),

@@ -2,11 +2,13 @@ import { groupBy, sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
 import {
   countDaysInRange,
+  countWeekdaysInRange,
   getTrailingRange,
   intersectRanges,
   type DateRange,
 } from '../dates/dateRange';
-import { DAYS_PER_WEEK, getWeekday, listWeekdays, type Weekday } from '../dates/localDate';
+import { getWeekday, listWeekdays, type Weekday } from '../dates/localDate';
+import { DAYS_PER_WEEK } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
 import { listStudyDays } from '../records/studyTotals';
 import type { Period } from './period';
@@ -30,15 +32,11 @@ export function calculateWeekdayAverages(
   range: DateRange,
 ): Map<Weekday, number> {
   const daysByWeekday = groupBy(listStudyDays(records, range), day => getWeekday(day.date));
-  const dayCount = countDaysInRange(range);
-
+  const weekdays = listWeekdays(getWeekday(range.startDate)).slice(0, countDaysInRange(range));
   return new Map(
-    listWeekdays(getWeekday(range.startDate))
-      .slice(0, dayCount)
-      .map((weekday, firstIndex) => {
-        const occurrenceCount = Math.ceil((dayCount - firstIndex) / DAYS_PER_WEEK);
-        const totalMinutes = sumBy(daysByWeekday.get(weekday) ?? [], day => day.totalMinutes);
-        return [weekday, totalMinutes / occurrenceCount];
-      }),
+    weekdays.map(weekday => {
+      const totalMinutes = sumBy(daysByWeekday.get(weekday) ?? [], day => day.totalMinutes);
+      return [weekday, totalMinutes / countWeekdaysInRange(range, [weekday])];
+    }),
   );
 }

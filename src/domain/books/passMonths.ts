@@ -1,5 +1,7 @@
 import { groupBy, sumBy } from '../collections/aggregate';
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { compareByDate } from '../collections/compare';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
 import { getMonth, type LocalDate, type LocalMonth } from '../dates/localDate';
 import { sortRecordsByStart, sumRecordMinutes, type StudyRecord } from '../records/studyRecord';
@@ -38,10 +40,10 @@ function listPassDays(passRecords: readonly StudyRecord[]): PassDay[] {
       ...calculateTotals(dayRecords),
       records: sortRecordsByStart(dayRecords),
     }),
-  ).sort((first, second) => (first.date < second.date ? -1 : 1));
+  ).sort(compareByDate);
 }
 
-const listPassMonths = memoizeByMonth((monthRecords: readonly StudyRecord[]): PassMonth[] => {
+const listPassMonths = memoizeByIdentity((monthRecords: readonly StudyRecord[]): PassMonth[] => {
   const month = getMonth(monthRecords[0]?.date ?? '');
   const bookRecords = monthRecords.filter(record => record.bookPassId !== null);
   return Array.from(

@@ -1,8 +1,9 @@
 import { sumBy } from '../collections/aggregate';
-import { memoizeByMonth } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
 import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import { listDates, type DateRange } from '../dates/dateRange';
-import { addDays, DAYS_PER_WEEK, getMonth, type LocalDate } from '../dates/localDate';
+import { addDays, getMonth, type LocalDate } from '../dates/localDate';
+import { DAYS_PER_WEEK } from '../dates/timeUnits';
 import type { BookPass } from './book';
 import { countUnitsBefore, getPassEndDate, type BookProgress } from './bookProgress';
 import { listDaysInRange, type PassDay } from './passMonths';
@@ -88,22 +89,17 @@ export function countMissingUnits(quotaDay: QuotaDay | undefined): number {
   return quotaDay ? Math.max(0, quotaDay.required - quotaDay.done) : 0;
 }
 
-const getMetDatesCache = memoizeByMonth<PassDay, WeakMap<BookPass, LocalDate[]>>(
-  () => new WeakMap(),
-);
-
-/** Returns the dates of one month's `days` that met the full quota. An edited pass is a new cache key. */
-function listMetDates(days: readonly PassDay[], pass: BookPass): LocalDate[] {
-  function isQuotaMet({ date, units }: PassDay): boolean {
-    const quota = getScheduledUnits(pass, date);
-    return quota > 0 && units >= quota;
-  }
-
-  const cache = getMetDatesCache(days);
-  const dates = cache.get(pass) ?? days.filter(isQuotaMet).map(day => day.date);
-  cache.set(pass, dates);
-  return dates;
+function isQuotaMet(pass: BookPass, { date, units }: PassDay): boolean {
+  const quota = getScheduledUnits(pass, date);
+  return quota > 0 && units >= quota;
 }
+
+/** Returns a function that lists the dates of one month's `days` that met the full quota of `pass`. */
+const getMetDateLister = memoizeByIdentity((pass: BookPass) =>
+  memoizeByIdentity((days: readonly PassDay[]) =>
+    days.filter(day => isQuotaMet(pass, day)).map(day => day.date),
+  ),
+);
 
 /** Counts the `incomplete` quota days from the schedule and the recorded dates, without listing them. */
 export function countIncompleteDays(progress: BookProgress, today: LocalDate): number {
@@ -112,8 +108,9 @@ export function countIncompleteDays(progress: BookProgress, today: LocalDate): n
   const lastOpenDate = finishedAt ? addDays(finishedAt, -1) : getPassEndDate(progress);
   const endDate = getEarlierDate(addDays(today, -1), lastOpenDate);
   const endMonth = getMonth(endDate);
+  const listMetDates = getMetDateLister(pass);
   const metDayCount = sumBy(months, ({ month, days }) => {
-    const dates = listMetDates(days, pass);
+    const dates = listMetDates(days);
     return month < endMonth ? dates.length : dates.filter(date => date <= endDate).length;
   });
   return summarizeSchedule(pass, { startDate: pass.quotaStart, endDate }).dayCount - metDayCount;

@@ -1,9 +1,8 @@
 import { sumBy } from '../collections/aggregate';
 import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
-import { countDaysInRange, type DateRange } from '../dates/dateRange';
+import { countWeekdaysInRange, type DateRange } from '../dates/dateRange';
 import {
   addDays,
-  DAYS_PER_WEEK,
   getWeekday,
   listWeekdays,
   type LocalDate,
@@ -32,15 +31,6 @@ export function getScheduledUnits(pass: BookPass, date: LocalDate): number {
     }
   }
   return effectiveRule.weekdays.includes(getWeekday(date)) ? getActiveQuota(effectiveRule) : 0;
-}
-
-function countWeekdaysInRange(range: DateRange, weekdays: readonly Weekday[]): number {
-  const dayCount = countDaysInRange(range);
-  const partialWeek = listWeekdays(getWeekday(range.startDate)).slice(0, dayCount % DAYS_PER_WEEK);
-  return (
-    Math.floor(dayCount / DAYS_PER_WEEK) * weekdays.length +
-    partialWeek.filter(weekday => weekdays.includes(weekday)).length
-  );
 }
 
 /** Counts the dates of `range` that have a quota, and sums their quotas, without visiting each date. */

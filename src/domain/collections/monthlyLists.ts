@@ -9,7 +9,7 @@ export interface DatedEntity extends Entity {
 
 /**
  * Items partitioned by the month of their `date`, in insertion order. An update keeps the identity
- * of every other month's array; persistence and `memoizeByMonth` depend on that.
+ * of every other month's array; persistence and `memoizeByIdentity` depend on that.
  */
 export type MonthlyLists<T> = Readonly<Record<LocalMonth, readonly T[]>>;
 
@@ -94,16 +94,4 @@ export function updateItems<T extends DatedEntity>(
         : list,
     ]),
   );
-}
-
-/** Caches `summarize` on the identity of a month's array, so that an edit recomputes one month. */
-export function memoizeByMonth<T, Summary extends object>(
-  summarize: (list: readonly T[]) => Summary,
-): (list: readonly T[]) => Summary {
-  const cache = new WeakMap<readonly T[], Summary>();
-  return list => {
-    const summary = cache.get(list) ?? summarize(list);
-    cache.set(list, summary);
-    return summary;
-  };
 }

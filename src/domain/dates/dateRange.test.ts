@@ -1,4 +1,5 @@
 import {
+  countWeekdaysInRange,
   getElapsedRange,
   getMonthRange,
   getWeekRange,
@@ -40,4 +41,13 @@ it('lists the whole units that overlap a range', () => {
     { startDate: '2026-01-01', endDate: '2026-12-31' },
     { startDate: '2027-01-01', endDate: '2027-12-31' },
   ]);
+});
+
+it.each([
+  ['2027-01-03', 0],
+  ['2027-01-04', 1],
+  ['2027-01-10', 2],
+  ['2027-01-19', 5],
+])('counts the Mondays and Wednesdays from Monday 2027-01-04 to %s', (endDate, expectedCount) => {
+  expect(countWeekdaysInRange({ startDate: '2027-01-04', endDate }, [1, 3])).toBe(expectedCount);
 });

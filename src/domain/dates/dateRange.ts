@@ -1,13 +1,16 @@
+import { getEarlierDate, getLaterDate } from './dateOrder';
 import {
   addDays,
   addMonths,
   countDaysBetween,
-  DAYS_PER_WEEK,
   getWeekday,
+  getYear,
+  listWeekdays,
   type LocalDate,
   type LocalMonth,
   type Weekday,
 } from './localDate';
+import { DAYS_PER_WEEK } from './timeUnits';
 
 /** Both dates are inclusive. */
 export interface DateRange {
@@ -22,6 +25,16 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
 /** Returns 0 if `startDate` is after `endDate`. */
 export function countDaysInRange(range: DateRange): number {
   return Math.max(0, countDaysBetween(range.startDate, range.endDate) + 1);
+}
+
+/** Counts the dates of `range` that fall on one of `weekdays`, without visiting each date. */
+export function countWeekdaysInRange(range: DateRange, weekdays: readonly Weekday[]): number {
+  const dayCount = countDaysInRange(range);
+  const partialWeek = listWeekdays(getWeekday(range.startDate)).slice(0, dayCount % DAYS_PER_WEEK);
+  return (
+    Math.floor(dayCount / DAYS_PER_WEEK) * weekdays.length +
+    partialWeek.filter(weekday => weekdays.includes(weekday)).length
+  );
 }
 
 export function listDates(range: DateRange): LocalDate[] {
@@ -46,15 +59,15 @@ export function getMonthRange(month: LocalMonth): DateRange {
 }
 
 export function getYearRange(date: LocalDate): DateRange {
-  const year = date.slice(0, 4);
+  const year = getYear(date);
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
 /** Returns the dates in both ranges. If there are none, `startDate` is after `endDate`. */
 export function intersectRanges(first: DateRange, second: DateRange): DateRange {
   return {
-    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
-    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+    startDate: getLaterDate(first.startDate, second.startDate),
+    endDate: getEarlierDate(first.endDate, second.endDate),
   };
 }
 

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { z } from 'zod';
+import { DAYS_PER_WEEK, MS_PER_DAY } from './timeUnits';
 
 /** `YYYY-MM-DD` with no time zone. String order is date order. */
 export type LocalDate = string;
@@ -12,8 +13,6 @@ export const localDateSchema = z.iso.date();
 export const weekdaySchema = z.int().min(0).max(6);
 
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
-export const DAYS_PER_WEEK = 7;
-const MS_PER_DAY = 86_400_000;
 
 /**
  * Returns the number of days from 1970-01-01 to `date`. A date-only ISO string parses as UTC, so
@@ -35,6 +34,11 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 /** Clamps the day to the length of the resulting month. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
   return moment.utc(date).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
+}
+
+/** Returns `YYYY`. */
+export function getYear(date: LocalDate): string {
+  return date.slice(0, 4);
 }
 
 export function getMonth(date: LocalDate): LocalMonth {

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { z } from 'zod';
+import { MINUTES_PER_DAY } from './timeUnits';
 
 /** `HH:mm` on a 24-hour clock. */
 export type LocalTime = string;
@@ -8,10 +9,6 @@ export type LocalDateTime = string;
 
 export const localTimeSchema = z.iso.time({ precision: -1 });
 export const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 });
-
-export const MS_PER_MINUTE = 60_000;
-export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 1440;
 
 /** The length of a record or a plan. */
 export const durationMinutesSchema = z.int().min(1).max(MINUTES_PER_DAY);

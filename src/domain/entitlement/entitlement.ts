@@ -1,9 +1,8 @@
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates/localTime';
+import { MS_PER_DAY } from '../dates/timeUnits';
 import type { Settings } from '../settings/settings';
 
 export const OFFLINE_GRACE_DAYS = 7;
 
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAYS * MS_PER_DAY;
 /** Allows for a clock correction. Without a limit, a clock set back would keep Plus for years. */
 const MAX_CLOCK_ROLLBACK_MS = MS_PER_DAY;

@@ -4,6 +4,7 @@ import { getPercentDone, listPassProgress } from '../books/bookProgress';
 import { countIncompleteDays } from '../books/quotaDays';
 import { getLatestRule } from '../books/quotaRules';
 import { groupBy, sumBy } from '../collections/aggregate';
+import { compareStrings } from '../collections/compare';
 import { indexById } from '../collections/entity';
 import { listAllItems } from '../collections/monthlyLists';
 import type { LocalDate } from '../dates/localDate';
@@ -24,7 +25,7 @@ export interface CsvLabels {
 function listRecordsInOrder({ records }: AppData): StudyRecord[] {
   const recordsByDate = groupBy(listAllItems(records), record => record.date);
   return [...recordsByDate]
-    .sort(([firstDate], [secondDate]) => (firstDate < secondDate ? -1 : 1))
+    .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
     .flatMap(([, dayRecords]) => sortRecordsByStart(dayRecords));
 }
 

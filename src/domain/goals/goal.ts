@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { compareStrings } from '../collections/compare';
 import { idSchema } from '../collections/entity';
-import { localDateSchema, toEpochDay, type LocalDate } from '../dates/localDate';
+import { localDateSchema, type LocalDate } from '../dates/localDate';
 
 export const MAX_GOAL_LABEL_LENGTH = 40;
 export const GOAL_KINDS = ['dailyMinutes', 'weeklyMinutes', 'dated'] as const;
@@ -57,7 +58,7 @@ export function groupGoals(goals: readonly Goal[], today: LocalDate): GoalGroups
   const activeGoals = goals.filter(goal => goal.active);
   const datedGoals = activeGoals
     .filter(goal => goal.kind === 'dated')
-    .sort((first, second) => toEpochDay(first.targetDate) - toEpochDay(second.targetDate));
+    .sort((first, second) => compareStrings(first.targetDate, second.targetDate));
 
   return {
     minutesGoals: activeGoals

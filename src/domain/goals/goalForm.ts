@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { DAYS_PER_WEEK, localDateSchema, type LocalDate } from '../dates/localDate';
-import { MINUTES_PER_DAY } from '../dates/localTime';
+import { localDateSchema, type LocalDate } from '../dates/localDate';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../dates/timeUnits';
 import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
 import { MAX_GOAL_LABEL_LENGTH, type Goal } from './goal';

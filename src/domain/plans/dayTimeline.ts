@@ -1,11 +1,5 @@
-import {
-  getHour,
-  getMinute,
-  getTime,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  type LocalTime,
-} from '../dates/localTime';
+import { getHour, getMinute, getTime, type LocalTime } from '../dates/localTime';
+import { MINUTES_PER_HOUR, MINUTES_PER_DAY } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
 import type { Plan } from './plan';
 

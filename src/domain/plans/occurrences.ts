@@ -1,19 +1,13 @@
-import { groupBy, sumBy } from '../collections/aggregate';
-import { memoizeByMonth } from '../collections/monthlyLists';
+import { groupBy } from '../collections/aggregate';
+import { memoizeByIdentity } from '../collections/memoize';
 import {
-  countDaysInRange,
+  countWeekdaysInRange,
   intersectRanges,
   isInRange,
   listDates,
   type DateRange,
 } from '../dates/dateRange';
-import {
-  DAYS_PER_WEEK,
-  getWeekday,
-  listWeekdays,
-  type LocalDate,
-  type Weekday,
-} from '../dates/localDate';
+import { getWeekday, listWeekdays, type LocalDate, type Weekday } from '../dates/localDate';
 import {
   getPlanTemplate,
   type Plan,
@@ -26,9 +20,10 @@ import { listVersions } from './planSeries';
 /** One dated instance of a series. It is generated on read, and keeps its `id` once it is stored. */
 type PlanOccurrence = Plan & { seriesId: string };
 
-// Like a month's list, an `exceptions` array keeps its identity until it is edited.
-const getExceptionSet = memoizeByMonth((exceptions: readonly LocalDate[]) => new Set(exceptions));
-const groupExceptionsByWeekday = memoizeByMonth((exceptions: readonly LocalDate[]) =>
+const getExceptionSet = memoizeByIdentity(
+  (exceptions: readonly LocalDate[]) => new Set(exceptions),
+);
+const groupExceptionsByWeekday = memoizeByIdentity((exceptions: readonly LocalDate[]) =>
   groupBy(getExceptionSet(exceptions), getWeekday),
 );
 
@@ -67,14 +62,10 @@ export function countOccurrences(
   range: DateRange,
 ): number {
   const versionRange = clampRange(range, version);
-  const dayCount = countDaysInRange(versionRange);
-  const weekdays = listWeekdays(getWeekday(versionRange.startDate)).slice(0, dayCount);
-  return sumBy(weekdays.entries(), ([firstDayIndex, weekday]) => {
-    if (!includesWeekday(version, weekday)) {
-      return 0;
-    }
-    const dateCount = Math.ceil((dayCount - firstDayIndex) / DAYS_PER_WEEK);
-    const weekdayExceptions = groupExceptionsByWeekday(exceptions).get(weekday) ?? [];
-    return dateCount - weekdayExceptions.filter(date => isInRange(date, versionRange)).length;
-  });
+  const weekdays = listWeekdays(0).filter(weekday => includesWeekday(version, weekday));
+  const exceptionsByWeekday = groupExceptionsByWeekday(exceptions);
+  const exceptionCount = weekdays
+    .flatMap(weekday => exceptionsByWeekday.get(weekday) ?? [])
+    .filter(date => isInRange(date, versionRange)).length;
+  return countWeekdaysInRange(versionRange, weekdays) - exceptionCount;
 }

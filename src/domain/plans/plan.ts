@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../collections/entity';
 import { localDateSchema, weekdaySchema } from '../dates/localDate';
-import { durationMinutesSchema, localTimeSchema, MINUTES_PER_DAY } from '../dates/localTime';
+import { durationMinutesSchema, localTimeSchema } from '../dates/localTime';
+import { MINUTES_PER_DAY } from '../dates/timeUnits';
 
 export const MAX_PLAN_TITLE_LENGTH = 60;
 

@@ -1,8 +1,8 @@
 import type { AppData } from '../appData';
 import { getTrailingRange } from '../dates/dateRange';
-import { addDays, DAYS_PER_WEEK } from '../dates/localDate';
-import { MS_PER_MINUTE } from '../dates/localTime';
+import { addDays } from '../dates/localDate';
 import { toStudyDate, toTimestampMs } from '../dates/studyDate';
+import { DAYS_PER_WEEK, MS_PER_MINUTE } from '../dates/timeUnits';
 import { isPlusActive } from '../entitlement/entitlement';
 import type { Plan } from './plan';
 import { listVersions } from './planSeries';

@@ -1,9 +1,11 @@
 import type { AppData } from '../appData';
 import { addToTotal } from '../collections/aggregate';
-import { listItemsInRange, memoizeByMonth } from '../collections/monthlyLists';
+import { compareByDate, compareStrings } from '../collections/compare';
+import { memoizeByIdentity } from '../collections/memoize';
+import { listItemsInRange } from '../collections/monthlyLists';
 import type { DateRange } from '../dates/dateRange';
 import { getMonth } from '../dates/localDate';
-import { MINUTES_PER_DAY } from '../dates/localTime';
+import { MINUTES_PER_DAY } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
 import { getDayOffsetMinutes } from './dayTimeline';
 import { listOccurrences } from './occurrences';
@@ -18,7 +20,7 @@ export interface PlanStatus {
   isDone: boolean;
 }
 
-const getMonthLinkedMinutes = memoizeByMonth((monthRecords: readonly StudyRecord[]) => {
+const getMonthLinkedMinutes = memoizeByIdentity((monthRecords: readonly StudyRecord[]) => {
   const minutesByPlanId = new Map<string | null, number>();
   monthRecords.forEach(record => addToTotal(minutesByPlanId, record.planId, record.minutes));
   return minutesByPlanId;
@@ -41,11 +43,6 @@ export function listPlans({ plans, planSeries }: PlanData, range: DateRange): Pl
   ];
 }
 
-/** Compares code units. On Hermes, `localeCompare` calls into the platform's collator. */
-function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 /**
  * Sorts by date and start time, with untimed plans last. Ties sort by title and id, so that storing
  * an occurrence never changes its index.
@@ -60,7 +57,7 @@ export function listPlanStatuses(
   return listPlans(data, range)
     .sort(
       (first, second) =>
-        compareStrings(first.date, second.date) ||
+        compareByDate(first, second) ||
         getOffsetMinutes(first) - getOffsetMinutes(second) ||
         compareStrings(first.title, second.title) ||
         compareStrings(first.id, second.id),

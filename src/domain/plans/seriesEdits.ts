@@ -1,6 +1,7 @@
 // Edits of several occurrences at once. Each keeps the link invariant of `PlanData`.
 import { createId, findById, removeById, upsertById } from '../collections/entity';
 import { listAllItems, removeItem, updateItems } from '../collections/monthlyLists';
+import { getEarlierDate } from '../dates/dateOrder';
 import type { LocalDate } from '../dates/localDate';
 import { getOccurrenceId } from './occurrences';
 import { getPlanTemplate, type Plan, type PlanSeries, type Recurrence } from './plan';
@@ -90,7 +91,7 @@ export function editFutureOccurrences(
   if (!series) {
     return editedData;
   }
-  const splitDate = editedPlan.date < plan.date ? editedPlan.date : plan.date;
+  const splitDate = getEarlierDate(editedPlan.date, plan.date);
   const replacedPlans = listAllItems(editedData.plans)
     .filter(({ seriesId, date }) => seriesId === series.id && date >= splitDate)
     .filter(storedPlan => !isMoved(storedPlan) && !hasProgress(editedData, storedPlan));

@@ -1,7 +1,9 @@
 import { getCurrentPass, type Book } from '../books/book';
 import { groupBy } from '../collections/aggregate';
+import { compareByDate } from '../collections/compare';
 import { createId, findById } from '../collections/entity';
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
 import type { LocalDate } from '../dates/localDate';
 import { normalizeText } from '../input/textInput';
@@ -27,11 +29,11 @@ function createHistoryDay(date: LocalDate, records: readonly StudyRecord[]): His
   return { date, records, totalMinutes: sumRecordMinutes(records) };
 }
 
-const listMonthDays = memoizeByMonth((monthRecords: readonly StudyRecord[]) =>
+const listMonthDays = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
   Array.from(
     groupBy(monthRecords, record => record.date),
     ([date, dayRecords]) => createHistoryDay(date, sortRecordsByStart(dayRecords).reverse()),
-  ).sort((first, second) => (first.date < second.date ? 1 : -1)),
+  ).sort((first, second) => compareByDate(second, first)),
 );
 
 /** Returns the records that match `filter`, grouped by day. Days and records are newest first. */

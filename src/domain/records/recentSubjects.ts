@@ -1,9 +1,10 @@
 import { findById } from '../collections/entity';
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { listSelectableSubjects, type Subject } from '../subjects/subject';
 import type { StudyRecord } from './studyRecord';
 
-const listMonthSubjectIds = memoizeByMonth((monthRecords: readonly StudyRecord[]) => [
+const listMonthSubjectIds = memoizeByIdentity((monthRecords: readonly StudyRecord[]) => [
   ...new Set(monthRecords.map(record => record.subjectId).reverse()),
 ]);
 

@@ -1,10 +1,12 @@
 import { groupBy } from '../collections/aggregate';
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import type { DateRange } from '../dates/dateRange';
 import type { LocalDate } from '../dates/localDate';
 import type { StudyRecord } from './studyRecord';
 
-const groupMonthBySubject = memoizeByMonth((monthRecords: readonly StudyRecord[]) =>
+const groupMonthBySubject = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
   groupBy(monthRecords, record => record.subjectId),
 );
 
@@ -35,7 +37,7 @@ export function getHistoryRange(records: MonthlyLists<StudyRecord>, today: Local
   const monthLists = getMonthLists(records);
   const outerRecords = [...monthLists.slice(0, 1), ...monthLists.slice(-1)].flat();
   return {
-    startDate: outerRecords.reduce((min, { date }) => (date < min ? date : min), today),
-    endDate: outerRecords.reduce((max, { date }) => (date > max ? date : max), today),
+    startDate: outerRecords.reduce((min, { date }) => getEarlierDate(min, date), today),
+    endDate: outerRecords.reduce((max, { date }) => getLaterDate(max, date), today),
   };
 }

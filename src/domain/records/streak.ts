@@ -1,4 +1,5 @@
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { toEpochDay, type LocalDate } from '../dates/localDate';
 import type { StudyRecord } from './studyRecord';
 
@@ -27,7 +28,7 @@ function mergeIntervals(intervals: readonly DayInterval[]): DayInterval[] {
   return merged;
 }
 
-const listMonthIntervals = memoizeByMonth((monthRecords: readonly StudyRecord[]) => {
+const listMonthIntervals = memoizeByIdentity((monthRecords: readonly StudyRecord[]) => {
   const epochDays = [...new Set(monthRecords.map(record => record.date))].sort().map(toEpochDay);
   return mergeIntervals(epochDays.map(epochDay => ({ startDay: epochDay, endDay: epochDay })));
 });

@@ -1,5 +1,6 @@
 import { addToTotal, groupBy, sumBy } from '../collections/aggregate';
-import { getMonthLists, memoizeByMonth, type MonthlyLists } from '../collections/monthlyLists';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, listDates, type DateRange } from '../dates/dateRange';
 import { getMonth, type LocalDate } from '../dates/localDate';
 import type { Subject, SubjectLookup } from '../subjects/subject';
@@ -19,14 +20,14 @@ export interface SubjectMinutes {
   minutes: number;
 }
 
-export function calculateStudyTotal(records: readonly StudyRecord[]): StudyTotal {
+function calculateStudyTotal(records: readonly StudyRecord[]): StudyTotal {
   const minutesBySubjectId = new Map<string, number>();
   records.forEach(record => addToTotal(minutesBySubjectId, record.subjectId, record.minutes));
   return { totalMinutes: sumRecordMinutes(records), minutesBySubjectId };
 }
 
 /** Returns the total of each date that has a record in one month's list. */
-export const getMonthDayTotals = memoizeByMonth(
+export const getMonthDayTotals = memoizeByIdentity(
   (monthRecords: readonly StudyRecord[]): ReadonlyMap<LocalDate, DayTotal> =>
     new Map(
       Array.from(

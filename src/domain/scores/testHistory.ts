@@ -1,5 +1,6 @@
 import type { AppData } from '../appData';
 import { groupBy } from '../collections/aggregate';
+import { compareByDate } from '../collections/compare';
 import { normalizeText } from '../input/textInput';
 import { TEST_TYPES, type Test, type TestResult, type TestType } from './score';
 
@@ -8,13 +9,6 @@ export interface ScoredTest extends Test {
   results: readonly TestResult[];
   /** 2 or more for a past paper whose name and exam year were taken before; otherwise 1. */
   attemptNumber: number;
-}
-
-function compareDates(first: Test, second: Test): number {
-  if (first.date === second.date) {
-    return 0;
-  }
-  return first.date < second.date ? -1 : 1;
 }
 
 /** Tests with equal keys are attempts at the same paper. */
@@ -35,7 +29,7 @@ export function listScoredTests(
 
   return tests
     .filter(test => testType === null || test.type === testType)
-    .sort(compareDates)
+    .sort(compareByDate)
     .map(test => {
       const attemptKey = getAttemptKey(test);
       const attemptNumber = (attemptCounts.get(attemptKey) ?? 0) + 1;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MS_PER_MINUTE } from '../dates/localTime';
+import { MS_PER_MINUTE } from '../dates/timeUnits';
 
 export const POMODORO_MAXIMUMS = { focusMinutes: 180, breakMinutes: 60, cycleCount: 12 } as const;
 

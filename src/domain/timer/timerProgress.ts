@@ -1,10 +1,7 @@
 import { sumBy } from '../collections/aggregate';
-import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../dates/localTime';
+import { MS_PER_SECOND, MS_PER_MINUTE, MS_PER_HOUR } from '../dates/timeUnits';
 import { clampNumber } from '../input/numberInput';
 import { listPhases, type PomodoroConfig, type PomodoroPhase } from './pomodoro';
-
-export const MS_PER_SECOND = 1000;
-const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
 
 export interface TimerProgress {
   /** Null for a stopwatch, and after the last focus of a Pomodoro. */

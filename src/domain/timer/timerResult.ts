@@ -1,5 +1,6 @@
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE, toLocalTime } from '../dates/localTime';
+import { toLocalTime } from '../dates/localTime';
 import { toLocalDateTime, toStudyDate } from '../dates/studyDate';
+import { MINUTES_PER_HOUR, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates/timeUnits';
 import type { RecordPrefill } from '../records/recordForm';
 import { getTimerProgress } from './timerProgress';
 import { getRunningMs, type TimerSession } from './timerSession';

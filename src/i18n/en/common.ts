@@ -6,7 +6,6 @@ export const common = {
   done: 'Done',
   ok: 'OK',
   edit: 'Edit',
-  delete: 'Delete',
   retry: 'Retry',
   undo: 'Undo',
   none: 'None',

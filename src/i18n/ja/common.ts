@@ -9,7 +9,6 @@ export const common: Translation<typeof en.common> = {
   done: '完了',
   ok: 'OK',
   edit: '編集',
-  delete: '削除',
   retry: '再試行',
   undo: '元に戻す',
   none: 'なし',

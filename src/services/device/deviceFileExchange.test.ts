@@ -2,6 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { MS_PER_HOUR } from '../../domain/dates/timeUnits';
 import { createDeviceFileExchange } from './deviceFileExchange';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -24,7 +25,6 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const FILE = { name: 'records.csv', mimeType: 'text/csv', text: '数学' };
-const MS_PER_HOUR = 3_600_000;
 const { shareFile, pickFile, deleteTemporaryFiles } = createDeviceFileExchange();
 
 function pickFileOfSize(size) {

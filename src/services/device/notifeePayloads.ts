@@ -9,7 +9,7 @@ import {
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { MS_PER_MINUTE } from '../../domain/dates/localTime';
+import { MS_PER_MINUTE } from '../../domain/dates/timeUnits';
 import { VIBRATION_TIMINGS } from '../../domain/timer/vibrationPattern';
 import { i18n } from '../../i18n';
 import type { AlertOptions, LocalNotification } from '../Notifier';

@@ -1,5 +1,5 @@
 import { calculateDurationAxis } from '../../../domain/analysis/durationAxis';
-import { MINUTES_PER_HOUR } from '../../../domain/dates/localTime';
+import { MINUTES_PER_HOUR } from '../../../domain/dates/timeUnits';
 import type { StudyBar } from './types';
 
 const MAX_BAR_WIDTH = 26;

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StatRow, type Stat } from '../../../../components/molecules/StatRow';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { calculateTimeSpent, type Forecast } from '../../../../domain/books/forecast';
+import { SECONDS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
 import { useFormatters } from '../../../../i18n/formatters';
 
 /** Below this value, a rate is shown with two significant digits instead of as a whole number. */
 const WHOLE_RATE_MIN = 10;
-const SECONDS_PER_MINUTE = 60;
 
 function roundRate(rate: number): number {
   return rate < WHOLE_RATE_MIN ? Number(rate.toPrecision(2)) : Math.round(rate);

@@ -15,7 +15,8 @@ import {
 } from '../../../../domain/books/bookProgress';
 import { countIncompleteDays, listQuotaHistory } from '../../../../domain/books/quotaDays';
 import { getLatestRule, hasAnyQuota } from '../../../../domain/books/quotaRules';
-import { DAYS_PER_WEEK, type LocalDate } from '../../../../domain/dates/localDate';
+import type { LocalDate } from '../../../../domain/dates/localDate';
+import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { styles } from '../styles';
 

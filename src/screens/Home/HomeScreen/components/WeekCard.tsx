@@ -7,7 +7,7 @@ import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { sumBy } from '../../../../domain/collections/aggregate';
 import { getTrailingRange } from '../../../../domain/dates/dateRange';
-import { DAYS_PER_WEEK } from '../../../../domain/dates/localDate';
+import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
 import { findDailyGoal } from '../../../../domain/goals/goal';
 import { useStudyBars } from '../../../../hooks/useStudyBars';
 import { useFormatters } from '../../../../i18n/formatters';

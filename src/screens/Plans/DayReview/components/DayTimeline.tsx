@@ -5,14 +5,13 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { useAppData } from '../../../../context/StoreContext';
 import type { LocalDate } from '../../../../domain/dates/localDate';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../../domain/dates/localTime';
+import { HOURS_PER_DAY, MINUTES_PER_DAY } from '../../../../domain/dates/timeUnits';
 import { listTimelineBlocks, type TimelineBlock } from '../../../../domain/plans/dayTimeline';
 import type { StudyRecord } from '../../../../domain/records/studyRecord';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { createThemedStyles, LIMITED_FONT_SCALE } from '../../../../theme';
 
-const HOURS_PER_DAY = MINUTES_PER_DAY / MINUTES_PER_HOUR;
 /** Hours after the start of the study date. */
 const TICK_OFFSETS = [0, 3, 6, 9, 12, 15, 18, 21];
 

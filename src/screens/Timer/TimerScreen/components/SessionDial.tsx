@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { MS_PER_MINUTE, toLocalTime } from '../../../../domain/dates/localTime';
+import { toLocalTime } from '../../../../domain/dates/localTime';
+import { MS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
 import type { TimerSession } from '../../../../domain/timer/timerSession';
 import { useTimerProgress } from '../../../../hooks/useTimerProgress';
 import { useFormatters } from '../../../../i18n/formatters';

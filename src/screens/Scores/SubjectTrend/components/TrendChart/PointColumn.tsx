@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { Touchable } from '../../../../../components/atoms/Touchable';
-import type { LocalDate } from '../../../../../domain/dates/localDate';
+import { getYear, type LocalDate } from '../../../../../domain/dates/localDate';
 import type { TrendPoint } from '../../../../../domain/scores/trend';
 import { useFormatters } from '../../../../../i18n/formatters';
 import {
@@ -28,7 +28,7 @@ export function PointColumn({ point, previousDate, width, isSelected, onPress }:
   const { listResultDetails, listTestDetails } = useScoreFormatters();
   const styles = useStyles();
   const { test, result } = point;
-  const year = test.date.slice(0, 4);
+  const year = getYear(test.date);
   const label = [
     `${test.name}: ${formatScorePercentage(result)}`,
     formatScore(result),

@@ -8,7 +8,7 @@ import type { AxisRange, TrendPoint } from '../../../../../domain/scores/trend';
 /** gifted-charts draws its maximum value this far below the top of its SVG. */
 export const PLOT_TOP = 10;
 export const PLOT_HEIGHT = 180;
-export const X_AXIS_HEIGHT = 46;
+const X_AXIS_HEIGHT = 46;
 export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + X_AXIS_HEIGHT;
 export const Y_AXIS_WIDTH = 28;
 export const SECTION_COUNT = 4;

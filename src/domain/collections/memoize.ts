@@ -1,0 +1,14 @@
+/**
+ * Caches `calculate` on the identity of its argument, which must be immutable. With a month's array
+ * as the argument, an edit recomputes only that month.
+ */
+export function memoizeByIdentity<Input extends object, Result extends object>(
+  calculate: (input: Input) => Result,
+): (input: Input) => Result {
+  const cache = new WeakMap<Input, Result>();
+  return input => {
+    const result = cache.get(input) ?? calculate(input);
+    cache.set(input, result);
+    return result;
+  };
+}

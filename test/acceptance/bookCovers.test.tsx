@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openBookDetail } from '../bookFlows';
 import { buildBook } from '../builders/books';
 import { captureWarnings } from '../captureWarnings';
 import { createFakeServices } from '../fakes';
 import { FAKE_PHOTOS } from '../fakes/fakePhotoPicker';
+import { openBookDetail } from '../flows/books';
 import { pressButton } from '../interactions';
 
 const COVER_LABEL = 'Cover of Calculus Drills';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openBookDetail, renderWithBook } from '../bookFlows';
 import { TODAY, YESTERDAY } from '../builders';
 import { buildQuotaRule } from '../builders/books';
+import { openBookDetail, renderWithBook } from '../flows/books';
 import {
   enterText,
   openTab,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { logNewRecord, openBookDetail, renderWithBook } from '../bookFlows';
 import { MATH, TODAY, YESTERDAY } from '../builders';
+import { logNewRecord, openBookDetail, renderWithBook } from '../flows/books';
 import { enterText, openTab, pressButton, selectOption } from '../interactions';
 import { renderApp } from '../renderApp';
 

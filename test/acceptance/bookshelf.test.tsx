@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openBookDetail, renderWithBook } from '../bookFlows';
 import { ENGLISH, TODAY, YESTERDAY } from '../builders';
 import { buildBook, buildQuotaRule } from '../builders/books';
+import { openBookDetail, renderWithBook } from '../flows/books';
 import {
   enterText,
   openTab,

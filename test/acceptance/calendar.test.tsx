@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, MATH, YESTERDAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
+import { openDayReview } from '../flows/plans';
 import { openTab, pressButton } from '../interactions';
-import { openDayReview } from '../planInteractions';
 import { renderApp } from '../renderApp';
 
 const subjects = [MATH];

@@ -4,12 +4,7 @@ import { COMPLETE_DATA, COVERS } from '../builders/data';
 import { renderAppWithPlus } from '../builders/plus';
 import { buildTimerSession } from '../builders/timer';
 import { captureWarnings } from '../captureWarnings';
-import {
-  chooseFile,
-  openSettingsRow,
-  pressTaskButton,
-  renderAppWithData,
-} from '../dataInteractions';
+import { chooseFile, openSettingsRow, pressTaskButton, renderAppWithData } from '../flows/data';
 import { advanceClock, enterText, pressButton, selectOption } from '../interactions';
 
 const EMPTY_LISTS = Object.fromEntries(Object.keys(COMPLETE_DATA).map(name => [name, []]));

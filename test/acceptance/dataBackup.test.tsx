@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { captureWarnings } from '../captureWarnings';
-import { pressTaskButton, renderAppWithData } from '../dataInteractions';
+import { pressTaskButton, renderAppWithData } from '../flows/data';
 import { pressButton } from '../interactions';
 
 async function openSettings(fileExchangeOverrides = {}) {

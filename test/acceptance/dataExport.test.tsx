@@ -3,7 +3,7 @@ import { TODAY } from '../builders';
 import { COMPLETE_DATA } from '../builders/data';
 import { buildTestResult } from '../builders/scores';
 import { captureWarnings } from '../captureWarnings';
-import { openSettingsRow, pressTaskButton, renderAppWithData } from '../dataInteractions';
+import { openSettingsRow, pressTaskButton, renderAppWithData } from '../flows/data';
 import { pressButton } from '../interactions';
 
 async function openExportScreen(dataOverrides = {}) {

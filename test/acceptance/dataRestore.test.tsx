@@ -4,12 +4,7 @@ import { buildBook } from '../builders/books';
 import { buildBackupText, buildEditedBackupText } from '../builders/data';
 import { buildTimerSession } from '../builders/timer';
 import { captureWarnings } from '../captureWarnings';
-import {
-  chooseFile,
-  openSettingsRow,
-  pressTaskButton,
-  renderAppWithData,
-} from '../dataInteractions';
+import { chooseFile, openSettingsRow, pressTaskButton, renderAppWithData } from '../flows/data';
 import { pressButton } from '../interactions';
 
 const subjectId = ENGLISH.id;

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, MATH, TODAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
 import { renderAppWithPlus } from '../builders/plus';
+import { getPlanCheckbox, openDayReview, stepDays } from '../flows/plans';
 import { enterText, pressButton, pressControl, selectOption } from '../interactions';
-import { getPlanCheckbox, openDayReview, stepDays } from '../planInteractions';
 import { renderApp } from '../renderApp';
 
 const subjects = [MATH];

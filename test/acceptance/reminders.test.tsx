@@ -3,6 +3,7 @@ import { MATH, TODAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
 import { renderAppWithPlus } from '../builders/plus';
 import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
+import { renderTimerApp, startPomodoro } from '../flows/timer';
 import {
   advanceClock,
   openTab,
@@ -11,7 +12,6 @@ import {
   selectRowOption,
   selectRowTime,
 } from '../interactions';
-import { renderTimerApp, startPomodoro } from '../timerFlows';
 
 const ENABLED = { settings: { reminderEnabled: true } };
 const PLAN_REMINDER = { startTime: '18:00', reminderOffsetMin: 10 };

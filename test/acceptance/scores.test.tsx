@@ -4,8 +4,8 @@ import {
   PLOT_TOP,
 } from '../../src/screens/Scores/SubjectTrend/components/TrendChart/plotLayout';
 import { buildTest, buildTestResult, buildTestSeries } from '../builders/scores';
+import { openNewTest, openTestsTab, saveFields } from '../flows/scores';
 import { pressButton, selectOption } from '../interactions';
-import { openNewTest, openTestsTab, saveFields } from '../scoreFlows';
 
 async function openMathTrend(data) {
   await openTestsTab(data);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ENGLISH, MATH, TODAY } from '../builders';
 import { buildTest, buildTestResult, buildTestSeries } from '../builders/scores';
+import { openNewTest, openTestsTab, saveFields } from '../flows/scores';
 import { enterText, pressButton, selectOption } from '../interactions';
-import { openNewTest, openTestsTab, saveFields } from '../scoreFlows';
 
 const LAST_MOCK = buildTestSeries([{ maxScore: 200, targetScore: 140 }]);
 

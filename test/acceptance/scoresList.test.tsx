@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ENGLISH } from '../builders';
 import { buildTest, buildTestResult, buildTestSeries } from '../builders/scores';
+import { openTestsTab } from '../flows/scores';
 import { pressButton, selectOption } from '../interactions';
-import { openTestsTab } from '../scoreFlows';
 
 /** Opens the tab with one Math result in each test of `overridesList`. */
 async function openTests(overridesList) {

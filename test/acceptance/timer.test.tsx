@@ -3,6 +3,7 @@ import { buildStudyRecord, ENGLISH } from '../builders';
 import { buildBook } from '../builders/books';
 import { buildPlan } from '../builders/plans';
 import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
+import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
 import {
   advanceClock,
   openTab,
@@ -11,7 +12,6 @@ import {
   selectOption,
   selectRowOption,
 } from '../interactions';
-import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../timerFlows';
 
 const getDigits = () => screen.getByRole('timer');
 

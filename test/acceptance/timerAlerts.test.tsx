@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
 import { captureWarnings } from '../captureWarnings';
+import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
 import { advanceClock, pressButton, pressControl, selectOption } from '../interactions';
-import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../timerFlows';
 
 const SILENT = { silentMode: true };
 const ANDROID = { supportsVibrationPatterns: true };

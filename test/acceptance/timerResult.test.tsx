@@ -3,8 +3,8 @@ import { TODAY } from '../builders';
 import { buildBook } from '../builders/books';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
 import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
+import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
 import { advanceClock, enterText, openTab, pressButton, selectRowOption } from '../interactions';
-import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../timerFlows';
 
 const getDurationField = () => screen.getByLabelText('Duration in minutes');
 

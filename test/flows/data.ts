@@ -1,9 +1,9 @@
-import { COMPLETE_DATA, COVERS } from './builders/data';
-import { createFakeServices } from './fakes';
-import { createFakeCoverStorage } from './fakes/fakeCoverStorage';
-import { buildPickedFile } from './fakes/fakeFileExchange';
-import { advanceClock, pressButton } from './interactions';
-import { renderApp } from './renderApp';
+import { COMPLETE_DATA, COVERS } from '../builders/data';
+import { createFakeServices } from '../fakes';
+import { createFakeCoverStorage } from '../fakes/fakeCoverStorage';
+import { buildPickedFile } from '../fakes/fakeFileExchange';
+import { advanceClock, pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 
 /** Longer than the frame that a task waits for. */
 const TASK_DELAY_MS = 50;

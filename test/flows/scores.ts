@@ -1,6 +1,6 @@
-import { ENGLISH, MATH } from './builders';
-import { enterText, openTab, pressButton } from './interactions';
-import { renderApp } from './renderApp';
+import { ENGLISH, MATH } from '../builders';
+import { enterText, openTab, pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 
 /** Launches the app with Math, English and `data`, and opens the Tests tab. */
 export async function openTestsTab(data = {}) {

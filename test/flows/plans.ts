@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton } from './interactions';
+import { openTab, pressButton } from '../interactions';
 
 /** Opens Day Review from the calendar; `dateName` reads `Friday, January 8`. */
 export async function openDayReview(dateName) {

@@ -1,7 +1,7 @@
-import { ENGLISH, MATH } from './builders';
-import { buildBook, buildBookRecords } from './builders/books';
-import { enterText, openTab, pressButton, selectOption } from './interactions';
-import { renderApp } from './renderApp';
+import { ENGLISH, MATH } from '../builders';
+import { buildBook, buildBookRecords } from '../builders/books';
+import { enterText, openTab, pressButton, selectOption } from '../interactions';
+import { renderApp } from '../renderApp';
 
 /** Launches the app with the default book, whose pass has the overrides `pass`. */
 export function renderWithBook({ pass, unitsByDate = {}, data, services } = {}) {

@@ -1,8 +1,8 @@
-import { ENGLISH, MATH } from './builders';
-import { getMinuteTimestamp } from './builders/timer';
-import { createFakeServices } from './fakes';
-import { advanceClock, pressButton } from './interactions';
-import { renderApp } from './renderApp';
+import { ENGLISH, MATH } from '../builders';
+import { getMinuteTimestamp } from '../builders/timer';
+import { createFakeServices } from '../fakes';
+import { advanceClock, pressButton } from '../interactions';
+import { renderApp } from '../renderApp';
 
 /** Launches the app in Pomodoro mode with 25/5 × 2. `notifier` overrides fields of the fake. */
 export function renderTimerApp({ settings, notifier, now, ...data } = {}) {

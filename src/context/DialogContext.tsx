@@ -24,6 +24,8 @@ interface Dialogs {
   requestChoice<const Value>(options: ChoiceOptions<Value>): Promise<Value | null>;
   /** Asks before a destructive action. Resolves to true if it is confirmed. */
   requestConfirmation(options: ConfirmOptions): Promise<boolean>;
+  /** Shows a dialog whose only button is OK. */
+  showAlert(text: DialogText): void;
 }
 
 interface DialogRequest extends ChoiceOptions<unknown> {
@@ -44,6 +46,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
 
     return {
       requestChoice,
+      showAlert: text => requestChoice({ ...text, choices: [] }),
       requestConfirmation: async ({ confirmLabel, ...text }) =>
         (await requestChoice({
           ...text,
@@ -71,7 +74,9 @@ export function DialogProvider({ children }: { children: ReactNode }) {
             />
           ))}
           <Button
-            label={request.cancelLabel ?? t('common.cancel')}
+            label={
+              request.cancelLabel ?? t(request.choices.length > 0 ? 'common.cancel' : 'common.ok')
+            }
             variant="secondary"
             onPress={() => closeDialog(null)}
           />

@@ -13,16 +13,14 @@ export function StorageAlerts() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { requestChoice } = useDialogs();
+  const { showAlert } = useDialogs();
   const { persistence } = useAppStore();
   const hasSaveFailed = useStore(persistence.status, status => status.hasSaveFailed);
 
   const reportCorruption = useEffectEvent(() =>
-    requestChoice({
+    showAlert({
       title: t('common.failures.corruptedTitle'),
       message: t('common.failures.corruptedMessage'),
-      cancelLabel: t('common.ok'),
-      choices: [],
     }),
   );
 

@@ -15,7 +15,7 @@ import { useTask } from './useTask';
 export function useBackupRowProps() {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
-  const { requestChoice } = useDialogs();
+  const { requestChoice, showAlert } = useDialogs();
   const showToast = useToast();
   const services = useServices();
   const store = useAppStore();
@@ -32,11 +32,9 @@ export function useBackupRowProps() {
     const options = { date: today, lostSubjectName: t('subjects.unknown') };
     const outcome = await shareBackup(store, services, options);
     if (outcome === 'tooLarge') {
-      requestChoice({
+      showAlert({
         title: t('data.backup.tooLargeTitle'),
         message: t('data.backup.tooLargeMessage', { megabytes: MAX_BACKUP_MEGABYTES }),
-        cancelLabel: t('common.ok'),
-        choices: [],
       });
     } else if (outcome === 'shared' || (outcome === 'unknown' && (await confirmFileSaved()))) {
       updateSettings(store, { lastBackupDate: today });

@@ -4,13 +4,13 @@ import { useServices } from '../context/ServicesContext';
 import { useNotifierStatus } from './useNotifierStatus';
 
 /**
- * Connects a switch that turns on only with notification permission. `deniedNotice` is the props of
- * a `Notice` that links to system settings, or null if no denial affects the switch.
+ * Connects a switch that turns on only with notification permission. `noticeProps` are the props of
+ * its `AlertPermissionNotice`, which stays hidden until the switch is on or was refused.
  */
 export function useReminderSwitch(isEnabled: boolean, setIsEnabled: (isEnabled: boolean) => void) {
   const { t } = useTranslation();
   const { notifier } = useServices();
-  const isDenied = useNotifierStatus()?.permission === 'denied';
+  const status = useNotifierStatus();
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
   async function handleToggle(shouldEnable: boolean) {
@@ -18,12 +18,12 @@ export function useReminderSwitch(isEnabled: boolean, setIsEnabled: (isEnabled: 
     setHasRequestedPermission(shouldEnable);
   }
 
-  const notice = {
-    message: t('reminders.permissionDenied'),
-    action: { label: t('common.openSystemSettings'), onPress: notifier.openNotificationSettings },
-  };
   return {
     handleToggle,
-    deniedNotice: isDenied && (isEnabled || hasRequestedPermission) ? notice : null,
+    noticeProps: {
+      status: isEnabled || hasRequestedPermission ? status : null,
+      deniedMessage: t('reminders.permissionDenied'),
+      notifier,
+    },
   };
 }

@@ -20,6 +20,14 @@ export function formatCompactDuration(totalMinutes: number): string {
   return `${Math.floor(totalMinutes / MINUTES_PER_HOUR)}:${minutes}`;
 }
 
+/** A part that is not a string, or is empty, is omitted. */
+type TextParts = readonly (string | false | null | undefined)[];
+
+/** Joins `parts` as `16:10 · Calculus Drills`. */
+export function formatDetails(parts: TextParts): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function createFormatters(t: TFunction, language: string) {
   /** Formats whole minutes as `45m`, `2h 15m` or `3h`. */
   function formatDuration(totalMinutes: number): string {
@@ -59,7 +67,12 @@ export function createFormatters(t: TFunction, language: string) {
       .format(t(`common.dateFormats.${format}`));
   }
 
-  return { formatDuration, formatDate, formatRelativeDate, formatWeekday };
+  /** Joins `parts` into one accessibility label. */
+  function formatLabel(parts: TextParts): string {
+    return parts.filter(Boolean).join(t('common.listSeparator'));
+  }
+
+  return { formatLabel, formatDuration, formatDate, formatRelativeDate, formatWeekday };
 }
 
 export function useFormatters() {

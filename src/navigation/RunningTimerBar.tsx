@@ -10,6 +10,7 @@ import { formatTimerDigits } from '../domain/timer/timerProgress';
 import type { TimerSession } from '../domain/timer/timerSession';
 import { useSubjectLookup } from '../hooks/useSubjectLookup';
 import { useTimerProgress } from '../hooks/useTimerProgress';
+import { useFormatters } from '../i18n/formatters';
 import { formatPhase } from '../i18n/timerLabels';
 import { createThemedStyles, radii, spacing, ThemeContext } from '../theme';
 
@@ -21,6 +22,7 @@ interface RunningTimerBarProps {
 /** Shows the session above the tab bar on the other tabs. */
 export function RunningTimerBar({ session, onPress }: RunningTimerBarProps) {
   const { t } = useTranslation();
+  const { formatLabel } = useFormatters();
   const styles = useStyles();
   const getSubject = useSubjectLookup();
   const { phase, displayMs } = useTimerProgress(session);
@@ -31,7 +33,7 @@ export function RunningTimerBar({ session, onPress }: RunningTimerBarProps) {
 
   return (
     <Touchable
-      aria-label={[t('timer.openTimer'), statusLabel, digits].join(t('common.listSeparator'))}
+      aria-label={formatLabel([t('timer.openTimer'), statusLabel, digits])}
       onPress={onPress}
       style={styles.bar}
     >

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
+import { applyOpacity, createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
 import { Text } from '../atoms/Text';
 
 const HEIGHT_RATIO = 1.4;
-/** The hexadecimal alpha of the placeholder's tint. */
-const TINT_ALPHA = '2E';
+const TINT_OPACITY = 0.18;
 const TITLE_MIN_WIDTH = 72;
 const LARGE_TITLE_MIN_WIDTH = 104;
 
@@ -42,7 +41,7 @@ export function BookCover({ title, color, uri, width }: BookCoverSource & { widt
       ) : (
         <>
           <View style={[styles.spine, { backgroundColor: color }]} />
-          <View style={[styles.face, { backgroundColor: color + TINT_ALPHA }]}>
+          <View style={[styles.face, { backgroundColor: applyOpacity(color, TINT_OPACITY) }]}>
             {width >= TITLE_MIN_WIDTH && (
               <Text
                 preset={isLarge ? 'bodyStrong' : 'badge'}

@@ -1,26 +1,17 @@
-import { useState, type ComponentRef, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState } from 'react';
 import { countCharacters } from '../../domain/input/textInput';
-import {
-  createThemedStyles,
-  fonts,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  textPresets,
-  useTheme,
-} from '../../theme';
+import { createThemedStyles, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { FieldError } from '../atoms/FieldError';
 import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
+import { TextInput, type TextInputProps } from '../atoms/TextInput';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
   error?: string;
   /** Shows a counter. Longer text is kept, so that a paste is never truncated silently. */
   characterLimit?: number;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function TextField({
@@ -33,7 +24,6 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -46,8 +36,6 @@ export function TextField({
       </Row>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.textSecondary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -72,16 +60,12 @@ export function TextField({
 
 const useStyles = createThemedStyles(colors => ({
   input: {
-    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1.5,
     borderColor: colors.muted,
     borderRadius: radii.md,
     backgroundColor: colors.muted,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: textPresets.body.fontSize,
   },
   multiline: { minHeight: 84, textAlignVertical: 'top' },
   focused: { borderColor: colors.selected },

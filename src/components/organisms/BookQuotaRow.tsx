@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { BookQuota } from '../../domain/books/bookSummary';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { useBookFormatters } from '../../i18n/bookFormatters';
+import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../theme';
 import { Badge } from '../atoms/Badge';
 import { Caption } from '../atoms/Caption';
@@ -33,6 +34,7 @@ export function BookQuotaRow({
   onLog,
 }: BookQuotaRowProps) {
   const { t } = useTranslation();
+  const { formatLabel } = useFormatters();
   const { formatRatio, formatQuotaState, formatNoQuotaReason } = useBookFormatters();
   const { title, unitLabel } = progress.book;
   const isDue = quotaDay?.date === today && quotaDay.state === 'upcoming';
@@ -46,9 +48,7 @@ export function BookQuotaRow({
   return (
     <Row>
       <Touchable
-        aria-label={[title, quotaText, incompleteText]
-          .filter(Boolean)
-          .join(t('common.listSeparator'))}
+        aria-label={formatLabel([title, quotaText, incompleteText])}
         onPress={onOpen}
         style={styles.target}
       >

@@ -1,18 +1,18 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentRef, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MINUTES_PER_HOUR, MINUTES_PER_DAY } from '../../domain/dates/timeUnits';
 import { clampNumber, parseNumberInput } from '../../domain/input/numberInput';
 import { useFormatters } from '../../i18n/formatters';
-import { createThemedStyles, textPresets, useTheme } from '../../theme';
+import { textPresets, useTheme } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Chip } from '../atoms/Chip';
 import { FieldError } from '../atoms/FieldError';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
+import { TextInput, type TextInputProps } from '../atoms/TextInput';
 import { ChipGroup } from '../molecules/ChipGroup';
 
 const DEFAULT_STEP_MINUTES = 5;
@@ -21,7 +21,7 @@ const DIGIT_WIDTH = 30;
 /** The window width at which six 44-point presets fit across a card. */
 const SINGLE_ROW_MIN_WIDTH = 375;
 
-interface DurationFieldProps {
+interface DurationFieldProps extends Pick<TextInputProps, 'ref'> {
   label?: string;
   /** The minutes as typed. */
   value: string;
@@ -32,7 +32,6 @@ interface DurationFieldProps {
   stepMinutes?: number;
   maxMinutes?: number;
   onChange(text: string): void;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function DurationField({
@@ -48,8 +47,7 @@ export function DurationField({
 }: DurationFieldProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'common.durationField' });
   const { formatDuration } = useFormatters();
-  const { colors, isDark } = useTheme();
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const minutes = parseNumberInput(value) || 0;
   const hasWidePresets = formatPreset !== undefined || width / fontScale < SINGLE_ROW_MIN_WIDTH;
@@ -87,7 +85,6 @@ export function DurationField({
             allowFontScaling={false}
             placeholder="0"
             placeholderTextColor={colors.outline}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
             style={[styles.input, { width: clampNumber(value.length, 2, 4) * DIGIT_WIDTH }]}
           />
           <Caption style={styles.unit}>{t('unit')}</Caption>
@@ -116,11 +113,10 @@ export function DurationField({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   input: {
     height: 56,
     padding: 0,
-    color: colors.text,
     fontFamily: textPresets.figure.fontFamily,
     fontSize: textPresets.figure.fontSize,
     textAlign: 'center',
@@ -128,4 +124,4 @@ const useStyles = createThemedStyles(colors => ({
   unit: { marginTop: 18 },
   preset: { flexGrow: 1 },
   widePreset: { flexBasis: '30%' },
-}));
+});

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlanStatus } from '../../domain/plans/planStatus';
 import type { Subject } from '../../domain/subjects/subject';
-import { useFormatters } from '../../i18n/formatters';
+import { formatDetails, useFormatters } from '../../i18n/formatters';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
@@ -31,7 +31,7 @@ interface PlanRowProps {
 
 export function PlanRow({ status, subject, onToggle, onPress, onStart, children }: PlanRowProps) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatLabel } = useFormatters();
   const { plan, linkedMinutes, isDone } = status;
   const { title } = plan;
   const planned = formatDuration(plan.plannedMinutes);
@@ -41,10 +41,8 @@ export function PlanRow({ status, subject, onToggle, onPress, onStart, children 
     linkedMinutes > 0
       ? t('plans.progress', { actual: formatDuration(linkedMinutes), planned })
       : planned,
-  ].filter(Boolean);
-  const label = [title, ...details, plan.seriesId && t('plans.repeats')]
-    .filter(Boolean)
-    .join(t('common.listSeparator'));
+  ];
+  const label = formatLabel([title, ...details, plan.seriesId && t('plans.repeats')]);
 
   return (
     <View>
@@ -75,7 +73,7 @@ export function PlanRow({ status, subject, onToggle, onPress, onStart, children 
             </Text>
             {plan.seriesId !== null && <Icon source={Repeat} color="textSecondary" size={13} />}
           </Row>
-          <Caption>{details.join(' · ')}</Caption>
+          <Caption>{formatDetails(details)}</Caption>
         </Touchable>
         {onStart && (
           <IconButton

@@ -22,13 +22,13 @@ interface QuotaDayRowProps {
 
 export function QuotaDayRow({ quotaDay, today, onLog }: QuotaDayRowProps) {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { formatRelativeDate, formatLabel } = useFormatters();
   const { formatRatio, formatQuotaState } = useBookFormatters();
   const { date, done, required } = quotaDay;
   const dateText = formatRelativeDate(date, today);
   const unitsText = date > today ? String(required) : formatRatio(done, required);
   const stateText = formatQuotaState(quotaDay, today);
-  const label = [dateText, unitsText, stateText].join(t('common.listSeparator'));
+  const label = formatLabel([dateText, unitsText, stateText]);
 
   const content = (
     <Row style={styles.row}>

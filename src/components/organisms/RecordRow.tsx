@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Book } from '../../domain/books/book';
 import { getTime } from '../../domain/dates/localTime';
 import type { StudyRecord } from '../../domain/records/studyRecord';
 import type { Subject } from '../../domain/subjects/subject';
 import { useBookFormatters } from '../../i18n/bookFormatters';
-import { useFormatters } from '../../i18n/formatters';
+import { formatDetails, useFormatters } from '../../i18n/formatters';
 import { radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
@@ -21,15 +20,12 @@ interface RecordRowProps {
 }
 
 export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatLabel } = useFormatters();
   const { formatUnits } = useBookFormatters();
   const duration = formatDuration(record.minutes);
   const units = book && record.unitsDone ? formatUnits(record.unitsDone, book.unitLabel) : null;
-  const details = [record.startAt && getTime(record.startAt), book?.title, units].filter(Boolean);
-  const label = [subject.name, duration, ...details, record.note]
-    .filter(Boolean)
-    .join(t('common.listSeparator'));
+  const details = [record.startAt && getTime(record.startAt), book?.title, units];
+  const label = formatLabel([subject.name, duration, ...details, record.note]);
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.target}>
@@ -42,7 +38,7 @@ export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
             </Text>
             <Text preset="bodyStrong">{duration}</Text>
           </Row>
-          {details.length > 0 && <Caption>{details.join(' · ')}</Caption>}
+          {details.some(Boolean) && <Caption>{formatDetails(details)}</Caption>}
           {record.note !== '' && <Text preset="caption">{record.note}</Text>}
         </Stack>
       </Row>

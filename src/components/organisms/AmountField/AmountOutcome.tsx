@@ -7,6 +7,7 @@ import {
 import { countMissingUnits, findQuotaDay } from '../../../domain/books/quotaDays';
 import type { LocalDate } from '../../../domain/dates/localDate';
 import { useBookFormatters } from '../../../i18n/bookFormatters';
+import { formatDetails } from '../../../i18n/formatters';
 import { Caption } from '../../atoms/Caption';
 
 interface AmountOutcomeProps {
@@ -46,9 +47,5 @@ export function AmountOutcome({ amount, target, today }: AmountOutcomeProps) {
     formatRatio(unitsDone, totalUnits),
   ];
 
-  return (
-    <Caption color={isSuccess ? 'success' : 'textSecondary'}>
-      {parts.filter(Boolean).join(' · ')}
-    </Caption>
-  );
+  return <Caption color={isSuccess ? 'success' : 'textSecondary'}>{formatDetails(parts)}</Caption>;
 }

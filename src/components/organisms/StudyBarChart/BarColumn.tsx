@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/formatters';
 import { applyOpacity, createThemedStyles, LIMITED_FONT_SCALE, radii } from '../../../theme';
 import { Stack } from '../../atoms/Stack';
@@ -17,15 +16,14 @@ interface BarColumnProps {
 
 /** The full-height touch target, axis label and accessibility label of one bar. */
 export function BarColumn({ bar, hasAxisLabel, isSelected, onPress }: BarColumnProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatLabel } = useFormatters();
   const styles = useStyles();
-  const label = [
+  const label = formatLabel([
     `${bar.title}: ${formatDuration(bar.totalMinutes)}`,
     ...(bar.segments ?? []).map(
       ({ subject, minutes }) => `${subject.name} ${formatDuration(minutes)}`,
     ),
-  ].join(t('common.listSeparator'));
+  ]);
 
   return (
     <Touchable

@@ -1,8 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
+import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
 import { Notice } from '../../../components/molecules/Notice';
 import { SubjectPicker } from '../../../components/organisms/SubjectPicker';
@@ -79,12 +78,7 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
         <QuotaSection draft={draft} />
       </FormProvider>
       {params && !params.startsNewPass && (
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t('books.editor.delete')}
-          onPress={handleDelete}
-        />
+        <DeleteButton label={t('books.editor.delete')} onPress={handleDelete} />
       )}
     </EditorScreen>
   );

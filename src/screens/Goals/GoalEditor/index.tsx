@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Pause from 'lucide-react-native/icons/pause';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/atoms/Button';
+import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { SwitchRow } from '../../../components/molecules/SwitchRow';
@@ -79,9 +78,7 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
               onChange={isPaused => activeField.onChange(!isPaused)}
             />
           </RowGroup>
-          <Button
-            variant="danger"
-            icon={Trash}
+          <DeleteButton
             label={t('goals.delete')}
             onPress={() =>
               confirmDelete(t('goals.deleteDialog', { returnObjects: true }), () =>

@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/atoms/Button';
+import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { Notice } from '../../../components/molecules/Notice';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -33,14 +32,7 @@ export function PlanEditor({ route, navigation }: StackScreenProps<'PlanEditor'>
         <ReminderSection />
         <RepeatSection />
       </FormProvider>
-      {!isNew && (
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t('plans.editor.delete')}
-          onPress={handleDelete}
-        />
-      )}
+      {!isNew && <DeleteButton label={t('plans.editor.delete')} onPress={handleDelete} />}
     </EditorScreen>
   );
 }

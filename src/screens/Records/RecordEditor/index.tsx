@@ -1,8 +1,7 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
+import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
 import { Notice } from '../../../components/molecules/Notice';
 import { SubjectPicker } from '../../../components/organisms/SubjectPicker';
@@ -61,9 +60,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
         />
       </Card>
       {storedRecord && (
-        <Button
-          variant="danger"
-          icon={Trash}
+        <DeleteButton
           label={t('records.delete')}
           onPress={() =>
             confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>

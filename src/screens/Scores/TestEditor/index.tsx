@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/atoms/Button';
+import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppStore } from '../../../context/StoreContext';
 import { useEditor } from '../../../hooks/useEditor';
@@ -28,9 +27,7 @@ export function TestEditor({ route }: StackScreenProps<'TestEditor'>) {
         <ResultsSection rowArray={rowArray} />
       </FormProvider>
       {storedTest && (
-        <Button
-          variant="danger"
-          icon={Trash}
+        <DeleteButton
           label={t('scores.editor.delete')}
           onPress={() =>
             confirmDelete(t('scores.editor.deleteDialog', { returnObjects: true }), () =>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
+import { LineSample } from '../../../../components/atoms/LineSample';
 import { Row } from '../../../../components/atoms/Row';
 import { useFormatters } from '../../../../i18n/formatters';
-import { createThemedStyles } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 
 interface GoalLegendProps {
   goalMinutes: number;
@@ -13,16 +13,12 @@ interface GoalLegendProps {
 export function GoalLegend({ goalMinutes, metDayCount }: GoalLegendProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const styles = useStyles();
+  const { colors } = useTheme();
   const duration = formatDuration(goalMinutes);
 
   return (
     <Row justify="center">
-      <Row gap="xs">
-        <View style={styles.dash} />
-        <View style={styles.dash} />
-        <View style={styles.dash} />
-      </Row>
+      <LineSample color={colors.textSecondary} thickness={1} dashArray={[4, 4]} />
       <Caption>
         {metDayCount > 0
           ? t('analysis.goalLineMet', { duration, count: metDayCount })
@@ -31,7 +27,3 @@ export function GoalLegend({ goalMinutes, metDayCount }: GoalLegendProps) {
     </Row>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  dash: { width: 4, height: 1, backgroundColor: colors.textSecondary },
-}));

@@ -14,12 +14,14 @@ import { getPercentDone, type BookProgress } from '../../../../domain/books/book
 import { getTodayQuota } from '../../../../domain/books/bookSummary';
 import { useCoverLookup } from '../../../../hooks/useCoverLookup';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
+import { useFormatters } from '../../../../i18n/formatters';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
 export function ShelfBook({ progress, width }: { progress: BookProgress; width: number }) {
   const { t } = useTranslation();
+  const { formatLabel } = useFormatters();
   const { formatRatio, formatNoQuotaReason } = useBookFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -54,9 +56,7 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
 
   return (
     <Touchable
-      aria-label={[book.title, `${percent}%`, ...badges.map(badge => badge.label)].join(
-        t('common.listSeparator'),
-      )}
+      aria-label={formatLabel([book.title, `${percent}%`, ...badges.map(badge => badge.label)])}
       onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
       style={{ width }}
     >

@@ -6,6 +6,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
 import { FieldError } from '../../../../components/atoms/FieldError';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { SubjectChips } from '../../../../components/molecules/SubjectChips';
 import { DurationField } from '../../../../components/organisms/DurationField';
 import { useAppData } from '../../../../context/StoreContext';
 import type { MinutesGoal } from '../../../../domain/goals/goal';
@@ -56,15 +57,11 @@ export function MinutesFields({ control, kind }: MinutesFieldsProps) {
             isSelected={subjectField.value === null}
             onPress={() => subjectField.onChange(null)}
           />
-          {listSelectableSubjects(subjects, initialSubjectId).map(({ id, name, color }) => (
-            <Chip
-              key={id}
-              label={name}
-              dotColor={color}
-              isSelected={subjectField.value === id}
-              onPress={() => subjectField.onChange(id)}
-            />
-          ))}
+          <SubjectChips
+            subjects={listSelectableSubjects(subjects, initialSubjectId)}
+            value={subjectField.value}
+            onChange={subjectField.onChange}
+          />
         </ChipGroup>
         <FieldError message={subjectField.error} />
       </Card>

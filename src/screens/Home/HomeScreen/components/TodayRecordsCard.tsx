@@ -7,18 +7,16 @@ import { DividedList } from '../../../../components/molecules/DividedList';
 import { RecordRow } from '../../../../components/organisms/RecordRow';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
-import { findById } from '../../../../domain/collections/entity';
 import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
 import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useRecordRowProps } from '../../../../hooks/useRecordRowProps';
 
 export function TodayRecordsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.records);
-  const books = useAppData(data => data.books);
-  const getSubject = useSubjectLookup();
+  const getRowProps = useRecordRowProps();
   const todayRecords = sortRecordsByStart(listItemsOnDate(records, today));
 
   return (
@@ -33,13 +31,7 @@ export function TodayRecordsCard() {
       ) : (
         <DividedList>
           {todayRecords.map(record => (
-            <RecordRow
-              key={record.id}
-              record={record}
-              subject={getSubject(record.subjectId)}
-              book={findById(books, record.bookId)}
-              onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
-            />
+            <RecordRow key={record.id} {...getRowProps(record)} />
           ))}
         </DividedList>
       )}

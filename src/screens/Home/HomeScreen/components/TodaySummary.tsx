@@ -16,7 +16,7 @@ import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
 import { calculateStreaks } from '../../../../domain/records/streak';
 import { getDayTotal } from '../../../../domain/records/studyTotals';
 import { useGoalContext } from '../../../../hooks/useGoalContext';
-import { useFormatters } from '../../../../i18n/formatters';
+import { formatDetails, useFormatters } from '../../../../i18n/formatters';
 import { spacing } from '../../../../theme';
 
 export function TodaySummary() {
@@ -65,7 +65,7 @@ export function TodaySummary() {
       </Row>
       <Row gap="xs">
         <Icon source={Flame} color="accent" size={16} />
-        <Caption>{statuses.join(' · ')} </Caption>
+        <Caption>{formatDetails(statuses)}</Caption>
       </Row>
     </Stack>
   );

@@ -29,18 +29,16 @@ interface DayCellProps {
 
 export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: DayCellProps) {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
+  const { formatDate, formatDuration, formatLabel } = useFormatters();
   const { colors } = useTheme();
   const styles = useStyles();
   const heatColor = getHeatColor(studiedMinutes);
-  const label = [
+  const label = formatLabel([
     formatDate(date, 'long'),
     isToday && t('common.today'),
     studiedMinutes > 0 && t('plans.calendar.studied', { duration: formatDuration(studiedMinutes) }),
     planColors.length > 0 && t('plans.calendar.planCount', { count: planColors.length }),
-  ]
-    .filter(Boolean)
-    .join(t('common.listSeparator'));
+  ]);
 
   return (
     <Touchable

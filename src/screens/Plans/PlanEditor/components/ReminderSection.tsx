@@ -3,9 +3,9 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../../components/molecules/Notice';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
+import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import type { PlanFormInput } from '../../../../domain/plans/planForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
@@ -25,7 +25,7 @@ export function ReminderSection() {
   const { value, onChange } = useFieldProps(control, 'reminderOffsetMin');
   const isEnabled = value !== null;
 
-  const { handleToggle, deniedNotice } = useReminderSwitch(isEnabled, shouldEnable => {
+  const { handleToggle, noticeProps } = useReminderSwitch(isEnabled, shouldEnable => {
     onChange(shouldEnable ? DEFAULT_OFFSET_MINUTES : null);
     // Only a reminder makes `startTime` required.
     clearErrors('startTime');
@@ -55,7 +55,7 @@ export function ReminderSection() {
           />
         )}
       </RowGroup>
-      {isPlus && deniedNotice && <Notice {...deniedNotice} />}
+      {isPlus && <AlertPermissionNotice {...noticeProps} />}
     </>
   );
 }

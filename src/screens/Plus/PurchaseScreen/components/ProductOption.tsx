@@ -6,6 +6,7 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { useFormatters } from '../../../../i18n/formatters';
 import type { Product } from '../../../../services/Billing';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
 
@@ -17,6 +18,7 @@ interface ProductOptionProps {
 
 export function ProductOption({ product, isSelected, onSelect }: ProductOptionProps) {
   const { t } = useTranslation();
+  const { formatLabel } = useFormatters();
   const styles = useStyles();
   const name = t(`plus.entitlements.${product.id}`);
   const period = t(`plus.products.${product.id}.period`);
@@ -24,7 +26,7 @@ export function ProductOption({ product, isSelected, onSelect }: ProductOptionPr
   return (
     <Touchable
       role="radio"
-      aria-label={[name, product.displayPrice, period].join(t('common.listSeparator'))}
+      aria-label={formatLabel([name, product.displayPrice, period])}
       aria-checked={isSelected}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selectedOption]}

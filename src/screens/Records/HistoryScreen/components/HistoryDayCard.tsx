@@ -10,12 +10,12 @@ import { Stack } from '../../../../components/atoms/Stack';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { RecordRow } from '../../../../components/organisms/RecordRow';
-import { useAppData, useAppStore } from '../../../../context/StoreContext';
+import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
 import { useToday } from '../../../../context/TodayContext';
-import { findById } from '../../../../domain/collections/entity';
 import { copyRecord, type HistoryDay } from '../../../../domain/records/history';
 import type { StudyRecord } from '../../../../domain/records/studyRecord';
+import { useRecordRowProps } from '../../../../hooks/useRecordRowProps';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useFormatters } from '../../../../i18n/formatters';
 import { deleteRecord, saveRecord } from '../../../../stores/recordActions';
@@ -28,7 +28,7 @@ export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day
   const store = useAppStore();
   const showToast = useToast();
   const today = useToday();
-  const books = useAppData(data => data.books);
+  const getRowProps = useRecordRowProps();
   const getSubject = useSubjectLookup();
   const title = formatRelativeDate(day.date, today);
   const total = formatDuration(day.totalMinutes);
@@ -39,7 +39,7 @@ export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day
   });
 
   function handleLogAgain(record: StudyRecord) {
-    const copy = copyRecord(record, today, books);
+    const copy = copyRecord(record, today, store.getState().books);
     saveRecord(store, copy);
     showToast({
       message: t('history.loggedAgain', describeRecord(copy)),
@@ -61,12 +61,7 @@ export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day
         {day.records.map(record => (
           <Row key={record.id} gap="none" align="flex-start">
             <Stack fill>
-              <RecordRow
-                record={record}
-                subject={getSubject(record.subjectId)}
-                book={findById(books, record.bookId)}
-                onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
-              />
+              <RecordRow {...getRowProps(record)} />
             </Stack>
             <IconButton
               icon={CopyPlus}

@@ -1,19 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { Icon } from '../../../../components/atoms/Icon';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
-import {
-  createThemedStyles,
-  fonts,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  textPresets,
-  useTheme,
-} from '../../../../theme';
+import { TextInput } from '../../../../components/atoms/TextInput';
+import { createThemedStyles, radii, spacing } from '../../../../theme';
 
 interface SearchFieldProps {
   value: string;
@@ -22,7 +14,6 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const styles = useStyles();
 
   return (
@@ -31,8 +22,6 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
       <TextInput
         aria-label={t('history.search')}
         placeholder={t('history.search')}
-        placeholderTextColor={colors.textSecondary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
@@ -57,10 +46,6 @@ const useStyles = createThemedStyles(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.sm,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: textPresets.body.fontSize,
   },
 }));

@@ -5,7 +5,7 @@ import type { Option } from '../../../../components/organisms/OptionSheet';
 import type { RecordDraft, RecordFormInput } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
-import { useFormatters } from '../../../../i18n/formatters';
+import { formatDetails, useFormatters } from '../../../../i18n/formatters';
 
 /**
  * Returns the props of the Plan row, or null if no plan has the form's date and subject. A new date
@@ -38,9 +38,11 @@ export function usePlanLinkProps(draft: RecordDraft, isNewRecord: boolean) {
   const options: Option<string | null>[] = statuses.map(({ plan, isDone }) => ({
     value: plan.id,
     label: plan.title,
-    description: [plan.startTime, formatDuration(plan.plannedMinutes), isDone && t('common.done')]
-      .filter(Boolean)
-      .join(' · '),
+    description: formatDetails([
+      plan.startTime,
+      formatDuration(plan.plannedMinutes),
+      isDone && t('common.done'),
+    ]),
   }));
   return { value, onChange, options: [...options, { value: null, label: t('common.none') }] };
 }

@@ -4,6 +4,7 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import type { TrendPoint } from '../../../../domain/scores/trend';
+import { formatDetails } from '../../../../i18n/formatters';
 import {
   formatScore,
   formatScorePercentage,
@@ -26,10 +27,10 @@ export function ResultValues({ point, children }: { point: TrendPoint; children?
           <Text preset="bodyStrong">{formatScore(result)}</Text>
         </Row>
         <Row align="flex-start">
-          <Caption fill>{listTestDetails(test).join(' · ')}</Caption>
+          <Caption fill>{formatDetails(listTestDetails(test))}</Caption>
           <Caption>{formatScorePercentage(result)}</Caption>
         </Row>
-        {resultDetails.length > 0 && <Caption>{resultDetails.join(' · ')}</Caption>}
+        {resultDetails.length > 0 && <Caption>{formatDetails(resultDetails)}</Caption>}
       </Stack>
       {children}
     </Row>

@@ -1,26 +1,19 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
 import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
 import { useServices } from '../../../../context/ServicesContext';
-import { useNotifierStatus } from '../../../../hooks/useNotifierStatus';
+import { useReminderSwitch } from '../../../../hooks/useReminderSwitch';
 import { useSettingProps } from '../../../../hooks/useSettingProps';
 
 export function ReminderSection() {
   const { t } = useTranslation();
-  const { notifier, TimePicker } = useServices();
-  const notifierStatus = useNotifierStatus();
+  const { TimePicker } = useServices();
   const { value: isEnabled, onChange: setIsEnabled } = useSettingProps('reminderEnabled');
   const timeProps = useSettingProps('reminderTime');
-  const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
-
-  async function handleToggle(shouldEnable: boolean) {
-    setIsEnabled(shouldEnable && (await notifier.requestPermission()) === 'granted');
-    setHasRequestedPermission(shouldEnable);
-  }
+  const { handleToggle, noticeProps } = useReminderSwitch(isEnabled, setIsEnabled);
 
   return (
     <>
@@ -33,13 +26,7 @@ export function ReminderSection() {
         />
         {isEnabled && <TimeRow label={t('reminders.time')} Picker={TimePicker} {...timeProps} />}
       </RowGroup>
-      {(isEnabled || hasRequestedPermission) && (
-        <AlertPermissionNotice
-          status={notifierStatus}
-          deniedMessage={t('reminders.permissionDenied')}
-          notifier={notifier}
-        />
-      )}
+      <AlertPermissionNotice {...noticeProps} />
     </>
   );
 }

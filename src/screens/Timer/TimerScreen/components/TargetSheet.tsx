@@ -5,6 +5,7 @@ import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Chip } from '../../../../components/atoms/Chip';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { SubjectChips } from '../../../../components/molecules/SubjectChips';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import { useAppData } from '../../../../context/StoreContext';
 import { listSelectableBooks } from '../../../../domain/books/bookProgress';
@@ -43,15 +44,11 @@ export function TargetSheet({
     <Sheet title={t('timer.targetTitle')} onClose={onClose}>
       <Caption>{t('subjects.subject')}</Caption>
       <ChipGroup>
-        {subjects.map(({ id, name, color }) => (
-          <Chip
-            key={id}
-            label={name}
-            dotColor={color}
-            isSelected={id === target.subjectId}
-            onPress={() => setTarget(changeTargetSubject(target, id))}
-          />
-        ))}
+        <SubjectChips
+          subjects={subjects}
+          value={target.subjectId}
+          onChange={subjectId => setTarget(changeTargetSubject(target, subjectId))}
+        />
         <Chip
           icon={Plus}
           label={t('subjects.newChip')}

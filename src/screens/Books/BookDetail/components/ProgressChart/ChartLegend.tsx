@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import { Caption } from '../../../../../components/atoms/Caption';
+import { LineSample } from '../../../../../components/atoms/LineSample';
 import { Row } from '../../../../../components/atoms/Row';
 import { Text } from '../../../../../components/atoms/Text';
 import { useToday } from '../../../../../context/TodayContext';
@@ -9,8 +9,6 @@ import { SERIES_NAMES, type ProgressPoint } from '../../../../../domain/books/pr
 import type { LocalDate } from '../../../../../domain/dates/localDate';
 import { useFormatters } from '../../../../../i18n/formatters';
 import type { LineStyles } from './chartLayout';
-
-const SAMPLE_WIDTH = 14;
 
 interface ChartLegendProps {
   points: readonly ProgressPoint[];
@@ -37,16 +35,7 @@ export function ChartLegend({ points, selectedDate, lineStyles }: ChartLegendPro
       <Row wrap gap="md" justify="center" style={styles.legend}>
         {names.map(name => (
           <Row key={name} gap="xs">
-            <Svg width={SAMPLE_WIDTH} height={4}>
-              <Line
-                x2={SAMPLE_WIDTH}
-                y1={2}
-                y2={2}
-                stroke={lineStyles[name].color}
-                strokeWidth={lineStyles[name].thickness}
-                strokeDasharray={lineStyles[name].dashArray}
-              />
-            </Svg>
+            <LineSample {...lineStyles[name]} />
             <Caption>{t(`books.detail.series.${name}`)}</Caption>
             {selectedPoint && <Text preset="captionStrong">{selectedPoint[name]}</Text>}
           </Row>

@@ -23,7 +23,7 @@ export function PointColumns({
   onSelect,
 }: PointColumnsProps) {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { formatRelativeDate, formatLabel } = useFormatters();
   const styles = useStyles();
   const today = useToday();
 
@@ -39,7 +39,7 @@ export function PointColumns({
     return (
       <Touchable
         key={point.date}
-        aria-label={`${formatRelativeDate(point.date, today)}: ${values.join(t('common.listSeparator'))}`}
+        aria-label={`${formatRelativeDate(point.date, today)}: ${formatLabel(values)}`}
         aria-expanded={isSelected}
         onPress={() => onSelect(point.date)}
         style={[styles.column, { left, width: right - left }]}

@@ -1,3 +1,4 @@
+import type { LineStyle } from '../../../../../components/atoms/LineSample';
 import type { SeriesName } from '../../../../../domain/books/progressSeries';
 import type { DateRange } from '../../../../../domain/dates/dateRange';
 import { countDaysBetween, type LocalDate } from '../../../../../domain/dates/localDate';
@@ -10,10 +11,7 @@ export const PLOT_INSET = 6;
 export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 26;
 const DIGIT_WIDTH = 9;
 
-export type LineStyles = Record<
-  SeriesName,
-  { color: string; thickness: number; dashArray?: number[] }
->;
+export type LineStyles = Record<SeriesName, LineStyle>;
 
 export function getLineStyles(subjectColor: string, quotaColor: string): LineStyles {
   return {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { Touchable } from '../../../../../components/atoms/Touchable';
 import { getYear, type LocalDate } from '../../../../../domain/dates/localDate';
@@ -23,18 +22,17 @@ interface PointColumnProps {
 
 /** The full-height touch target, date label and accessibility label of one result. */
 export function PointColumn({ point, previousDate, width, isSelected, onPress }: PointColumnProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatLabel } = useFormatters();
   const { listResultDetails, listTestDetails } = useScoreFormatters();
   const styles = useStyles();
   const { test, result } = point;
   const year = getYear(test.date);
-  const label = [
+  const label = formatLabel([
     `${test.name}: ${formatScorePercentage(result)}`,
     formatScore(result),
     ...listResultDetails(result),
     ...listTestDetails(test),
-  ].join(t('common.listSeparator'));
+  ]);
 
   return (
     <Touchable

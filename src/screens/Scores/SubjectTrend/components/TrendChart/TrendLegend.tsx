@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { ColorDot } from '../../../../../components/atoms/ColorDot';
+import { LineSample } from '../../../../../components/atoms/LineSample';
 import { Row } from '../../../../../components/atoms/Row';
 import type { TrendPoint } from '../../../../../domain/scores/trend';
-import { createThemedStyles, spacing } from '../../../../../theme';
+import { createThemedStyles, spacing, useTheme } from '../../../../../theme';
 
 /** Names each series that `points` has. */
 export function TrendLegend({ points, color }: { points: readonly TrendPoint[]; color: string }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
 
   return (
@@ -25,8 +27,7 @@ export function TrendLegend({ points, color }: { points: readonly TrendPoint[]; 
       )}
       {points.some(point => point.result.targetScore !== null) && (
         <Row gap="xs">
-          <View style={styles.dash} />
-          <View style={styles.dash} />
+          <LineSample color={colors.accentText} thickness={1.5} dashArray={[5, 4]} />
           <Caption color="accentText">{t('scores.fields.targetScore')}</Caption>
         </Row>
       )}
@@ -37,5 +38,4 @@ export function TrendLegend({ points, color }: { points: readonly TrendPoint[]; 
 const useStyles = createThemedStyles(colors => ({
   legend: { columnGap: spacing.lg, rowGap: spacing.xs },
   square: { width: 8, height: 8, backgroundColor: colors.text },
-  dash: { width: 5, height: 2, backgroundColor: colors.accentText },
 }));

@@ -19,6 +19,17 @@ test('a first record is on Home after a restart', async ({ page }) => {
   await expect(getControl(page, 'button', 'Today: 45m, Math 45m')).toBeVisible();
 });
 
+test('a refused save scrolls to its error', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openPreview(page);
+  await clickButtons(page, '+ Record');
+  await getControl(page, 'radio', '45 minutes').click();
+  await page.getByLabel('Note').click();
+  await clickButtons(page, 'Save');
+
+  await expect(page.getByText('Add or choose a subject.')).toBeInViewport({ ratio: 1 });
+});
+
 test('a wide window shows the app in a phone frame that the control panel fills with data', async ({
   page,
 }) => {

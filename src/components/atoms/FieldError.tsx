@@ -1,8 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, useContext, useEffect, type RefCallback } from 'react';
+import { AccessibilityInfo, View, type HostInstance, type ViewProps } from 'react-native';
 import { Caption } from './Caption';
 
-export function FieldError({ message }: { message?: string }) {
+/** Receives the element of each visible error. */
+export const FieldErrorRefContext = createContext<RefCallback<HostInstance> | null>(null);
+
+export function FieldError({ message, style }: { message?: string; style?: ViewProps['style'] }) {
+  const ref = useContext(FieldErrorRefContext);
+
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);
@@ -10,8 +15,10 @@ export function FieldError({ message }: { message?: string }) {
   }, [message]);
 
   return message ? (
-    <Caption role="alert" color="danger">
-      {message}
-    </Caption>
+    <View ref={ref} style={style}>
+      <Caption role="alert" color="danger">
+        {message}
+      </Caption>
+    </View>
   ) : null;
 }

@@ -67,13 +67,14 @@ export function ListRow({
           />
         )}
       </Row>
-      <FieldError message={error} />
+      <FieldError message={error} style={styles.error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   target: { flex: 1 },
-  value: { flexShrink: 0, maxWidth: '45%' },
+  value: { flexShrink: 0, maxWidth: '52%' },
+  error: { marginBottom: spacing.sm },
   clearButton: { marginRight: -spacing.md },
 });

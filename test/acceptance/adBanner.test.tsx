@@ -38,6 +38,15 @@ describe("the device's banner", () => {
 
     expect(queryAdBanner()).toBeNull();
   });
+
+  it('is absent from Home while the timer runs', async () => {
+    await renderAppWithAdSlot();
+    await openTab('Timer');
+    await pressButton('Start');
+    await openTab('Home');
+
+    expect(queryAdBanner()).toBeNull();
+  });
 });
 
 it('collapses the slot and keeps Home when the banner throws', async () => {

@@ -16,7 +16,8 @@ import { styles } from './styles';
 
 export function HomeScreen() {
   const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
-  const hasAdSlot = !useIsPlusActive();
+  const isTiming = useAppData(data => data.timerSession !== null);
+  const hasAdSlot = !useIsPlusActive() && !isTiming;
 
   return (
     <Screen

@@ -78,6 +78,13 @@ describe.each(['Repeat', 'Reminder'])('acceptance check 10: %s in the free tier'
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Vectors');
     expect(screen.getByRole('switch', { name: switchName })).not.toBeChecked();
   });
+
+  it('is on after a purchase', async () => {
+    await pressButton(/^Subscribe/);
+    await pressButton('Done');
+
+    expect(screen.getByRole('switch', { name: switchName })).toBeChecked();
+  });
 });
 
 describe('two linked 30-minute records', () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import { useFormContext } from 'react-hook-form';
@@ -12,6 +11,7 @@ import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { useReminderSwitch } from '../../../../hooks/useReminderSwitch';
 import { useFormatters } from '../../../../i18n/formatters';
+import { useRequestPlus } from '../hooks/useRequestPlus';
 
 const OFFSETS_MINUTES = [0, 5, 10, 15, 30, 60, 120];
 const DEFAULT_OFFSET_MINUTES = 10;
@@ -19,7 +19,7 @@ const DEFAULT_OFFSET_MINUTES = 10;
 export function ReminderSection() {
   const { t } = useTranslation('translation', { keyPrefix: 'plans.editor' });
   const { formatDuration } = useFormatters();
-  const navigation = useNavigation();
+  const requestPlus = useRequestPlus();
   const isPlus = useIsPlusActive();
   const { control, clearErrors } = useFormContext<PlanFormInput>();
   const { value, onChange } = useFieldProps(control, 'reminderOffsetMin');
@@ -43,7 +43,7 @@ export function ReminderSection() {
           label={t('reminder')}
           description={isPlus ? undefined : t(isEnabled ? 'reminderPaused' : 'needsPlus')}
           value={isEnabled}
-          onChange={isPlus || isEnabled ? handleToggle : () => navigation.navigate('Purchase')}
+          onChange={async shouldEnable => handleToggle(shouldEnable && (await requestPlus()))}
         />
         {isEnabled && (
           <SelectRow

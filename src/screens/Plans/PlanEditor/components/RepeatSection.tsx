@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -17,10 +16,11 @@ import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { spacing } from '../../../../theme';
+import { useRequestPlus } from '../hooks/useRequestPlus';
 
 export function RepeatSection() {
   const { t } = useTranslation('translation', { keyPrefix: 'plans.editor' });
-  const navigation = useNavigation();
+  const requestPlus = useRequestPlus();
   const isPlus = useIsPlusActive();
   const calendarProps = useCalendarProps();
   const { control, clearErrors } = useFormContext<PlanFormInput>();
@@ -33,12 +33,8 @@ export function RepeatSection() {
   // The form revalidates only the edited field, and this error also depends on `date`.
   useEffect(() => clearErrors('untilDate'), [date, clearErrors]);
 
-  function handleRepeatChange(isRepeating: boolean) {
-    if (isPlus || !isRepeating) {
-      repeatField.onChange(isRepeating);
-    } else {
-      navigation.navigate('Purchase');
-    }
+  async function handleRepeatChange(isRepeating: boolean) {
+    repeatField.onChange(isRepeating && (await requestPlus()));
   }
 
   function handleRuleChange(rule: Recurrence['rule']) {

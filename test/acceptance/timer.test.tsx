@@ -158,6 +158,17 @@ describe('setting up a session', () => {
     expect(screen.getByRole('button', { name: 'Subject, English' })).toBeOnTheScreen();
   });
 
+  it('selects a subject that was created from its picker', async () => {
+    await renderTimerApp();
+    await openTab('Timer');
+    await pressButton('Subject, Math');
+    await pressButton('New subject');
+    await enterText('Subject name', 'Physics');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Subject, Physics' })).toBeOnTheScreen();
+  });
+
   it('starts from Home in the last-used mode', async () => {
     await renderTimerApp();
     await openTab('Timer');

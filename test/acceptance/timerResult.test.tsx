@@ -74,6 +74,13 @@ describe('saving', () => {
     });
   });
 
+  it('confirms the saved record', async () => {
+    await openStopwatchResult(40);
+    await pressButton('Save');
+
+    expect(screen.getByText('Logged 40m of Math')).toBeOnTheScreen();
+  });
+
   it('adds the record and clears the session in one write', async () => {
     const { services } = await openStopwatchResult(40);
     services.storage.writes.length = 0;

@@ -43,6 +43,7 @@ export const timer = {
   vibration: 'Vibration',
   vibrationPatterns: { long: 'Long', double: 'Double', pulse: 'Pulse' },
 
+  saved: 'Logged {{duration}} of {{name}}',
   tooShort: 'That was under a minute, so nothing was recorded.',
   alreadyStarted: 'A timer is already going. Stop it to start another.',
   unsavedResult: 'Save or discard your last timed session first.',

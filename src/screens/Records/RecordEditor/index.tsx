@@ -28,7 +28,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
     onSave(values) {
       // Both actions share one write, so a kill can neither lose the result nor offer it twice.
       saveForm(values);
-      timerResult?.clearResult();
+      timerResult?.handleSaved(values);
     },
     discardGuard: timerResult?.discardGuard,
   });

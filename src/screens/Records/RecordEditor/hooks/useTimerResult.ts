@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../../context/StoreContext';
-import type { RecordPrefill } from '../../../../domain/records/recordForm';
+import { useToast } from '../../../../context/ToastContext';
+import type { RecordFormValues, RecordPrefill } from '../../../../domain/records/recordForm';
 import { getResultMinutes, needsDurationCheck } from '../../../../domain/timer/timerResult';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useFormatters } from '../../../../i18n/formatters';
 import { clearTimer } from '../../../../stores/timerActions';
 
@@ -11,6 +13,8 @@ export function useTimerResult(prefill: RecordPrefill | undefined) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const store = useAppStore();
+  const showToast = useToast();
+  const getSubject = useSubjectLookup();
   // Read once: the screen keeps rendering during its exit transition after the session is cleared.
   const [session] = useState(() => store.getState().timerSession);
 
@@ -18,8 +22,15 @@ export function useTimerResult(prefill: RecordPrefill | undefined) {
     return null;
   }
   const clearResult = () => clearTimer(store);
+  function handleSaved({ subjectId, minutes }: RecordFormValues) {
+    clearResult();
+    // The editor closes onto the Timer tab, which shows no records.
+    const details = { name: getSubject(subjectId).name, duration: formatDuration(minutes) };
+    showToast({ message: t('timer.saved', details) });
+  }
+
   return {
-    clearResult,
+    handleSaved,
     discardGuard: {
       dialog: t('timer.discardDialog', { returnObjects: true }),
       onDiscard: clearResult,

@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/atoms/Chip';
-import { useAppData } from '../../../../context/StoreContext';
+import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import { findById } from '../../../../domain/collections/entity';
 import { listSelectableSubjects } from '../../../../domain/subjects/subject';
-import type { TimerTarget } from '../../../../domain/timer/timerSession';
+import { changeTargetSubject, type TimerTarget } from '../../../../domain/timer/timerSession';
+import { useOpenScreen } from '../../../../hooks/useOpenScreen';
 import { TargetSheet } from './TargetSheet';
 
 interface TargetPickerProps {
@@ -18,7 +18,8 @@ interface TargetPickerProps {
 /** A chip that names the subject and the book, and opens the sheet that changes them. */
 export function TargetPicker({ value, onChange }: TargetPickerProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const store = useAppStore();
+  const openScreen = useOpenScreen();
   const allSubjects = useAppData(data => data.subjects);
   const books = useAppData(data => data.books);
   const [isOpen, setIsOpen] = useState(false);
@@ -29,9 +30,13 @@ export function TargetPicker({ value, onChange }: TargetPickerProps) {
   const subjectLabel = subject?.name ?? t('timer.chooseSubject');
   const label = book ? `${subjectLabel} · ${book.title}` : subjectLabel;
 
-  function handleAddSubject() {
+  async function handleAddSubject() {
     setIsOpen(false);
-    navigation.navigate('SubjectEditor');
+    await openScreen('SubjectEditor');
+    const addedSubject = store.getState().subjects.find(({ id }) => !findById(allSubjects, id));
+    if (addedSubject) {
+      onChange(changeTargetSubject(value, addedSubject.id));
+    }
   }
 
   if (subjects.length === 0) {

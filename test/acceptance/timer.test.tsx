@@ -6,6 +6,7 @@ import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
 import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
 import {
   advanceClock,
+  enterText,
   openTab,
   pressButton,
   pressControl,

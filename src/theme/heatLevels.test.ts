@@ -5,6 +5,7 @@ it.each([
   [1, 'heatLow'],
   [90, 'heatMedium'],
   [180, 'heatHigh'],
+  [360, 'heatHighest'],
 ])('shades %i minutes as %s', (minutes, expectedColor) => {
   expect(getHeatColor(minutes)).toBe(expectedColor);
 });

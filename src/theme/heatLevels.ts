@@ -3,6 +3,7 @@ export const HEAT_LEVELS = [
   { minMinutes: 1, color: 'heatLow' },
   { minMinutes: 90, color: 'heatMedium' },
   { minMinutes: 180, color: 'heatHigh' },
+  { minMinutes: 360, color: 'heatHighest' },
 ] as const;
 
 /** Returns undefined if `minutes` is 0. */

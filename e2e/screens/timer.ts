@@ -56,6 +56,10 @@ const SAMPLE_STATES = {
     await runStopwatch(page, '07:10:00');
     await clickButtons(page, 'Stop');
   },
+  'timer-saved': async page => {
+    await runStopwatch(page, '40:00');
+    await clickButtons(page, 'Stop', 'Save');
+  },
   'reminder-denied': async page => {
     await denyNotifications(page);
     await clickButtons(page, 'Settings');

@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '../components/atoms/Stack';
 import { Toast, type ToastProps } from '../components/molecules/Toast';
@@ -7,8 +7,8 @@ import { spacing } from '../theme';
 import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
-/** Under the title bar, where the toast is clear of the keyboard and of the primary buttons. */
-const TOAST_TOP_OFFSET = 72;
+/** Above the tab bar and a screen's action bar. */
+const TOAST_BOTTOM_OFFSET = 92;
 
 type ShowToast = (toast: ToastProps) => void;
 
@@ -22,6 +22,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     if (!toast) {
       return;
     }
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
@@ -35,7 +37,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <Stack fill>
       <ToastContext value={setToast}>{children}</ToastContext>
       {toast && (
-        <View style={[styles.overlay, { top: insets.top + TOAST_TOP_OFFSET }]}>
+        <View style={[styles.overlay, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
           <Toast
             message={toast.message}
             action={toast.action && { label: toast.action.label, onPress: handleActionPress }}

@@ -30,7 +30,13 @@ export function Toast({ message, action }: ToastProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  toast: { borderRadius: radii.card, backgroundColor: colors.tabItem, boxShadow: shadows.floating },
+  toast: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    backgroundColor: colors.tabBar,
+    boxShadow: shadows.floating,
+  },
   nonInteractive: { pointerEvents: 'none' },
   message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -11,6 +11,18 @@
   src: url('../src/assets/fonts/BricolageGrotesque-Bold.ttf');
 }
 
+/* Bricolage has no Japanese glyphs, and a browser falls back to the regular weight. */
+@font-face {
+  font-family: BricolageGrotesque-SemiBold;
+  src: local('HiraginoSans-W6'), local('NotoSansCJKjp-Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+@font-face {
+  font-family: BricolageGrotesque-Bold;
+  src: local('HiraginoSans-W6'), local('NotoSansCJKjp-Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
 html,
 body,
 #root {

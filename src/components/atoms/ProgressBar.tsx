@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useTheme } from '../../theme';
 import { getProgressAccessibilityProps } from './progressAccessibility';
@@ -15,9 +15,10 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, progress, color }: ProgressBarProps) {
   const { colors } = useTheme();
+  const fillColor = color ?? colors.accent;
 
   return (
-    <View {...getProgressAccessibilityProps(label, progress)}>
+    <View style={styles.track} {...getProgressAccessibilityProps(label, progress)}>
       <Bar
         progress={progress}
         animated={false}
@@ -25,9 +26,26 @@ export function ProgressBar({ label, progress, color }: ProgressBarProps) {
         height={BAR_HEIGHT}
         borderWidth={0}
         borderRadius={BAR_HEIGHT / 2}
-        color={color ?? colors.accent}
+        color={fillColor}
         unfilledColor={colors.muted}
       />
+      {progress > 0 && (
+        <View
+          style={[styles.roundCap, { left: `${progress * 100}%`, backgroundColor: fillColor }]}
+        />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden', borderRadius: BAR_HEIGHT / 2 },
+  // Bar's fill has a square end.
+  roundCap: {
+    position: 'absolute',
+    width: BAR_HEIGHT,
+    height: BAR_HEIGHT,
+    marginLeft: -BAR_HEIGHT / 2,
+    borderRadius: BAR_HEIGHT / 2,
+  },
+});

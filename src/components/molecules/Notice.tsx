@@ -28,7 +28,7 @@ export function Notice({ message, tone = 'warning', action }: NoticeProps) {
         </Text>
         {action && (
           <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-            <Text preset="bodyStrong" color={foreground}>
+            <Text preset="bodyStrong" color={tone === 'neutral' ? 'accentText' : foreground}>
               {action.label}
             </Text>
           </Touchable>

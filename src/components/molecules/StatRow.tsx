@@ -10,8 +10,14 @@ export interface Stat {
   value: string;
 }
 
+interface StatRowProps {
+  stats: readonly Stat[];
+  /** Aligns the columns with those of another row. */
+  hasEqualColumns?: boolean;
+}
+
 /** Columns of a value above its label. */
-export function StatRow({ stats }: { stats: readonly Stat[] }) {
+export function StatRow({ stats, hasEqualColumns }: StatRowProps) {
   const { t } = useTranslation();
 
   return (
@@ -19,6 +25,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
       {stats.map(({ label, value }) => (
         <Stack
           key={label}
+          fill={hasEqualColumns}
           style={styles.column}
           accessible
           role="group"

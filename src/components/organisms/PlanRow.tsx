@@ -67,13 +67,13 @@ export function PlanRow({ status, subject, onToggle, onPress, onStart, children 
           </Stack>
         </Touchable>
         <Touchable aria-label={label} onPress={onPress} style={styles.content}>
+          <Text preset="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
+            {title}
+          </Text>
           <Row gap="xs">
-            <Text preset="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
-              {title}
-            </Text>
             {plan.seriesId !== null && <Icon source={Repeat} color="textSecondary" size={13} />}
+            <Caption>{formatDetails(details)}</Caption>
           </Row>
-          <Caption>{formatDetails(details)}</Caption>
         </Touchable>
         {onStart && (
           <IconButton

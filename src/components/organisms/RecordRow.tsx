@@ -47,6 +47,6 @@ export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { paddingVertical: spacing.sm },
+  target: { paddingVertical: spacing.md },
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: radii.pill },
 });

@@ -33,9 +33,10 @@ export function AmountOutcome({ amount, target, today }: AmountOutcomeProps) {
     if (missingUnits === 0) {
       return {};
     }
-    return addedUnits >= missingUnits
+    const count = missingUnits - addedUnits;
+    return count <= 0
       ? { text: t(date === today ? 'completesToday' : 'completesDay'), isSuccess: true }
-      : { text: t('missing', { count: missingUnits - addedUnits }) };
+      : { text: t('missing', { count, units: formatUnits(count, progress.book.unitLabel) }) };
   }
 
   const { text, isSuccess } = describeEffect();

@@ -50,8 +50,8 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
     <Screen title={t('data.deletion.title')} onBack={navigation.goBack}>
       <Card>
         <CardHeader title={t('data.deletion.heading')} />
-        <StatRow stats={stats.slice(0, STATS_PER_ROW)} />
-        <StatRow stats={stats.slice(STATS_PER_ROW)} />
+        <StatRow hasEqualColumns stats={stats.slice(0, STATS_PER_ROW)} />
+        <StatRow hasEqualColumns stats={stats.slice(STATS_PER_ROW)} />
         <Divider />
         <Caption>{t('data.deletion.details')}</Caption>
       </Card>

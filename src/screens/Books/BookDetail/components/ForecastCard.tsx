@@ -6,6 +6,7 @@ import { Divider } from '../../../../components/atoms/Divider';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { useToday } from '../../../../context/TodayContext';
+import type { UnitLabel } from '../../../../domain/books/book';
 import {
   getBookStatus,
   isCurrentPass,
@@ -17,13 +18,15 @@ import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { PaceStats } from './PaceStats';
 import { ProgressChart } from './ProgressChart';
 
-function BalanceBadge({ balance }: { balance: number }) {
+function BalanceBadge({ balance, unitLabel }: { balance: number; unitLabel: UnitLabel }) {
   const { t } = useTranslation('translation', { keyPrefix: 'books.detail' });
-
+  const { formatUnits } = useBookFormatters();
+  const count = Math.abs(balance);
+  const amount = { count, units: formatUnits(count, unitLabel) };
   return balance < 0 ? (
-    <Badge tone="warning" label={t('behind', { count: -balance })} />
+    <Badge tone="warning" label={t('behind', amount)} />
   ) : (
-    <Badge tone="success" label={balance > 0 ? t('ahead', { count: balance }) : t('onTrack')} />
+    <Badge tone="success" label={balance > 0 ? t('ahead', amount) : t('onTrack')} />
   );
 }
 
@@ -75,7 +78,7 @@ export function ForecastCard({ progress }: { progress: BookProgress }) {
   return (
     <Card isRaised>
       <CardHeader title={formatTitle()}>
-        {balance !== null && <BalanceBadge balance={balance} />}
+        {balance !== null && <BalanceBadge balance={balance} unitLabel={progress.book.unitLabel} />}
       </CardHeader>
       {months.length > 0 ? <ProgressChart progress={progress} /> : <EmptyChart />}
       {isInProgress && !forecast && <Caption>{t('books.detail.forecastHint')}</Caption>}

@@ -79,6 +79,6 @@ export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.md, paddingBottom: spacing.sm },
-  // Aligns the icon with the first line of the row and with the card's content edge.
-  logAgainButton: { marginTop: -spacing.xs, marginRight: -spacing.md },
+  // Aligns the icon with the card's content edge.
+  logAgainButton: { marginRight: -spacing.md },
 });

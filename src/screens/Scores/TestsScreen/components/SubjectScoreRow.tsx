@@ -35,6 +35,6 @@ export function SubjectScoreRow({ subject, result }: { subject: Subject; result:
 }
 
 const styles = StyleSheet.create({
-  values: { maxWidth: '64%', rowGap: 0 },
-  badgeColumn: { minWidth: 80 },
+  values: { maxWidth: '68%', rowGap: 0 },
+  badgeColumn: { minWidth: 84 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { ColorDot } from '../../../../../components/atoms/ColorDot';
 import type { ProgressPoint, SeriesName } from '../../../../../domain/books/progressSeries';
 import { countDaysBetween } from '../../../../../domain/dates/localDate';
 import { useTheme } from '../../../../../theme';
@@ -28,31 +29,26 @@ export function ChartLines({ points, layout, lineStyles }: ChartLinesProps) {
     points.flatMap(({ date, [name]: value }) =>
       value === null ? [] : { x: countDaysBetween(layout.range.startDate, date), value },
     );
+  const actualItems = listItems('actual');
+  const lastItem = actualItems.at(-1);
 
   return (
     <View aria-hidden style={styles.drawing}>
       {/* Numbered props, because LineChart does not redraw its lines when `dataSet` changes. */}
       <LineChart
-        data={listItems('actual').map((item, index, items) => ({
-          ...item,
-          // An empty label would be replaced by `x`.
-          label: ' ',
-          hideDataPoint: index < items.length - 1,
-        }))}
+        // An empty label would be replaced by `x`.
+        data={actualItems.map(item => ({ ...item, label: ' ' }))}
         color1={actual.color}
         thickness1={actual.thickness}
-        dataPointsColor1={actual.color}
-        dataPointsRadius1={DOT_RADIUS}
         data2={listItems('quota')}
         color2={quota.color}
         thickness2={quota.thickness}
         strokeDashArray2={quota.dashArray}
-        hideDataPoints2
         data3={listItems('forecast')}
         color3={forecast.color}
         thickness3={forecast.thickness}
         strokeDashArray3={forecast.dashArray}
-        hideDataPoints3
+        hideDataPoints
         width={layout.plotWidth}
         height={PLOT_HEIGHT}
         maxValue={layout.maxUnits}
@@ -72,10 +68,25 @@ export function ChartLines({ points, layout, lineStyles }: ChartLinesProps) {
         rulesType="solid"
         rulesColor={colors.border}
       />
+      {/* LineChart omits its own data point near the right edge. */}
+      {lastItem && (
+        <View
+          style={[
+            styles.dot,
+            {
+              left: layout.yAxisWidth + PLOT_INSET + lastItem.x * layout.dayWidth,
+              top: PLOT_TOP + PLOT_HEIGHT * (1 - lastItem.value / layout.maxUnits),
+            },
+          ]}
+        >
+          <ColorDot color={actual.color} size={2 * DOT_RADIUS} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  dot: { position: 'absolute', margin: -DOT_RADIUS },
 });

@@ -31,6 +31,10 @@ it('positions each deviation value in the column of its result, on the deviation
   expect(layout.deviationMarks).toEqual([null, { x: 90, y: 100 }, null, { x: 210, y: 10 }]);
 });
 
+it('fits a whole number of columns in the viewport of a long trend', () => {
+  expect(calculateLayout(Array(26).fill({})).columnWidth).toBe(60);
+});
+
 it('assigns each result to one tile, newest first', () => {
   expect(calculateLayout(Array(26).fill({})).tiles).toEqual([
     { startIndex: 14, endIndex: 26 },

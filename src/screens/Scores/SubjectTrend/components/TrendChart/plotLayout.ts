@@ -1,4 +1,5 @@
 // The chart has one column per result. Coordinates are in points, from the top left of the oldest.
+import { clampNumber } from '../../../../../domain/input/numberInput';
 import {
   calculatePercentage,
   calculateTargetPercentage,
@@ -14,7 +15,7 @@ export const Y_AXIS_WIDTH = 28;
 export const SECTION_COUNT = 4;
 export const PERCENTAGE_AXIS: AxisRange = { min: 0, max: 100 };
 /** Fits a date label at the limited font scale. */
-const MIN_COLUMN_WIDTH = 52;
+const MIN_COLUMN_WIDTH = 49;
 const TILE_COLUMN_COUNT = 12;
 
 /** The columns from `startIndex` up to, but not including, `endIndex`. */
@@ -67,13 +68,18 @@ function buildTargetPath(points: readonly TrendPoint[], columnWidth: number): st
     .join(' ');
 }
 
-/** The columns fill `viewportWidth`, or overflow it once they reach their minimum width. */
+/** A whole number of columns fills `viewportWidth`, so that no date label is clipped. */
 export function calculatePlotLayout(
   points: readonly TrendPoint[],
   deviationAxis: AxisRange | null,
   viewportWidth: number,
 ): PlotLayout {
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, Math.floor(viewportWidth / points.length));
+  const visibleColumnCount = clampNumber(
+    Math.floor(viewportWidth / MIN_COLUMN_WIDTH),
+    1,
+    points.length,
+  );
+  const columnWidth = Math.floor(viewportWidth / visibleColumnCount);
   const calculateX = (index: number) => (index + 0.5) * columnWidth;
   return {
     columnWidth,

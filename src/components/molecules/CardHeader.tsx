@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
 import { Row } from '../atoms/Row';
+import { SplitRow } from '../atoms/SplitRow';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
@@ -13,30 +14,30 @@ interface CardHeaderProps {
   detail?: string;
   /** Makes `detail` a button with a chevron; `label` is its accessibility label. */
   link?: { label: string; onPress(): void };
-  /** Trailing content, such as a badge. */
+  /** Replaces `detail` with other content, such as a badge. */
   children?: ReactNode;
 }
 
 export function CardHeader({ title, detail, link, children }: CardHeaderProps) {
   const detailText = detail ? <Caption>{detail}</Caption> : null;
 
+  const detailContent = link ? (
+    <Touchable aria-label={link.label} onPress={link.onPress} style={styles.link}>
+      <Row justify="flex-end">
+        {detailText}
+        <Icon source={ChevronRight} color="textSecondary" size={18} />
+      </Row>
+    </Touchable>
+  ) : (
+    detailText
+  );
+
   return (
-    <Row>
+    <SplitRow trailing={children ?? detailContent}>
       <Text role="heading" preset="heading" fill>
         {title}
       </Text>
-      {children}
-      {link ? (
-        <Touchable aria-label={link.label} onPress={link.onPress} style={styles.link}>
-          <Row justify="flex-end">
-            {detailText}
-            <Icon source={ChevronRight} color="textSecondary" size={18} />
-          </Row>
-        </Touchable>
-      ) : (
-        detailText
-      )}
-    </Row>
+    </SplitRow>
   );
 }
 

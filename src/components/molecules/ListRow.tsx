@@ -7,7 +7,6 @@ import { FieldError } from '../atoms/FieldError';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Row';
-import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 import { RowContent, type RowLabelProps } from './RowContent';
 
@@ -47,12 +46,7 @@ export function ListRow({
           onPress={onPress}
           style={styles.target}
         >
-          <RowContent {...labelProps}>
-            {value ? (
-              <Text preset="bodyStrong" align="right" numberOfLines={2} style={styles.value}>
-                {value}
-              </Text>
-            ) : null}
+          <RowContent {...labelProps} value={value}>
             {isBusy && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
             {!onClear && !isBusy && <Icon source={ChevronRight} color="textSecondary" size={18} />}
           </RowContent>
@@ -74,7 +68,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   target: { flex: 1 },
-  value: { flexShrink: 0, maxWidth: '52%' },
   error: { marginBottom: spacing.sm },
   clearButton: { marginRight: -spacing.md },
 });

@@ -3,6 +3,7 @@ import { Caption } from '../atoms/Caption';
 import { ColorDot } from '../atoms/ColorDot';
 import { ProgressBar } from '../atoms/ProgressBar';
 import { Row } from '../atoms/Row';
+import { SplitRow } from '../atoms/SplitRow';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 
@@ -18,26 +19,29 @@ interface MeterRowProps {
 
 /** A label and its value above a progress bar. */
 export function MeterRow({ label, color, value, detail, progress }: MeterRowProps) {
+  const values = (
+    <Row>
+      <Text preset="bodyStrong">{value}</Text>
+      {detail ? (
+        <Caption align="right" style={styles.detail}>
+          {detail}
+        </Caption>
+      ) : null}
+    </Row>
+  );
+
   return (
     <Stack gap="xs">
-      <Row>
+      <SplitRow trailing={values}>
+        {' '}
         {color && <ColorDot color={color} />}
         <Text fill>{label}</Text>
-        <Row wrap justify="flex-end" style={styles.values}>
-          <Text preset="bodyStrong">{value}</Text>
-          {detail ? (
-            <Caption align="right" style={styles.detail}>
-              {detail}
-            </Caption>
-          ) : null}
-        </Row>
-      </Row>
+      </SplitRow>
       <ProgressBar label={label} progress={progress} color={color} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  values: { maxWidth: '62%', rowGap: 0 },
   detail: { minWidth: 32 },
 });

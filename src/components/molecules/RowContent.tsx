@@ -6,6 +6,7 @@ import { Caption } from '../atoms/Caption';
 import { ColorDot } from '../atoms/ColorDot';
 import { Icon } from '../atoms/Icon';
 import { Row } from '../atoms/Row';
+import { SplitRow } from '../atoms/SplitRow';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 
@@ -24,15 +25,20 @@ export function RowContent({
   icon,
   dotColor,
   isDestructive,
+  value,
   children,
-}: RowLabelProps & { children?: ReactNode }) {
+}: RowLabelProps & { value?: string; children?: ReactNode }) {
   return (
     <Row gap="md" style={styles.row}>
       {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       {dotColor && <ColorDot color={dotColor} size={12} />}
-      <Stack style={styles.label}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-        {description ? <Caption>{description}</Caption> : null}
+      <Stack fill>
+        <SplitRow trailing={value ? <Text preset="bodyStrong">{value}</Text> : null}>
+          <Stack fill>
+            <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+            {description ? <Caption>{description}</Caption> : null}
+          </Stack>
+        </SplitRow>
       </Stack>
       {children}
     </Row>
@@ -41,5 +47,4 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: spacing.sm },
-  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -55,15 +55,16 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     backgroundColor: colors.muted,
   },
-  target: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, paddingVertical: spacing.xs },
   segment: {
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
   selectedSegment: { backgroundColor: colors.selected },

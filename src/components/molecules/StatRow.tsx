@@ -21,7 +21,7 @@ export function StatRow({ stats, hasEqualColumns }: StatRowProps) {
   const { t } = useTranslation();
 
   return (
-    <Row align="flex-start">
+    <Row wrap align="flex-start">
       {stats.map(({ label, value }) => (
         <Stack
           key={label}

@@ -8,6 +8,7 @@ import { spacing } from '../../theme';
 import { Badge } from '../atoms/Badge';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
+import { SplitRow } from '../atoms/SplitRow';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
@@ -31,15 +32,22 @@ export function QuotaDayRow({ quotaDay, today, onLog }: QuotaDayRowProps) {
   const label = formatLabel([dateText, unitsText, stateText]);
 
   const content = (
-    <Row style={styles.row}>
-      <Text preset={date === today ? 'bodyStrong' : 'body'} fill>
-        {dateText}
-      </Text>
-      <Caption>{unitsText}</Caption>
-      <Stack align="flex-end" style={styles.state}>
-        <Badge label={stateText} tone={getQuotaTone(quotaDay, today)} />
-      </Stack>
-    </Row>
+    <Stack justify="center" style={styles.row}>
+      <SplitRow
+        trailing={
+          <Row>
+            <Caption>{unitsText}</Caption>
+            <Stack align="flex-end" style={styles.state}>
+              <Badge label={stateText} tone={getQuotaTone(quotaDay, today)} />
+            </Stack>
+          </Row>
+        }
+      >
+        <Text preset={date === today ? 'bodyStrong' : 'body'} fill>
+          {dateText}
+        </Text>
+      </SplitRow>
+    </Stack>
   );
 
   return onLog && date <= today ? (

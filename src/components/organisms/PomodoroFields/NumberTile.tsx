@@ -37,4 +37,4 @@ export function NumberTile(props: NumberFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, paddingVertical: spacing.sm } });

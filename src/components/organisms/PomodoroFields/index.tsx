@@ -30,7 +30,7 @@ export function PomodoroFields({ value, hint, onChange }: PomodoroFieldsProps) {
   }
 
   return (
-    <Row gap="none" align="stretch">
+    <Row wrap gap="none" align="stretch">
       <NumberTile unit={minutesUnit} presets={FOCUS_PRESETS} {...getFieldProps('focusMinutes')} />
       <NumberTile unit={minutesUnit} presets={BREAK_PRESETS} {...getFieldProps('breakMinutes')} />
       <NumberTile presets={CYCLE_PRESETS} {...getFieldProps('cycleCount')} />

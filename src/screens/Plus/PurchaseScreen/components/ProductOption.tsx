@@ -8,7 +8,7 @@ import { Text } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { useFormatters } from '../../../../i18n/formatters';
 import type { Product } from '../../../../services/Billing';
-import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
+import { createThemedStyles, LIMITED_FONT_SCALE, radii, shadows, spacing } from '../../../../theme';
 
 interface ProductOptionProps {
   product: Product;
@@ -32,7 +32,7 @@ export function ProductOption({ product, isSelected, onSelect }: ProductOptionPr
       style={[styles.option, isSelected && styles.selectedOption]}
     >
       <Row style={styles.header}>
-        <Text preset="bodyStrong" fill>
+        <Text preset="bodyStrong" maxFontSizeMultiplier={LIMITED_FONT_SCALE} fill>
           {name}
         </Text>
         <Icon

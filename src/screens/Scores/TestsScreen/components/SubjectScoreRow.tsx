@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { ColorDot } from '../../../../components/atoms/ColorDot';
 import { Row } from '../../../../components/atoms/Row';
+import { SplitRow } from '../../../../components/atoms/SplitRow';
 import { Text } from '../../../../components/atoms/Text';
 import type { TestResult } from '../../../../domain/scores/score';
 import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
@@ -13,28 +14,31 @@ export function SubjectScoreRow({ subject, result }: { subject: Subject; result:
   const { t } = useTranslation();
   const difference = calculateTargetDifference(result);
 
-  return (
+  const values = (
     <Row>
+      <Text preset="captionStrong">{formatScore(result)}</Text>
+      {difference !== null && (
+        <Row justify="flex-end" style={styles.badgeColumn}>
+          <Badge
+            label={t('scores.targetDistance.compact', {
+              difference: formatDifference(difference),
+            })}
+            tone={difference < 0 ? 'warning' : 'success'}
+          />
+        </Row>
+      )}
+    </Row>
+  );
+
+  return (
+    <SplitRow trailing={values}>
+      {' '}
       <ColorDot color={subject.color} />
       <Text fill>{subject.name}</Text>
-      <Row wrap justify="flex-end" style={styles.values}>
-        <Text preset="captionStrong">{formatScore(result)}</Text>
-        {difference !== null && (
-          <Row justify="flex-end" style={styles.badgeColumn}>
-            <Badge
-              label={t('scores.targetDistance.compact', {
-                difference: formatDifference(difference),
-              })}
-              tone={difference < 0 ? 'warning' : 'success'}
-            />
-          </Row>
-        )}
-      </Row>
-    </Row>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  values: { maxWidth: '68%', rowGap: 0 },
   badgeColumn: { minWidth: 84 },
 });

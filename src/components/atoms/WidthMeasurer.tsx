@@ -7,12 +7,11 @@ const CARD_INSET = 2 * (spacing.lg + spacing.lg + 1);
 
 /** Passes its measured width to `children`. Until the first layout, it assumes the width of a card's content. */
 export function WidthMeasurer({ children }: { children(width: number): ReactNode }) {
-  const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-
+  const [width, setWidth] = useState(useWindowDimensions().width - CARD_INSET);
+  // A hidden screen can report a width of 0.
   return (
-    <View onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
-      {children(measuredWidth || windowWidth - CARD_INSET)}
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width || width)}>
+      {children(width)}
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { sumBy } from '../collections/aggregate';
+import { compareStrings } from '../collections/compare';
 import { idSchema } from '../collections/entity';
 import { localDateSchema } from '../dates/localDate';
 import { durationMinutesSchema, localDateTimeSchema } from '../dates/localTime';
 
 export const MAX_NOTE_LENGTH = 500;
+const UNTIMED_SORT_KEY = '9999-12-31T23:59';
 
 export const studyRecordSchema = z.object({
   id: idSchema,
@@ -29,7 +31,7 @@ export function sumRecordMinutes(records: readonly StudyRecord[]): number {
 
 /** Sorts one day's `records` by `startAt`; those without one follow in insertion order. */
 export function sortRecordsByStart(records: readonly StudyRecord[]): StudyRecord[] {
-  const getSortKey = ({ startAt }: StudyRecord) =>
-    startAt ? Date.parse(startAt) : Number.MAX_SAFE_INTEGER;
-  return [...records].sort((first, second) => getSortKey(first) - getSortKey(second));
+  return [...records].sort((first, second) =>
+    compareStrings(first.startAt ?? UNTIMED_SORT_KEY, second.startAt ?? UNTIMED_SORT_KEY),
+  );
 }

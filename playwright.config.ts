@@ -5,6 +5,8 @@ import { defineConfig } from '@playwright/test';
 const port = process.env.PORT ?? '5174';
 const baseURL = `http://127.0.0.1:${port}`;
 
+export const previewServer = { command: 'npm run dev', url: baseURL, env: { PORT: port } };
+
 function findChromium() {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -34,5 +36,5 @@ export default defineConfig({
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
-  webServer: { command: 'npm run dev', url: baseURL, env: { PORT: port } },
+  webServer: previewServer,
 });

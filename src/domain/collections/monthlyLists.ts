@@ -3,9 +3,11 @@ import { getMonth, type LocalDate, type LocalMonth } from '../dates/localDate';
 import { groupBy } from './aggregate';
 import { findById, removeById, upsertById, type Entity } from './entity';
 
-export interface DatedEntity extends Entity {
+interface Dated {
   date: LocalDate;
 }
+
+type DatedEntity = Dated & Entity;
 
 /**
  * Items partitioned by the month of their `date`, in insertion order. An update keeps the identity
@@ -13,17 +15,18 @@ export interface DatedEntity extends Entity {
  */
 export type MonthlyLists<T> = Readonly<Record<LocalMonth, readonly T[]>>;
 
-export function groupByMonth<T extends DatedEntity>(items: readonly T[]): MonthlyLists<T> {
+export function groupByMonth<T extends Dated>(items: readonly T[]): MonthlyLists<T> {
   return Object.fromEntries(groupBy(items, item => getMonth(item.date)));
 }
 
 /** Returns the non-empty month arrays that overlap `range` (default: all), oldest first. */
 export function getMonthLists<T>(lists: MonthlyLists<T>, range?: DateRange): (readonly T[])[] {
-  const months = Object.keys(lists);
-  const selectedMonths = range
-    ? months.filter(month => month >= getMonth(range.startDate) && month <= getMonth(range.endDate))
-    : months;
-  return selectedMonths
+  let months = Object.keys(lists);
+  if (range) {
+    const [firstMonth, lastMonth] = [getMonth(range.startDate), getMonth(range.endDate)];
+    months = months.filter(month => month >= firstMonth && month <= lastMonth);
+  }
+  return months
     .sort()
     .map(month => lists[month] ?? [])
     .filter(list => list.length > 0);
@@ -33,10 +36,7 @@ export function listAllItems<T>(lists: MonthlyLists<T>): T[] {
   return getMonthLists(lists).flat();
 }
 
-export function listItemsInRange<T extends DatedEntity>(
-  lists: MonthlyLists<T>,
-  range: DateRange,
-): T[] {
+export function listItemsInRange<T extends Dated>(lists: MonthlyLists<T>, range: DateRange): T[] {
   return getMonthLists(lists, range).flatMap(list =>
     list.filter(item => isInRange(item.date, range)),
   );

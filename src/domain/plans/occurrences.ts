@@ -1,9 +1,8 @@
-import { groupBy } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
+import { groupByMonth, listItemsInRange } from '../collections/monthlyLists';
 import {
   countWeekdaysInRange,
   intersectRanges,
-  isInRange,
   listDates,
   type DateRange,
 } from '../dates/dateRange';
@@ -23,8 +22,10 @@ type PlanOccurrence = Plan & { seriesId: string };
 const getExceptionSet = memoizeByIdentity(
   (exceptions: readonly LocalDate[]) => new Set(exceptions),
 );
-const groupExceptionsByWeekday = memoizeByIdentity((exceptions: readonly LocalDate[]) =>
-  groupBy(getExceptionSet(exceptions), getWeekday),
+const groupExceptionsByMonth = memoizeByIdentity((exceptions: readonly LocalDate[]) =>
+  groupByMonth(
+    Array.from(getExceptionSet(exceptions), date => ({ date, weekday: getWeekday(date) })),
+  ),
 );
 
 export function getOccurrenceId(seriesId: string, date: LocalDate): string {
@@ -63,9 +64,8 @@ export function countOccurrences(
 ): number {
   const versionRange = clampRange(range, version);
   const weekdays = listWeekdays(0).filter(weekday => includesWeekday(version, weekday));
-  const exceptionsByWeekday = groupExceptionsByWeekday(exceptions);
-  const exceptionCount = weekdays
-    .flatMap(weekday => exceptionsByWeekday.get(weekday) ?? [])
-    .filter(date => isInRange(date, versionRange)).length;
+  const exceptionCount = listItemsInRange(groupExceptionsByMonth(exceptions), versionRange).filter(
+    ({ weekday }) => weekdays.includes(weekday),
+  ).length;
   return countWeekdaysInRange(versionRange, weekdays) - exceptionCount;
 }

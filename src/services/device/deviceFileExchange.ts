@@ -13,12 +13,13 @@ import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { createId } from '../../domain/collections/entity';
+import { MS_PER_DAY } from '../../domain/dates/timeUnits';
 import type { FileExchange, PickedFile, ShareOutcome, TextFile } from '../FileExchange';
 
 /** On Android, react-native-share can expose only files under the caches directory. */
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/exchange`;
 /** The receiving app can still be reading a file after the share sheet has closed. */
-const FILE_RETENTION_MS = 24 * 60 * 60 * 1000;
+const FILE_RETENTION_MS = MS_PER_DAY;
 
 /** Creates the directory if it is missing, and deletes its files older than FILE_RETENTION_MS. */
 async function prepareTemporaryDirectory(): Promise<void> {

@@ -9,7 +9,7 @@ import {
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { MS_PER_MINUTE } from '../../domain/dates/timeUnits';
+import { MS_PER_HOUR } from '../../domain/dates/timeUnits';
 import { VIBRATION_TIMINGS } from '../../domain/timer/vibrationPattern';
 import { i18n } from '../../i18n';
 import type { AlertOptions, LocalNotification } from '../Notifier';
@@ -19,7 +19,7 @@ const SMALL_ICON = 'ic_notification';
 /** A resource in the iOS project. iOS vibrates only for a notification that has a sound. */
 const SILENT_SOUND = 'silent.wav';
 /** Android limits the notifications that an app has on display, and drops new ones at the limit. */
-const TIMER_ALERT_TIMEOUT_MS = 60 * MS_PER_MINUTE;
+const TIMER_ALERT_TIMEOUT_MS = MS_PER_HOUR;
 
 /** Android cannot change a channel's sound or vibration, so each combination has its own id. */
 export function buildChannel(

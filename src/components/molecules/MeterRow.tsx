@@ -33,7 +33,6 @@ export function MeterRow({ label, color, value, detail, progress }: MeterRowProp
   return (
     <Stack gap="xs">
       <SplitRow trailing={values}>
-        {' '}
         {color && <ColorDot color={color} />}
         <Text fill>{label}</Text>
       </SplitRow>

@@ -32,7 +32,6 @@ export function SubjectScoreRow({ subject, result }: { subject: Subject; result:
 
   return (
     <SplitRow trailing={values}>
-      {' '}
       <ColorDot color={subject.color} />
       <Text fill>{subject.name}</Text>
     </SplitRow>

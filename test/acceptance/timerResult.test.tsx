@@ -100,6 +100,15 @@ describe('saving', () => {
     expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
   });
 
+  it('is confirmed with the name of a subject that the same Save creates', async () => {
+    await openStopwatchResult(40);
+    await pressButton('New subject');
+    await enterText('Subject name', 'Biology');
+    await pressButton('Save');
+
+    expect(screen.getByText('Logged 40m of Biology')).toBeOnTheScreen();
+  });
+
   it('creates the first subject of a fresh install', async () => {
     const app = await renderTimerApp({ subjects: [] });
     await openTab('Timer');

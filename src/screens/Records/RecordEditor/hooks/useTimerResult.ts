@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
+import { findById } from '../../../../domain/collections/entity';
 import type { RecordFormValues, RecordPrefill } from '../../../../domain/records/recordForm';
 import { getResultMinutes, needsDurationCheck } from '../../../../domain/timer/timerResult';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useFormatters } from '../../../../i18n/formatters';
 import { clearTimer } from '../../../../stores/timerActions';
 
@@ -14,7 +14,6 @@ export function useTimerResult(prefill: RecordPrefill | undefined) {
   const { formatDuration } = useFormatters();
   const store = useAppStore();
   const showToast = useToast();
-  const getSubject = useSubjectLookup();
   // Read once: the screen keeps rendering during its exit transition after the session is cleared.
   const [session] = useState(() => store.getState().timerSession);
 
@@ -24,9 +23,10 @@ export function useTimerResult(prefill: RecordPrefill | undefined) {
   const clearResult = () => clearTimer(store);
   function handleSaved({ subjectId, minutes }: RecordFormValues) {
     clearResult();
+    // Read from the store, because the same Save can create the subject.
+    const name = findById(store.getState().subjects, subjectId)?.name ?? t('subjects.unknown');
     // The editor closes onto the Timer tab, which shows no records.
-    const details = { name: getSubject(subjectId).name, duration: formatDuration(minutes) };
-    showToast({ message: t('timer.saved', details) });
+    showToast({ message: t('timer.saved', { name, duration: formatDuration(minutes) }) });
   }
 
   return {

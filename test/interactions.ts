@@ -15,6 +15,16 @@ export const pressButton = name => pressControl('button', name);
 export const selectOption = name => pressControl('radio', name);
 export const openTab = name => pressControl('tab', name);
 
+/** Presses the button `name` twice, with no render in between. */
+export async function doublePressButton(name) {
+  const { onClick } = screen.getByRole('button', { name }).props;
+  await act(async () => {
+    onClick({});
+    onClick({});
+  });
+  await advanceClock(0);
+}
+
 export async function enterText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceClock(0);

@@ -56,8 +56,10 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   }, []);
 
   function closeDialog(value: unknown) {
-    setRequests(current => current.filter(pending => pending !== request));
-    request?.resolve(value);
+    // A double tap requests one dialog twice. The repeat is cancelled, so the action runs once.
+    const closedRequests = requests.filter(({ title }) => title === request?.title);
+    setRequests(current => current.filter(pending => !closedRequests.includes(pending)));
+    closedRequests.forEach(closed => closed.resolve(closed === request ? value : null));
   }
 
   return (

@@ -39,8 +39,10 @@ export function useEditor<Input extends FieldValues, Output>({
 
   /** Closes the editor without asking about unsaved changes. */
   function finishEditing() {
-    statusRef.current = 'finished';
-    navigation.goBack();
+    if (statusRef.current !== 'finished') {
+      statusRef.current = 'finished';
+      navigation.goBack();
+    }
   }
 
   async function saveValues(values: Output) {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH, MATH, YESTERDAY } from '../builders';
 import {
   advanceClock,
+  doublePressButton,
   enterText,
   pressButton,
   selectOption,
@@ -145,6 +146,15 @@ describe('a new record', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Integrals');
+  });
+
+  it('asks once on a double tap of Close', async () => {
+    await openNewRecord();
+    await enterText('Note', 'Integrals');
+    await doublePressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
   it('saves nothing after a confirmed discard', async () => {

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH, MATH } from '../builders';
-import { advanceClock, enterText, pressButton, selectOption } from '../interactions';
+import { doublePressButton, enterText, pressButton, selectOption } from '../interactions';
 import { renderApp } from '../renderApp';
 
 async function openSubjects(data = { subjects: [MATH, ENGLISH] }) {
@@ -30,12 +30,7 @@ it('saves once on a double tap', async () => {
   const app = await openSubjects({ subjects: [] });
   await pressButton('Add subject');
   await enterText('Subject name', 'Physics');
-  const { onClick } = screen.getByRole('button', { name: 'Save' }).props;
-  await act(async () => {
-    onClick({});
-    onClick({});
-  });
-  await advanceClock(0);
+  await doublePressButton('Save');
 
   expect((await app.readStoredData()).subjects).toHaveLength(1);
 });
@@ -106,4 +101,12 @@ describe('an archived subject', () => {
 
     expect(screen.getByRole('button', { name: 'Edit Math' })).toBeOnTheScreen();
   });
+});
+
+it('closes only the editor on a double tap of Archive subject', async () => {
+  await openSubjects({ subjects: [MATH] });
+  await pressButton('Edit Math');
+  await doublePressButton('Archive subject');
+
+  expect(screen.getByRole('heading', { name: 'Subjects' })).toBeOnTheScreen();
 });

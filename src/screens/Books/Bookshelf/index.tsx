@@ -38,7 +38,7 @@ export function Bookshelf() {
   const bookSubjects = subjects.filter(subject =>
     books.some(book => book.subjectId === subject.id),
   );
-  // The filter lapses when its subject has no book left.
+  // The filter is ignored when its subject has no book left.
   const subjectId = findById(bookSubjects, selectedSubjectId)?.id ?? null;
   const subjectBooks = books.filter(book => subjectId === null || book.subjectId === subjectId);
   const progressByStatus = groupBy(listBookProgress(subjectBooks, records), getBookStatus);

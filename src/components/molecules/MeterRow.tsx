@@ -32,7 +32,7 @@ export function MeterRow({ label, color, value, detail, progress }: MeterRowProp
 
   return (
     <Stack gap="xs">
-      <SplitRow trailing={values}>
+      <SplitRow leadingText={label} trailing={values}>
         {color && <ColorDot color={color} />}
         <Text fill>{label}</Text>
       </SplitRow>

@@ -36,7 +36,7 @@ export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
           <BookCover {...getCover(book)} width={78} />
         </ThemeContext>
         <Stack fill>
-          <Text role="heading" preset="heading">
+          <Text role="heading" preset="heading" numberOfLines={4}>
             {book.title}
           </Text>
           <Caption>{getSubject(book.subjectId).name}</Caption>

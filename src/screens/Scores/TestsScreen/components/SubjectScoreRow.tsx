@@ -31,7 +31,7 @@ export function SubjectScoreRow({ subject, result }: { subject: Subject; result:
   );
 
   return (
-    <SplitRow trailing={values}>
+    <SplitRow leadingText={subject.name} trailing={values}>
       <ColorDot color={subject.color} />
       <Text fill>{subject.name}</Text>
     </SplitRow>

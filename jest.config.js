@@ -26,6 +26,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With a cold cache, React Native's lazily loaded modules are transformed inside the first test.
   testTimeout: 60_000,
+  // A worker's heap grows with each flow suite, so it is restarted at this size.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),

@@ -20,7 +20,7 @@ interface MeterRowProps {
 /** A label and its value above a progress bar. */
 export function MeterRow({ label, color, value, detail, progress }: MeterRowProps) {
   const values = (
-    <Row>
+    <Row style={styles.values}>
       <Text preset="bodyStrong">{value}</Text>
       {detail ? (
         <Caption align="right" style={styles.detail}>
@@ -42,5 +42,6 @@ export function MeterRow({ label, color, value, detail, progress }: MeterRowProp
 }
 
 const styles = StyleSheet.create({
+  values: { marginLeft: 'auto' },
   detail: { minWidth: 32 },
 });

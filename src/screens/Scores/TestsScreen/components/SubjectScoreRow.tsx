@@ -15,7 +15,7 @@ export function SubjectScoreRow({ subject, result }: { subject: Subject; result:
   const difference = calculateTargetDifference(result);
 
   const values = (
-    <Row>
+    <Row style={styles.values}>
       <Text preset="captionStrong">{formatScore(result)}</Text>
       {difference !== null && (
         <Row justify="flex-end" style={styles.badgeColumn}>
@@ -39,5 +39,6 @@ export function SubjectScoreRow({ subject, result }: { subject: Subject; result:
 }
 
 const styles = StyleSheet.create({
+  values: { marginLeft: 'auto' },
   badgeColumn: { minWidth: 84 },
 });

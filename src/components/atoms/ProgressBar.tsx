@@ -15,37 +15,25 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, progress, color }: ProgressBarProps) {
   const { colors } = useTheme();
-  const fillColor = color ?? colors.accent;
-
   return (
-    <View style={styles.track} {...getProgressAccessibilityProps(label, progress)}>
-      <Bar
-        progress={progress}
-        animated={false}
-        width={null}
-        height={BAR_HEIGHT}
-        borderWidth={0}
-        borderRadius={BAR_HEIGHT / 2}
-        color={fillColor}
-        unfilledColor={colors.muted}
-      />
-      {progress > 0 && (
-        <View
-          style={[styles.roundCap, { left: `${progress * 100}%`, backgroundColor: fillColor }]}
+    <View
+      style={[styles.track, { backgroundColor: colors.muted }]}
+      {...getProgressAccessibilityProps(label, progress)}
+    >
+      {/* A partly filled Bar has a square end, and a wrong length until it has measured its width. */}
+      <View style={{ width: `${Math.min(progress, 1) * 100}%` }}>
+        <Bar
+          progress={1}
+          animated={false}
+          width={null}
+          height={BAR_HEIGHT}
+          borderWidth={0}
+          borderRadius={BAR_HEIGHT / 2}
+          color={color ?? colors.accent}
         />
-      )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: BAR_HEIGHT / 2 },
-  // Bar's fill has a square end.
-  roundCap: {
-    position: 'absolute',
-    width: BAR_HEIGHT,
-    height: BAR_HEIGHT,
-    marginLeft: -BAR_HEIGHT / 2,
-    borderRadius: BAR_HEIGHT / 2,
-  },
-});
+const styles = StyleSheet.create({ track: { overflow: 'hidden', borderRadius: BAR_HEIGHT / 2 } });

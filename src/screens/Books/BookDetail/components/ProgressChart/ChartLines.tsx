@@ -29,15 +29,16 @@ export function ChartLines({ points, layout, lineStyles }: ChartLinesProps) {
     points.flatMap(({ date, [name]: value }) =>
       value === null ? [] : { x: countDaysBetween(layout.range.startDate, date), value },
     );
-  const actualItems = listItems('actual');
-  const lastItem = actualItems.at(-1);
+  const lastActual = points
+    .flatMap(({ date, actual: units }) => (units === null ? [] : { date, units }))
+    .at(-1);
 
   return (
     <View aria-hidden style={styles.drawing}>
       {/* Numbered props, because LineChart does not redraw its lines when `dataSet` changes. */}
       <LineChart
         // An empty label would be replaced by `x`.
-        data={actualItems.map(item => ({ ...item, label: ' ' }))}
+        data={listItems('actual').map(item => ({ ...item, label: ' ' }))}
         color1={actual.color}
         thickness1={actual.thickness}
         data2={listItems('quota')}
@@ -69,13 +70,13 @@ export function ChartLines({ points, layout, lineStyles }: ChartLinesProps) {
         rulesColor={colors.border}
       />
       {/* LineChart omits its own data point near the right edge. */}
-      {lastItem && (
+      {lastActual && (
         <View
           style={[
             styles.dot,
             {
-              left: layout.yAxisWidth + PLOT_INSET + lastItem.x * layout.dayWidth,
-              top: PLOT_TOP + PLOT_HEIGHT * (1 - lastItem.value / layout.maxUnits),
+              left: layout.getX(lastActual.date),
+              top: PLOT_TOP + PLOT_HEIGHT * (1 - lastActual.units / layout.maxUnits),
             },
           ]}
         >

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { clickButtons, getControl, openPreview, openTab } from './preview';
+import { clickButtons, getControl, openPreview, openTab, waitUntilStored } from './preview';
 
 test('a cover photo is on the shelf after a restart', async ({ page }) => {
   await openPreview(page);
@@ -15,9 +15,7 @@ test('a cover photo is on the shelf after a restart', async ({ page }) => {
   await clickButtons(page, 'Choose photo');
   await expect(cover).toBeVisible();
   await clickButtons(page, 'Save');
-  await expect
-    .poll(() => page.evaluate(() => window.previewServices.storage.getAllKeys()))
-    .toContain('books');
+  await waitUntilStored(page, 'books');
   await page.reload();
   await openTab(page, 'Books');
 

@@ -1,12 +1,12 @@
 // One journey across all features, because each day starts from the state that the last one left.
 import { expect, test } from '@playwright/test';
-import { clickButtons, getControl, openPreview, openTab } from './preview';
+import { clickButtons, getControl, openPreview, openTab, resumeApp } from './preview';
 import { chooseFile } from './screens/data';
 
 /** Resumes the app at 18:00 on `date`. */
 async function resumeOnDate(page, date) {
   await page.clock.setSystemTime(new Date(`${date}T18:00+09:00`));
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await resumeApp(page);
 }
 
 async function fillFields(page, textByLabel) {

@@ -23,11 +23,21 @@ export async function openTab(page, name) {
   await getControl(page, 'tab', name).click();
 }
 
+export async function waitUntilStored(page, key) {
+  await expect
+    .poll(() => page.evaluate(() => window.previewServices.storage.getAllKeys()))
+    .toContain(key);
+}
+
+export async function resumeApp(page) {
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+}
+
 /** Changes the device language, which the app reads on resume. */
 export async function setDeviceLanguage(page, languageTag) {
   await page.evaluate(tag => {
     window.previewServices.deviceLocale.languageTag = tag;
     document.documentElement.lang = tag;
-    document.dispatchEvent(new Event('visibilitychange'));
   }, languageTag);
+  await resumeApp(page);
 }

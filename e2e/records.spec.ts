@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { clickButtons, getControl, openPreview } from './preview';
+import { clickButtons, getControl, openPreview, waitUntilStored } from './preview';
 
 test('a first record is on Home after a restart', async ({ page }) => {
   await openPreview(page);
@@ -10,9 +10,7 @@ test('a first record is on Home after a restart', async ({ page }) => {
   await getControl(page, 'radio', '45 minutes').click();
   await clickButtons(page, 'Save');
   await expect(page.getByLabel('Studied today: 45m')).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => window.previewServices.storage.getAllKeys()))
-    .toContain('records/2027-01');
+  await waitUntilStored(page, 'records/2027-01');
   await page.reload();
 
   await expect(page.getByLabel('Studied today: 45m')).toBeVisible();

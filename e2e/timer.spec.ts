@@ -1,13 +1,11 @@
 import { expect, test } from '@playwright/test';
-import { clickButtons, getControl, openPreview, openTab } from './preview';
+import { clickButtons, getControl, openPreview, openTab, waitUntilStored } from './preview';
 
 test('a timed session survives a reload and is saved as a record', async ({ page }) => {
   await openPreview(page);
   await openTab(page, 'Timer');
   await clickButtons(page, 'Start');
-  await expect
-    .poll(() => page.evaluate(() => window.previewServices.storage.getAllKeys()))
-    .toContain('timerSession');
+  await waitUntilStored(page, 'timerSession');
 
   await page.reload();
   await clickButtons(page, /^Open timer/);

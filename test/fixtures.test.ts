@@ -2,15 +2,11 @@
 import { toEntityLists } from '../src/domain/backup/backup';
 import { parseBackupFile } from '../src/domain/backup/backupFile';
 import { openRepository } from '../src/repositories/appDataRepository';
-import { createFakeStorage } from './fakes/fakeStorage';
 import backupV1 from './fixtures/backup-v1.json';
+import { createFixtureStorage } from './fixtures/createFixtureStorage';
 import storageV1 from './fixtures/storage-v1.json';
 
-/** `fixture` maps each storage key to its parsed value. */
-function openStorageFixture(fixture) {
-  const entries = Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]);
-  return openRepository(createFakeStorage(Object.fromEntries(entries)));
-}
+const openStorageFixture = fixture => openRepository(createFixtureStorage(fixture));
 
 describe('version 1 storage', () => {
   it('has no corrupted key', async () => {

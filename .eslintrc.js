@@ -94,10 +94,12 @@ module.exports = {
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
+        'no-console': 'error',
         'react-native/no-color-literals': 'error',
         ...restrictImports([...NATIVE_ONLY_PACKAGES, ICON_PACKAGE_ROOT, MOMENT]),
       },
     },
+    { files: ['src/services/logger.ts'], rules: { 'no-console': 'off' } },
     { files: ['src/services/device/**'], rules: restrictImports([ICON_PACKAGE_ROOT, MOMENT]) },
     { files: ['src/i18n/formatters.ts'], rules: restrictImports(NATIVE_ONLY_PACKAGES) },
     { files: ['src/domain/**'], rules: restrictImports([MOMENT], ['*react*', 'zustand']) },

@@ -16,18 +16,43 @@ describe('version 1 storage', () => {
   it('loads the same entities as the version 1 backup holds', async () => {
     const { initialData } = await openStorageFixture(storageV1);
 
-    expect(toEntityLists(initialData)).toMatchObject(backupV1.lists);
+    expect(toEntityLists(initialData)).toEqual(
+      parseBackupFile(JSON.stringify(backupV1)).backup.lists,
+    );
   });
 
-  it.each(['settings', 'timerSession'])('loads %s', async key => {
+  it('loads the settings', async () => {
     const { initialData } = await openStorageFixture(storageV1);
 
-    expect(initialData[key]).toMatchObject(storageV1[key].data);
+    expect(initialData.settings).toMatchObject(storageV1.settings.data);
+  });
+
+  it('loads the timer', async () => {
+    const { statusChangedAtMs, ...session } = storageV1.timerSession.data;
+
+    const { initialData } = await openStorageFixture(storageV1);
+
+    expect(initialData.timerSession).toMatchObject({
+      ...session,
+      checkpointAtMs: statusChangedAtMs,
+    });
   });
 });
 
 it('reads every entity, setting and cover of a version 1 backup', () => {
-  const { date, settings, lists, covers } = backupV1;
+  const { date, settings, covers } = backupV1;
+  const lists = {
+    ...backupV1.lists,
+    records: backupV1.lists.records.map(({ unitsDone, ...record }) => ({
+      ...record,
+      progressEntries: unitsDone ? [{ unitCount: unitsDone }] : [],
+    })),
+    goals: backupV1.lists.goals.map(({ targetMinutes, label, targetDate, active, ...goal }) =>
+      goal.kind === 'dated'
+        ? { ...goal, label, targetDate, active }
+        : { ...goal, rules: [{ targetMinutes, paused: !active }] },
+    ),
+  };
 
   expect(parseBackupFile(JSON.stringify(backupV1)).backup).toMatchObject({
     date,

@@ -1,5 +1,6 @@
 import type { AppData } from '../../src/domain/appData';
 import type { Book, BookPass } from '../../src/domain/books/book';
+import { toAmountEntries } from '../../src/domain/books/progressEntry';
 import { groupBy } from '../../src/domain/collections/aggregate';
 import { groupByMonth, listAllItems } from '../../src/domain/collections/monthlyLists';
 import {
@@ -28,10 +29,13 @@ function generatePass(profile: PassProfile, { today, random }: GeneratorContext)
   const rule = { effectiveDate: quotaStart, dailyQuota, weekdays, paused: false };
   return {
     id: random.nextId(),
+    startDate: quotaStart,
+    firstUnit: 1,
     totalUnits,
     initialUnits: profile.initialUnits ?? 0,
     quotaStart,
     finishByDate: finishByOffset ? addDays(today, finishByOffset) : null,
+    earlyFinishDate: null,
     quotaRules: pauseOffset
       ? [rule, { ...rule, effectiveDate: addDays(today, pauseOffset), paused: true }]
       : [rule],
@@ -73,7 +77,13 @@ export function addBooks(data: AppData, context: GeneratorContext): AppData {
       if (record && remainingUnits > 0) {
         const unitsDone = Math.min(units, remainingUnits);
         const note = record.subjectId === subjectId ? record.note : '';
-        Object.assign(record, { subjectId, note, bookId, bookPassId: pass.id, unitsDone });
+        Object.assign(record, {
+          subjectId,
+          note,
+          bookId,
+          bookPassId: pass.id,
+          progressEntries: toAmountEntries(unitsDone),
+        });
         remainingUnits -= unitsDone;
       }
     }

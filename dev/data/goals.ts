@@ -2,45 +2,34 @@ import type { AppData } from '../../src/domain/appData';
 import { addDays } from '../../src/domain/dates/localDate';
 import type { GeneratorContext } from './dataSets';
 
-const DEFAULTS = {
-  subjectId: null,
-  label: '',
-  targetMinutes: null,
-  targetDate: null,
-  active: true,
-};
-
-export function addGoals(data: AppData, { today }: GeneratorContext): AppData {
+export function addGoals(data: AppData, { today, range }: GeneratorContext): AppData {
+  const rule = { effectiveDate: range.startDate, weekdayTargets: [], paused: false };
+  const datedGoal = { kind: 'dated', subjectId: null, active: true } as const;
   return {
     ...data,
     goals: [
-      { ...DEFAULTS, id: 'daily', kind: 'dailyMinutes', targetMinutes: 180 },
       {
-        ...DEFAULTS,
+        id: 'daily',
+        kind: 'dailyMinutes',
+        subjectId: null,
+        rules: [{ ...rule, targetMinutes: 180 }],
+      },
+      {
         id: 'weekly-english',
         kind: 'weeklyMinutes',
         subjectId: 'english',
-        targetMinutes: 420,
+        rules: [{ ...rule, targetMinutes: 420 }],
       },
       {
-        ...DEFAULTS,
         id: 'daily-chemistry',
         kind: 'dailyMinutes',
         subjectId: 'chemistry',
-        targetMinutes: 30,
-        active: false,
+        rules: [{ ...rule, targetMinutes: 30, paused: true }],
       },
+      { ...datedGoal, id: 'entrance-exam', label: 'Entrance exam', targetDate: addDays(today, 38) },
       {
-        ...DEFAULTS,
-        id: 'entrance-exam',
-        kind: 'dated',
-        label: 'Entrance exam',
-        targetDate: addDays(today, 38),
-      },
-      {
-        ...DEFAULTS,
+        ...datedGoal,
         id: 'final-exams',
-        kind: 'dated',
         label: 'End-of-year exams',
         targetDate: addDays(today, 55),
       },

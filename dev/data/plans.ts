@@ -48,6 +48,7 @@ function generateSeries({ name, range, random }: GeneratorContext): PlanSeries[]
     .map(template => ({
       ...template,
       id: random.nextId(),
+      bookId: null,
       reminderOffsetMin: 10,
       rule: 'weekly',
       startDate: range.startDate,
@@ -65,8 +66,10 @@ function generateSinglePlans({ range, today, random }: GeneratorContext): Plan[]
       id: random.nextId(),
       date,
       reminderOffsetMin: null,
+      bookId: null,
       seriesId: null,
       done: false,
+      remainderPlanId: null,
     }));
 }
 

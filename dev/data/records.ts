@@ -62,7 +62,7 @@ function generateRecord(
     minutes,
     bookId: null,
     bookPassId: null,
-    unitsDone: null,
+    progressEntries: [],
     note: random.nextBoolean(0.4) ? random.pickItem(profile.notes) : '',
     planId: null,
     source: random.nextBoolean(0.5) ? 'timer' : 'manual',

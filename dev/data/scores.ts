@@ -60,6 +60,8 @@ function generateResults(test: Test, { name, range, random }: GeneratorContext):
       score: Math.round((percentage * maxScore) / 100),
       maxScore,
       targetScore: (target * maxScore) / 100,
+      classAverage: null,
+      targetDeviation: null,
       deviation: test.type === 'mock' ? Math.round(280 + percentage * 4) / 10 : null,
       rank: isRegular ? `${rank}/${STUDENT_COUNT}` : null,
     };
@@ -73,6 +75,10 @@ export function addScores(data: AppData, context: GeneratorContext): AppData {
     type,
     date: addDays(context.today, -daysAgo),
     examYear,
+    passMark: null,
+    deviation: null,
+    rank: null,
+    note: '',
   }));
   return { ...data, tests, testResults: tests.flatMap(test => generateResults(test, context)) };
 }

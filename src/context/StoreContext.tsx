@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { FailureScreen } from '../components/templates/FailureScreen';
 import type { AppData } from '../domain/appData';
 import { NewerSchemaError } from '../repositories/storedValue';
+import { logWarning } from '../services/logger';
 import { openAppStore, type AppStore } from '../stores/appStore';
 import { applyLanguage } from '../stores/languageSync';
 import { startSubscribers } from '../stores/startSubscribers';
@@ -26,7 +27,7 @@ export function StoreProvider({ children }: { children: ReactNode }) {
       applyLanguage(loadedStore.getState().settings.language, services.deviceLocale);
       setLoadResult({ store: loadedStore });
     } catch (error) {
-      console.warn('openAppStore failed', error);
+      logWarning('openAppStore failed', error);
       applyLanguage('system', services.deviceLocale);
       setLoadResult({ error });
     }

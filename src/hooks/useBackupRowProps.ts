@@ -29,7 +29,7 @@ export function useBackupRowProps() {
   }
 
   async function backUpData() {
-    const options = { date: today, lostSubjectName: t('subjects.unknown') };
+    const options = { date: today, missingSubjectName: t('subjects.unknown') };
     const outcome = await shareBackup(store, services, options);
     if (outcome === 'tooLarge') {
       showAlert({

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { NotifierStatus } from '../services/Notifier';
+import { logWarning } from '../services/logger';
 import { combineSubscriptions } from '../stores/subscriptions';
 
 /** Returns null until the first read. It updates after a prompt, and on return from system settings. */
@@ -10,7 +11,7 @@ export function useNotifierStatus(): NotifierStatus | null {
 
   useEffect(() => {
     function refreshStatus() {
-      notifier.getStatus().then(setStatus, error => console.warn('getStatus failed', error));
+      notifier.getStatus().then(setStatus, error => logWarning('getStatus failed', error));
     }
 
     refreshStatus();

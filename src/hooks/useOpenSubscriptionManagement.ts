@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { logWarning } from '../services/logger';
 import { useStorefrontName } from './useStorefrontName';
 
 export function useOpenSubscriptionManagement(): () => Promise<void> {
@@ -13,7 +14,7 @@ export function useOpenSubscriptionManagement(): () => Promise<void> {
     try {
       await billing.openSubscriptionManagement();
     } catch (error) {
-      console.warn('openSubscriptionManagement failed', error);
+      logWarning('openSubscriptionManagement failed', error);
       showToast({ message: t('plus.manageFailed', { storefront }) });
     }
   };

@@ -6,6 +6,7 @@ import { useToast } from '../context/ToastContext';
 import { getDefaultPomodoro } from '../domain/settings/settings';
 import type { PomodoroConfig } from '../domain/timer/pomodoro';
 import type { TimerTarget } from '../domain/timer/timerSession';
+import { logWarning } from '../services/logger';
 import { startTimer } from '../stores/timerActions';
 
 /**
@@ -33,7 +34,7 @@ export function useStartTimer(): (target: TimerTarget, pomodoro?: PomodoroConfig
       startTimer(store, target, null);
     } else {
       startTimer(store, target, pomodoro ?? getDefaultPomodoro(settings));
-      notifier.requestPermission().catch(error => console.warn('requestPermission failed', error));
+      notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
     }
     navigation.navigate('Tabs', { screen: 'Timer' }, { pop: true });
   };

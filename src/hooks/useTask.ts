@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../context/ToastContext';
+import { logWarning } from '../services/logger';
 
 function waitForNextFrame(): Promise<void> {
   // An animation frame callback runs before its frame is drawn.
@@ -24,7 +25,7 @@ export function useTask() {
       await waitForNextFrame();
       await task();
     } catch (error) {
-      console.warn('runTask failed', error);
+      logWarning('runTask failed', error);
       showToast({ message: failureMessage });
     } finally {
       isRunningRef.current = false;

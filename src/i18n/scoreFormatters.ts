@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { TestResult } from '../domain/scores/score';
+import type { ScoredResult } from '../domain/scores/score';
 import {
   calculatePercentage,
   roundPercentage,
@@ -53,7 +53,7 @@ export function useScoreFormatters() {
   }
 
   /** Returns each optional value that `result` has, with its label. */
-  function listResultDetails(result: TestResult): string[] {
+  function listResultDetails(result: ScoredResult): string[] {
     return OPTIONAL_RESULT_FIELDS.filter(field => result[field] !== null).map(
       field => `${t(`scores.fields.${field}`)} ${result[field]}`,
     );

@@ -11,6 +11,7 @@ const JANUARY_RECORD = buildStudyRecord({ date: '2027-01-05' });
 const CORRUPTED_TEXT = '{"schemaVersion":1,"data":[{"id":';
 
 function createCorruptedStorage() {
+  captureWarnings();
   return createFakeStorage({
     'records/2026-12': CORRUPTED_TEXT,
     'records/2027-01': encodeValue([JANUARY_RECORD]),
@@ -65,6 +66,7 @@ it('loads the other months when one month is corrupted', async () => {
 });
 
 it('keeps the valid items beside an invalid item', async () => {
+  captureWarnings();
   const storage = createFakeStorage({
     'records/2027-01': encodeValue([{ minutes: -1 }, JANUARY_RECORD]),
   });
@@ -73,6 +75,21 @@ it('keeps the valid items beside an invalid item', async () => {
 
   expect(listAllItems(initialData.records)).toEqual([JANUARY_RECORD]);
   expect(corruptedKeys).toEqual(['records/2027-01']);
+});
+
+it('resets only the setting that is invalid', async () => {
+  captureWarnings();
+  const storage = createFakeStorage({
+    settings: encodeValue({ entitlement: 'plusLifetime', pomoFocus: -5, pomoBreak: 10 }),
+  });
+
+  const { initialData } = await openRepository(storage);
+
+  expect(initialData.settings).toMatchObject({
+    entitlement: 'plusLifetime',
+    pomoFocus: 25,
+    pomoBreak: 10,
+  });
 });
 
 it('quarantines corrupted text with the first write that succeeds', async () => {
@@ -104,7 +121,6 @@ describe('replaceData', () => {
   });
 
   it('leaves those keys empty if their removal fails', async () => {
-    captureWarnings();
     const { storage, replaceData } = await openWithQuarantinedText();
     storage.removeMany = () => Promise.reject(new Error('removeMany rejected'));
 

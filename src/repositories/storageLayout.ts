@@ -1,20 +1,11 @@
 // Maps AppData to storage keys: one key per field, and `<field>/<YYYY-MM>` for monthly lists.
-import { z } from 'zod';
 import { EMPTY_APP_DATA, type AppData } from '../domain/appData';
-import { bookSchema } from '../domain/books/book';
-import type { MonthlyLists } from '../domain/collections/monthlyLists';
-import { goalSchema } from '../domain/goals/goal';
-import { planSchema, planSeriesSchema } from '../domain/plans/plan';
-import { studyRecordSchema } from '../domain/records/studyRecord';
-import { testResultSchema, testSchema } from '../domain/scores/score';
-import { settingsSchema } from '../domain/settings/settings';
-import { subjectSchema } from '../domain/subjects/subject';
-import { timerSessionSchema } from '../domain/timer/timerSession';
-import { decodeList, decodeValue, type DecodeResult } from './storedValue';
+import { groupBy } from '../domain/collections/aggregate';
+import { SCHEMA_VERSION, upgradeSnapshot } from '../domain/migrations/migrations';
+import { decodeValue } from './storedValue';
 
 const RECORDS_PREFIX = 'records/';
 const PLANS_PREFIX = 'plans/';
-export const QUARANTINE_PREFIX = 'quarantine/';
 
 export function toValuesByKey({
   records,
@@ -28,49 +19,50 @@ export function toValuesByKey({
   ]);
 }
 
-export function decodeAppData(textByKey: Record<string, string | null>) {
-  const corruptedTextByKey = new Map<string, string>();
+const SINGLE_KEYS = new Set(toValuesByKey(EMPTY_APP_DATA).keys());
 
-  function readKey<T>(key: string, defaultValue: T, decode: (text: string) => DecodeResult<T>): T {
-    const text = textByKey[key];
-    if (typeof text !== 'string') {
-      return defaultValue;
-    }
-    const { value, isCorrupted } = decode(text);
-    if (isCorrupted) {
-      corruptedTextByKey.set(key, text);
-    }
-    return value;
-  }
+function isDataKey(key: string): boolean {
+  return SINGLE_KEYS.has(key) || key.startsWith(RECORDS_PREFIX) || key.startsWith(PLANS_PREFIX);
+}
 
-  function readValue<T>(key: string, schema: z.ZodType<T>, defaultValue: T): T {
-    return readKey(key, defaultValue, text => decodeValue(text, schema, defaultValue));
-  }
-
-  function readList<T>(key: string, itemSchema: z.ZodType<T>): readonly T[] {
-    return readKey(key, [], text => decodeList(text, itemSchema));
-  }
-
-  function readMonthlyLists<T>(prefix: string, itemSchema: z.ZodType<T>): MonthlyLists<T> {
-    const keys = Object.keys(textByKey).filter(key => key.startsWith(prefix));
-    // Monthly lists hold most items, and a compiled schema validates them several times faster.
-    const compiledSchema = z.compile(itemSchema);
-    return Object.fromEntries(
-      keys.map(key => [key.slice(prefix.length), readList(key, compiledSchema)]),
+/** The inverse of `toValuesByKey`. The values of `entries` must be valid. */
+function toAppData(entries: [string, unknown][]): AppData {
+  const getMonthlyLists = (prefix: string) =>
+    Object.fromEntries(
+      entries
+        .filter(([key]) => key.startsWith(prefix))
+        .map(([key, list]) => [key.slice(prefix.length), list]),
     );
-  }
-
-  const data: AppData = {
-    subjects: readList('subjects', subjectSchema),
-    records: readMonthlyLists(RECORDS_PREFIX, studyRecordSchema),
-    plans: readMonthlyLists(PLANS_PREFIX, planSchema),
-    planSeries: readList('planSeries', planSeriesSchema),
-    books: readList('books', bookSchema),
-    goals: readList('goals', goalSchema),
-    tests: readList('tests', testSchema),
-    testResults: readList('testResults', testResultSchema),
-    settings: readValue('settings', settingsSchema, EMPTY_APP_DATA.settings),
-    timerSession: readValue('timerSession', timerSessionSchema.nullable(), null),
+  return {
+    ...EMPTY_APP_DATA,
+    ...Object.fromEntries(entries.filter(([key]) => SINGLE_KEYS.has(key))),
+    records: getMonthlyLists(RECORDS_PREFIX) as AppData['records'],
+    plans: getMonthlyLists(PLANS_PREFIX) as AppData['plans'],
   };
-  return { data, corruptedTextByKey };
+}
+
+/**
+ * Returns the valid data in the current version. `outdatedKeys` hold an earlier version.
+ * @throws If any value, of a known key or not, has a newer version, or if a migration fails.
+ */
+export function decodeAppData(textByKey: ReadonlyMap<string, string>) {
+  const storedValues = Array.from(textByKey, ([key, text]) => ({
+    key,
+    ...decodeValue(text),
+  })).filter(({ key }) => isDataKey(key));
+  const results = Array.from(
+    groupBy(storedValues, value => value.schemaVersion),
+    ([schemaVersion, values]) =>
+      upgradeSnapshot(
+        Object.fromEntries(values.map(({ key, data }) => [key, data])),
+        schemaVersion,
+      ),
+  );
+  return {
+    data: toAppData(results.flatMap(({ snapshot }) => Object.entries(snapshot))),
+    issues: results.flatMap(({ issues }) => issues),
+    outdatedKeys: storedValues
+      .filter(value => value.schemaVersion < SCHEMA_VERSION)
+      .map(({ key }) => key),
+  };
 }

@@ -37,6 +37,15 @@ it('deletes nothing at launch if the books key was corrupted', async () => {
   expect(await listFiles()).toEqual(['used.jpg', 'orphan.jpg']);
 });
 
+it('deletes nothing at the launch after the books key was quarantined', async () => {
+  captureWarnings();
+  const { storage } = await launchCleanup(createFakeStorage({ books: '{' }));
+
+  const { listFiles } = await launchCleanup(storage);
+
+  expect(await listFiles()).toEqual(['used.jpg', 'orphan.jpg']);
+});
+
 it('keeps a file that was written after launch and is not yet referenced', async () => {
   const { store, coverStorage, listFiles } = await launchCleanup();
 

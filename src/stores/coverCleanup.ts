@@ -1,6 +1,7 @@
 import { listCoverFileNames } from '../domain/books/book';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
+import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
 
 /**
@@ -24,10 +25,10 @@ export function startCoverCleanup(store: AppStore, { coverStorage }: Services): 
     }
   }
 
-  const logFailure = (error: unknown) => console.warn('Cover cleanup failed', error);
+  const logFailure = (error: unknown) => logWarning('Cover cleanup failed', error);
 
-  // A book that failed to load may reference any of the files.
-  if (!persistence.corruptedKeys.includes('books')) {
+  // A quarantined book may reference any of the files.
+  if (!persistence.hasQuarantinedText('books')) {
     coverStorage.listCoverFileNames().then(deleteUnreferencedCovers).catch(logFailure);
   }
   return store.subscribe((state, previous) => {

@@ -73,7 +73,7 @@ it('gives the same study data after back up, delete all and restore', async () =
       const covers = { 'cover.jpg': cover };
       const { store, services, restoreText } = await openStore(data, covers);
 
-      await shareBackup(store, services, { date: TODAY, lostSubjectName: 'Unknown subject' });
+      await shareBackup(store, services, { date: TODAY, missingSubjectName: 'Unknown subject' });
       const [{ text }] = services.fileExchange.temporaryFiles;
       await deleteAllData(store, services);
       await restoreText(text);

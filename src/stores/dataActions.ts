@@ -13,11 +13,13 @@ import {
   toRestoredData,
 } from '../domain/backup/replacement';
 import { listCoverFileNames } from '../domain/books/book';
+import { formatIssues } from '../domain/migrations/validation';
 import { listPendingAlerts } from '../domain/reminders/pendingAlerts';
 import type { Services } from '../services';
 import type { CoverStorage } from '../services/CoverStorage';
 import type { PickedFile, ShareOutcome } from '../services/FileExchange';
 import type { Notifier } from '../services/Notifier';
+import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
 
 /** Omits each of `fileNames` that does not exist. */
@@ -38,7 +40,7 @@ async function deleteCovers(coverStorage: CoverStorage, fileNames: readonly stri
 
 /** The next launch deletes unreferenced covers and cancels obsolete notifications. */
 function logCleanupFailure(error: unknown): void {
-  console.warn('Cleanup after replaceData failed', error);
+  logWarning('Cleanup after replaceData failed', error);
 }
 
 /** Shares nothing, and resolves to `tooLarge`, if `readBackup` would refuse the file. */
@@ -58,9 +60,14 @@ export async function shareBackup(
 }
 
 export async function readBackup(file: PickedFile): Promise<BackupFileResult> {
-  return file.sizeBytes > MAX_BACKUP_BYTES
-    ? { error: 'tooLarge' }
-    : parseBackupFile(await file.readText());
+  if (file.sizeBytes > MAX_BACKUP_BYTES) {
+    return { error: 'tooLarge' };
+  }
+  const result = parseBackupFile(await file.readText());
+  if (result.error && result.issues) {
+    logWarning('The backup is invalid', formatIssues(result.issues));
+  }
+  return result;
 }
 
 /** Replaces all data by `backup`. If it rejects, the data is unchanged. */
@@ -86,7 +93,7 @@ export async function restoreBackup(
   }
   // A new phone has not granted the permission that the restored reminders need.
   if (listPendingAlerts(store.getState(), Date.now()).length > 0) {
-    notifier.requestPermission().catch(error => console.warn('requestPermission failed', error));
+    notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
+import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
 import { getLastCheck, saveEntitlement } from './entitlementActions';
 import { combineSubscriptions } from './subscriptions';
@@ -21,7 +22,7 @@ export function startEntitlementSync(
         saveEntitlement(store, entitlement);
       }
     } catch (error) {
-      console.warn('getCurrentEntitlement failed', error);
+      logWarning('getCurrentEntitlement failed', error);
     }
   }
 

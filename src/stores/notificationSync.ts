@@ -2,6 +2,7 @@ import type { AppData } from '../domain/appData';
 import { listPendingAlerts } from '../domain/reminders/pendingAlerts';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
+import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
 import { toNotificationRequest, type NotificationRequest } from './notificationContent';
 import { createSerialQueue } from './serialQueue';
@@ -51,7 +52,7 @@ export function startNotificationSync(
       await notifier.scheduleNotification(request.notification, request.options);
       scheduledById.set(id, request);
     } catch (error) {
-      console.warn(`scheduleNotification failed for id ${id}`, error);
+      logWarning(`scheduleNotification failed for id ${id}`, error);
     }
   }
 
@@ -82,7 +83,7 @@ export function startNotificationSync(
 
   function enqueueReconciliation(scope: 'changed' | 'all') {
     enqueueTask(() => reconcileNotifications(scope)).catch(error =>
-      console.warn('reconcileNotifications failed', error),
+      logWarning('reconcileNotifications failed', error),
     );
   }
 

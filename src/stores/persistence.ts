@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppData } from '../domain/appData';
 import type { AppDataRepository } from '../repositories/appDataRepository';
+import { logWarning } from '../services/logger';
 import { createSerialQueue } from './serialQueue';
 
-export interface Persistence {
+export interface Persistence extends Pick<
+  AppDataRepository,
+  'corruptedKeys' | 'hasQuarantinedText'
+> {
   status: StoreApi<{ hasSaveFailed: boolean }>;
-  /** Keys whose stored text was invalid at launch. */
-  corruptedKeys: readonly string[];
   /** Writes all unsaved changes. Never rejects: a failure sets `hasSaveFailed`. */
   saveChanges(): Promise<void>;
   /**
@@ -32,7 +34,7 @@ export function startPersistence(
       await enqueueWrite(() => repository.saveData(store.getState()));
       status.setState({ hasSaveFailed: false });
     } catch (error) {
-      console.warn('saveData failed', error);
+      logWarning('saveData failed', error);
       status.setState({ hasSaveFailed: true });
     }
   }
@@ -51,5 +53,6 @@ export function startPersistence(
   // Quarantines corrupted values now, so that the next launch does not report them again.
   saveChanges();
 
-  return { status, corruptedKeys: repository.corruptedKeys, saveChanges, replaceData };
+  const { corruptedKeys, hasQuarantinedText } = repository;
+  return { status, corruptedKeys, hasQuarantinedText, saveChanges, replaceData };
 }

@@ -2,6 +2,7 @@ import { listTimerAlerts, type PendingAlert } from '../domain/reminders/pendingA
 import { isPomodoroFinished } from '../domain/timer/timerResult';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
+import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
 import { toNotificationRequest } from './notificationContent';
 import { combineSubscriptions } from './subscriptions';
@@ -37,7 +38,7 @@ export function startTimerSync(
     // Negative if the clock was set backwards; `syncTimer` then waits for the same alert again.
     const delayMs = nowMs - alert.fireAtMs;
     if (delayMs >= 0 && delayMs <= MAX_ALERT_DELAY_MS && lifecycle.isInForeground()) {
-      signalPhaseChange(alert).catch(error => console.warn('signalPhaseChange failed', error));
+      signalPhaseChange(alert).catch(error => logWarning('signalPhaseChange failed', error));
     }
     syncTimer(nowMs);
   }

@@ -31,7 +31,9 @@ describe("Log progress from Home's quota row", () => {
     const app = await openLogProgress({ [TODAY]: 4 });
     await pressButton('Save');
 
-    expect(await readRecords(app)).toMatchObject([{ unitsDone: 10, minutes: 30 }]);
+    expect(await readRecords(app)).toMatchObject([
+      { progressEntries: [{ kind: 'amount', unitCount: 10 }], minutes: 30 },
+    ]);
   });
 
   it('creates a second record for a new session', async () => {
@@ -41,9 +43,9 @@ describe("Log progress from Home's quota row", () => {
     await pressButton('Save');
 
     expect(await readRecords(app)).toMatchObject([
-      { unitsDone: 4, minutes: 30 },
+      { progressEntries: [{ kind: 'amount', unitCount: 4 }], minutes: 30 },
       {
-        unitsDone: 6,
+        progressEntries: [{ kind: 'amount', unitCount: 6 }],
         minutes: 15,
         subjectId: 'math',
         bookId: 'calculus',
@@ -102,7 +104,7 @@ describe("Record Editor's book section", () => {
   it('saves a book without an amount', async () => {
     const app = await saveBookRecord('');
 
-    expect(await readRecords(app)).toMatchObject([{ bookId: 'calculus', unitsDone: null }]);
+    expect(await readRecords(app)).toMatchObject([{ bookId: 'calculus', progressEntries: [] }]);
   });
 
   it('rejects a fractional amount', async () => {
@@ -121,7 +123,7 @@ it("records a timer started from Book Detail against the book's pass", async () 
   await pressButton('Save');
 
   expect(await readRecords(app)).toMatchObject([
-    { minutes: 20, bookPassId: 'calculus-1', unitsDone: 8 },
+    { minutes: 20, bookPassId: 'calculus-1', progressEntries: [{ kind: 'amount', unitCount: 8 }] },
   ]);
 });
 

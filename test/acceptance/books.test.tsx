@@ -123,7 +123,9 @@ describe('"up to page" at page 40', () => {
   it('logs 15 for page 55', async () => {
     const app = await logUpToPage('55');
 
-    expect((await app.readStoredData()).records).toMatchObject([{ unitsDone: 15 }]);
+    expect((await app.readStoredData()).records).toMatchObject([
+      { progressEntries: [{ kind: 'amount', unitCount: 15 }] },
+    ]);
   });
 
   it('shows a message for page 35', async () => {

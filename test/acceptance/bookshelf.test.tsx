@@ -105,7 +105,7 @@ describe('deleting a book', () => {
 
     expect(await app.readStoredData()).toMatchObject({
       books: [],
-      records: [{ minutes: 30, bookId: null, bookPassId: null, unitsDone: null }],
+      records: [{ minutes: 30, bookId: null, bookPassId: null, progressEntries: [] }],
     });
   });
 

@@ -47,7 +47,7 @@ describe('choosing a file', () => {
     ['an empty file', '', /is damaged or isn't a backup/],
     ['a CSV file', '\ufeffDate,Subject\r\n2027-01-08,Math', /is damaged or isn't a backup/],
     ["another app's JSON", '{"version":1,"habits":[]}', /isn't from Kotsulog/],
-    ['a newer backup', buildEditedBackupText({ schemaVersion: 2 }), /needs a newer version/],
+    ['a newer backup', buildEditedBackupText({ schemaVersion: 99 }), /needs a newer version/],
   ])(
     'refuses %s with its own message and no write',
     async (_description, text, expectedMessage) => {

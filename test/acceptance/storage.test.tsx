@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildStudyRecord, MATH } from '../builders';
 import { captureWarnings } from '../captureWarnings';
 import { createFakeServices } from '../fakes';
-import { pressButton, selectOption } from '../interactions';
+import { advanceClock, pressButton, selectOption } from '../interactions';
 import { renderApp } from '../renderApp';
 
 const data = { subjects: [MATH], records: [buildStudyRecord({ minutes: 30 })] };
@@ -43,11 +43,15 @@ describe('a failed write', () => {
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
   });
 
-  it('stores both records when Retry succeeds after a second save', async () => {
+  it.each([
+    ['on Retry', () => pressButton('Retry')],
+    ['after five seconds', () => advanceClock(5000)],
+    ['on backgrounding', app => act(async () => app.services.lifecycle.enterBackground())],
+  ])('stores both records %s once storage has recovered', async (_trigger, triggerRetry) => {
     const app = await saveWithFailingWrites();
     await saveNewRecord(30);
     app.services.storage.shouldFailWrites = false;
-    await pressButton('Retry');
+    await triggerRetry(app);
     await app.restartApp();
 
     expect(screen.getByLabelText('Studied today: 1h 15m')).toBeOnTheScreen();
@@ -56,6 +60,7 @@ describe('a failed write', () => {
 
 describe('a corrupted key', () => {
   async function launchWithCorruptedKey(key) {
+    captureWarnings();
     const app = await renderApp({ data });
     app.services.storage.values.set(key, '{"schemaVersion":1,"da');
     await app.restartApp();
@@ -108,7 +113,7 @@ describe('a failed read', () => {
 it('asks for an update and writes nothing when schemaVersion is newer', async () => {
   captureWarnings();
   const services = createFakeServices();
-  services.storage.values.set('subjects', '{"schemaVersion":2,"data":[]}');
+  services.storage.values.set('subjects', '{"schemaVersion":99,"data":[]}');
   await renderApp({ services });
 
   expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { calculateBookProgress } from '../../src/domain/books/bookProgress';
+import { toAmountEntries } from '../../src/domain/books/progressEntry';
 import { groupByMonth } from '../../src/domain/collections/monthlyLists';
 import { buildStudyRecord, MATH, YESTERDAY } from '.';
 
@@ -16,10 +17,13 @@ export function buildQuotaRule(overrides = {}) {
 export function buildBookPass({ quotaStart = YESTERDAY, ...overrides } = {}) {
   return {
     id: 'calculus-1',
+    startDate: quotaStart,
+    firstUnit: 1,
     totalUnits: 300,
     initialUnits: 0,
     quotaStart,
     finishByDate: null,
+    earlyFinishDate: null,
     quotaRules: [buildQuotaRule({ effectiveDate: quotaStart })],
     ...overrides,
   };
@@ -39,14 +43,19 @@ export function buildBook({ id = 'calculus', pass = {}, ...overrides } = {}) {
 }
 
 /** By default, a record of the first pass of `buildBook({ id: bookId })`. */
-export function buildBookRecord({ bookId = 'calculus', ...overrides } = {}) {
-  return buildStudyRecord({ bookId, bookPassId: `${bookId}-1`, unitsDone: 10, ...overrides });
+export function buildBookRecord({ bookId = 'calculus', unitCount = 10, ...overrides } = {}) {
+  return buildStudyRecord({
+    bookId,
+    bookPassId: `${bookId}-1`,
+    progressEntries: toAmountEntries(unitCount),
+    ...overrides,
+  });
 }
 
 /** Returns one record of the default book for each entry of `unitsByDate`. */
 export function buildBookRecords(unitsByDate) {
-  return Object.entries(unitsByDate).map(([date, unitsDone]) =>
-    buildBookRecord({ date, unitsDone }),
+  return Object.entries(unitsByDate).map(([date, unitCount]) =>
+    buildBookRecord({ date, unitCount }),
   );
 }
 

@@ -22,7 +22,7 @@ export const COMPLETE_DATA = {
 
 /** Returns the file that the app writes for `buildAppData(data)`. */
 export function buildBackupText(data = COMPLETE_DATA, covers = COVERS) {
-  const options = { date: BACKUP_DATE, lostSubjectName: 'Unknown subject' };
+  const options = { date: BACKUP_DATE, missingSubjectName: 'Unknown subject' };
   return formatBackupFile(buildAppData(data), covers, options);
 }
 

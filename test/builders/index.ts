@@ -22,7 +22,7 @@ export function buildStudyRecord(overrides = {}) {
     minutes: 30,
     bookId: null,
     bookPassId: null,
-    unitsDone: null,
+    progressEntries: [],
     note: '',
     planId: null,
     source: 'manual',

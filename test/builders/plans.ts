@@ -4,6 +4,7 @@ import { MATH, TODAY } from '.';
 
 const PLAN_TEMPLATE = {
   subjectId: MATH.id,
+  bookId: null,
   startTime: null,
   plannedMinutes: 60,
   reminderOffsetMin: null,
@@ -17,6 +18,7 @@ export function buildPlan(overrides = {}) {
     date: TODAY,
     seriesId: null,
     done: false,
+    remainderPlanId: null,
     ...overrides,
   };
 }

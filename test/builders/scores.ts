@@ -9,6 +9,10 @@ export function buildTest(overrides = {}) {
     type: 'mock',
     date: TODAY,
     examYear: null,
+    passMark: null,
+    deviation: null,
+    rank: null,
+    note: '',
     ...overrides,
   };
 }
@@ -21,7 +25,9 @@ export function buildTestResult(overrides = {}) {
     score: 130,
     maxScore: 200,
     targetScore: null,
+    classAverage: null,
     deviation: null,
+    targetDeviation: null,
     rank: null,
     ...overrides,
   };

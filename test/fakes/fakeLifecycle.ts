@@ -1,19 +1,20 @@
-export function createFakeLifecycle() {
-  const listeners = new Set<() => void>();
-  let isInForeground = true;
+import { createEmitter } from '../../src/services/emitter';
 
+export function createFakeLifecycle() {
+  const resumeEvents = createEmitter();
+  const backgroundEvents = createEmitter();
+  let isInForeground = true;
   return {
     isInForeground: () => isInForeground,
-    subscribeToResume(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToResume: resumeEvents.addListener,
+    subscribeToBackground: backgroundEvents.addListener,
     enterBackground() {
       isInForeground = false;
+      backgroundEvents.emitEvent();
     },
     enterForeground() {
       isInForeground = true;
-      [...listeners].forEach(listener => listener());
+      resumeEvents.emitEvent();
     },
   };
 }

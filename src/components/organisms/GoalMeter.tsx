@@ -27,7 +27,7 @@ export function GoalMeter({ goal, progress, getSubject }: GoalMeterProps) {
         label={subject ? `${subject.name} · ${periodName}` : periodName}
         color={subject?.color}
         value={formatDuration(progress.doneMinutes)}
-        detail={t('goals.ofTarget', { duration: formatDuration(goal.targetMinutes) })}
+        detail={t('goals.ofTarget', { duration: formatDuration(progress.targetMinutes) })}
         progress={progress.ratio}
       />
       {progress.remainingMinutes === 0 ? (

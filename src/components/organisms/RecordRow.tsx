@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Book } from '../../domain/books/book';
+import { sumAmounts } from '../../domain/books/progressEntry';
 import { getTime } from '../../domain/dates/localTime';
 import type { StudyRecord } from '../../domain/records/studyRecord';
 import type { Subject } from '../../domain/subjects/subject';
@@ -23,7 +24,10 @@ export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
   const { formatDuration, formatLabel } = useFormatters();
   const { formatUnits } = useBookFormatters();
   const duration = formatDuration(record.minutes);
-  const units = book && record.unitsDone ? formatUnits(record.unitsDone, book.unitLabel) : null;
+  const units =
+    book && sumAmounts(record.progressEntries)
+      ? formatUnits(sumAmounts(record.progressEntries), book.unitLabel)
+      : null;
   const details = [record.startAt && getTime(record.startAt), book?.title, units];
   const label = formatLabel([subject.name, duration, ...details, record.note]);
 

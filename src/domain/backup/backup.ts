@@ -29,6 +29,7 @@ const entityListsSchema = z.object({
 const backupSettingsSchema = settingsSchema.omit({
   entitlement: true,
   lastEntitlementCheck: true,
+  pendingPurchase: true,
   lastBackupDate: true,
 });
 

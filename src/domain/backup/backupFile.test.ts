@@ -39,23 +39,23 @@ describe('parseBackupFile', () => {
     expect(parseBackupFile(`\ufeff${text}\r\n`).backup.lists).toEqual(COMPLETE_DATA);
   });
 
-  it('reports a file truncated at any length as damaged', () => {
+  it('reports a file truncated at any length as corrupted', () => {
     const text = buildBackupText();
 
     const errors = Array.from(text, (_, length) => parseBackupFile(text.slice(0, length)).error);
 
-    expect(new Set(errors)).toEqual(new Set(['damaged']));
+    expect(new Set(errors)).toEqual(new Set(['corrupted']));
   });
 
-  it.each(['{"schemaVersion":2,"habits":[]}', '{"format":"other"}', '[]', 'null'])(
+  it.each(['{"schemaVersion":99,"habits":[]}', '{"format":"other"}', '[]', 'null'])(
     'reports %s as the JSON of another app',
     text => {
-      expect(parseBackupFile(text)).toEqual({ error: 'otherApp' });
+      expect(parseBackupFile(text)).toEqual({ error: 'unknownFormat' });
     },
   );
 
   it('reports a newer schemaVersion whatever the shape of its content', () => {
-    const text = '{"format":"kotsulog-backup","schemaVersion":2,"archive":[]}';
+    const text = '{"format":"kotsulog-backup","schemaVersion":99,"archive":[]}';
 
     expect(parseBackupFile(text)).toEqual({ error: 'newerVersion' });
   });
@@ -67,8 +67,8 @@ describe('parseBackupFile', () => {
     ['an invalid record', { lists: { records: [buildStudyRecord({ minutes: 0 })] } }],
     ['an invalid setting', { settings: { dayStartHour: 12 } }],
     ['a cover that is not base64', { covers: { 'calculus.jpg': '%%%%' } }],
-  ])('reports a backup with %s as damaged', (_description, edits) => {
-    expect(parseBackupFile(buildEditedBackupText(edits))).toEqual({ error: 'damaged' });
+  ])('reports a backup with %s as corrupted', (_description, edits) => {
+    expect(parseBackupFile(buildEditedBackupText(edits))).toMatchObject({ error: 'corrupted' });
   });
 
   it.each(['../cover.jpg', '/cover.jpg', 'sub/cover.jpg', '..\\cover.jpg', '%2e%2e%2fa.jpg', '..'])(
@@ -79,7 +79,7 @@ describe('parseBackupFile', () => {
         covers: { [coverFileName]: 'AAAA' },
       });
 
-      expect(parseBackupFile(text)).toEqual({ error: 'damaged' });
+      expect(parseBackupFile(text)).toMatchObject({ error: 'corrupted' });
     },
   );
 });

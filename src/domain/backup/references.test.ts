@@ -35,7 +35,7 @@ describe.each([
   ['an id occurs twice', { subjects: [MATH, MATH] }],
 ])('when %s', (_description, lists) => {
   it('the reader rejects the file', () => {
-    expect(parseBackupFile(buildEditedBackupText({ lists }))).toEqual({ error: 'damaged' });
+    expect(parseBackupFile(buildEditedBackupText({ lists }))).toMatchObject({ error: 'corrupted' });
   });
 
   it('the writer produces a file that the reader accepts', () => {

@@ -2,6 +2,7 @@
 // written, and the reader accepts only a backup that needs no repair.
 import { NO_BOOK, type Book } from '../books/book';
 import { findById, indexById, type Entity } from '../collections/entity';
+import type { PlanTemplate } from '../plans/plan';
 import { listVersions } from '../plans/planSeries';
 import type { StudyRecord } from '../records/studyRecord';
 import { createSubject } from '../subjects/subject';
@@ -11,7 +12,7 @@ function removeDuplicateIds<T extends Entity>(list: readonly T[]): T[] {
   return [...indexById(list).values()];
 }
 
-function listLostSubjectIds(lists: EntityLists): string[] {
+function listMissingSubjectIds(lists: EntityLists): string[] {
   const { subjects, records, plans, planSeries, books, goals, testResults } = lists;
   const subjectsById = indexById(subjects);
   const referencedIds = [
@@ -40,6 +41,10 @@ function removeInvalidReferences({ lists, covers }: Backup): EntityLists {
   const seriesById = indexById(lists.planSeries);
   const testsById = indexById(lists.tests);
 
+  const hasValidBook = ({ bookId }: PlanTemplate) => bookId === null || booksById.has(bookId);
+  const removeMissingBook = <T extends PlanTemplate>(template: T) =>
+    hasValidBook(template) ? template : { ...template, bookId: null };
+
   return {
     subjects: removeDuplicateIds(lists.subjects),
     records: removeDuplicateIds(lists.records)
@@ -51,10 +56,21 @@ function removeInvalidReferences({ lists, covers }: Backup): EntityLists {
           ? record
           : { ...record, planId: null },
       ),
-    plans: removeDuplicateIds(lists.plans).map(plan =>
-      plan.seriesId === null || seriesById.has(plan.seriesId) ? plan : { ...plan, seriesId: null },
+    plans: removeDuplicateIds(lists.plans)
+      .map(removeMissingBook)
+      .map(plan =>
+        plan.seriesId === null || seriesById.has(plan.seriesId)
+          ? plan
+          : { ...plan, seriesId: null },
+      ),
+    planSeries: removeDuplicateIds(lists.planSeries).map(series =>
+      listVersions(series).every(hasValidBook)
+        ? series
+        : {
+            ...removeMissingBook(series),
+            earlierVersions: series.earlierVersions.map(removeMissingBook),
+          },
     ),
-    planSeries: removeDuplicateIds(lists.planSeries),
     books: removeDuplicateIds(lists.books).map(book =>
       book.coverFileName === null || book.coverFileName in covers
         ? book
@@ -69,12 +85,12 @@ function removeInvalidReferences({ lists, covers }: Backup): EntityLists {
   };
 }
 
-/** Each lost subject becomes an archived subject named `<lostSubjectName> <number>`. */
-export function repairReferences(backup: Backup, lostSubjectName: string): Backup {
+/** Each lost subject becomes an archived subject named `<missingSubjectName> <number>`. */
+export function repairReferences(backup: Backup, missingSubjectName: string): Backup {
   const lists = removeInvalidReferences(backup);
   const subjects = [...lists.subjects];
-  listLostSubjectIds(lists).forEach((id, index) => {
-    const subject = createSubject(subjects, `${lostSubjectName} ${index + 1}`);
+  listMissingSubjectIds(lists).forEach((id, index) => {
+    const subject = createSubject(subjects, `${missingSubjectName} ${index + 1}`);
     subjects.push({ ...subject, id, archived: true });
   });
   return { ...backup, lists: { ...lists, subjects } };
@@ -85,5 +101,5 @@ export function hasValidReferences(backup: Backup): boolean {
   const validLists = removeInvalidReferences(backup);
   const isUnchanged = (name: keyof EntityLists) =>
     backup.lists[name].every((entity, index) => entity === validLists[name][index]);
-  return ENTITY_LIST_NAMES.every(isUnchanged) && listLostSubjectIds(backup.lists).length === 0;
+  return ENTITY_LIST_NAMES.every(isUnchanged) && listMissingSubjectIds(backup.lists).length === 0;
 }

@@ -32,10 +32,10 @@ export function toRestoredData({ date, settings, lists }: Backup): AppData {
 }
 
 export function keepEntitlement(replacement: AppData, current: AppData): AppData {
-  const { entitlement, lastEntitlementCheck } = current.settings;
+  const { entitlement, lastEntitlementCheck, pendingPurchase } = current.settings;
   return {
     ...replacement,
-    settings: { ...replacement.settings, entitlement, lastEntitlementCheck },
+    settings: { ...replacement.settings, entitlement, lastEntitlementCheck, pendingPurchase },
   };
 }
 

@@ -4,7 +4,7 @@ import { localDateSchema, weekdaySchema } from '../dates/localDate';
 
 export const MAX_BOOK_TITLE_LENGTH = 100;
 export const MAX_BOOK_UNITS = 99_999;
-export const UNIT_LABELS = ['pages', 'problems', 'chapters'] as const;
+export const UNIT_LABELS = ['pages', 'problems', 'chapters', 'words', 'lessons'] as const;
 
 export const unitCountSchema = z.int().min(1).max(MAX_BOOK_UNITS);
 
@@ -21,11 +21,17 @@ export const quotaRuleSchema = z.object({
 
 export const bookPassSchema = z.object({
   id: idSchema,
+  /** A new record goes to the latest pass that has started by its date. */
+  startDate: localDateSchema,
+  /** The pass covers `totalUnits` consecutive unit numbers from this one. */
+  firstUnit: unitCountSchema,
   totalUnits: unitCountSchema,
   /** Units done before the book was added. They count toward progress and toward no day. */
   initialUnits: z.int().min(0).max(MAX_BOOK_UNITS),
   quotaStart: localDateSchema,
   finishByDate: localDateSchema.nullable(),
+  /** The date on which the student marked the pass as finished with units left. */
+  earlyFinishDate: localDateSchema.nullable(),
   /** Oldest first; none is effective before `quotaStart`. */
   quotaRules: z.array(quotaRuleSchema),
 });
@@ -46,7 +52,7 @@ export type Book = z.infer<typeof bookSchema>;
 export type UnitLabel = Book['unitLabel'];
 
 /** The book fields of a record that has no book. */
-export const NO_BOOK = { bookId: null, bookPassId: null, unitsDone: null };
+export const NO_BOOK = { bookId: null, bookPassId: null, progressEntries: [] };
 
 export function getCurrentPass({ passes }: Book): BookPass {
   return passes[passes.length - 1] ?? passes[0];

@@ -74,10 +74,13 @@ export type BookFormValues = z.output<ReturnType<typeof createBookFormSchema>>;
 function createPass(totalUnits: number, quotaStart: LocalDate): BookPass {
   return {
     id: createId(),
+    startDate: quotaStart,
+    firstUnit: 1,
     totalUnits,
     initialUnits: 0,
     quotaStart,
     finishByDate: null,
+    earlyFinishDate: null,
     quotaRules: [],
   };
 }

@@ -31,8 +31,8 @@ describe('a book with two passes', () => {
     buildBookPass({ quotaStart: '2027-01-01' }),
     buildBookPass({ id: 'calculus-2', quotaStart: TODAY }),
   ];
-  const listPasses = unitsDone =>
-    listPassProgress([buildBook({ passes })], groupByMonth([buildBookRecord({ unitsDone })]));
+  const listPasses = unitCount =>
+    listPassProgress([buildBook({ passes })], groupByMonth([buildBookRecord({ unitCount })]));
 
   it("does not count the first pass's excess units toward the second", () => {
     expect(listPasses(350)).toMatchObject([{ unitsDone: 300 }, { unitsDone: 0 }]);
@@ -49,7 +49,7 @@ describe('listSelectableBooks', () => {
     buildBook({ id: 'finished' }),
     buildBook({ id: 'english', subjectId: ENGLISH.id }),
   ];
-  const records = groupByMonth([buildBookRecord({ bookId: 'finished', unitsDone: 300 })]);
+  const records = groupByMonth([buildBookRecord({ bookId: 'finished', unitCount: 300 })]);
 
   it("returns the subject's unfinished books", () => {
     expect(listSelectableBooks(books, records, MATH.id)).toMatchObject([{ id: 'open' }]);
@@ -69,7 +69,7 @@ describe('for any records', () => {
     fc
       .record({
         date: fc.nat(90).map(age => addDays(TODAY, -age)),
-        unitsDone: fc.option(fc.nat(80)),
+        unitCount: fc.option(fc.nat(80)),
       })
       .map(buildBookRecord),
   );

@@ -5,6 +5,7 @@ import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
 import { getMonth, type LocalDate, type LocalMonth } from '../dates/localDate';
 import { sortRecordsByStart, sumRecordMinutes, type StudyRecord } from '../records/studyRecord';
+import { sumAmounts } from './progressEntry';
 
 export interface BookTotals {
   units: number;
@@ -27,7 +28,7 @@ export interface PassMonth extends BookTotals {
 
 function calculateTotals(records: readonly StudyRecord[]): BookTotals {
   return {
-    units: sumBy(records, record => record.unitsDone ?? 0),
+    units: sumBy(records, record => sumAmounts(record.progressEntries)),
     minutes: sumRecordMinutes(records),
   };
 }

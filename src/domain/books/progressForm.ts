@@ -12,6 +12,7 @@ import {
 } from './amountInput';
 import type { BookProgress } from './bookProgress';
 import { findPassDay } from './passMonths';
+import { sumAmounts, toAmountEntries } from './progressEntry';
 import { countMissingUnits, findQuotaDay } from './quotaDays';
 
 interface ProgressFormContext {
@@ -83,5 +84,8 @@ export function applyProgressForm(
     minutes: parseNumberInput(values.minutes),
   };
   const addedUnits = parseAmountInput(values.amount, { progress, date }) ?? 0;
-  return { ...record, unitsDone: (record.unitsDone ?? 0) + addedUnits };
+  return {
+    ...record,
+    progressEntries: toAmountEntries(sumAmounts(record.progressEntries) + addedUnits),
+  };
 }

@@ -18,6 +18,11 @@ export function toLocalTime(timestampMs: number): LocalTime {
   return moment(timestampMs).format('HH:mm');
 }
 
+/** Returns the offset of the device's time zone at `timestampMs`, in minutes east of UTC. */
+export function getUtcOffsetMinutes(timestampMs: number): number {
+  return moment(timestampMs).utcOffset();
+}
+
 export function getTime(dateTime: LocalDateTime): LocalTime {
   return dateTime.slice(11, 16);
 }

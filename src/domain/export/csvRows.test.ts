@@ -53,8 +53,8 @@ it('rounds a score percentage to one decimal', () => {
 
 it('gives each pass of a book its own row', () => {
   const records = [
-    buildBookRecord({ date: YESTERDAY, unitsDone: 300 }),
-    buildBookRecord({ bookPassId: 'calculus-2', unitsDone: 30 }),
+    buildBookRecord({ date: YESTERDAY, unitCount: 300 }),
+    buildBookRecord({ bookPassId: 'calculus-2', unitCount: 30 }),
   ];
 
   expect(

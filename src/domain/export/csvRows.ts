@@ -1,6 +1,7 @@
 import type { AppData } from '../appData';
 import type { UnitLabel } from '../books/book';
 import { getPercentDone, listPassProgress } from '../books/bookProgress';
+import { sumAmounts } from '../books/progressEntry';
 import { countIncompleteDays } from '../books/quotaDays';
 import { getLatestRule } from '../books/quotaRules';
 import { groupBy, sumBy } from '../collections/aggregate';
@@ -44,7 +45,7 @@ export function listRecordRows(data: AppData, labels: CsvLabels) {
       minutes: record.minutes,
       book: book?.title ?? null,
       pass: passIndex === -1 ? null : passIndex + 1,
-      amount: record.unitsDone,
+      amount: sumAmounts(record.progressEntries) || null,
       unit: book ? labels.units[book.unitLabel].name : null,
       plan: plansById.get(record.planId)?.title ?? null,
       source: labels.sources[record.source],

@@ -1,33 +1,42 @@
 import { z } from 'zod';
 import { compareStrings } from '../collections/compare';
 import { idSchema } from '../collections/entity';
-import { localDateSchema, type LocalDate } from '../dates/localDate';
+import { getWeekday, localDateSchema, weekdaySchema, type LocalDate } from '../dates/localDate';
 
 export const MAX_GOAL_LABEL_LENGTH = 40;
 export const GOAL_KINDS = ['dailyMinutes', 'weeklyMinutes', 'dated'] as const;
+
+/** Valid from `effectiveDate` until the `effectiveDate` of the next rule. */
+const goalRuleSchema = z.object({
+  effectiveDate: localDateSchema,
+  targetMinutes: z.int().min(1),
+  /** The weekdays on which a daily goal has another target. A target of 0 is a rest day. */
+  weekdayTargets: z.array(z.object({ weekday: weekdaySchema, targetMinutes: z.int().min(0) })),
+  paused: z.boolean(),
+});
 
 const goalBaseSchema = z.object({
   id: idSchema,
   /** Null counts all subjects. */
   subjectId: idSchema.nullable(),
-  label: z.string().max(MAX_GOAL_LABEL_LENGTH),
-  active: z.boolean(),
 });
 
 const minutesGoalSchema = goalBaseSchema.extend({
   kind: z.enum(['dailyMinutes', 'weeklyMinutes']),
-  targetMinutes: z.int().min(1),
-  targetDate: z.null(),
+  /** Oldest first. The goal has no target before the first one. */
+  rules: z.tuple([goalRuleSchema], goalRuleSchema),
 });
 
 const datedGoalSchema = goalBaseSchema.extend({
   kind: z.literal('dated'),
-  targetMinutes: z.null(),
+  label: z.string().max(MAX_GOAL_LABEL_LENGTH),
   targetDate: localDateSchema,
+  active: z.boolean(),
 });
 
 export const goalSchema = z.discriminatedUnion('kind', [minutesGoalSchema, datedGoalSchema]);
 
+export type GoalRule = z.infer<typeof goalRuleSchema>;
 export type Goal = z.infer<typeof goalSchema>;
 export type MinutesGoal = z.infer<typeof minutesGoalSchema>;
 export type DatedGoal = z.infer<typeof datedGoalSchema>;
@@ -43,19 +52,38 @@ export interface GoalGroups {
   pausedGoals: Goal[];
 }
 
-/** Returns the active daily goal of `subjectId`, or the overall one if it is null. */
-export function findDailyGoal(
+export function getLatestGoalRule({ rules }: MinutesGoal): GoalRule {
+  return rules.at(-1) ?? rules[0];
+}
+
+export function isGoalActive(goal: Goal): boolean {
+  return goal.kind === 'dated' ? goal.active : !getLatestGoalRule(goal).paused;
+}
+
+/** Returns the target in effect on `date`; 0 before the first rule, while paused and on a rest day. */
+export function getTargetMinutes(goal: MinutesGoal, date: LocalDate): number {
+  const rule = goal.rules.filter(({ effectiveDate }) => effectiveDate <= date).at(-1);
+  if (!rule || rule.paused) {
+    return 0;
+  }
+  return (rule.weekdayTargets.find(({ weekday }) => weekday === getWeekday(date)) ?? rule)
+    .targetMinutes;
+}
+
+/** Returns the target on `date` of the goal of `kind` for `subjectId` (null: all subjects), or 0. */
+export function findTargetMinutes(
   goals: readonly Goal[],
-  subjectId: string | null,
-): MinutesGoal | undefined {
-  return goals.find(
-    (goal): goal is MinutesGoal =>
-      goal.active && goal.kind === 'dailyMinutes' && goal.subjectId === subjectId,
+  { kind, subjectId }: Pick<MinutesGoal, 'kind' | 'subjectId'>,
+  date: LocalDate,
+): number {
+  const targets = goals.map(goal =>
+    goal.kind === kind && goal.subjectId === subjectId ? getTargetMinutes(goal, date) : 0,
   );
+  return Math.max(0, ...targets);
 }
 
 export function groupGoals(goals: readonly Goal[], today: LocalDate): GoalGroups {
-  const activeGoals = goals.filter(goal => goal.active);
+  const activeGoals = goals.filter(isGoalActive);
   const datedGoals = activeGoals
     .filter(goal => goal.kind === 'dated')
     .sort((first, second) => compareStrings(first.targetDate, second.targetDate));
@@ -70,6 +98,6 @@ export function groupGoals(goals: readonly Goal[], today: LocalDate): GoalGroups
       ),
     upcomingGoals: datedGoals.filter(goal => goal.targetDate >= today),
     passedGoals: datedGoals.filter(goal => goal.targetDate < today).reverse(),
-    pausedGoals: goals.filter(goal => !goal.active),
+    pausedGoals: goals.filter(goal => !isGoalActive(goal)),
   };
 }

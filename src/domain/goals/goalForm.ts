@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { createId } from '../collections/entity';
 import { localDateSchema, type LocalDate } from '../dates/localDate';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../dates/timeUnits';
 import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
-import { MAX_GOAL_LABEL_LENGTH, type Goal } from './goal';
+import { getLatestGoalRule, isGoalActive, MAX_GOAL_LABEL_LENGTH, type Goal } from './goal';
 
 export const MAX_TARGET_MINUTES = {
   dailyMinutes: MINUTES_PER_DAY,
@@ -25,7 +26,8 @@ interface GoalFormContext {
 
 /** Parses to a goal without its `id`. The fields of other kinds are ignored, whatever they hold. */
 export function createGoalFormSchema({ storedGoal, goals, today, messages }: GoalFormContext) {
-  const otherActiveGoals = goals.filter(goal => goal.active && goal.id !== storedGoal?.id);
+  const storedDate = storedGoal?.kind === 'dated' ? storedGoal.targetDate : null;
+  const otherActiveGoals = goals.filter(goal => isGoalActive(goal) && goal.id !== storedGoal?.id);
 
   const createMinutesSchema = <Kind extends keyof typeof MAX_TARGET_MINUTES>(kind: Kind) =>
     z.object({
@@ -60,7 +62,7 @@ export function createGoalFormSchema({ storedGoal, goals, today, messages }: Goa
       .pipe(
         z
           .string(messages.targetDate)
-          .refine(date => date >= today || date === storedGoal?.targetDate, messages.targetDate),
+          .refine(date => date >= today || date === storedDate, messages.targetDate),
       ),
     active: z.boolean(),
   });
@@ -84,12 +86,43 @@ export type GoalFormInput = z.input<ReturnType<typeof createGoalFormSchema>>;
 export type GoalFormValues = z.output<ReturnType<typeof createGoalFormSchema>>;
 
 export function toGoalFormInput(goal?: Goal): GoalFormInput {
-  return {
-    kind: goal?.kind ?? 'dailyMinutes',
-    subjectId: goal?.subjectId ?? null,
-    targetMinutes: toNumberInput(goal?.targetMinutes),
-    label: goal?.label ?? '',
-    targetDate: goal?.targetDate ?? null,
-    active: goal?.active ?? true,
+  const input = {
+    kind: 'dailyMinutes',
+    subjectId: null,
+    targetMinutes: '',
+    label: '',
+    targetDate: null,
+    active: true,
+  } as const;
+  if (!goal) {
+    return input;
+  }
+  const commonFields = {
+    ...input,
+    kind: goal.kind,
+    subjectId: goal.subjectId,
+    active: isGoalActive(goal),
   };
+  return goal.kind === 'dated'
+    ? { ...commonFields, label: goal.label, targetDate: goal.targetDate }
+    : { ...commonFields, targetMinutes: toNumberInput(getLatestGoalRule(goal).targetMinutes) };
+}
+
+/** A target applies from `today`; earlier dates keep their rules. */
+export function applyGoalForm(
+  storedGoal: Goal | undefined,
+  values: GoalFormValues,
+  today: LocalDate,
+): Goal {
+  const id = storedGoal?.id ?? createId();
+  const { kind, subjectId, label, targetDate, targetMinutes, active } = values;
+  if (kind === 'dated') {
+    return { id, kind, subjectId, label, targetDate, active };
+  }
+  const rule = { effectiveDate: today, targetMinutes, weekdayTargets: [], paused: !active };
+  const storedRules = storedGoal?.kind === kind ? storedGoal.rules : [];
+  const [firstRule, ...laterRules] = storedRules.filter(
+    ({ effectiveDate }) => effectiveDate < today,
+  );
+  return { id, kind, subjectId, rules: firstRule ? [firstRule, ...laterRules, rule] : [rule] };
 }

@@ -9,7 +9,7 @@ import {
 import type { LocalDate, Weekday } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
 import { calculateRangeTotal } from '../records/studyTotals';
-import type { MinutesGoal } from './goal';
+import { getTargetMinutes, type MinutesGoal } from './goal';
 
 export interface GoalContext {
   records: MonthlyLists<StudyRecord>;
@@ -21,6 +21,7 @@ export interface GoalContext {
 export interface GoalResult {
   range: DateRange;
   doneMinutes: number;
+  targetMinutes: number;
   /** `doneMinutes / targetMinutes`; 1 or more means that the goal is met. */
   ratio: number;
 }
@@ -47,7 +48,8 @@ function calculateResult(
   const { totalMinutes, minutesBySubjectId } = calculateRangeTotal(records, range);
   const doneMinutes =
     goal.subjectId === null ? totalMinutes : (minutesBySubjectId.get(goal.subjectId) ?? 0);
-  return { range, doneMinutes, ratio: doneMinutes / goal.targetMinutes };
+  const targetMinutes = getTargetMinutes(goal, range.endDate);
+  return { range, doneMinutes, targetMinutes, ratio: targetMinutes && doneMinutes / targetMinutes };
 }
 
 /** Returns the progress of `goal` in the current day or week. */
@@ -56,7 +58,7 @@ export function calculateGoalProgress(
   { records, today, weekStartsOn }: GoalContext,
 ): GoalProgress {
   const result = calculateResult(goal, records, getGoalRange(goal, today, weekStartsOn));
-  const remainingMinutes = Math.max(0, goal.targetMinutes - result.doneMinutes);
+  const remainingMinutes = Math.max(0, result.targetMinutes - result.doneMinutes);
   const remainingDayCount = countDaysInRange({ ...result.range, startDate: today });
   return {
     ...result,
@@ -66,7 +68,7 @@ export function calculateGoalProgress(
   };
 }
 
-/** Returns the last `resultCount` days or weeks against the current target, ending with the current one. */
+/** Returns the last `resultCount` days or weeks, ending with the current one. */
 export function listRecentResults(
   goal: MinutesGoal,
   { records, today, weekStartsOn }: GoalContext,

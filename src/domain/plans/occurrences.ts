@@ -52,6 +52,7 @@ export function listOccurrences(series: PlanSeries, range: DateRange): PlanOccur
         seriesId: series.id,
         date,
         done: false,
+        remainderPlanId: null,
       })),
   );
 }

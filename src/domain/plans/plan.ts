@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from '../collections/entity';
+import type { Book } from '../books/book';
+import { findById, idSchema } from '../collections/entity';
 import { localDateSchema, weekdaySchema } from '../dates/localDate';
 import { durationMinutesSchema, localTimeSchema } from '../dates/localTime';
 import { MINUTES_PER_DAY } from '../dates/timeUnits';
@@ -7,8 +8,10 @@ import { MINUTES_PER_DAY } from '../dates/timeUnits';
 export const MAX_PLAN_TITLE_LENGTH = 60;
 
 const planTemplateSchema = z.object({
-  title: z.string().min(1).max(MAX_PLAN_TITLE_LENGTH),
+  /** May be empty; see `getPlanTitle`. */
+  title: z.string().max(MAX_PLAN_TITLE_LENGTH),
   subjectId: idSchema,
+  bookId: idSchema.nullable(),
   startTime: localTimeSchema.nullable(),
   plannedMinutes: durationMinutesSchema,
   reminderOffsetMin: z.int().min(0).max(MINUTES_PER_DAY).nullable(),
@@ -18,8 +21,10 @@ export const planSchema = planTemplateSchema.extend({
   id: idSchema,
   date: localDateSchema,
   seriesId: idSchema.nullable(),
-  /** The manual tick. Completion through linked records is derived. */
+  /** True if the student marked it done. Completion through linked records is derived. */
   done: z.boolean(),
+  /** The plan that took over the minutes left of this one. It may have been deleted since. */
+  remainderPlanId: idSchema.nullable(),
 });
 
 export const recurrenceSchema = z.object({
@@ -53,6 +58,15 @@ export type SeriesVersion = z.infer<typeof seriesVersionSchema>;
 export type PlanSeries = z.infer<typeof planSeriesSchema>;
 
 export function getPlanTemplate(source: PlanTemplate): PlanTemplate {
-  const { title, subjectId, startTime, plannedMinutes, reminderOffsetMin } = source;
-  return { title, subjectId, startTime, plannedMinutes, reminderOffsetMin };
+  const { title, subjectId, bookId, startTime, plannedMinutes, reminderOffsetMin } = source;
+  return { title, subjectId, bookId, startTime, plannedMinutes, reminderOffsetMin };
+}
+
+/** Returns the plan's own title, or else the title of its book, or else `subjectName`. */
+export function getPlanTitle(
+  plan: PlanTemplate,
+  books: readonly Book[],
+  subjectName: string,
+): string {
+  return plan.title || (findById(books, plan.bookId)?.title ?? subjectName);
 }

@@ -42,7 +42,7 @@ export function createPlanFormSchema(
   const fields = planSchema.shape;
   return recurrenceSchema
     .extend({
-      title: createTextInputSchema(fields.title, messages.titleLength),
+      title: createTextInputSchema(fields.title.min(1), messages.titleLength),
       subjectId: createTextInputSchema(fields.subjectId, messages.subjectRequired),
       date: fields.date,
       startTime: fields.startTime,
@@ -86,12 +86,14 @@ export function createPlanDraft(date: LocalDate, subjectId: string): Plan {
     id: createId(),
     title: '',
     subjectId,
+    bookId: null,
     date,
     startTime: null,
     plannedMinutes: DEFAULT_PLANNED_MINUTES,
     reminderOffsetMin: null,
     seriesId: null,
     done: false,
+    remainderPlanId: null,
   };
 }
 

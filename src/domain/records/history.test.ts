@@ -44,7 +44,7 @@ it('copies no start time, units or plan', () => {
 
   expect(copyRecord(record, TODAY, [buildBook()])).toMatchObject({
     startAt: null,
-    unitsDone: null,
+    progressEntries: [],
     planId: null,
     source: 'manual',
   });

@@ -73,7 +73,7 @@ export function copyRecord(
     startAt: null,
     bookId: book?.id ?? null,
     bookPassId: book ? getCurrentPass(book).id : null,
-    unitsDone: null,
+    progressEntries: [],
     planId: null,
     source: 'manual',
   };

@@ -37,7 +37,7 @@ describe('the book of a record', () => {
   const book = buildBook({
     passes: [buildBookPass({ initialUnits: 40 }), buildBookPass({ id: 'calculus-2' })],
   });
-  const noBook = { bookId: null, bookPassId: null, unitsDone: null };
+  const noBook = { bookId: null, bookPassId: null, progressEntries: [] };
 
   function editRecord(draft, changes, storedData = {}) {
     const data = buildAppData({ books: [book], ...storedData });
@@ -59,10 +59,12 @@ describe('the book of a record', () => {
   });
 
   it("excludes the record's own units from the position that an amount starts at", () => {
-    const record = buildBookRecord({ unitsDone: 10 });
+    const record = buildBookRecord({ unitCount: 10 });
     const amount = { mode: 'position', text: '55' };
 
-    expect(editRecord(record, { amount }, { records: [record] }).unitsDone).toBe(15);
+    expect(editRecord(record, { amount }, { records: [record] }).progressEntries).toEqual([
+      { kind: 'amount', unitCount: 15 },
+    ]);
   });
 
   it('is cleared together with its units', () => {
@@ -82,6 +84,10 @@ describe('the book of a record', () => {
   });
 
   it('is dropped from a prefill if it no longer exists', () => {
-    expect(dropDeletedBook({ bookId: 'deleted', unitsDone: 5 }, [book])).toEqual(noBook);
+    expect(
+      dropDeletedBook({ bookId: 'deleted', progressEntries: [{ kind: 'amount', unitCount: 5 }] }, [
+        book,
+      ]),
+    ).toEqual(noBook);
   });
 });

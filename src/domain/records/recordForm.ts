@@ -9,6 +9,7 @@ import {
 } from '../books/amountInput';
 import { getCurrentPass, NO_BOOK, type Book } from '../books/book';
 import { calculateBookProgress, listSelectableBooks } from '../books/bookProgress';
+import { sumAmounts, toAmountEntries } from '../books/progressEntry';
 import { createId, findById } from '../collections/entity';
 import { listItemsOnDate, removeItem } from '../collections/monthlyLists';
 import type { LocalDate } from '../dates/localDate';
@@ -97,7 +98,7 @@ export function createRecordDraft(prefill: RecordPrefill, today: LocalDate): Rec
     minutes: null,
     bookId: null,
     bookPassId: null,
-    unitsDone: null,
+    progressEntries: [],
     note: '',
     planId: null,
     source: 'manual',
@@ -120,7 +121,7 @@ export function toRecordFormInput(draft: RecordDraft): RecordFormInput {
     note: draft.note,
     planId: draft.planId,
     bookId: draft.bookId,
-    amount: { mode: 'count', text: toNumberInput(draft.unitsDone) },
+    amount: { mode: 'count', text: toNumberInput(sumAmounts(draft.progressEntries) || null) },
   };
 }
 
@@ -138,7 +139,7 @@ function getBookFields(
   return {
     bookId: book.id,
     bookPassId: pass.id,
-    unitsDone: parseAmountInput(values.amount, target),
+    progressEntries: toAmountEntries(parseAmountInput(values.amount, target)),
   };
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { progressEntrySchema } from '../books/progressEntry';
 import { sumBy } from '../collections/aggregate';
 import { compareStrings } from '../collections/compare';
 import { idSchema } from '../collections/entity';
@@ -17,10 +18,10 @@ export const studyRecordSchema = z.object({
   minutes: durationMinutesSchema,
   bookId: idSchema.nullable(),
   bookPassId: idSchema.nullable(),
-  unitsDone: z.int().min(0).nullable(),
+  progressEntries: z.array(progressEntrySchema),
   note: z.string().max(MAX_NOTE_LENGTH),
   planId: idSchema.nullable(),
-  source: z.enum(['manual', 'timer']),
+  source: z.enum(['manual', 'timer', 'import']),
 });
 
 export type StudyRecord = z.infer<typeof studyRecordSchema>;

@@ -5,14 +5,27 @@ import { localDateSchema } from '../dates/localDate';
 /** In display order. */
 export const TEST_TYPES = ['regular', 'mock', 'pastPaper'] as const;
 
+export const MAX_TEST_NOTE_LENGTH = 500;
+
+const pointsSchema = z.number().min(0);
+/** The standard score as the result sheet reports it; the app never computes one. */
+const deviationSchema = z.number().min(20).max(90);
+const rankSchema = z.string().max(30);
+
 export const testSchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(60),
   type: z.enum(TEST_TYPES),
-  /** The date on which the student took the test. */
+  /** The date on which the student took or will take the test. */
   date: localDateSchema,
   /** The year in which a past paper was set. Null for the other types. */
   examYear: z.int().min(1900).max(2200).nullable(),
+  /** The total that passes a past paper, in points. Null for the other types. */
+  passMark: pointsSchema.nullable(),
+  /** Over all subjects, like `rank`. */
+  deviation: deviationSchema.nullable(),
+  rank: rankSchema.nullable(),
+  note: z.string().max(MAX_TEST_NOTE_LENGTH),
 });
 
 export const testResultSchema = z
@@ -20,20 +33,26 @@ export const testResultSchema = z
     id: idSchema,
     testId: idSchema,
     subjectId: idSchema,
-    score: z.number().min(0),
+    /** Null until the student has the result. */
+    score: pointsSchema.nullable(),
     maxScore: z.number().positive().max(9999),
-    /** In points, like `score`. */
-    targetScore: z.number().min(0).nullable(),
-    /** The standard score as the result sheet reports it; the app never computes one. */
-    deviation: z.number().min(20).max(90).nullable(),
-    rank: z.string().max(30).nullable(),
+    targetScore: pointsSchema.nullable(),
+    classAverage: pointsSchema.nullable(),
+    deviation: deviationSchema.nullable(),
+    targetDeviation: deviationSchema.nullable(),
+    rank: rankSchema.nullable(),
   })
-  .refine(result => result.score <= result.maxScore, 'score must not exceed maxScore')
   .refine(
-    result => (result.targetScore ?? 0) <= result.maxScore,
-    'targetScore must not exceed maxScore',
+    ({ score, targetScore, classAverage, maxScore }) =>
+      [score, targetScore, classAverage].every(points => (points ?? 0) <= maxScore),
+    'score, targetScore and classAverage must not exceed maxScore',
   );
 
 export type Test = z.infer<typeof testSchema>;
 export type TestType = Test['type'];
 export type TestResult = z.infer<typeof testResultSchema>;
+export type ScoredResult = TestResult & { score: number };
+
+export function hasScore(result: TestResult): result is ScoredResult {
+  return result.score !== null;
+}

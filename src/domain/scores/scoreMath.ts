@@ -1,7 +1,7 @@
 import { sumBy } from '../collections/aggregate';
-import type { TestResult } from './score';
+import type { ScoredResult } from './score';
 
-export type ScoreFraction = Pick<TestResult, 'score' | 'maxScore'>;
+export type ScoreFraction = Pick<ScoredResult, 'score' | 'maxScore'>;
 
 /** Rounds to the one decimal that is displayed, so that 199 of 200 does not read as 100%. */
 export function roundPercentage(percentage: number): number {
@@ -17,16 +17,16 @@ export function calculatePercentage({ score, maxScore }: ScoreFraction): number 
   return (score * 100) / maxScore;
 }
 
-export function calculateTargetPercentage({ targetScore, maxScore }: TestResult): number | null {
+export function calculateTargetPercentage({ targetScore, maxScore }: ScoredResult): number | null {
   return targetScore === null ? null : calculatePercentage({ score: targetScore, maxScore });
 }
 
 /** Returns `score - targetScore` in points, or null if there is no target. */
-export function calculateTargetDifference({ score, targetScore }: TestResult): number | null {
+export function calculateTargetDifference({ score, targetScore }: ScoredResult): number | null {
   return targetScore === null ? null : roundPoints(score - targetScore);
 }
 
-export function sumScores(results: readonly TestResult[]): ScoreFraction {
+export function sumScores(results: readonly ScoredResult[]): ScoreFraction {
   return {
     score: roundPoints(sumBy(results, result => result.score)),
     maxScore: roundPoints(sumBy(results, result => result.maxScore)),

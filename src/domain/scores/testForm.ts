@@ -116,7 +116,19 @@ export function applyTestForm(
     }
     const storedResult = storedTest?.results.find(result => result.subjectId === row.subjectId);
     const id = storedResult?.id ?? createId();
-    return { ...row, id, testId, score, maxScore, rank: rank || null };
+    return {
+      ...row,
+      id,
+      testId,
+      score,
+      maxScore,
+      rank: rank || null,
+      classAverage: null,
+      targetDeviation: null,
+    };
   });
-  return { test: { id: testId, ...testFields }, results };
+  return {
+    test: { id: testId, passMark: null, deviation: null, rank: null, note: '', ...testFields },
+    results,
+  };
 }

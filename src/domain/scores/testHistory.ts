@@ -2,11 +2,11 @@ import type { AppData } from '../appData';
 import { groupBy } from '../collections/aggregate';
 import { compareByDate } from '../collections/compare';
 import { normalizeText } from '../input/textInput';
-import { TEST_TYPES, type Test, type TestResult, type TestType } from './score';
+import { hasScore, TEST_TYPES, type ScoredResult, type Test, type TestType } from './score';
 
 export interface ScoredTest extends Test {
   /** In entry order. */
-  results: readonly TestResult[];
+  results: readonly ScoredResult[];
   /** 2 or more for a past paper whose name and exam year were taken before; otherwise 1. */
   attemptNumber: number;
 }
@@ -24,7 +24,7 @@ export function listScoredTests(
   { tests, testResults }: Pick<AppData, 'tests' | 'testResults'>,
   testType: TestType | null = null,
 ): ScoredTest[] {
-  const resultsByTestId = groupBy(testResults, result => result.testId);
+  const resultsByTestId = groupBy(testResults.filter(hasScore), result => result.testId);
   const attemptCounts = new Map<string, number>();
 
   return tests

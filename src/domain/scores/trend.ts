@@ -1,17 +1,17 @@
 import { sumBy } from '../collections/aggregate';
 import { clampNumber } from '../input/numberInput';
 import { sortSubjects, type Subject } from '../subjects/subject';
-import type { TestResult } from './score';
+import type { ScoredResult } from './score';
 import { calculatePercentage, roundPercentage } from './scoreMath';
 import type { ScoredTest } from './testHistory';
 
 export interface TrendPoint {
   test: ScoredTest;
-  result: TestResult;
+  result: ScoredResult;
 }
 
 export interface TrendSummary {
-  latestResult: TestResult;
+  latestResult: ScoredResult;
   /** Percentage points since the previous result; null if there is none. */
   percentageChange: number | null;
   bestPercentage: number;
@@ -32,7 +32,7 @@ export function listTrendPoints(tests: readonly ScoredTest[], subjectId: string)
 }
 
 /** Subtracts rounded percentages, so that the change agrees with the two displayed values. */
-function calculatePercentageChange(previous: TestResult, latest: TestResult): number {
+function calculatePercentageChange(previous: ScoredResult, latest: ScoredResult): number {
   return roundPercentage(
     roundPercentage(calculatePercentage(latest)) - roundPercentage(calculatePercentage(previous)),
   );

@@ -10,6 +10,7 @@ export const settingsSchema = z.object({
   language: z.enum(['system', 'en', 'ja']).default('system'),
   weekStartsOn: weekdaySchema.default(1),
   dayStartHour: z.int().min(0).max(MAX_DAY_START_HOUR).default(0),
+  calendarView: z.enum(['month', 'week']).default('month'),
   reminderEnabled: z.boolean().default(false),
   reminderTime: localTimeSchema.default('19:00'),
   timerMode: z.enum(['stopwatch', 'pomodoro']).default('stopwatch'),
@@ -19,8 +20,13 @@ export const settingsSchema = z.object({
   pomoCycles: pomodoroConfigSchema.shape.cycleCount.default(4),
   vibrationPattern: vibrationPatternSchema.default('double'),
   entitlement: z.enum(['free', 'plusMonthly', 'plusLifetime']).default('free'),
-  /** ISO instant of the last answer from the store. */
+  /** ISO instant of the last response from the store. */
   lastEntitlementCheck: z.iso.datetime().nullable().default(null),
+  /** A purchase that awaits approval or payment. `requestedAt` is an ISO instant. */
+  pendingPurchase: z
+    .object({ productId: z.enum(['plusMonthly', 'plusLifetime']), requestedAt: z.iso.datetime() })
+    .nullable()
+    .default(null),
   lastBackupDate: localDateSchema.nullable().default(null),
 });
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { progressEntrySchema } from '../books/progressEntry';
 import { idSchema } from '../collections/entity';
+import { getUtcOffsetMinutes } from '../dates/localTime';
 import {
   listPhases,
   pomodoroConfigSchema,
@@ -18,11 +20,18 @@ const timerTargetSchema = z.object({
 export const timerSessionSchema = timerTargetSchema.extend({
   /** Null for a stopwatch. */
   pomodoro: pomodoroConfigSchema.nullable(),
+  /** Changes to the length of single Pomodoro phases. `phaseIndex` counts focuses and breaks from 0. */
+  phaseAdjustments: z.array(z.object({ phaseIndex: z.int().min(0), deltaMs: z.int() })),
+  /** Work in the session's book that was logged while it ran. */
+  progressEntries: z.array(progressEntrySchema),
   startedAtMs: z.int(),
+  /** The zone in which the session started, in minutes east of UTC. */
+  utcOffsetMinutes: z.number(),
   /** A stopped session is a result that is neither saved nor discarded yet. */
   status: z.enum(['running', 'paused', 'stopped']),
-  statusChangedAtMs: z.int(),
-  /** The running time before `statusChangedAtMs`. */
+  /** The instant at which `accumulatedMs` was last brought up to date. */
+  checkpointAtMs: z.int(),
+  /** The running time before `checkpointAtMs`. */
   accumulatedMs: z.int().min(0),
 });
 
@@ -43,16 +52,19 @@ export function createTimerSession(
   return {
     ...target,
     pomodoro,
+    phaseAdjustments: [],
+    progressEntries: [],
     startedAtMs: nowMs,
+    utcOffsetMinutes: getUtcOffsetMinutes(nowMs),
     status: 'running',
-    statusChangedAtMs: nowMs,
+    checkpointAtMs: nowMs,
     accumulatedMs: 0,
   };
 }
 
-/** Includes breaks and excludes pauses. A `nowMs` before `statusChangedAtMs` adds nothing. */
+/** Includes breaks and excludes pauses. A `nowMs` before `checkpointAtMs` adds nothing. */
 export function getRunningMs(session: TimerSession, nowMs: number): number {
-  const currentRunMs = session.status === 'running' ? nowMs - session.statusChangedAtMs : 0;
+  const currentRunMs = session.status === 'running' ? nowMs - session.checkpointAtMs : 0;
   return session.accumulatedMs + Math.max(0, currentRunMs);
 }
 
@@ -62,7 +74,7 @@ export function changeSessionStatus(
   nowMs: number,
 ): TimerSession {
   const accumulatedMs = getRunningMs(session, nowMs);
-  return { ...session, status, statusChangedAtMs: nowMs, accumulatedMs };
+  return { ...session, status, checkpointAtMs: nowMs, accumulatedMs };
 }
 
 /** The book and the plan belong to the previous subject, so a different `subjectId` clears them. */
@@ -75,7 +87,7 @@ export function listPhaseChanges(session: TimerSession, nowMs: number): PhaseCha
   if (!session.pomodoro || session.status !== 'running') {
     return [];
   }
-  const originMs = session.statusChangedAtMs - session.accumulatedMs;
+  const originMs = session.checkpointAtMs - session.accumulatedMs;
   return listPhases(session.pomodoro)
     .filter(({ endMs }) => endMs > getRunningMs(session, nowMs))
     .map(({ endMs }, index, phases) => ({

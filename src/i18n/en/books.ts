@@ -34,6 +34,22 @@ export const books = {
       upTo: 'Up to chapter',
       timePerUnit: 'Per chapter',
     },
+    words: {
+      name: 'Words',
+      count_one: '{{count}} word',
+      count_other: '{{count}} words',
+      position: 'word {{number}}',
+      upTo: 'Up to word',
+      timePerUnit: 'Per word',
+    },
+    lessons: {
+      name: 'Lessons',
+      count_one: '{{count}} lesson',
+      count_other: '{{count}} lessons',
+      position: 'lesson {{number}}',
+      upTo: 'Up to lesson',
+      timePerUnit: 'Per lesson',
+    },
   },
   shelf: {
     emptyTitle: 'Your shelf is empty',

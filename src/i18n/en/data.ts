@@ -37,8 +37,9 @@ export const data = {
     reading: 'Checking the file…',
     readFailed: "Couldn't open the file. If it's in the cloud, download it and try again.",
     errors: {
-      damaged: "This file is damaged or isn't a backup. Choose another. Nothing has been changed.",
-      otherApp: "This file isn't from Kotsulog. Choose another. Nothing has been changed.",
+      corrupted:
+        "This file is damaged or isn't a backup. Choose another. Nothing has been changed.",
+      unknownFormat: "This file isn't from Kotsulog. Choose another. Nothing has been changed.",
       newerVersion:
         'This backup needs a newer version of Kotsulog. Update the app and try again. Nothing has been changed.',
       tooLarge:
@@ -80,7 +81,7 @@ export const data = {
     empty: 'Nothing to export yet',
     working: 'Preparing the file…',
     failed: "Couldn't export. Check that your phone has free space and try again.",
-    sources: { manual: 'By hand', timer: 'Timer' },
+    sources: { manual: 'By hand', timer: 'Timer', import: 'Imported' },
     /** The key order is the column order. */
     headers: {
       records: {

@@ -34,6 +34,20 @@ export const books: Translation<typeof en.books> = {
       upTo: '何章まで',
       timePerUnit: '1章平均',
     },
+    words: {
+      name: '語',
+      count_other: '{{count}}語',
+      position: '{{number}}番',
+      upTo: '何番まで',
+      timePerUnit: '1語平均',
+    },
+    lessons: {
+      name: '講',
+      count_other: '{{count}}講',
+      position: '第{{number}}講',
+      upTo: '何講まで',
+      timePerUnit: '1講平均',
+    },
   },
   shelf: {
     emptyTitle: '本棚はまだ空です',

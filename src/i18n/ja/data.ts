@@ -41,9 +41,9 @@ export const data: Translation<typeof en.data> = {
     readFailed:
       'ファイルを開けませんでした。クラウド上にある場合は、ダウンロードしてから選んでください。',
     errors: {
-      damaged:
+      corrupted:
         'このファイルは壊れているか、バックアップではありません。別のファイルを選んでください。データは変更されていません。',
-      otherApp:
+      unknownFormat:
         'これはKotsulogのファイルではありません。別のファイルを選んでください。データは変更されていません。',
       newerVersion:
         'このバックアップには新しいバージョンのKotsulogが必要です。アプリをアップデートしてください。データは変更されていません。',
@@ -85,7 +85,7 @@ export const data: Translation<typeof en.data> = {
     empty: 'まだデータがありません',
     working: '書き出しています…',
     failed: '書き出せませんでした。空き容量を確認して、もう一度試してください。',
-    sources: { manual: '手入力', timer: 'タイマー' },
+    sources: { manual: '手入力', timer: 'タイマー', import: '取り込み' },
     headers: {
       records: {
         date: '日付',

@@ -8,6 +8,7 @@ import { Sheet } from '../../components/organisms/Sheet';
 import { getHour, getMinute, toLocalTime, type LocalTime } from '../../domain/dates/localTime';
 import { useTheme } from '../../theme';
 import type { TimePickerProps } from '../TimePicker';
+import { logWarning } from '../logger';
 
 /** Uses a date with no DST transition, on which every `time` exists. */
 function toPickerDate(time: LocalTime): Date {
@@ -27,7 +28,7 @@ function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps
       onDismiss: () => handleCancel(),
       // Without `onError` the library discards the error, and this component would stay mounted.
       onError: error => {
-        console.warn('DateTimePickerAndroid.open failed', error);
+        logWarning('DateTimePickerAndroid.open failed', error);
         handleCancel();
       },
     });

@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import type { Entitlement, ProductId } from '../../domain/entitlement/entitlement';
 import type { Billing, Product, PurchaseOutcome } from '../Billing';
+import { logWarning } from '../logger';
 import NativeStoreBilling, { type StorePurchase } from './specs/NativeStoreBilling';
 
 /** `storeId` is the product id in both App Store Connect and Play Console. */
@@ -37,7 +38,7 @@ async function queryAndFinishPurchases(): Promise<StorePurchase[]> {
   const purchases = await NativeStoreBilling.queryPurchases();
   for (const { productId, token } of purchases.filter(shouldFinishPurchase)) {
     await NativeStoreBilling.finishPurchase(token).catch(error =>
-      console.warn(`finishPurchase failed for ${productId}`, error),
+      logWarning(`finishPurchase failed for ${productId}`, error),
     );
   }
   return purchases;
@@ -88,7 +89,7 @@ async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
   }
   if (result === 'purchased') {
     // The payment is complete, so a failure here must not reject the purchase.
-    await queryAndFinishPurchases().catch(error => console.warn('queryPurchases failed', error));
+    await queryAndFinishPurchases().catch(error => logWarning('queryPurchases failed', error));
   }
   return result;
 }

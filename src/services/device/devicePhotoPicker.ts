@@ -8,6 +8,7 @@ import {
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { MAX_PHOTO_SIZE, PHOTO_QUALITY, type PhotoPicker, type PhotoResult } from '../PhotoPicker';
+import { logWarning } from '../logger';
 
 const OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -37,7 +38,7 @@ async function consumeResponse({
     );
   }
   // The picker's temporary copy would otherwise outlive the book.
-  await unlink(uri).catch(error => console.warn(`unlink failed for uri ${uri}`, error));
+  await unlink(uri).catch(error => logWarning(`unlink failed for uri ${uri}`, error));
   return { status: 'picked', base64 };
 }
 

@@ -10,9 +10,10 @@ import { SwitchRow } from '../../../components/molecules/SwitchRow';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
-import { createId, findById } from '../../../domain/collections/entity';
+import { findById } from '../../../domain/collections/entity';
 import { GOAL_KINDS, type Goal } from '../../../domain/goals/goal';
 import {
+  applyGoalForm,
   createGoalFormSchema,
   toGoalFormInput,
   type GoalFormInput,
@@ -40,7 +41,7 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
   });
   const { handleSave, handleClose, confirmDelete } = useEditor({
     form,
-    onSave: values => saveGoal(store, { ...values, id: storedGoal?.id ?? createId() }),
+    onSave: values => saveGoal(store, applyGoalForm(storedGoal, values, today)),
   });
   const kindField = useFieldProps(form.control, 'kind');
   const activeField = useFieldProps(form.control, 'active');

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../../components/atoms/Stack';
 import type { ChartLink } from '../../../../components/molecules/ChartDetails';
 import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
-import { useAppData } from '../../../../context/StoreContext';
 import { getBucketUnit } from '../../../../domain/analysis/periodTotals';
-import { findDailyGoal } from '../../../../domain/goals/goal';
+import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { useStudyBars, type DatedStudyBar } from '../../../../hooks/useStudyBars';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { GoalLegend } from './GoalLegend';
@@ -18,9 +17,9 @@ export function PeriodChart({ scope }: { scope: AnalysisScope }) {
   const { period, records, subjectId } = scope;
   const unit = getBucketUnit(period);
   const bars = useStudyBars(records, period.range, unit);
-  const dailyGoal = useAppData(data => findDailyGoal(data.goals, subjectId));
+  const getGoalTarget = useGoalTarget('dailyMinutes', subjectId);
   const hasGoalLine = unit === 'day' && bars.some(bar => bar.totalMinutes > 0);
-  const goalMinutes = hasGoalLine ? dailyGoal?.targetMinutes : undefined;
+  const goalMinutes = hasGoalLine ? getGoalTarget(period.range.endDate) || undefined : undefined;
 
   function getLinks({ range, totalMinutes }: DatedStudyBar) {
     const links: ChartLink[] = [];

@@ -7,6 +7,7 @@ import { ListRow } from '../../../../components/molecules/ListRow';
 import { useToday } from '../../../../context/TodayContext';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { listLatestRecords } from '../../../../domain/books/passMonths';
+import { sumAmounts } from '../../../../domain/books/progressEntry';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { useFormatters } from '../../../../i18n/formatters';
 import { styles } from '../styles';
@@ -33,7 +34,7 @@ export function HistoryCard({ progress: { book, months } }: { progress: BookProg
             key={record.id}
             label={formatRelativeDate(record.date, today)}
             description={formatDuration(record.minutes)}
-            value={formatUnits(record.unitsDone ?? 0, book.unitLabel)}
+            value={formatUnits(sumAmounts(record.progressEntries), book.unitLabel)}
             onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
           />
         ))}

@@ -4,6 +4,7 @@ import { useServices } from '../../../../context/ServicesContext';
 import { useToast } from '../../../../context/ToastContext';
 import { createCoverFileName } from '../../../../domain/books/book';
 import type { PhotoSource } from '../../../../services/PhotoPicker';
+import { logWarning } from '../../../../services/logger';
 
 type CoverProblem = `${PhotoSource}Denied` | 'pickFailed';
 
@@ -27,7 +28,7 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
         setProblem(`${source}Denied`);
       }
     } catch (error) {
-      console.warn(`pickPhoto failed for source ${source}`, error);
+      logWarning(`pickPhoto failed for source ${source}`, error);
       setProblem('pickFailed');
     }
   }
@@ -46,7 +47,7 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
       }
       return true;
     } catch (error) {
-      console.warn('writeCover failed', error);
+      logWarning('writeCover failed', error);
       showToast({ message: t('books.cover.writeFailed') });
       return false;
     }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Goal } from '../../../../domain/goals/goal';
+import { getLatestGoalRule, type Goal } from '../../../../domain/goals/goal';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useFormatters } from '../../../../i18n/formatters';
 
@@ -13,7 +13,9 @@ export function useGoalFormatter(): (goal: Goal) => string {
     if (goal.kind === 'dated') {
       return goal.label;
     }
-    const target = t(`goals.target.${goal.kind}`, { duration: formatDuration(goal.targetMinutes) });
+    const target = t(`goals.target.${goal.kind}`, {
+      duration: formatDuration(getLatestGoalRule(goal).targetMinutes),
+    });
     return goal.subjectId === null ? target : `${getSubject(goal.subjectId).name} · ${target}`;
   };
 }

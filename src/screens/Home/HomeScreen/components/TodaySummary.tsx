@@ -10,12 +10,10 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
-import { useAppData } from '../../../../context/StoreContext';
-import { findDailyGoal } from '../../../../domain/goals/goal';
-import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
 import { calculateStreaks } from '../../../../domain/records/streak';
 import { getDayTotal } from '../../../../domain/records/studyTotals';
 import { useGoalContext } from '../../../../hooks/useGoalContext';
+import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { formatDetails, useFormatters } from '../../../../i18n/formatters';
 import { spacing } from '../../../../theme';
 
@@ -24,7 +22,7 @@ export function TodaySummary() {
   const { formatDate, formatDuration } = useFormatters();
   const navigation = useNavigation();
   const goalContext = useGoalContext();
-  const dailyGoal = useAppData(data => findDailyGoal(data.goals, null));
+  const targetMinutes = useGoalTarget('dailyMinutes', null)(goalContext.today);
   const { records, today } = goalContext;
   const { totalMinutes } = getDayTotal(records, today);
   const { currentDayCount } = calculateStreaks(records, today);
@@ -32,8 +30,8 @@ export function TodaySummary() {
   const statuses: string[] = [
     currentDayCount > 0 ? t('home.streak', { dayCount: currentDayCount }) : t('home.noStreak'),
   ];
-  if (dailyGoal) {
-    const { remainingMinutes } = calculateGoalProgress(dailyGoal, goalContext);
+  if (targetMinutes > 0) {
+    const remainingMinutes = targetMinutes - totalMinutes;
     statuses.push(
       remainingMinutes > 0
         ? t('home.goalRemaining', { duration: formatDuration(remainingMinutes) })

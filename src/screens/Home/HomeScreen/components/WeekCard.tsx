@@ -8,7 +8,7 @@ import { useToday } from '../../../../context/TodayContext';
 import { sumBy } from '../../../../domain/collections/aggregate';
 import { getTrailingRange } from '../../../../domain/dates/dateRange';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
-import { findDailyGoal } from '../../../../domain/goals/goal';
+import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { useStudyBars } from '../../../../hooks/useStudyBars';
 import { useFormatters } from '../../../../i18n/formatters';
 
@@ -20,7 +20,7 @@ export function WeekCard() {
   const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.records);
-  const dailyGoal = useAppData(data => findDailyGoal(data.goals, null));
+  const getGoalTarget = useGoalTarget('dailyMinutes', null);
   const bars = useStudyBars(records, getTrailingRange(today, DAYS_PER_WEEK), 'day');
   const duration = formatDuration(sumBy(bars, bar => bar.totalMinutes));
 
@@ -37,7 +37,7 @@ export function WeekCard() {
       <StudyBarChart
         bars={bars}
         height={CHART_HEIGHT}
-        goalMinutes={dailyGoal?.targetMinutes}
+        goalMinutes={getGoalTarget(today) || undefined}
         getLinks={({ range }) => [
           {
             label: t('analysis.reviewDay'),

@@ -3,6 +3,7 @@ import { useServices } from '../../../../context/ServicesContext';
 import { useAppStore } from '../../../../context/StoreContext';
 import type { ProductId } from '../../../../domain/entitlement/entitlement';
 import type { Product } from '../../../../services/Billing';
+import { logWarning } from '../../../../services/logger';
 import { purchasePlus, restoreEntitlement } from '../../../../stores/entitlementActions';
 
 export type BillingCall = 'getProducts' | 'purchaseProduct' | 'restorePurchases';
@@ -22,7 +23,7 @@ export function useBillingCalls() {
     setActiveCall(call);
     setResult(null);
     const callResult = await sendRequest().catch(error => {
-      console.warn(`${call} failed`, error);
+      logWarning(`${call} failed`, error);
       return `${call}Failed` as const;
     });
     if (callId === latestCallIdRef.current) {

@@ -5,12 +5,12 @@ import { ColorDot } from '../../../../components/atoms/ColorDot';
 import { Row } from '../../../../components/atoms/Row';
 import { SplitRow } from '../../../../components/atoms/SplitRow';
 import { Text } from '../../../../components/atoms/Text';
-import type { TestResult } from '../../../../domain/scores/score';
+import type { ScoredResult } from '../../../../domain/scores/score';
 import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
 import type { Subject } from '../../../../domain/subjects/subject';
 import { formatDifference, formatScore } from '../../../../i18n/scoreFormatters';
 
-export function SubjectScoreRow({ subject, result }: { subject: Subject; result: TestResult }) {
+export function SubjectScoreRow({ subject, result }: { subject: Subject; result: ScoredResult }) {
   const { t } = useTranslation();
   const difference = calculateTargetDifference(result);
 

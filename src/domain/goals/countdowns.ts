@@ -1,0 +1,30 @@
+import type { AppData } from '../appData';
+import { compareByDate } from '../collections/compare';
+import type { LocalDate } from '../dates/localDate';
+
+/** A date that the student works toward. `id` is that of the dated goal or of the test. */
+export interface Countdown {
+  kind: 'goal' | 'test';
+  id: string;
+  label: string;
+  date: LocalDate;
+}
+
+/** Returns the active dated goals and the tests that have no score yet, earliest first. */
+export function listCountdowns({
+  goals,
+  tests,
+  testResults,
+}: Pick<AppData, 'goals' | 'tests' | 'testResults'>): Countdown[] {
+  const scoredTestIds = new Set(
+    testResults.filter(({ score }) => score !== null).map(({ testId }) => testId),
+  );
+  const goalCountdowns = goals
+    .filter(goal => goal.kind === 'dated')
+    .filter(goal => goal.active)
+    .map(({ id, label, targetDate }): Countdown => ({ kind: 'goal', id, label, date: targetDate }));
+  const testCountdowns = tests
+    .filter(test => !scoredTestIds.has(test.id))
+    .map(({ id, name, date }): Countdown => ({ kind: 'test', id, label: name, date }));
+  return [...goalCountdowns, ...testCountdowns].sort(compareByDate);
+}

@@ -45,7 +45,18 @@ const zones = [
     from: toPaths(LAYERS.slice(0, index + 2).flat()),
   })),
   {
-    target: toPaths(['components', 'theme', 'i18n']),
+    target: './src/components/organisms',
+    from: toPaths(['navigation', 'screens', 'repositories']),
+  },
+  {
+    target: toPaths([
+      'components/atoms',
+      'components/molecules',
+      'components/templates',
+      'components/charts',
+      'theme',
+      'i18n',
+    ]),
     from: toPaths(['navigation', 'screens', 'hooks', 'context', 'stores', 'repositories']),
   },
   { target: toPaths(['domain', 'repositories']), from: toPaths(['components', 'theme', 'i18n']) },

@@ -1,12 +1,13 @@
-import './src/i18n';
-import { ErrorBoundary } from './src/components/organisms/ErrorBoundary';
+import { CrashedApp, ErrorBoundary } from './src/components/organisms/ErrorBoundary';
 import { AppearanceProvider } from './src/context/AppearanceProvider';
 import { DialogProvider } from './src/context/DialogContext';
+import { ModalCountProvider } from './src/context/ModalCountContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { StorageAlerts } from './src/context/StorageAlerts';
 import { StoreProvider } from './src/context/StoreContext';
 import { ToastProvider } from './src/context/ToastContext';
 import { TodayProvider } from './src/context/TodayContext';
+import { LocaleProvider } from './src/i18n/LocaleContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services';
 
@@ -14,21 +15,25 @@ import type { Services } from './src/services';
 export function App({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
-      <StoreProvider>
-        {/* Inside StoreProvider, so that a render error does not drop unsaved changes. */}
-        <ErrorBoundary>
-          <AppearanceProvider>
-            <TodayProvider>
-              <DialogProvider>
-                <ToastProvider>
-                  <RootNavigator />
-                </ToastProvider>
-                <StorageAlerts />
-              </DialogProvider>
-            </TodayProvider>
-          </AppearanceProvider>
-        </ErrorBoundary>
-      </StoreProvider>
+      <LocaleProvider>
+        <ModalCountProvider>
+          <StoreProvider>
+            {/* Inside StoreProvider, so that a render error does not drop unsaved changes. */}
+            <ErrorBoundary Fallback={CrashedApp}>
+              <AppearanceProvider>
+                <TodayProvider>
+                  <DialogProvider>
+                    <ToastProvider>
+                      <RootNavigator />
+                    </ToastProvider>
+                    <StorageAlerts />
+                  </DialogProvider>
+                </TodayProvider>
+              </AppearanceProvider>
+            </ErrorBoundary>
+          </StoreProvider>
+        </ModalCountProvider>
+      </LocaleProvider>
     </ServicesContext>
   );
 }

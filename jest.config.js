@@ -9,6 +9,7 @@ const ES_MODULE_PACKAGES = [
   'gifted-charts-core',
   'lucide-react-native',
   'nanoid',
+  '@exodus/bytes',
 ];
 
 function createProject(platform, testMatch) {

@@ -29,7 +29,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',
-    actionTimeout: 30_000,
+    actionTimeout: 20_000,
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   projects: [

@@ -6,8 +6,8 @@ export async function advanceClock(durationMs) {
 }
 
 export async function pressControl(role, name) {
-  // `fireEvent.press` awaits the handler's promise, which stays pending while a dialog is open.
-  await fireEvent(screen.getByRole(role, { name }), 'click', {});
+  // A press with no coordinates, as from a screen reader, which is never the second of a double tap.
+  await fireEvent(screen.getByRole(role, { name }), 'click', { nativeEvent: {} });
   await advanceClock(0);
 }
 
@@ -15,14 +15,24 @@ export const pressButton = name => pressControl('button', name);
 export const selectOption = name => pressControl('radio', name);
 export const openTab = name => pressControl('tab', name);
 
-/** Presses the button `name` twice, with no render in between. */
-export async function doublePressButton(name) {
-  const { onClick } = screen.getByRole('button', { name }).props;
-  await act(async () => {
-    onClick({});
-    onClick({});
+const DOUBLE_TAP_GAP_MS = 120;
+let lastTapTimeStamp = 0;
+
+/** Taps the control `name` at the point (`pageX`, 0), `gapMs` after the previous tap. */
+export async function tapControl(role, name, { gapMs = 1000, pageX = 0 } = {}) {
+  lastTapTimeStamp += gapMs;
+  const [control] = screen.getAllByRole(role, { name });
+  await fireEvent(control, 'click', {
+    nativeEvent: { pageX, pageY: 0 },
+    timeStamp: lastTapTimeStamp,
   });
   await advanceClock(0);
+}
+
+/** Taps the button `name`, and then `secondName`, which is what appears under the finger. */
+export async function doublePressButton(name, secondName = name) {
+  await tapControl('button', name);
+  await tapControl('button', secondName, { gapMs: DOUBLE_TAP_GAP_MS });
 }
 
 export async function enterText(label, text) {

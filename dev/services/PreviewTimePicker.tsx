@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../src/components/atoms/Button';
 import { Sheet } from '../../src/components/organisms/Sheet';
+import { useLocale } from '../../src/i18n/LocaleContext';
 import type { TimePickerProps } from '../../src/services/TimePicker';
 
 export function PreviewTimePicker({ title, initialTime, onConfirm, onCancel }: TimePickerProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [time, setTime] = useState(initialTime);
 
   return (

@@ -11,12 +11,16 @@ import { createPreviewLocale } from './previewLocale';
 import { createPreviewNotifier } from './previewNotifier';
 import { createPreviewPhotoPicker } from './previewPhotoPicker';
 import { createPreviewStorage } from './previewStorage';
+import { createPreviewViewCapture } from './previewViewCapture';
 
 export function createPreviewServices() {
   return {
     storage: createPreviewStorage(),
     lifecycle: createPreviewLifecycle(),
-    deviceLocale: createPreviewLocale(navigator.language),
+    deviceLocale: createPreviewLocale(
+      navigator.language,
+      new URLSearchParams(location.search).get('clock') !== '12',
+    ),
     // The preview has no splash screen.
     splashScreen: { hideSplash: async () => {} },
     notifier: createPreviewNotifier(),
@@ -27,6 +31,7 @@ export function createPreviewServices() {
     billing: createPreviewBilling(),
     adSlot: createPreviewAdSlot(getAdParameter()),
     fileExchange: createPreviewFileExchange(),
+    viewCapture: createPreviewViewCapture(),
     TimePicker: PreviewTimePicker,
   } satisfies Services;
 }

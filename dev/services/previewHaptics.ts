@@ -2,5 +2,8 @@ import type { Haptics } from '../../src/services/Haptics';
 import { logAlert } from './alertLog';
 
 export function createPreviewHaptics(): Haptics {
-  return { playPattern: pattern => logAlert(`Vibration: ${pattern}`) };
+  return {
+    playImpact: () => logAlert('Haptic: light'),
+    playPattern: pattern => logAlert(`Vibration: ${pattern}`),
+  };
 }

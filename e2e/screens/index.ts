@@ -1,6 +1,7 @@
 import { openPreview } from '../preview';
 import { analysisScreens } from './analysis';
 import { bookScreens } from './books';
+import { importScreens } from './csvImport';
 import { dataScreens } from './data';
 import { planScreens } from './plans';
 import { plusScreens } from './plus';
@@ -21,6 +22,7 @@ const SCREENS = [
   ...planScreens,
   ...scoreScreens,
   ...dataScreens,
+  ...importScreens,
 ];
 
 /** Longer than the fade of a modal. */

@@ -1,8 +1,8 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/atoms/Button';
 import type { ButtonVariant } from '../components/atoms/buttonVariants';
 import { Dialog } from '../components/organisms/Dialog';
+import { useLocale } from '../i18n/LocaleContext';
 import { useRequiredContext } from './useRequiredContext';
 
 interface DialogText {
@@ -35,7 +35,7 @@ interface DialogRequest extends ChoiceOptions<unknown> {
 const DialogContext = createContext<Dialogs | null>(null);
 
 export function DialogProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   // The first request is visible; later ones wait for it.
   const [requests, setRequests] = useState<DialogRequest[]>([]);
   const [request] = requests;
@@ -56,10 +56,8 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   }, []);
 
   function closeDialog(value: unknown) {
-    // A double tap requests one dialog twice. The repeat is cancelled, so the action runs once.
-    const closedRequests = requests.filter(({ title }) => title === request?.title);
-    setRequests(current => current.filter(pending => !closedRequests.includes(pending)));
-    closedRequests.forEach(closed => closed.resolve(closed === request ? value : null));
+    setRequests(current => current.filter(pending => pending !== request));
+    request?.resolve(value);
   }
 
   return (

@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Toast } from '../components/molecules/Toast';
+import { useLocale } from '../i18n/LocaleContext';
 import { createThemedStyles, spacing } from '../theme';
 import { useDialogs } from './DialogContext';
 import { useAppStore } from './StoreContext';
 
 /** Reports corrupted data once at launch, and a failed save until a later save succeeds. */
 export function StorageAlerts() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { showAlert } = useDialogs();

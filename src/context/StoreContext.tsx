@@ -1,8 +1,8 @@
 import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { FailureScreen } from '../components/templates/FailureScreen';
 import type { AppData } from '../domain/appData';
+import { useLocale } from '../i18n/LocaleContext';
 import { NewerSchemaError } from '../repositories/storedValue';
 import { logWarning } from '../services/logger';
 import { openAppStore, type AppStore } from '../stores/appStore';
@@ -15,7 +15,7 @@ const StoreContext = createContext<AppStore | null>(null);
 
 /** Loads the store behind the splash screen, and renders `children` once it has loaded. */
 export function StoreProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const services = useServices();
   const [loadResult, setLoadResult] = useState<{ store?: AppStore; error?: unknown }>();
   const store = loadResult?.store;

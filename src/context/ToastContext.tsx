@@ -1,22 +1,30 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Stack } from '../components/atoms/Stack';
 import { Toast, type ToastProps } from '../components/molecules/Toast';
 import { spacing } from '../theme';
+import { useAppStore } from './StoreContext';
 import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
 /** Above the tab bar and a screen's action bar. */
 const TOAST_BOTTOM_OFFSET = 92;
 
-type ShowToast = (toast: ToastProps) => void;
+interface ToastRequest extends ToastProps {
+  /** Only a failure is shown beside "Could not save", which any other message would contradict. */
+  isFailure?: boolean;
+}
+
+type ShowToast = (toast: ToastRequest) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [toast, setToast] = useState<ToastRequest | null>(null);
+  const hasSaveFailed = useStore(useAppStore().persistence.status, status => status.hasSaveFailed);
 
   useEffect(() => {
     if (!toast) {
@@ -36,7 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <Stack fill>
       <ToastContext value={setToast}>{children}</ToastContext>
-      {toast && (
+      {toast && (toast.isFailure || !hasSaveFailed) && (
         <View style={[styles.overlay, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
           <Toast
             message={toast.message}

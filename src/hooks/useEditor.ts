@@ -1,8 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDialogs, type ConfirmOptions } from '../context/DialogContext';
+import { useModalRegistration } from '../context/ModalCountContext';
+import { useServices } from '../context/ServicesContext';
+import { useLocale } from '../i18n/LocaleContext';
+import { useCloseRoute } from './useCloseRoute';
 
 interface EditorOptions<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
@@ -10,6 +13,8 @@ interface EditorOptions<Input extends FieldValues, Output> {
   onSave(values: Output): void | boolean | Promise<void | boolean>;
   /** For a prefill that would be lost: asks with `dialog` even if the form is unedited. */
   discardGuard?: { dialog: ConfirmOptions; onDiscard(): void };
+  /** Closes the editor, so that saving cannot bring back an entity that was deleted meanwhile. */
+  isDeleted?: boolean;
 }
 
 /** The behaviour of every editor screen: save once, confirm a delete, and ask before discarding. */
@@ -17,13 +22,17 @@ export function useEditor<Input extends FieldValues, Output>({
   form,
   onSave,
   discardGuard,
+  isDeleted,
 }: EditorOptions<Input, Output>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
-  // A ref, because a second tap can arrive before the next render.
+  const { haptics } = useServices();
+  const closeRoute = useCloseRoute();
+  // A ref, because the removal that `finishEditing` starts reads it before the next render.
   const statusRef = useRef<'editing' | 'saving' | 'finished'>('editing');
 
+  useModalRegistration();
   usePreventRemove(form.formState.isDirty || discardGuard !== undefined, async ({ data }) => {
     if (statusRef.current === 'finished') {
       navigation.dispatch(data.action);
@@ -41,9 +50,16 @@ export function useEditor<Input extends FieldValues, Output>({
   function finishEditing() {
     if (statusRef.current !== 'finished') {
       statusRef.current = 'finished';
-      navigation.goBack();
+      closeRoute();
     }
   }
+
+  const handleDeletion = useEffectEvent(finishEditing);
+  useEffect(() => {
+    if (isDeleted) {
+      handleDeletion();
+    }
+  }, [isDeleted]);
 
   async function saveValues(values: Output) {
     if (statusRef.current !== 'editing') {
@@ -57,6 +73,7 @@ export function useEditor<Input extends FieldValues, Output>({
       statusRef.current = 'editing';
     }
     if (isSaved) {
+      haptics.playImpact();
       finishEditing();
     }
   }
@@ -70,7 +87,7 @@ export function useEditor<Input extends FieldValues, Output>({
 
   return {
     handleSave: () => form.handleSubmit(saveValues)(),
-    handleClose: () => navigation.goBack(),
+    handleClose: closeRoute,
     confirmDelete,
     finishEditing,
   };

@@ -1,17 +1,24 @@
 import {
   useController,
+  useFormState,
   type Control,
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
 
-/** Returns the props that bind a picker to the form field `name`. */
+/** Returns the props that bind a picker to the form field `name`. After a failed submit, a change also revalidates `dependentNames`. */
 export function useFieldProps<Input extends FieldValues, Name extends FieldPath<Input>, Output>(
   control: Control<Input, unknown, Output>,
   name: Name,
+  dependentNames?: FieldPath<Input>[],
 ) {
-  const { field, fieldState } = useController({ control, name });
+  const { isSubmitted } = useFormState({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { deps: isSubmitted ? dependentNames : undefined },
+  });
 
   return {
     // A failed submit focuses the first invalid field that attaches its ref.

@@ -1,7 +1,12 @@
 import { useAppData } from '../context/StoreContext';
+import { useToday } from '../context/TodayContext';
 import type { GoalContext } from '../domain/goals/goalProgress';
-import { useCalendarProps } from './useCalendarProps';
+import { useWeekStart } from './useWeekStart';
 
 export function useGoalContext(): GoalContext {
-  return { ...useCalendarProps(), records: useAppData(data => data.records) };
+  return {
+    today: useToday(),
+    weekStartsOn: useWeekStart(),
+    records: useAppData(data => data.records),
+  };
 }

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
+import { useLocale } from '../i18n/LocaleContext';
 import { logWarning } from '../services/logger';
 import { useStorefrontName } from './useStorefrontName';
 
 export function useOpenSubscriptionManagement(): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { billing } = useServices();
   const showToast = useToast();
   const storefront = useStorefrontName();
@@ -15,7 +15,7 @@ export function useOpenSubscriptionManagement(): () => Promise<void> {
       await billing.openSubscriptionManagement();
     } catch (error) {
       logWarning('openSubscriptionManagement failed', error);
-      showToast({ message: t('plus.manageFailed', { storefront }) });
+      showToast({ message: t('plus.manageFailed', { storefront }), isFailure: true });
     }
   };
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../context/TodayContext';
 import {
   countDaysInRange,
@@ -6,14 +5,13 @@ import {
   isInRange,
   type DateRange,
 } from '../domain/dates/dateRange';
-import { useFormatters } from '../i18n/formatters';
+import { useLocale } from '../i18n/LocaleContext';
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 31;
 
 /** Returns a function that formats `Dec 28 – Jan 3`, with years unless the range is short and ends this year. */
 export function useRangeFormatter(): (range: DateRange) => string {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const today = useToday();
 
   return range => {

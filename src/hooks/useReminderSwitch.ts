@@ -1,29 +1,22 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
-import { useNotifierStatus } from './useNotifierStatus';
+import { logWarning } from '../services/logger';
 
 /**
- * Connects a switch that turns on only with notification permission. `noticeProps` are the props of
- * its `AlertPermissionNotice`, which stays hidden until the switch is on or was refused.
+ * Connects a switch that turns on only with notification permission. `needsPermission` is true
+ * while the switch is on, and after the student has tried to turn it on.
  */
 export function useReminderSwitch(isEnabled: boolean, setIsEnabled: (isEnabled: boolean) => void) {
-  const { t } = useTranslation();
   const { notifier } = useServices();
-  const status = useNotifierStatus();
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
+  const requestPermission = () =>
+    notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
+
   async function handleToggle(shouldEnable: boolean) {
-    setIsEnabled(shouldEnable && (await notifier.requestPermission()) === 'granted');
+    setIsEnabled(shouldEnable && (await requestPermission()) === 'granted');
     setHasRequestedPermission(shouldEnable);
   }
 
-  return {
-    handleToggle,
-    noticeProps: {
-      status: isEnabled || hasRequestedPermission ? status : null,
-      deniedMessage: t('reminders.permissionDenied'),
-      notifier,
-    },
-  };
+  return { handleToggle, needsPermission: isEnabled || hasRequestedPermission };
 }

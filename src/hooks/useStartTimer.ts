@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useAppStore } from '../context/StoreContext';
 import { useToast } from '../context/ToastContext';
 import { getDefaultPomodoro } from '../domain/settings/settings';
 import type { PomodoroConfig } from '../domain/timer/pomodoro';
 import type { TimerTarget } from '../domain/timer/timerSession';
+import { useLocale } from '../i18n/LocaleContext';
 import { logWarning } from '../services/logger';
 import { startTimer } from '../stores/timerActions';
 
@@ -14,7 +14,7 @@ import { startTimer } from '../stores/timerActions';
  * tab. `pomodoro` replaces the default lengths. If a session exists, it says so and starts nothing.
  */
 export function useStartTimer(): (target: TimerTarget, pomodoro?: PomodoroConfig) => void {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { notifier } = useServices();
   const store = useAppStore();

@@ -7,7 +7,7 @@ import type { LocalDate } from '../domain/dates/localDate';
 import { DAYS_PER_WEEK } from '../domain/dates/timeUnits';
 import type { StudyRecord } from '../domain/records/studyRecord';
 import { listSubjectMinutes } from '../domain/records/studyTotals';
-import { useFormatters } from '../i18n/formatters';
+import { useLocale } from '../i18n/LocaleContext';
 import { useSubjectLookup } from './useSubjectLookup';
 
 export interface DatedStudyBar extends StudyBar {
@@ -20,7 +20,7 @@ export function useStudyBars(
   range: DateRange,
   unit: BucketUnit,
 ): DatedStudyBar[] {
-  const { formatDate, formatRelativeDate } = useFormatters();
+  const { formatDate, formatRelativeDate } = useLocale();
   const today = useToday();
   const getSubject = useSubjectLookup();
   const buckets = listBuckets(records, range, unit);

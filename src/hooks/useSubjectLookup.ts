@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppData } from '../context/StoreContext';
 import { findById } from '../domain/collections/entity';
 import type { SubjectLookup } from '../domain/subjects/subject';
+import { useLocale } from '../i18n/LocaleContext';
 import { useTheme } from '../theme';
 
 /** A subject that was lost to corrupted storage resolves to a placeholder, so its records still count. */
 export function useSubjectLookup(): SubjectLookup {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const subjects = useAppData(data => data.subjects);
 

@@ -26,7 +26,7 @@ export function useTask() {
       await task();
     } catch (error) {
       logWarning('runTask failed', error);
-      showToast({ message: failureMessage });
+      showToast({ message: failureMessage, isFailure: true });
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -1,17 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import type { AmountMode, AmountTarget } from '../domain/books/amountInput';
 import type { UnitLabel } from '../domain/books/book';
 import { countUnitsThrough, getBookStatus, type BookProgress } from '../domain/books/bookProgress';
 import { countMissingUnits, type QuotaDay } from '../domain/books/quotaDays';
 import { getLatestRule } from '../domain/books/quotaRules';
 import { getYear, type LocalDate } from '../domain/dates/localDate';
-import { useFormatters } from './formatters';
+import { useLocale } from './LocaleContext';
 
 const NO_BREAK_SPACE = '\u00A0';
 
 export function useBookFormatters() {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
 
   /** Formats as `10 pages`. */
   function formatUnits(count: number, unitLabel: UnitLabel): string {

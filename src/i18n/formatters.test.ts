@@ -1,7 +1,7 @@
-import { createFormatters } from './formatters';
-import { i18n } from '.';
+import { createLocale } from '.';
 
-const getFormatters = language => createFormatters(i18n.getFixedT(language), language);
+const getFormatters = (language, options = {}) =>
+  createLocale({ language, isDayFirst: false, uses24HourClock: true, ...options });
 
 it.each([
   ['en', 0, '0m'],
@@ -22,4 +22,25 @@ it.each([
   ['ja', '2027-01-06', '1月6日(水)'],
 ])('formats a relative date in %s: %s as %s', (language, date, expected) => {
   expect(getFormatters(language).formatRelativeDate(date, '2027-01-08')).toBe(expected);
+});
+
+it.each([
+  ['en', true, '00:20', '00:20'],
+  ['en', false, '00:20', '12:20\u00A0AM'],
+  ['en', false, '12:05', '12:05\u00A0PM'],
+  ['ja', false, '16:10', '午後4:10'],
+])(
+  'formats a time in %s with uses24HourClock %s: %s as %s',
+  (language, uses24HourClock, time, expected) => {
+    expect(getFormatters(language, { uses24HourClock }).formatTime(time)).toBe(expected);
+  },
+);
+
+it.each([
+  ['en', '5 Jan'],
+  ['ja', '1月5日'],
+])('formats a date in %s in a day-first region as %s', (language, expected) => {
+  expect(getFormatters(language, { isDayFirst: true }).formatDate('2027-01-05', 'monthDay')).toBe(
+    expected,
+  );
 });

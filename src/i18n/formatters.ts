@@ -1,16 +1,26 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 import 'moment/locale/ja';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { countDaysBetween, getYear, type LocalDate, type Weekday } from '../domain/dates/localDate';
-import { MINUTES_PER_HOUR } from '../domain/dates/timeUnits';
+import { getHour, type LocalTime } from '../domain/dates/localTime';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../domain/dates/timeUnits';
 import type { en } from './en';
 
 // Importing a moment locale makes it the global one.
 moment.locale('en');
 
 export type DateFormat = keyof typeof en.common.dateFormats;
+
+const ENGLISH_DAY_FIRST_FORMATS = {
+  monthDay: 'D MMM',
+  monthDayShort: 'D MMM',
+  monthDayYear: 'D MMM YYYY',
+  weekdayMonthDay: 'ddd D MMM',
+  weekdayMonthDayYear: 'ddd D MMM YYYY',
+  long: 'dddd D MMMM',
+} satisfies Partial<Record<DateFormat, string>>;
+
+const HOURS_PER_MERIDIEM = 12;
 
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
@@ -28,7 +38,22 @@ export function formatDetails(parts: TextParts): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function createFormatters(t: TFunction, language: string) {
+export interface LocaleOptions {
+  language: string;
+  /** True in a region that writes `5 Jan`. It affects only English. */
+  isDayFirst: boolean;
+  uses24HourClock: boolean;
+}
+
+export function createFormatters(
+  t: TFunction,
+  { language, isDayFirst, uses24HourClock }: LocaleOptions,
+) {
+  const dateFormats = {
+    ...t('common.dateFormats', { returnObjects: true }),
+    ...(language === 'en' && isDayFirst && ENGLISH_DAY_FIRST_FORMATS),
+  };
+
   /** Formats whole minutes as `45m`, `2h 15m` or `3h`. */
   function formatDuration(totalMinutes: number): string {
     const roundedMinutes = Math.round(totalMinutes);
@@ -43,10 +68,7 @@ export function createFormatters(t: TFunction, language: string) {
   }
 
   function formatDate(date: LocalDate, format: DateFormat): string {
-    return moment
-      .utc(date)
-      .locale(language)
-      .format(t(`common.dateFormats.${format}`));
+    return moment.utc(date).locale(language).format(dateFormats[format]);
   }
 
   /** Formats `date` as `Today`, `Yesterday`, `Tomorrow` or `Thu, Jan 7`, with the year if it differs. */
@@ -60,11 +82,24 @@ export function createFormatters(t: TFunction, language: string) {
   }
 
   function formatWeekday(weekday: Weekday, format: 'weekday' | 'weekdayLong' = 'weekday'): string {
-    return moment
-      .utc()
-      .locale(language)
-      .day(weekday)
-      .format(t(`common.dateFormats.${format}`));
+    return moment.utc().locale(language).day(weekday).format(dateFormats[format]);
+  }
+
+  function formatWithMeridiem(hour: number, minutesSuffix: string): string {
+    const time = `${hour % HOURS_PER_MERIDIEM || HOURS_PER_MERIDIEM}${minutesSuffix}`;
+    return t(hour % HOURS_PER_DAY < HOURS_PER_MERIDIEM ? 'common.timeAm' : 'common.timePm', {
+      time,
+    });
+  }
+
+  /** Formats as `16:10` or `4:10 PM`, as the phone does. */
+  function formatTime(time: LocalTime): string {
+    return uses24HourClock ? time : formatWithMeridiem(getHour(time), time.slice(2));
+  }
+
+  /** Formats an axis label for `hour`, from 0 to 24, as `16` or `4 PM`. */
+  function formatHour(hour: number): string {
+    return uses24HourClock ? String(hour) : formatWithMeridiem(hour, '');
   }
 
   /** Joins `parts` into one accessibility label. */
@@ -72,10 +107,13 @@ export function createFormatters(t: TFunction, language: string) {
     return parts.filter(Boolean).join(t('common.listSeparator'));
   }
 
-  return { formatLabel, formatDuration, formatDate, formatRelativeDate, formatWeekday };
-}
-
-export function useFormatters() {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormatters(t, i18n.language), [t, i18n.language]);
+  return {
+    formatLabel,
+    formatDuration,
+    formatDate,
+    formatRelativeDate,
+    formatWeekday,
+    formatTime,
+    formatHour,
+  };
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { ScoredResult } from '../domain/scores/score';
 import {
   calculatePercentage,
@@ -6,7 +5,7 @@ import {
   type ScoreFraction,
 } from '../domain/scores/scoreMath';
 import type { ScoredTest } from '../domain/scores/testHistory';
-import { useFormatters } from './formatters';
+import { useLocale } from './LocaleContext';
 
 const OPTIONAL_RESULT_FIELDS = ['targetScore', 'deviation', 'rank'] as const;
 
@@ -31,8 +30,7 @@ export function formatDifference(difference: number): string {
 }
 
 export function useScoreFormatters() {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
 
   /** `difference` is the score minus the target, in points. */
   function formatTargetDistance(difference: number): string {

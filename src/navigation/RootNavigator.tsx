@@ -1,12 +1,14 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AnalysisScreen } from '../screens/Analysis/AnalysisScreen';
+import { AnalysisShare } from '../screens/Analysis/AnalysisShare';
 import { BookDetail } from '../screens/Books/BookDetail';
 import { BookEditor } from '../screens/Books/BookEditor';
 import { BookQuotaDays } from '../screens/Books/BookQuotaDays';
 import { LogProgress } from '../screens/Books/LogProgress';
 import { DeleteAllDataScreen } from '../screens/Data/DeleteAllDataScreen';
 import { ExportScreen } from '../screens/Data/ExportScreen';
+import { ImportScreen } from '../screens/Data/ImportScreen';
 import { RestoreScreen } from '../screens/Data/RestoreScreen';
 import { GoalEditor } from '../screens/Goals/GoalEditor';
 import { GoalsScreen } from '../screens/Goals/GoalsScreen';
@@ -23,6 +25,7 @@ import { SubjectEditor } from '../screens/Subjects/SubjectEditor';
 import { SubjectsScreen } from '../screens/Subjects/SubjectsScreen';
 import { useReducedMotion, useTheme } from '../theme';
 import { TabNavigator } from './TabNavigator';
+import { renderScreenLayout } from './screenLayout';
 import type { StackParamList } from './types';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -37,12 +40,14 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
     >
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Subjects" component={SubjectsScreen} />
         <Stack.Screen name="Analysis" component={AnalysisScreen} />
+        <Stack.Screen name="AnalysisShare" component={AnalysisShare} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="BookDetail" component={BookDetail} />
@@ -51,6 +56,7 @@ export function RootNavigator() {
         <Stack.Screen name="SubjectTrend" component={SubjectTrend} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="DeleteAllData" component={DeleteAllDataScreen} />
         {/* Editors are pushed, not presented: an iOS modal screen would cover toasts and dialogs. */}

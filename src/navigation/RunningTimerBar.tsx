@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../components/atoms/Caption';
 import { ColorDot } from '../components/atoms/ColorDot';
 import { Icon } from '../components/atoms/Icon';
@@ -10,7 +9,7 @@ import { formatTimerDigits } from '../domain/timer/timerProgress';
 import type { TimerSession } from '../domain/timer/timerSession';
 import { useSubjectLookup } from '../hooks/useSubjectLookup';
 import { useTimerProgress } from '../hooks/useTimerProgress';
-import { useFormatters } from '../i18n/formatters';
+import { useLocale } from '../i18n/LocaleContext';
 import { formatPhase } from '../i18n/timerLabels';
 import { createThemedStyles, radii, spacing, ThemeContext } from '../theme';
 
@@ -21,8 +20,7 @@ interface RunningTimerBarProps {
 
 /** Shows the session above the tab bar on the other tabs. */
 export function RunningTimerBar({ session, onPress }: RunningTimerBarProps) {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocale();
   const styles = useStyles();
   const getSubject = useSubjectLookup();
   const { phase, displayMs } = useTimerProgress(session);

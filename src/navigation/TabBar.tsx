@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/atoms/Icon';
 import { Text } from '../components/atoms/Text';
 import { Touchable } from '../components/atoms/Touchable';
 import { useAppData } from '../context/StoreContext';
+import { useLocale } from '../i18n/LocaleContext';
 import {
   createThemedStyles,
   LIMITED_FONT_SCALE,
@@ -20,7 +20,7 @@ import { TABS } from './tabs';
 const ICON_AND_LABEL_MIN_WIDTH = 350;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < ICON_AND_LABEL_MIN_WIDTH;
   const session = useAppData(data => data.timerSession);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useContext } from 'react';
 import { ThemeContext } from '../theme';
 import { TabBar } from './TabBar';
+import { renderScreenLayout } from './screenLayout';
 import { TABS } from './tabs';
 import type { TabParamList } from './types';
 import { useNotificationNavigation } from './useNotificationNavigation';
@@ -22,16 +23,27 @@ function ThemedTabBar(props: BottomTabBarProps) {
 
 const renderTabBar = (props: BottomTabBarProps) => <ThemedTabBar {...props} />;
 
-export function TabNavigator() {
-  // The tabs are the root of the stack, so these stay mounted under every other screen.
+/** Renders nothing, so that the state it reads does not re-render the tabs. */
+function AutomaticNavigation() {
   useTimerResultNavigation();
   useNotificationNavigation();
+  return null;
+}
 
+/** The root of the stack, which stays mounted under every other screen. */
+export function TabNavigator() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
+        {TABS.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+      <AutomaticNavigation />
+    </>
   );
 }

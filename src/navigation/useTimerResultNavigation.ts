@@ -1,22 +1,23 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useHasOpenModal } from '../context/ModalCountContext';
 import { useAppData, useAppStore } from '../context/StoreContext';
 import { toRecordPrefill } from '../domain/timer/timerResult';
 
-/** Opens Record Editor when the timer stops, and at launch if its result is still unsaved. */
+/** Opens the unsaved result of a stopped timer as soon as no editor, sheet or dialog is open. */
 export function useTimerResultNavigation(): void {
   const navigation = useNavigation();
   const store = useAppStore();
-  const status = useAppData(data => data.timerSession?.status);
+  const hasOpenModal = useHasOpenModal();
+  const shouldOpen = useAppData(data => data.timerSession?.status === 'stopped') && !hasOpenModal;
 
   const openUnsavedResult = useEffectEvent(() => {
     const { timerSession, settings } = store.getState();
-    if (timerSession?.status === 'stopped') {
+    if (shouldOpen && timerSession) {
       const prefill = toRecordPrefill(timerSession, settings.dayStartHour);
-      // `push`, because a Pomodoro can end while another record is being edited.
-      navigation.dispatch(StackActions.push('RecordEditor', { prefill }));
+      navigation.navigate('RecordEditor', { prefill });
     }
   });
 
-  useEffect(() => openUnsavedResult(), [status]);
+  useEffect(() => openUnsavedResult(), [shouldOpen]);
 }

@@ -1,10 +1,9 @@
 import type { AppData } from '../domain/appData';
 import { findById } from '../domain/collections/entity';
+import { getPlanTitle } from '../domain/plans/plan';
 import type { PendingAlert } from '../domain/reminders/pendingAlerts';
-import type { Subject } from '../domain/subjects/subject';
 import type { PomodoroConfig, PomodoroPhase } from '../domain/timer/pomodoro';
-import { i18n } from '../i18n';
-import { createFormatters } from '../i18n/formatters';
+import { getLocale } from '../i18n';
 import type { AlertOptions, LocalNotification } from '../services/Notifier';
 
 /** The arguments of `Notifier.scheduleNotification`. */
@@ -13,19 +12,16 @@ export interface NotificationRequest {
   options: AlertOptions;
 }
 
-function formatDuration(minutes: number): string {
-  return createFormatters(i18n.t, i18n.language).formatDuration(minutes);
-}
-
 function getTimerText(
   { focusMinutes, breakMinutes, cycleCount }: PomodoroConfig,
   nextPhase: PomodoroPhase | null,
 ) {
+  const { t, formatDuration } = getLocale();
   const kind = nextPhase?.kind ?? 'finished';
   const minutes = { focus: focusMinutes, break: breakMinutes, finished: focusMinutes * cycleCount };
   return {
-    title: i18n.t(`timer.alerts.${kind}Title`),
-    body: i18n.t(`timer.alerts.${kind}Body`, {
+    title: t(`timer.alerts.${kind}Title`),
+    body: t(`timer.alerts.${kind}Body`, {
       cycleNumber: nextPhase?.cycleNumber,
       cycleCount,
       duration: formatDuration(minutes[kind]),
@@ -35,41 +31,43 @@ function getTimerText(
 
 function getContent(
   alert: PendingAlert,
-  subjects: readonly Subject[],
+  { subjects, books }: AppData,
 ): Pick<LocalNotification, 'title' | 'body' | 'topic'> {
+  const { t, formatDuration, formatTime } = getLocale();
   switch (alert.kind) {
     case 'timer':
       return { topic: { kind: alert.kind }, ...getTimerText(alert.pomodoro, alert.nextPhase) };
     case 'dailyReminder':
       return {
         topic: { kind: alert.kind },
-        title: i18n.t('reminders.dailyTitle'),
-        body: i18n.t('reminders.dailyBody'),
+        title: t('reminders.dailyTitle'),
+        body: t('reminders.dailyBody'),
       };
-    case 'planReminder':
+    case 'planReminder': {
+      const { plan } = alert;
+      const subject = findById(subjects, plan.subjectId)?.name ?? t('subjects.unknown');
       return {
-        topic: { kind: alert.kind, date: alert.plan.date },
-        title: alert.plan.title,
-        body: i18n.t('reminders.planBody', {
-          subject: findById(subjects, alert.plan.subjectId)?.name ?? i18n.t('subjects.unknown'),
-          time: alert.plan.startTime,
-          duration: formatDuration(alert.plan.plannedMinutes),
+        topic: { kind: alert.kind, date: plan.date },
+        title: getPlanTitle(plan, books, subject),
+        body: t('reminders.planBody', {
+          subject,
+          time: plan.startTime && formatTime(plan.startTime),
+          duration: formatDuration(plan.plannedMinutes),
         }),
       };
+    }
   }
 }
 
 /** The text is in the current language. Silent mode applies to reminders as well as to the timer. */
-export function toNotificationRequest(
-  alert: PendingAlert,
-  { subjects, settings }: AppData,
-): NotificationRequest {
+export function toNotificationRequest(alert: PendingAlert, data: AppData): NotificationRequest {
+  const { settings } = data;
   return {
     notification: {
       id: alert.id,
       fireAtMs: alert.fireAtMs,
       repeatsDaily: alert.kind === 'dailyReminder',
-      ...getContent(alert, subjects),
+      ...getContent(alert, data),
     },
     options: { isVibrationOnly: settings.silentMode, vibrationPattern: settings.vibrationPattern },
   };

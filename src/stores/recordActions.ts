@@ -1,4 +1,4 @@
-import { removeItem } from '../domain/collections/monthlyLists';
+import { findItem, removeItem } from '../domain/collections/monthlyLists';
 import { upsertLinkedRecord } from '../domain/plans/planEdits';
 import type { StudyRecord } from '../domain/records/studyRecord';
 import type { AppStore } from './appStore';
@@ -7,6 +7,9 @@ export function saveRecord(store: AppStore, record: StudyRecord): void {
   store.setState(data => upsertLinkedRecord(data, record));
 }
 
-export function deleteRecord(store: AppStore, record: StudyRecord): void {
-  store.setState(({ records }) => ({ records: removeItem(records, record) }));
+export function deleteRecord(store: AppStore, recordId: string): void {
+  store.setState(({ records }) => {
+    const record = findItem(records, recordId);
+    return { records: record ? removeItem(records, record) : records };
+  });
 }

@@ -1,3 +1,4 @@
+import type { ProgressEntry } from '../domain/books/progressEntry';
 import type { PomodoroConfig } from '../domain/timer/pomodoro';
 import { getResultMinutes } from '../domain/timer/timerResult';
 import {
@@ -32,6 +33,14 @@ export function startTimer(
 
 export function setTimerTarget(store: AppStore, { subjectId, bookId, planId }: TimerTarget): void {
   updateActiveSession(store, session => ({ ...session, subjectId, bookId, planId }));
+}
+
+/** Adds work in the session's book, which the session's record will hold. */
+export function addTimerProgress(store: AppStore, entries: readonly ProgressEntry[]): void {
+  updateActiveSession(store, session => ({
+    ...session,
+    progressEntries: [...session.progressEntries, ...entries],
+  }));
 }
 
 export function pauseTimer(store: AppStore): void {

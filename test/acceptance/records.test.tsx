@@ -51,15 +51,7 @@ describe('acceptance check 2: a 45-minute record', () => {
 });
 
 describe('a new record', () => {
-  it('creates the first subject in place', async () => {
-    await openNewRecord({ data: { subjects: [] } });
-    await enterText('Subject name', 'Biology');
-    await pressButton('Add subject');
-
-    expect(screen.getByRole('radio', { name: 'Biology' })).toBeChecked();
-  });
-
-  it('creates a subject that was typed but not added before Save', async () => {
+  it('creates the first subject with the save', async () => {
     await openNewRecord({ data: { subjects: [] } });
     await enterText('Subject name', 'Biology');
     await selectOption('45 minutes');
@@ -151,7 +143,7 @@ describe('a new record', () => {
   it('asks once on a double tap of Close', async () => {
     await openNewRecord();
     await enterText('Note', 'Integrals');
-    await doublePressButton('Close');
+    await doublePressButton('Close', 'Discard');
     await pressButton('Keep editing');
 
     expect(screen.queryByText('Discard your changes?')).toBeNull();

@@ -109,8 +109,10 @@ describe('the subjects of a test', () => {
 
   it('gives a newly created subject a row', async () => {
     await openNewTest({ subjects: [] });
+    await pressButton('New subject');
     await enterText('Subject name', 'Biology');
-    await pressButton('Add subject');
+    await pressButton('Save');
+    await pressButton(/^Add Biology/);
     await saveFields({ 'Biology score': '80' });
 
     expect(screen.getByRole('button', { name: /^Biology trend, latest 80%/ })).toBeOnTheScreen();

@@ -46,10 +46,10 @@ it('follows a Japanese device language', async () => {
   expect(screen.getByText('1月8日 金曜日')).toBeOnTheScreen();
 });
 
-it('uses English for an unsupported device language', async () => {
+it("uses English in the region's date order for an unsupported device language", async () => {
   await renderWithDeviceLanguage('fr-FR');
 
-  expect(screen.getByText('Friday, January 8')).toBeOnTheScreen();
+  expect(screen.getByText('Friday 8 January')).toBeOnTheScreen();
 });
 
 it('overrides the device language with the language setting', async () => {

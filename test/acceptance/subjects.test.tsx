@@ -26,13 +26,14 @@ it('adds a subject with a trimmed name and the next colour', async () => {
   });
 });
 
-it('saves once on a double tap', async () => {
+it('opens no second editor on a double tap of Save', async () => {
   const app = await openSubjects({ subjects: [] });
   await pressButton('Add subject');
   await enterText('Subject name', 'Physics');
-  await doublePressButton('Save');
+  await doublePressButton('Save', 'Add subject');
 
   expect((await app.readStoredData()).subjects).toHaveLength(1);
+  expect(screen.queryByLabelText('Subject name')).toBeNull();
 });
 
 it.each(['math', ' Math ', 'ＭＡＴＨ'])('rejects %j as a duplicate of Math', async name => {
@@ -106,7 +107,7 @@ describe('an archived subject', () => {
 it('closes only the editor on a double tap of Archive subject', async () => {
   await openSubjects({ subjects: [MATH] });
   await pressButton('Edit Math');
-  await doublePressButton('Archive subject');
+  await doublePressButton('Archive subject', 'Add subject');
 
   expect(screen.getByRole('heading', { name: 'Subjects' })).toBeOnTheScreen();
 });

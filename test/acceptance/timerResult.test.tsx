@@ -186,14 +186,15 @@ describe('an unsaved result', () => {
     expect(screen.getByText('Save or discard your last timed session first.')).toBeOnTheScreen();
   });
 
-  it('keeps the input of a record that was being edited when the Pomodoro ended', async () => {
+  it('waits until the record that was being edited is saved', async () => {
     const app = await startPomodoro();
     await openTab('Home');
     await pressButton('+ Record');
     await enterText('Duration in minutes', '12');
     await runThroughMinutes(app, 55);
-    await pressButton('Save');
-
     expect(getDurationField()).toHaveDisplayValue('12');
+
+    await pressButton('Save');
+    expect(getDurationField()).toHaveDisplayValue('50');
   });
 });

@@ -1,6 +1,8 @@
 import { EMPTY_APP_DATA } from '../../src/domain/appData';
 import { createId } from '../../src/domain/collections/entity';
 import { groupByMonth } from '../../src/domain/collections/monthlyLists';
+import { createSubjectInputSchema } from '../../src/domain/subjects/subjectForm';
+import { en } from '../../src/i18n/en';
 
 /** A Friday. `renderApp` starts its clock at noon on this date. */
 export const TODAY = '2027-01-08';
@@ -45,3 +47,5 @@ export function buildAppData({ records = [], plans = [], settings = {}, ...other
     settings: { ...EMPTY_APP_DATA.settings, ...settings },
   };
 }
+
+export const SUBJECT_INPUT_SCHEMA = createSubjectInputSchema([MATH, ENGLISH], en.subjects.errors);

@@ -2,20 +2,25 @@ import type {
   FileExchange,
   PickedFile,
   ShareOutcome,
-  TextFile,
+  OutgoingFile,
 } from '../../src/services/FileExchange';
 
 export interface FakeFileExchange extends FileExchange {
   /** The files passed to `shareFile` and not deleted since, oldest first. */
-  temporaryFiles: TextFile[];
+  temporaryFiles: OutgoingFile[];
   shareOutcome: ShareOutcome;
   /** The result of `pickFile`; null cancels the picker. */
   pickedFile: PickedFile | null;
   shouldFailWrites: boolean;
 }
 
-export function buildPickedFile(text: string): PickedFile {
-  return { sizeBytes: Buffer.byteLength(text), readText: async () => text };
+export function buildPickedFile(content: string | Uint8Array): PickedFile {
+  const buffer = Buffer.from(content);
+  return {
+    sizeBytes: buffer.length,
+    readText: async () => buffer.toString(),
+    readBytes: async () => new Uint8Array(buffer),
+  };
 }
 
 export function createFakeFileExchange(): FakeFileExchange {

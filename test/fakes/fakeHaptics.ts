@@ -4,6 +4,7 @@ export function createFakeHaptics() {
 
   return {
     vibrations,
+    playImpact: jest.fn(),
     playPattern: pattern => vibrations.push({ pattern, playedAtMs: Date.now() }),
   };
 }

@@ -10,6 +10,7 @@ import { createFakeLifecycle } from './fakeLifecycle';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeViewCapture } from './fakeViewCapture';
 
 export function createFakeServices() {
   return {
@@ -25,6 +26,7 @@ export function createFakeServices() {
     billing: createFakeBilling(),
     adSlot: createPreviewAdSlot(),
     fileExchange: createFakeFileExchange(),
+    viewCapture: createFakeViewCapture(),
     TimePicker: FakeTimePicker,
   };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '../../i18n/formatters';
+import { useLocale } from '../../i18n/LocaleContext';
 import { textPresets } from '../../theme';
 import { Text, type TextProps } from './Text';
 
@@ -8,7 +8,7 @@ const IDEOGRAPHS = /([\u4E00-\u9FFF]+)/;
 
 /** A headline duration. Japanese units are smaller, because they are twice as wide as digits. */
 export function DurationFigure({ minutes, ...props }: TextProps & { minutes: number }) {
-  const { formatDuration } = useFormatters();
+  const { formatDuration } = useLocale();
 
   return (
     <Text preset="figure" {...props}>

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useFormatters } from '../../i18n/formatters';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { ColorDot } from '../atoms/ColorDot';
 import { Icon } from '../atoms/Icon';
@@ -22,7 +22,7 @@ interface ChartDetailsProps {
 
 /** The exact durations of the selected part of a chart. */
 export function ChartDetails({ title, totalMinutes, rows, links = [] }: ChartDetailsProps) {
-  const { formatDuration } = useFormatters();
+  const { formatDuration } = useLocale();
   const styles = useStyles();
 
   return (

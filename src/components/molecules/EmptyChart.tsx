@@ -1,12 +1,12 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
 import { Row } from '../atoms/Row';
 
 export function EmptyChart() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Row justify="center" style={useStyles().container}>

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useLocale } from '../../i18n/LocaleContext';
 import { spacing, useTheme } from '../../theme';
 import { FieldError } from '../atoms/FieldError';
 import { Icon } from '../atoms/Icon';
@@ -31,7 +31,7 @@ export function ListRow({
   onClear,
   ...labelProps
 }: ListRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const { label } = labelProps;
 

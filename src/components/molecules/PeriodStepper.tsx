@@ -25,6 +25,7 @@ export function PeriodStepper({
   return (
     <Row gap="none">
       <IconButton
+        isRepeatable
         icon={ChevronLeft}
         variant="plain"
         label={previousLabel}
@@ -35,6 +36,7 @@ export function PeriodStepper({
         {title}
       </Text>
       <IconButton
+        isRepeatable
         icon={ChevronRight}
         variant="plain"
         label={nextLabel}

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../i18n/LocaleContext';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
@@ -18,7 +18,7 @@ interface StatRowProps {
 
 /** Columns of a value above its label. */
 export function StatRow({ stats, hasEqualColumns }: StatRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Row wrap align="flex-start">

@@ -1,24 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import type { Notifier, NotifierStatus } from '../../services/Notifier';
+import { useServices } from '../../context/ServicesContext';
+import { useNotifierStatus } from '../../hooks/useNotifierStatus';
+import { useLocale } from '../../i18n/LocaleContext';
 import type { Tone } from '../atoms/tones';
 import { Notice } from '../molecules/Notice';
 
 interface AlertPermissionNoticeProps {
-  status: NotifierStatus | null;
   /** Says what does not work while notifications are denied. */
   deniedMessage: string;
   tone?: Tone;
-  notifier: Pick<Notifier, 'openNotificationSettings' | 'openExactAlarmSettings'>;
 }
 
 /** Explains a missing permission, if there is one, and links to its system setting. */
-export function AlertPermissionNotice({
-  status,
-  deniedMessage,
-  tone,
-  notifier,
-}: AlertPermissionNoticeProps) {
-  const { t } = useTranslation();
+export function AlertPermissionNotice({ deniedMessage, tone }: AlertPermissionNoticeProps) {
+  const { t } = useLocale();
+  const { notifier } = useServices();
+  const status = useNotifierStatus();
 
   if (status?.permission === 'denied') {
     const action = {

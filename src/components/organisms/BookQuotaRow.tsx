@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useToday } from '../../context/TodayContext';
 import type { BookQuota } from '../../domain/books/bookSummary';
-import type { LocalDate } from '../../domain/dates/localDate';
+import { useLocale } from '../../i18n/LocaleContext';
 import { useBookFormatters } from '../../i18n/bookFormatters';
-import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../theme';
 import { Badge } from '../atoms/Badge';
 import { Caption } from '../atoms/Caption';
@@ -13,30 +13,15 @@ import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
-import { BookCover, type BookCoverSource } from '../molecules/BookCover';
 import { getQuotaTone } from '../molecules/quotaTone';
+import { BookCover } from './BookCover';
 
-interface BookQuotaRowProps extends BookQuota {
-  cover: BookCoverSource;
-  today: LocalDate;
-  onOpen(): void;
-  /** Offered in place of the badge while the quota of `today` is unmet. */
-  onLog(): void;
-}
-
-export function BookQuotaRow({
-  progress,
-  cover,
-  quotaDay,
-  incompleteDayCount,
-  today,
-  onOpen,
-  onLog,
-}: BookQuotaRowProps) {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+export function BookQuotaRow({ progress, quotaDay, incompleteDayCount }: BookQuota) {
+  const { t, formatLabel } = useLocale();
   const { formatRatio, formatQuotaState, formatNoQuotaReason } = useBookFormatters();
-  const { title, unitLabel } = progress.book;
+  const navigation = useNavigation();
+  const today = useToday();
+  const { id: bookId, title, unitLabel } = progress.book;
   const isDue = quotaDay?.date === today && quotaDay.state === 'upcoming';
   const quotaText = quotaDay
     ? formatRatio(quotaDay.done, quotaDay.required, unitLabel)
@@ -49,11 +34,11 @@ export function BookQuotaRow({
     <Row>
       <Touchable
         aria-label={formatLabel([title, quotaText, incompleteText])}
-        onPress={onOpen}
+        onPress={() => navigation.navigate('BookDetail', { bookId })}
         style={styles.target}
       >
         <Row gap="md">
-          <BookCover {...cover} width={30} />
+          <BookCover book={progress.book} width={30} />
           <Stack fill>
             <Text preset="bodyStrong" numberOfLines={2}>
               {title}
@@ -70,7 +55,7 @@ export function BookQuotaRow({
           icon={Plus}
           variant="soft"
           label={t('common.labelledValue', { label: t('books.logProgress'), value: title })}
-          onPress={onLog}
+          onPress={() => navigation.navigate('LogProgress', { bookId })}
         />
       ) : (
         quotaDay && (

@@ -1,9 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import type { Book } from '../../domain/books/book';
 import type { BookQuota } from '../../domain/books/bookSummary';
-import type { LocalDate } from '../../domain/dates/localDate';
+import { useLocale } from '../../i18n/LocaleContext';
 import { Card } from '../atoms/Card';
-import type { BookCoverSource } from '../molecules/BookCover';
 import { CardHeader } from '../molecules/CardHeader';
 import { DividedList } from '../molecules/DividedList';
 import { BookQuotaRow } from './BookQuotaRow';
@@ -11,22 +8,11 @@ import { BookQuotaRow } from './BookQuotaRow';
 interface BookQuotasCardProps {
   title: string;
   quotas: readonly BookQuota[];
-  today: LocalDate;
-  getCover(book: Book): BookCoverSource;
-  onOpen(bookId: string): void;
-  onLog(bookId: string): void;
 }
 
 /** One date's quotas, a row for each book. Renders nothing if `quotas` is empty. */
-export function BookQuotasCard({
-  title,
-  quotas,
-  today,
-  getCover,
-  onOpen,
-  onLog,
-}: BookQuotasCardProps) {
-  const { t } = useTranslation();
+export function BookQuotasCard({ title, quotas }: BookQuotasCardProps) {
+  const { t } = useLocale();
   const total = quotas.filter(({ quotaDay }) => quotaDay).length;
   const done = quotas.filter(({ quotaDay }) => quotaDay?.state === 'done').length;
 
@@ -40,19 +26,9 @@ export function BookQuotasCard({
         detail={total > 0 ? t('books.quota.doneCount', { done, total }) : undefined}
       />
       <DividedList>
-        {quotas.map(quota => {
-          const { book, pass } = quota.progress;
-          return (
-            <BookQuotaRow
-              key={pass.id}
-              {...quota}
-              cover={getCover(book)}
-              today={today}
-              onOpen={() => onOpen(book.id)}
-              onLog={() => onLog(book.id)}
-            />
-          );
-        })}
+        {quotas.map(quota => (
+          <BookQuotaRow key={quota.progress.pass.id} {...quota} />
+        ))}
       </DividedList>
     </Card>
   );

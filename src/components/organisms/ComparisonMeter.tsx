@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { SubjectComparison } from '../../domain/plans/planComparison';
-import { useFormatters } from '../../i18n/formatters';
+import { useLocale } from '../../i18n/LocaleContext';
 import { MeterRow } from '../molecules/MeterRow';
 
 /** A subject's actual minutes against its planned minutes. Unplanned study fills the bar. */
 export function ComparisonMeter({ subject, plannedMinutes, actualMinutes }: SubjectComparison) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const isPlanned = plannedMinutes > 0;
 
   return (

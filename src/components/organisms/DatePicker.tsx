@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { addMonths, getMonth, type LocalDate, type Weekday } from '../../domain/dates/localDate';
-import { useFormatters } from '../../i18n/formatters';
+import { useToday } from '../../context/TodayContext';
+import { addMonths, getMonth, type LocalDate } from '../../domain/dates/localDate';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, LIMITED_FONT_SCALE, radii } from '../../theme';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
@@ -11,8 +11,8 @@ import { MonthGrid } from './MonthGrid';
 
 export interface DatePickerProps {
   value: LocalDate | null;
-  today: LocalDate;
-  weekStartsOn: Weekday;
+  /** The date whose month opens while there is no `value`. Defaults to today. */
+  initialDate?: LocalDate;
   minDate?: LocalDate;
   maxDate?: LocalDate;
   onChange(date: LocalDate): void;
@@ -20,16 +20,15 @@ export interface DatePickerProps {
 
 export function DatePicker({
   value,
-  today,
-  weekStartsOn,
+  initialDate,
   minDate = '1970-01-01',
   maxDate = '9999-12-31',
   onChange,
 }: DatePickerProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const styles = useStyles();
-  const [visibleDate, setVisibleDate] = useState(value ?? today);
+  const today = useToday();
+  const [visibleDate, setVisibleDate] = useState(value ?? initialDate ?? today);
   const month = getMonth(visibleDate);
   const hasPrevious = month > getMonth(minDate);
   const hasNext = month < getMonth(maxDate);
@@ -71,7 +70,7 @@ export function DatePicker({
       />
       <MonthGrid
         month={month}
-        weekStartsOn={weekStartsOn}
+
         renderDay={renderDay}
         onStep={stepMonth}
       />

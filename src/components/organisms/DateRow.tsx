@@ -1,8 +1,8 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useToday } from '../../context/TodayContext';
 import type { LocalDate } from '../../domain/dates/localDate';
-import { useFormatters } from '../../i18n/formatters';
+import { useLocale } from '../../i18n/LocaleContext';
 import { ListRow } from '../molecules/ListRow';
 import { DatePicker, type DatePickerProps } from './DatePicker';
 import { Sheet } from './Sheet';
@@ -15,10 +15,10 @@ interface DateRowProps extends DatePickerProps {
 }
 
 export function DateRow({ label, error, onChange, onClear, ...pickerProps }: DateRowProps) {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { t, formatRelativeDate } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
-  const { value, today } = pickerProps;
+  const today = useToday();
+  const { value } = pickerProps;
 
   function handleChange(date: LocalDate) {
     setIsOpen(false);

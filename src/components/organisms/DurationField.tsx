@@ -1,10 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MINUTES_PER_HOUR, MINUTES_PER_DAY } from '../../domain/dates/timeUnits';
 import { clampNumber, parseNumberInput } from '../../domain/input/numberInput';
-import { useFormatters } from '../../i18n/formatters';
+import { useLocale } from '../../i18n/LocaleContext';
 import { textPresets, useTheme } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Chip } from '../atoms/Chip';
@@ -45,8 +44,7 @@ export function DurationField({
   onChange,
   ref,
 }: DurationFieldProps) {
-  const { t } = useTranslation('translation', { keyPrefix: 'common.durationField' });
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const minutes = parseNumberInput(value) || 0;
@@ -62,22 +60,23 @@ export function DurationField({
   return (
     <Stack gap="xs">
       <Row justify="space-between">
-        <Caption>{label ?? t('label')}</Caption>
+        <Caption>{label ?? t('common.durationField.label')}</Caption>
         {minutes >= MINUTES_PER_HOUR && minutes <= maxMinutes && (
           <Caption>{formatDuration(minutes)}</Caption>
         )}
       </Row>
       <Row>
         <IconButton
+          isRepeatable
           icon={Minus}
-          label={t('decrease', { minutes: stepMinutes })}
+          label={t('common.durationField.decrease', { minutes: stepMinutes })}
           disabled={minutes <= 1}
           onPress={() => stepDuration(-1)}
         />
         <Row fill gap="xs" justify="center">
           <TextInput
             ref={ref}
-            aria-label={t('inputLabel')}
+            aria-label={t('common.durationField.inputLabel')}
             value={value}
             onChangeText={onChange}
             inputMode="numeric"
@@ -87,11 +86,12 @@ export function DurationField({
             placeholderTextColor={colors.outline}
             style={[styles.input, { width: clampNumber(value.length, 2, 4) * DIGIT_WIDTH }]}
           />
-          <Caption style={styles.unit}>{t('unit')}</Caption>
+          <Caption style={styles.unit}>{t('common.durationField.unit')}</Caption>
         </Row>
         <IconButton
+          isRepeatable
           icon={Plus}
-          label={t('increase', { minutes: stepMinutes })}
+          label={t('common.durationField.increase', { minutes: stepMinutes })}
           disabled={minutes >= maxMinutes}
           onPress={() => stepDuration(1)}
         />
@@ -102,7 +102,9 @@ export function DurationField({
           <Chip
             key={preset}
             label={formatPreset?.(preset) ?? String(preset)}
-            aria-label={formatPreset?.(preset) ?? t('preset', { minutes: preset })}
+            aria-label={
+              formatPreset?.(preset) ?? t('common.durationField.preset', { minutes: preset })
+            }
             isSelected={preset === minutes}
             onPress={() => onChange(String(preset))}
             style={[styles.preset, hasWidePresets && styles.widePreset]}

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import '../../i18n';
 import { Text } from '../atoms/Text';
-import { ErrorBoundary } from './ErrorBoundary';
+import { CrashedApp, ErrorBoundary } from './ErrorBoundary';
 
 it('renders its children again when Retry follows a render error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -13,7 +13,7 @@ it('renders its children again when Retry follows a render error', async () => {
     return <Text>Content</Text>;
   }
   await render(
-    <ErrorBoundary>
+    <ErrorBoundary Fallback={CrashedApp}>
       <Child />
     </ErrorBoundary>,
   );

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../i18n/LocaleContext';
 import { Chip } from '../atoms/Chip';
 import { OptionSheet, type Option, type OptionValue } from './OptionSheet';
 
@@ -18,7 +18,7 @@ export function FilterChip<Value extends OptionValue>({
   value,
   onChange,
 }: FilterChipProps<Value>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
   const selectedLabel = selectedOption?.label ?? label;

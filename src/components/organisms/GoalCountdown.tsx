@@ -1,8 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 import { countDaysBetween, type LocalDate } from '../../domain/dates/localDate';
 import type { DatedGoal } from '../../domain/goals/goal';
-import { useFormatters } from '../../i18n/formatters';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, radii } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
@@ -11,8 +10,7 @@ import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 
 export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDate }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const styles = useStyles();
   const dayCount = countDaysBetween(today, goal.targetDate);
   const hasPassed = dayCount < 0;

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { MinutesGoal } from '../../domain/goals/goal';
 import type { GoalProgress } from '../../domain/goals/goalProgress';
-import type { SubjectLookup } from '../../domain/subjects/subject';
-import { useFormatters } from '../../i18n/formatters';
+import { useSubjectLookup } from '../../hooks/useSubjectLookup';
+import { useLocale } from '../../i18n/LocaleContext';
 import { Caption } from '../atoms/Caption';
 import { Stack } from '../atoms/Stack';
 import { MeterRow } from '../molecules/MeterRow';
@@ -10,13 +9,12 @@ import { MeterRow } from '../molecules/MeterRow';
 interface GoalMeterProps {
   goal: MinutesGoal;
   progress: GoalProgress;
-  getSubject: SubjectLookup;
 }
 
 /** The progress bar of a daily or weekly goal, and what is still needed. */
-export function GoalMeter({ goal, progress, getSubject }: GoalMeterProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+export function GoalMeter({ goal, progress }: GoalMeterProps) {
+  const { t, formatDuration } = useLocale();
+  const getSubject = useSubjectLookup();
   const subject = goal.subjectId === null ? undefined : getSubject(goal.subjectId);
   const periodName = t(`goals.currentPeriod.${goal.kind}`);
   const duration = formatDuration(progress.remainingMinutes);

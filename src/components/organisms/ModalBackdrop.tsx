@@ -1,7 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import { useModalRegistration } from '../../context/ModalCountContext';
 import { useTheme } from '../../theme';
 import { Stack } from '../atoms/Stack';
+import { usePressGuard } from '../atoms/usePressGuard';
 
 interface ModalBackdropProps {
   /** The accessibility label of the modal. */
@@ -19,6 +21,8 @@ interface ModalBackdropProps {
 export function ModalBackdrop({ label, justify, onClose, children }: ModalBackdropProps) {
   const { colors } = useTheme();
 
+  const handleBackdropPress = usePressGuard(onClose);
+  useModalRegistration();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -34,7 +38,7 @@ export function ModalBackdrop({ label, justify, onClose, children }: ModalBackdr
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
         {children}

@@ -1,13 +1,9 @@
 import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { PanResponder, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import {
-  listWeekdays,
-  type LocalDate,
-  type LocalMonth,
-  type Weekday,
-} from '../../domain/dates/localDate';
-import { useFormatters } from '../../i18n/formatters';
+import { listWeekdays, type LocalDate, type LocalMonth } from '../../domain/dates/localDate';
+import { useWeekStart } from '../../hooks/useWeekStart';
+import { useLocale } from '../../i18n/LocaleContext';
 import { LIMITED_FONT_SCALE, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
@@ -60,14 +56,14 @@ function useSwipeHandlers(onStep: MonthGridProps['onStep']) {
 
 interface MonthGridProps {
   month: LocalMonth;
-  weekStartsOn: Weekday;
   renderDay: DayRenderer;
   /** Called for a swipe to the previous (-1) or next (1) month. */
   onStep(offset: -1 | 1): void;
 }
 
-export function MonthGrid({ month, weekStartsOn, renderDay, onStep }: MonthGridProps) {
-  const { formatWeekday } = useFormatters();
+export function MonthGrid({ month, renderDay, onStep }: MonthGridProps) {
+  const { formatWeekday } = useLocale();
+  const weekStartsOn = useWeekStart();
   const swipeHandlers = useSwipeHandlers(onStep);
 
   return (

@@ -1,12 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { useAppStore } from '../../context/StoreContext';
+import { useToast } from '../../context/ToastContext';
+import { useToday } from '../../context/TodayContext';
 import type { PlanStatus } from '../../domain/plans/planStatus';
-import type { Subject } from '../../domain/subjects/subject';
-import { formatDetails, useFormatters } from '../../i18n/formatters';
+import { usePlanTitle } from '../../hooks/usePlanTitle';
+import { useStartTimer } from '../../hooks/useStartTimer';
+import { useSubjectLookup } from '../../hooks/useSubjectLookup';
+import { useLocale } from '../../i18n/LocaleContext';
+import { formatDetails } from '../../i18n/formatters';
+import { updatePlan } from '../../stores/planActions';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
@@ -20,29 +28,41 @@ const CHECKBOX_SIZE = 24;
 
 interface PlanRowProps {
   status: PlanStatus;
-  subject: Subject;
-  onToggle(): void;
-  onPress(): void;
-  /** Shows the button that starts the timer. */
-  onStart?(): void;
   /** Further actions, under the title. */
   children?: ReactNode;
 }
 
-export function PlanRow({ status, subject, onToggle, onPress, onStart, children }: PlanRowProps) {
-  const { t } = useTranslation();
-  const { formatDuration, formatLabel } = useFormatters();
+export function PlanRow({ status, children }: PlanRowProps) {
+  const { t, formatDuration, formatLabel, formatTime } = useLocale();
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const store = useAppStore();
+  const today = useToday();
+  const showToast = useToast();
+  const startTimer = useStartTimer();
   const { plan, linkedMinutes, isDone } = status;
-  const { title } = plan;
+  const { id: planId, subjectId, bookId, date } = plan;
+  const subject = useSubjectLookup()(subjectId);
+  const title = usePlanTitle()(plan);
+
   const planned = formatDuration(plan.plannedMinutes);
   const details = [
     subject.name,
-    plan.startTime,
+    plan.startTime && formatTime(plan.startTime),
     linkedMinutes > 0
       ? t('plans.progress', { actual: formatDuration(linkedMinutes), planned })
       : planned,
   ];
   const label = formatLabel([title, ...details, plan.seriesId && t('plans.repeats')]);
+
+  function handleToggle() {
+    if (linkedMinutes >= plan.plannedMinutes) {
+      showToast({ message: t('plans.doneByRecords') });
+    } else {
+      haptics.playImpact();
+      updatePlan(store, plan, { done: !plan.done });
+    }
+  }
 
   return (
     <View>
@@ -51,7 +71,7 @@ export function PlanRow({ status, subject, onToggle, onPress, onStart, children 
           role="checkbox"
           aria-label={title}
           aria-checked={isDone}
-          onPress={onToggle}
+          onPress={handleToggle}
           style={styles.checkboxTarget}
         >
           <Stack
@@ -66,7 +86,11 @@ export function PlanRow({ status, subject, onToggle, onPress, onStart, children 
             {isDone && <Icon source={Check} color="card" size={16} />}
           </Stack>
         </Touchable>
-        <Touchable aria-label={label} onPress={onPress} style={styles.content}>
+        <Touchable
+          aria-label={label}
+          onPress={() => navigation.navigate('PlanEditor', { date, planId })}
+          style={styles.content}
+        >
           <Text preset="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
             {title}
           </Text>
@@ -75,12 +99,12 @@ export function PlanRow({ status, subject, onToggle, onPress, onStart, children 
             <Caption>{formatDetails(details)}</Caption>
           </Row>
         </Touchable>
-        {onStart && (
+        {date === today && !isDone && (
           <IconButton
             icon={Play}
             variant="soft"
             label={t('plans.startTimer', { title })}
-            onPress={onStart}
+            onPress={() => startTimer({ subjectId, bookId, planId })}
           />
         )}
       </Row>

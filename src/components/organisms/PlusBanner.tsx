@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Trans, useTranslation } from 'react-i18next';
+import { Trans } from 'react-i18next';
 import { View } from 'react-native';
+import { useLocale } from '../../i18n/LocaleContext';
 import { AD_BANNER_HEIGHT, type AdBannerProps } from '../../services/AdSlot';
 import { createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
 import { Icon } from '../atoms/Icon';
@@ -10,7 +11,7 @@ import { Touchable } from '../atoms/Touchable';
 
 /** The app's own ad for Plus. */
 export function PlusBanner({ onOpenPurchase }: AdBannerProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
 
   return (

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { QuotaDay } from '../../domain/books/quotaDays';
 import type { LocalDate } from '../../domain/dates/localDate';
+import { useLocale } from '../../i18n/LocaleContext';
 import { useBookFormatters } from '../../i18n/bookFormatters';
-import { useFormatters } from '../../i18n/formatters';
 import { spacing } from '../../theme';
 import { Badge } from '../atoms/Badge';
 import { Caption } from '../atoms/Caption';
@@ -22,8 +21,7 @@ interface QuotaDayRowProps {
 }
 
 export function QuotaDayRow({ quotaDay, today, onLog }: QuotaDayRowProps) {
-  const { t } = useTranslation();
-  const { formatRelativeDate, formatLabel } = useFormatters();
+  const { t, formatRelativeDate, formatLabel } = useLocale();
   const { formatRatio, formatQuotaState } = useBookFormatters();
   const { date, done, required } = quotaDay;
   const dateText = formatRelativeDate(date, today);

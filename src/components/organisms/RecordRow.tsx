@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import type { Book } from '../../domain/books/book';
+import { useAppData } from '../../context/StoreContext';
 import { sumAmounts } from '../../domain/books/progressEntry';
+import { findById } from '../../domain/collections/entity';
 import { getTime } from '../../domain/dates/localTime';
 import type { StudyRecord } from '../../domain/records/studyRecord';
-import type { Subject } from '../../domain/subjects/subject';
+import { useSubjectLookup } from '../../hooks/useSubjectLookup';
+import { useLocale } from '../../i18n/LocaleContext';
 import { useBookFormatters } from '../../i18n/bookFormatters';
-import { formatDetails, useFormatters } from '../../i18n/formatters';
+import { formatDetails } from '../../i18n/formatters';
 import { radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
@@ -13,26 +16,27 @@ import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
-interface RecordRowProps {
-  record: StudyRecord;
-  subject: Subject;
-  book?: Book;
-  onPress(): void;
-}
-
-export function RecordRow({ record, subject, book, onPress }: RecordRowProps) {
-  const { formatDuration, formatLabel } = useFormatters();
+export function RecordRow({ record }: { record: StudyRecord }) {
+  const { formatDuration, formatLabel, formatTime } = useLocale();
   const { formatUnits } = useBookFormatters();
+  const navigation = useNavigation();
+  const subject = useSubjectLookup()(record.subjectId);
+  const book = useAppData(data => findById(data.books, record.bookId));
+
   const duration = formatDuration(record.minutes);
   const units =
     book && sumAmounts(record.progressEntries)
       ? formatUnits(sumAmounts(record.progressEntries), book.unitLabel)
       : null;
-  const details = [record.startAt && getTime(record.startAt), book?.title, units];
+  const details = [record.startAt && formatTime(getTime(record.startAt)), book?.title, units];
   const label = formatLabel([subject.name, duration, ...details, record.note]);
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
+      style={styles.target}
+    >
       <Row gap="md">
         <View style={[styles.colorBar, { backgroundColor: subject.color }]} />
         <Stack fill>

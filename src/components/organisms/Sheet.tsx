@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { CardHeader } from '../molecules/CardHeader';
@@ -16,7 +16,7 @@ interface SheetProps {
 
 /** A bottom sheet for pickers. It does not avoid the keyboard: text input belongs on a screen. */
 export function Sheet({ title, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 

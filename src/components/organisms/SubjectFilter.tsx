@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { sortSubjects, type Subject } from '../../domain/subjects/subject';
+import { useLocale } from '../../i18n/LocaleContext';
 import { FilterChip } from './FilterChip';
 
 interface SubjectFilterProps {
@@ -10,7 +10,7 @@ interface SubjectFilterProps {
 }
 
 export function SubjectFilter({ subjects, value, onChange }: SubjectFilterProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const options = [
     { value: null, label: t('subjects.all') },
     ...sortSubjects(subjects).map(({ id, name, color }) => ({

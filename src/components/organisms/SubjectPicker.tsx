@@ -1,34 +1,63 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { listSelectableSubjects, type Subject } from '../../domain/subjects/subject';
+import { useAppData } from '../../context/StoreContext';
+import { listSelectableSubjects } from '../../domain/subjects/subject';
+import { toSubjectInput, type SubjectInput } from '../../domain/subjects/subjectForm';
+import { useLocale } from '../../i18n/LocaleContext';
+import { Caption } from '../atoms/Caption';
+import { Chip } from '../atoms/Chip';
+import { Stack } from '../atoms/Stack';
+import { ChipGroup } from '../molecules/ChipGroup';
 import { SubjectChips } from '../molecules/SubjectChips';
-import { SubjectField } from './SubjectField';
+import { TextField, type TextFieldProps } from '../molecules/TextField';
+import { ArchivedNameNotice } from './ArchivedNameNotice';
 
-interface SubjectPickerProps {
-  /** All subjects, including archived ones. */
-  subjects: readonly Subject[];
-  /** The id of the selected subject. */
-  value: string | null;
-  error?: string;
-  onChange(subjectId: string): void;
-  onCreate(name: string): Subject;
+interface SubjectPickerProps extends Pick<TextFieldProps, 'error' | 'ref'> {
+  value: SubjectInput;
+  onChange(value: SubjectInput): void;
 }
 
-export function SubjectPicker({ subjects, value, error, onChange, onCreate }: SubjectPickerProps) {
-  const { t } = useTranslation();
+/** Selects a subject, or names a new one that the editor's Save creates. */
+export function SubjectPicker({ value, onChange, ...nameFieldProps }: SubjectPickerProps) {
+  const { t } = useLocale();
+  const allSubjects = useAppData(data => data.subjects);
   // An archived subject stays selectable while the editor that opened with it is mounted.
-  const [initialValue] = useState(value);
-  const selectableSubjects = listSelectableSubjects(subjects, initialValue);
+  const [initialId] = useState(value.id);
+  const subjects = listSelectableSubjects(allSubjects, initialId);
+  const isNaming = value.id === '';
+  const selectSubject = (subjectId: string) => onChange(toSubjectInput(subjectId));
 
   return (
-    <SubjectField
-      label={t('subjects.subject')}
-      subjects={subjects}
-      hasSelectableSubjects={selectableSubjects.length > 0}
-      error={error}
-      onCreate={name => onChange(onCreate(name).id)}
-    >
-      <SubjectChips subjects={selectableSubjects} value={value} onChange={onChange} />
-    </SubjectField>
+    <Stack gap="xs">
+      {subjects.length > 0 && (
+        <>
+          <Caption>{t('subjects.subject')}</Caption>
+          <ChipGroup>
+            <SubjectChips subjects={subjects} value={value.id} onChange={selectSubject} />
+            <Chip
+              icon={Plus}
+              label={t('subjects.newChip')}
+              aria-label={t('subjects.newTitle')}
+              isSelected={isNaming || undefined}
+              onPress={() => onChange({ ...value, id: '' })}
+            />
+          </ChipGroup>
+        </>
+      )}
+      {isNaming && (
+        <Stack gap="sm">
+          <TextField
+            label={t('subjects.name')}
+            placeholder={t('subjects.namePlaceholder')}
+            autoFocus={subjects.length > 0}
+            enterKeyHint="done"
+            value={value.newName}
+            onChangeText={newName => onChange({ id: '', newName })}
+            {...nameFieldProps}
+          />
+          <ArchivedNameNotice name={value.newName} onRestored={selectSubject} />
+        </Stack>
+      )}
+    </Stack>
   );
 }

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { TEST_TYPES, type TestType } from '../../domain/scores/score';
+import { useLocale } from '../../i18n/LocaleContext';
 import { SegmentedControl } from '../molecules/SegmentedControl';
 
 interface TestTypeFilterProps {
@@ -9,7 +9,7 @@ interface TestTypeFilterProps {
 }
 
 export function TestTypeFilter(props: TestTypeFilterProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const options = [
     { value: null, label: t('scores.allTypes') },
     ...TEST_TYPES.map(type => ({ value: type, label: t(`scores.types.${type}`) })),

@@ -1,24 +1,29 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useModalRegistration } from '../../context/ModalCountContext';
+import { useServices } from '../../context/ServicesContext';
 import { toLocalTime, type LocalTime } from '../../domain/dates/localTime';
-import type { TimePicker } from '../../services/TimePicker';
+import { useLocale } from '../../i18n/LocaleContext';
 import { ListRow } from '../molecules/ListRow';
 
 interface TimeRowProps {
   label: string;
   value: LocalTime | null;
   error?: string;
-  Picker: TimePicker;
+  description?: string;
   onChange(time: LocalTime): void;
   /** Makes the time optional. */
   onClear?(): void;
 }
 
-export function TimeRow({ label, value, error, Picker, onChange, onClear }: TimeRowProps) {
-  const { t } = useTranslation();
+export function TimeRow({ label, value, error, description, onChange, onClear }: TimeRowProps) {
+  const { t, formatTime } = useLocale();
+  const { TimePicker } = useServices();
   // Null while the picker is closed.
   const [initialTime, setInitialTime] = useState<LocalTime | null>(null);
+
+  // Android's picker is a system dialog, which does not register itself.
+  useModalRegistration(initialTime !== null);
 
   function handleConfirm(time: LocalTime) {
     setInitialTime(null);
@@ -30,13 +35,14 @@ export function TimeRow({ label, value, error, Picker, onChange, onClear }: Time
       <ListRow
         icon={Clock}
         label={label}
-        value={value ?? t('common.notSet')}
+        description={description}
+        value={value ? formatTime(value) : t('common.notSet')}
         error={error}
         onPress={() => setInitialTime(value ?? toLocalTime(Date.now()))}
         onClear={value ? onClear : undefined}
       />
       {initialTime && (
-        <Picker
+        <TimePicker
           title={label}
           initialTime={initialTime}
           onConfirm={handleConfirm}

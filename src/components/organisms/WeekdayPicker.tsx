@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { listWeekdays, type Weekday } from '../../domain/dates/localDate';
-import { useFormatters } from '../../i18n/formatters';
+import { useWeekStart } from '../../hooks/useWeekStart';
+import { useLocale } from '../../i18n/LocaleContext';
 import { Caption } from '../atoms/Caption';
 import { Chip } from '../atoms/Chip';
 import { FieldError } from '../atoms/FieldError';
@@ -10,14 +11,14 @@ import { ChipGroup } from '../molecules/ChipGroup';
 interface WeekdayPickerProps {
   label: string;
   value: readonly Weekday[];
-  weekStartsOn: Weekday;
   error?: string;
   /** `weekdays` is in ascending order. */
   onChange(weekdays: Weekday[]): void;
 }
 
-export function WeekdayPicker({ label, value, weekStartsOn, error, onChange }: WeekdayPickerProps) {
-  const { formatWeekday } = useFormatters();
+export function WeekdayPicker({ label, value, error, onChange }: WeekdayPickerProps) {
+  const { formatWeekday } = useLocale();
+  const weekStartsOn = useWeekStart();
 
   function toggleWeekday(weekday: Weekday) {
     onChange(

@@ -1,11 +1,10 @@
-import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../i18n/LocaleContext';
 import { spacing } from '../../theme';
 import { Button } from '../atoms/Button';
 import { FieldErrorRefContext } from '../atoms/FieldError';
 import { Screen } from './Screen';
-import { NestedFormContext, type SubmitNestedForm } from './nestedForm';
 import { useErrorScrolling } from './useErrorScrolling';
 
 interface EditorScreenProps {
@@ -17,15 +16,11 @@ interface EditorScreenProps {
 
 /** A form with Close and Save in the title bar, where the keyboard cannot cover them. */
 export function EditorScreen({ title, onClose, onSave, children }: EditorScreenProps) {
-  const { t } = useTranslation();
-  const submitNestedFormRef = useRef<SubmitNestedForm>(null);
+  const { t } = useLocale();
   const { scrollRef, contentRef, registerError, scrollToFirstError } = useErrorScrolling();
 
   async function handleSave() {
-    const isNestedFormValid = (await submitNestedFormRef.current?.()) ?? true;
-    if (isNestedFormValid) {
-      await onSave();
-    }
+    await onSave();
     // The errors render after the submit has settled.
     requestAnimationFrame(scrollToFirstError);
   }
@@ -37,13 +32,11 @@ export function EditorScreen({ title, onClose, onSave, children }: EditorScreenP
       scrollRef={scrollRef}
       actions={<Button label={t('common.save')} onPress={handleSave} />}
     >
-      <NestedFormContext value={submitNestedFormRef}>
-        <FieldErrorRefContext value={registerError}>
-          <View ref={contentRef} style={styles.content}>
-            {children}
-          </View>
-        </FieldErrorRefContext>
-      </NestedFormContext>
+      <FieldErrorRefContext value={registerError}>
+        <View ref={contentRef} style={styles.content}>
+          {children}
+        </View>
+      </FieldErrorRefContext>
     </Screen>
   );
 }

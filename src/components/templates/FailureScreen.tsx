@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, spacing, ThemeContext } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Stack } from '../atoms/Stack';
@@ -14,7 +14,7 @@ interface FailureScreenProps {
 
 /** Depends on no store or navigator, so it can render when either has failed. */
 export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Stack fill justify="center" style={useStyles().screen}>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createId, idSchema, upsertById } from '../collections/entity';
-import { localDateSchema, weekdaySchema } from '../dates/localDate';
+import { localDateSchema, weekdaySchema, type LocalDate } from '../dates/localDate';
 
 export const MAX_BOOK_TITLE_LENGTH = 100;
 export const MAX_BOOK_UNITS = 99_999;
@@ -56,6 +56,11 @@ export const NO_BOOK = { bookId: null, bookPassId: null, progressEntries: [] };
 
 export function getCurrentPass({ passes }: Book): BookPass {
   return passes[passes.length - 1] ?? passes[0];
+}
+
+/** Returns the latest pass that has started by `date`, or else the first. */
+export function getPassOnDate({ passes }: Book, date: LocalDate): BookPass {
+  return passes.filter(pass => pass.startDate <= date).at(-1) ?? passes[0];
 }
 
 /** Replaces the pass with the id of `pass`, or appends `pass`. */

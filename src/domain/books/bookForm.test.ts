@@ -1,4 +1,4 @@
-import { TODAY, YESTERDAY } from '../../../test/builders';
+import { SUBJECT_INPUT_SCHEMA, TODAY, YESTERDAY } from '../../../test/builders';
 import { buildBook, buildBookRecords, buildQuotaRule } from '../../../test/builders/books';
 import { en } from '../../i18n/en';
 import { groupByMonth } from '../collections/monthlyLists';
@@ -10,7 +10,7 @@ import {
   toBookFormInput,
 } from './bookForm';
 
-const schema = createBookFormSchema(en.books.errors);
+const schema = createBookFormSchema(SUBJECT_INPUT_SCHEMA, en.books.errors);
 const buildInput = (book, changes) => ({ ...toBookFormInput(book, TODAY), ...changes });
 const editBook = (book, changes) =>
   applyBookForm(book, schema.parse(buildInput(book, changes)), TODAY);

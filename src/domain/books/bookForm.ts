@@ -11,6 +11,7 @@ import {
 } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
 import type { StudyRecord } from '../records/studyRecord';
+import { toSubjectInput, type SubjectInputSchema } from '../subjects/subjectForm';
 import {
   bookPassSchema,
   bookSchema,
@@ -26,7 +27,6 @@ import { applyQuotaChange, getLatestRule, hasQuotaHistory, suggestDailyQuota } f
 
 type BookFormMessages = Record<
   | 'titleLength'
-  | 'subjectRequired'
   | 'totalRange'
   | 'initialRange'
   | 'quotaRange'
@@ -35,12 +35,15 @@ type BookFormMessages = Record<
   string
 >;
 
-export function createBookFormSchema(messages: BookFormMessages) {
+export function createBookFormSchema(
+  subjectSchema: SubjectInputSchema,
+  messages: BookFormMessages,
+) {
   const fields = { ...bookSchema.shape, ...bookPassSchema.shape, ...quotaRuleSchema.shape };
   return z
     .object({
       title: createTextInputSchema(fields.title, messages.titleLength),
-      subjectId: createTextInputSchema(fields.subjectId, messages.subjectRequired),
+      subject: subjectSchema,
       unitLabel: fields.unitLabel,
       coverFileName: fields.coverFileName,
       totalUnits: createNumberInputSchema(fields.totalUnits, messages.totalRange),
@@ -111,7 +114,7 @@ export function toBookFormInput(draft: Book, today: LocalDate): BookFormInput {
   const rule = getLatestRule(pass);
   return {
     title: draft.title,
-    subjectId: draft.subjectId,
+    subject: toSubjectInput(draft.subjectId),
     unitLabel: draft.unitLabel,
     coverFileName: draft.coverFileName,
     totalUnits: toNumberInput(pass.totalUnits || null),
@@ -134,6 +137,7 @@ export function applyBookForm(draft: Book, values: BookFormValues, today: LocalD
     weekdays,
     quotaStart,
     finishByDate,
+    subject,
     ...bookFields
   } = values;
   const pass = {
@@ -146,7 +150,12 @@ export function applyBookForm(draft: Book, values: BookFormValues, today: LocalD
   const scheduledPass = hasQuotaHistory(pass, today)
     ? applyQuotaChange(pass, rule, today)
     : { ...pass, quotaStart, quotaRules: [{ ...rule, effectiveDate: quotaStart }] };
-  return { ...draft, ...bookFields, passes: upsertPass(draft, scheduledPass) };
+  return {
+    ...draft,
+    ...bookFields,
+    subjectId: subject.id,
+    passes: upsertPass(draft, scheduledPass),
+  };
 }
 
 /** Returns the quota that finishes the book by `input.finishByDate`, or null if `input` determines none. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import type { AppData } from '../appData';
 import type { LocalDate } from '../dates/localDate';
 import { parseNumberInput, toNumberInput } from '../input/numberInput';
-import { createRecordDraft } from '../records/recordForm';
+import { createRecord } from '../records/newRecord';
 import { studyRecordSchema, type StudyRecord } from '../records/studyRecord';
 import {
   amountInputSchema,
@@ -70,19 +71,26 @@ export function getDefaultAmount({ progress, date }: AmountTarget, today: LocalD
 
 /** Returns the date's record with the amount added, or a new record. */
 export function applyProgressForm(
+  data: AppData,
   progress: BookProgress,
   values: ProgressFormValues,
   today: LocalDate,
 ): StudyRecord {
   const { book, pass } = progress;
   const { date } = values;
-  const record = findRecordToExtend(progress, values) ?? {
-    ...createRecordDraft(
-      { subjectId: book.subjectId, bookId: book.id, bookPassId: pass.id, date },
+  const record =
+    findRecordToExtend(progress, values) ??
+    createRecord(
+      data,
+      {
+        subjectId: book.subjectId,
+        bookId: book.id,
+        bookPassId: pass.id,
+        date,
+        minutes: parseNumberInput(values.minutes),
+      },
       today,
-    ),
-    minutes: parseNumberInput(values.minutes),
-  };
+    );
   const addedUnits = parseAmountInput(values.amount, { progress, date }) ?? 0;
   return {
     ...record,

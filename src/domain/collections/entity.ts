@@ -34,3 +34,14 @@ export function upsertById<T extends Entity>(list: readonly T[], entity: T): T[]
 export function removeById<T extends Entity>(list: readonly T[], id: string): T[] {
   return list.filter(entity => entity.id !== id);
 }
+
+/**
+ * Returns the fields of `edited` that differ from `original`. An editor applies only these to the
+ * stored entity, so that it undoes no change made while it was open.
+ */
+export function getChangedFields<T extends object>(original: T, edited: T): Partial<T> {
+  const changedEntries = Object.entries(edited).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(original[field as keyof T]),
+  );
+  return Object.fromEntries(changedEntries) as Partial<T>;
+}

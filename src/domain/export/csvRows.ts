@@ -9,6 +9,7 @@ import { compareStrings } from '../collections/compare';
 import { indexById } from '../collections/entity';
 import { listAllItems } from '../collections/monthlyLists';
 import type { LocalDate } from '../dates/localDate';
+import { getPlanTitle } from '../plans/plan';
 import { sortRecordsByStart, type StudyRecord } from '../records/studyRecord';
 import type { TestType } from '../scores/score';
 import { calculatePercentage, roundPercentage } from '../scores/scoreMath';
@@ -37,17 +38,19 @@ export function listRecordRows(data: AppData, labels: CsvLabels) {
 
   return listRecordsInOrder(data).map(record => {
     const book = booksById.get(record.bookId);
+    const plan = plansById.get(record.planId);
+    const subject = labels.getSubject(record.subjectId).name;
     const passIndex = book?.passes.findIndex(pass => pass.id === record.bookPassId) ?? -1;
     return {
       date: { date: record.date },
       startAt: { date: record.startAt },
-      subject: labels.getSubject(record.subjectId).name,
+      subject,
       minutes: record.minutes,
       book: book?.title ?? null,
       pass: passIndex === -1 ? null : passIndex + 1,
       amount: sumAmounts(record.progressEntries) || null,
       unit: book ? labels.units[book.unitLabel].name : null,
-      plan: plansById.get(record.planId)?.title ?? null,
+      plan: plan ? getPlanTitle(plan, data.books, subject) : null,
       source: labels.sources[record.source],
       note: record.note,
     };

@@ -5,6 +5,14 @@ export function normalizeText(text: string): string {
   return text.normalize('NFKC').trim().toLowerCase();
 }
 
+/** Spaces, control and zero-width characters, variation selectors, and the Hangul and Braille blanks. */
+const INVISIBLE_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
+/** Removes surrounding spaces. Text with no visible character becomes empty. */
+export function trimText(text: string): string {
+  return INVISIBLE_TEXT.test(text) ? '' : text.trim();
+}
+
 /** Counts code points, as the schemas' length limits do. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -14,6 +22,6 @@ export function countCharacters(text: string): number {
 export function createTextInputSchema(valueSchema: z.ZodType<string>, message: string) {
   return z
     .string()
-    .trim()
+    .overwrite(trimText)
     .refine(text => valueSchema.safeParse(text).success, message);
 }

@@ -3,6 +3,7 @@ import { createId } from '../collections/entity';
 import { getWeekday, type LocalDate } from '../dates/localDate';
 import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
+import { toSubjectInput, type SubjectInputSchema } from '../subjects/subjectForm';
 import { includesWeekday } from './occurrences';
 import { getPlanTemplate, planSchema, recurrenceSchema, type Plan, type Recurrence } from './plan';
 
@@ -12,12 +13,7 @@ const DEFAULT_PLANNED_MINUTES = 60;
 export type EditScope = 'single' | 'future';
 
 type PlanFormMessages = Record<
-  | 'titleLength'
-  | 'subjectRequired'
-  | 'minutesRange'
-  | 'weekdayRequired'
-  | 'untilBeforeStart'
-  | 'startTimeRequired',
+  'titleLength' | 'minutesRange' | 'weekdayRequired' | 'untilBeforeStart' | 'startTimeRequired',
   string
 >;
 
@@ -37,13 +33,14 @@ function endsBefore({ untilDate }: Recurrence, date: LocalDate): boolean {
 /** `storedRecurrence` is null unless the form edits an occurrence. */
 export function createPlanFormSchema(
   storedRecurrence: Recurrence | null,
+  subjectSchema: SubjectInputSchema,
   messages: PlanFormMessages,
 ) {
   const fields = planSchema.shape;
   return recurrenceSchema
     .extend({
       title: createTextInputSchema(fields.title.min(1), messages.titleLength),
-      subjectId: createTextInputSchema(fields.subjectId, messages.subjectRequired),
+      subject: subjectSchema,
       date: fields.date,
       startTime: fields.startTime,
       plannedMinutes: createNumberInputSchema(fields.plannedMinutes, messages.minutesRange),
@@ -72,8 +69,9 @@ export function createPlanFormSchema(
         isSameRecurrence(values, storedRecurrence),
       { path: ['untilDate'], message: messages.untilBeforeStart },
     )
-    .transform(({ isRepeating, rule, weekdays, untilDate, ...planFields }) => ({
-      planFields,
+    .transform(({ isRepeating, rule, weekdays, untilDate, subject, ...planFields }) => ({
+      subject,
+      planFields: { ...planFields, subjectId: subject.id },
       recurrence: isRepeating ? { rule, weekdays, untilDate } : null,
     }));
 }
@@ -100,6 +98,7 @@ export function createPlanDraft(date: LocalDate, subjectId: string): Plan {
 export function toPlanFormInput(plan: Plan, recurrence: Recurrence | null): PlanFormInput {
   return {
     ...getPlanTemplate(plan),
+    subject: toSubjectInput(plan.subjectId),
     date: plan.date,
     plannedMinutes: toNumberInput(plan.plannedMinutes),
     isRepeating: recurrence !== null,

@@ -1,6 +1,5 @@
 import { buildRecordLists, TODAY, YESTERDAY } from '../../../test/builders';
-import { buildBook, buildBookPass, buildBookRecord } from '../../../test/builders/books';
-import { copyRecord, EMPTY_HISTORY_FILTER, listHistoryDays } from './history';
+import { EMPTY_HISTORY_FILTER, listHistoryDays } from './history';
 
 const listDays = (overridesList, filter = {}) =>
   listHistoryDays(buildRecordLists(overridesList), { ...EMPTY_HISTORY_FILTER, ...filter });
@@ -37,21 +36,4 @@ it('totals only the matching records of a day', () => {
   const [day] = listDays([{ minutes: 45 }, { subjectId: 'english' }], { subjectId: 'math' });
 
   expect(day.totalMinutes).toBe(45);
-});
-
-it('copies no start time, units or plan', () => {
-  const record = buildBookRecord({ startAt: `${TODAY}T07:00`, planId: 'plan', source: 'timer' });
-
-  expect(copyRecord(record, TODAY, [buildBook()])).toMatchObject({
-    startAt: null,
-    progressEntries: [],
-    planId: null,
-    source: 'manual',
-  });
-});
-
-it("copies a record into its book's current pass", () => {
-  const book = buildBook({ passes: [buildBookPass(), buildBookPass({ id: 'calculus-2' })] });
-
-  expect(copyRecord(buildBookRecord(), TODAY, [book]).bookPassId).toBe('calculus-2');
 });

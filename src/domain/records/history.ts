@@ -1,7 +1,5 @@
-import { getCurrentPass, type Book } from '../books/book';
 import { groupBy } from '../collections/aggregate';
 import { compareByDate } from '../collections/compare';
-import { createId, findById } from '../collections/entity';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
@@ -54,27 +52,4 @@ export function listHistoryDays(
   return days
     .map(day => createHistoryDay(day.date, day.records.filter(isMatch)))
     .filter(day => day.records.length > 0);
-}
-
-/**
- * Returns a new record on `date` with the subject, minutes, note and book of `record`. The start
- * time, units and plan describe the original session only, so they are not copied.
- */
-export function copyRecord(
-  record: StudyRecord,
-  date: LocalDate,
-  books: readonly Book[],
-): StudyRecord {
-  const book = findById(books, record.bookId);
-  return {
-    ...record,
-    id: createId(),
-    date,
-    startAt: null,
-    bookId: book?.id ?? null,
-    bookPassId: book ? getCurrentPass(book).id : null,
-    progressEntries: [],
-    planId: null,
-    source: 'manual',
-  };
 }

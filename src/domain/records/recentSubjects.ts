@@ -1,3 +1,4 @@
+import type { AppData } from '../appData';
 import { findById } from '../collections/entity';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
@@ -19,4 +20,12 @@ export function listRecentSubjects(
     ...activeSubjects.map(subject => subject.id),
   ]);
   return [...subjectIds].flatMap(subjectId => findById(activeSubjects, subjectId) ?? []);
+}
+
+/** Returns the subject that a new record, plan or book starts with; empty if there is none. */
+export function getDefaultSubjectId({
+  subjects,
+  records,
+}: Pick<AppData, 'subjects' | 'records'>): string {
+  return listRecentSubjects(subjects, records)[0]?.id ?? '';
 }

@@ -1,9 +1,15 @@
 import { sumBy } from '../collections/aggregate';
 import { clampNumber } from '../input/numberInput';
 import { sortSubjects, type Subject } from '../subjects/subject';
-import type { ScoredResult } from './score';
+import type { ScoredResult, TestType } from './score';
 import { calculatePercentage, roundPercentage } from './scoreMath';
 import type { ScoredTest } from './testHistory';
+
+export interface TrendFilter {
+  subjectId: string;
+  /** Null selects all types. */
+  testType: TestType | null;
+}
 
 export interface TrendPoint {
   test: ScoredTest;

@@ -1,7 +1,7 @@
 import { toLocalTime } from '../dates/localTime';
 import { toLocalDateTime, toStudyDate } from '../dates/studyDate';
 import { MINUTES_PER_HOUR, MINUTES_PER_DAY, MS_PER_MINUTE } from '../dates/timeUnits';
-import type { RecordPrefill } from '../records/recordForm';
+import type { RecordPrefill } from '../records/newRecord';
 import { getTimerProgress } from './timerProgress';
 import { getRunningMs, type TimerSession } from './timerSession';
 
@@ -26,12 +26,13 @@ export function needsDurationCheck(stoppedSession: TimerSession): boolean {
 }
 
 export function toRecordPrefill(stoppedSession: TimerSession, dayStartHour: number): RecordPrefill {
-  const { subjectId, bookId, planId, startedAtMs } = stoppedSession;
+  const { subjectId, bookId, planId, progressEntries, startedAtMs } = stoppedSession;
   const date = toStudyDate(startedAtMs, dayStartHour);
   return {
     ...(subjectId !== null && { subjectId }),
     bookId,
     planId,
+    progressEntries,
     date,
     startAt: toLocalDateTime(date, toLocalTime(startedAtMs), dayStartHour),
     minutes: Math.min(getResultMinutes(stoppedSession), MINUTES_PER_DAY),

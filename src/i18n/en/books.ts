@@ -163,7 +163,6 @@ export const books = {
   },
   errors: {
     titleLength: 'Enter a title of up to 100 characters.',
-    subjectRequired: 'Add or choose a subject.',
     totalRange: 'Enter a whole number from 1 to 99,999.',
     initialRange: 'Enter a whole number below the total.',
     quotaRange: 'Enter a whole number from 1 to 99,999, or leave it empty.',

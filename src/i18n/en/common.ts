@@ -20,6 +20,8 @@ export const common = {
   tomorrow: 'Tomorrow',
   date: 'Date',
   startTime: 'Start time',
+  timeAm: '{{time}}\u00A0AM',
+  timePm: '{{time}}\u00A0PM',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   dayCount_one: '{{count}} day',

@@ -16,6 +16,7 @@ export const subjects = {
   archive: 'Archive subject',
   archived: 'Archived',
   archiveHint: 'An archived subject leaves the pickers and stays in your history and graphs.',
+  archivedName: '{{name}} is archived.',
   restore: 'Restore',
   restoreNamed: 'Restore {{name}}',
   color: 'Colour',
@@ -36,6 +37,7 @@ export const subjects = {
   errors: {
     nameLength: 'Enter a name of 1 to 30 characters.',
     nameDuplicate: 'You already have a subject with this name.',
-    nameArchived: 'An archived subject has this name. Restore it in Settings, under Subjects.',
+    nameArchived: 'Restore the archived subject, or use another name.',
+    subjectRequired: 'Choose a subject, or name a new one.',
   },
 };

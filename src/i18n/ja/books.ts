@@ -161,7 +161,6 @@ export const books: Translation<typeof en.books> = {
   },
   errors: {
     titleLength: 'タイトルを100文字以内で入力してください。',
-    subjectRequired: '科目を追加するか選んでください。',
     totalRange: '1〜99,999の整数で入力してください。',
     initialRange: '全体の量より小さい整数で入力してください。',
     quotaRange: '1〜99,999の整数で入力するか、空欄にしてください。',

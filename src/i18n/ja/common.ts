@@ -23,6 +23,8 @@ export const common: Translation<typeof en.common> = {
   tomorrow: '明日',
   date: '日付',
   startTime: '開始時刻',
+  timeAm: '午前{{time}}',
+  timePm: '午後{{time}}',
   previousMonth: '前の月',
   nextMonth: '次の月',
   dayCount_other: '{{count}}日',

@@ -1,6 +1,7 @@
 import { analysis } from './analysis';
 import { books } from './books';
 import { common } from './common';
+import { csvImport } from './csvImport';
 import { data } from './data';
 import { goals } from './goals';
 import { history } from './history';
@@ -18,6 +19,7 @@ export const ja = {
   analysis,
   books,
   common,
+  csvImport,
   data,
   goals,
   history,

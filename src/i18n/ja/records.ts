@@ -12,8 +12,12 @@ export const records: Translation<typeof en.records> = {
     message: '合計時間のほか、ひもづく参考書や予定の進み具合からも差し引かれます。',
     confirmLabel: '削除',
   },
+  night: '{{date}}の深夜（{{nextDate}}未明）',
+  overlap: '{{name}}（{{time}}から{{duration}}）と重なっています。このまま保存できます。',
+  dayLimit: '1日は24時間までです。この日の残りは{{duration}}です。',
+  dayFull: 'この日はすでに24時間分の記録があります。',
   errors: {
-    subjectRequired: '科目を追加するか選んでください。',
+    futureStart: '開始時刻は現在より前にしてください。',
     futureDate: '今日以前の日付を選んでください。',
     minutesRange: '1〜1,440分の整数で入力してください。',
     noteLength: 'メモは500文字以内で入力してください。',

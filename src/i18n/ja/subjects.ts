@@ -19,6 +19,7 @@ export const subjects: Translation<typeof en.subjects> = {
   archive: '科目をアーカイブ',
   archived: 'アーカイブ済み',
   archiveHint: 'アーカイブした科目は選択肢に出なくなりますが、履歴とグラフには残ります。',
+  archivedName: '「{{name}}」はアーカイブされています。',
   restore: '元に戻す',
   restoreNamed: '{{name}}を元に戻す',
   color: '色',
@@ -39,6 +40,7 @@ export const subjects: Translation<typeof en.subjects> = {
   errors: {
     nameLength: '科目名は1〜30文字で入力してください。',
     nameDuplicate: '同じ名前の科目がすでにあります。',
-    nameArchived: '同じ名前の科目がアーカイブされています。設定の「科目」から元に戻せます。',
+    nameArchived: 'アーカイブ済みの科目を元に戻すか、別の名前にしてください。',
+    subjectRequired: '科目を選ぶか、新しい科目名を入力してください。',
   },
 };

@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Stack } from '../../components/atoms/Stack';
 import { Sheet } from '../../components/organisms/Sheet';
 import { getHour, getMinute, toLocalTime, type LocalTime } from '../../domain/dates/localTime';
+import { useLocale } from '../../i18n/LocaleContext';
 import { useTheme } from '../../theme';
 import type { TimePickerProps } from '../TimePicker';
 import { logWarning } from '../logger';
@@ -38,7 +38,7 @@ function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps
 }
 
 function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isDark } = useTheme();
   const [time, setTime] = useState(initialTime);
 

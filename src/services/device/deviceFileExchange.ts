@@ -9,12 +9,13 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { createId } from '../../domain/collections/entity';
 import { MS_PER_DAY } from '../../domain/dates/timeUnits';
-import type { FileExchange, PickedFile, ShareOutcome, TextFile } from '../FileExchange';
+import type { FileExchange, PickedFile, ShareOutcome, OutgoingFile } from '../FileExchange';
 
 /** On Android, react-native-share can expose only files under the caches directory. */
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/exchange`;
@@ -31,10 +32,13 @@ async function prepareTemporaryDirectory(): Promise<void> {
   }
 }
 
-async function shareFile({ name, mimeType, text }: TextFile): Promise<ShareOutcome> {
+async function shareFile(file: OutgoingFile): Promise<ShareOutcome> {
+  const { name, mimeType } = file;
   const path = `${TEMPORARY_DIRECTORY}/${name}`;
   await prepareTemporaryDirectory();
-  await writeFile(path, text, 'utf8');
+  await ('text' in file
+    ? writeFile(path, file.text, 'utf8')
+    : writeFile(path, file.base64, 'base64'));
   const { success } = await Share.open({
     url: `file://${path}`,
     type: mimeType,
@@ -66,20 +70,24 @@ async function copyPickedFile(uri: string): Promise<string> {
   return path;
 }
 
-function readAndDeleteFile(path: string): Promise<string> {
-  return readFile(path, 'utf8').finally(() => unlink(path));
-}
+async function toPickedFile(uri: string, reportedSize: number | null): Promise<PickedFile> {
+  // An Android document provider need not report a size.
+  const copyPath = reportedSize === null ? await copyPickedFile(uri) : null;
+  const sizeBytes = copyPath ? (await stat(copyPath)).size : (reportedSize ?? 0);
 
-async function toPickedFile(uri: string, sizeBytes: number | null): Promise<PickedFile> {
-  if (sizeBytes === null) {
-    // An Android document provider need not report a size.
-    const path = await copyPickedFile(uri);
-    return { sizeBytes: (await stat(path)).size, readText: () => readAndDeleteFile(path) };
+  async function readContent(encoding: 'utf8' | 'base64'): Promise<string> {
+    // On Android, `keepLocalCopy` fails for an empty file.
+    if (reportedSize === 0) {
+      return '';
+    }
+    const path = copyPath ?? (await copyPickedFile(uri));
+    return readFile(path, encoding).finally(() => unlink(path));
   }
+
   return {
     sizeBytes,
-    // On Android, `keepLocalCopy` fails for an empty file.
-    readText: async () => (sizeBytes === 0 ? '' : readAndDeleteFile(await copyPickedFile(uri))),
+    readText: () => readContent('utf8'),
+    readBytes: async () => fromBase64(await readContent('base64')),
   };
 }
 

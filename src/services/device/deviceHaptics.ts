@@ -1,4 +1,4 @@
-import { triggerPattern, type HapticEvent } from 'react-native-haptic-feedback';
+import { trigger, triggerPattern, type HapticEvent } from 'react-native-haptic-feedback';
 import { VIBRATION_TIMINGS, type VibrationPattern } from '../../domain/timer/vibrationPattern';
 import type { Haptics } from '../Haptics';
 
@@ -15,6 +15,7 @@ function toHapticEvents(pattern: VibrationPattern): HapticEvent[] {
 
 export function createDeviceHaptics(): Haptics {
   return {
+    playImpact: () => trigger('impactLight'),
     playPattern: pattern =>
       triggerPattern(toHapticEvents(pattern), {
         // For an iPhone without Core Haptics.

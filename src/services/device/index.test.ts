@@ -14,6 +14,7 @@ jest.mock('./deviceCoverStorage', () => ({ createDeviceCoverStorage: jest.fn() }
 jest.mock('./deviceFileExchange', () => ({ createDeviceFileExchange: jest.fn() }));
 jest.mock('./deviceHaptics', () => ({ createDeviceHaptics: jest.fn() }));
 jest.mock('./deviceKeepAwake', () => ({ createDeviceKeepAwake: jest.fn() }));
+jest.mock('./deviceViewCapture', () => ({ createDeviceViewCapture: jest.fn() }));
 jest.mock('./deviceNotifier', () => ({ createDeviceNotifier: jest.fn() }));
 jest.mock('./devicePhotoPicker', () => ({ createDevicePhotoPicker: jest.fn() }));
 

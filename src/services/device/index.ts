@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
-import { findBestLanguageTag } from 'react-native-localize';
+import { findBestLanguageTag, getCountry, uses24HourClock } from 'react-native-localize';
 import type { Services } from '..';
 import { DeviceTimePicker } from './DeviceTimePicker';
 import { createDeviceAdSlot } from './deviceAdSlot';
@@ -12,6 +12,7 @@ import { createDeviceKeepAwake } from './deviceKeepAwake';
 import { createDeviceLifecycle } from './deviceLifecycle';
 import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePhotoPicker } from './devicePhotoPicker';
+import { createDeviceViewCapture } from './deviceViewCapture';
 
 /** Names the database file. Changing it makes existing data unreachable. */
 const DATABASE_NAME = 'kotsulog';
@@ -20,7 +21,11 @@ export function createDeviceServices(): Services {
   return {
     storage: createAsyncStorage(DATABASE_NAME),
     lifecycle: createDeviceLifecycle(),
-    deviceLocale: { findBestLanguage: languages => findBestLanguageTag(languages)?.languageTag },
+    deviceLocale: {
+      findBestLanguage: languages => findBestLanguageTag(languages)?.languageTag,
+      getRegion: getCountry,
+      uses24HourClock,
+    },
     splashScreen: { hideSplash: () => BootSplash.hide({ fade: true }) },
     notifier: createDeviceNotifier(),
     haptics: createDeviceHaptics(),
@@ -30,6 +35,7 @@ export function createDeviceServices(): Services {
     billing: createDeviceBilling(),
     adSlot: createDeviceAdSlot(),
     fileExchange: createDeviceFileExchange(),
+    viewCapture: createDeviceViewCapture(),
     TimePicker: DeviceTimePicker,
   };
 }

@@ -11,7 +11,7 @@ import {
 import { Platform } from 'react-native';
 import { MS_PER_HOUR } from '../../domain/dates/timeUnits';
 import { VIBRATION_TIMINGS } from '../../domain/timer/vibrationPattern';
-import { i18n } from '../../i18n';
+import { getLocale } from '../../i18n';
 import type { AlertOptions, LocalNotification } from '../Notifier';
 
 /** A drawable in the Android project. */
@@ -26,6 +26,7 @@ export function buildChannel(
   { topic }: LocalNotification,
   { isVibrationOnly, vibrationPattern }: AlertOptions,
 ): AndroidChannel {
+  const { t } = getLocale();
   const soundMode = isVibrationOnly ? 'silent' : 'sound';
   const alerting = {
     importance: AndroidImportance.HIGH,
@@ -36,15 +37,15 @@ export function buildChannel(
     return {
       ...alerting,
       id: `reminder-${soundMode}`,
-      name: i18n.t(`reminders.channels.${soundMode}`),
+      name: t(`reminders.channels.${soundMode}`),
     };
   }
   const { pulseCount, pulseMs, gapMs } = VIBRATION_TIMINGS[vibrationPattern];
   return {
     ...alerting,
     id: `timer-${soundMode}-${vibrationPattern}`,
-    name: i18n.t(`timer.channels.${soundMode}`, {
-      pattern: i18n.t(`timer.vibrationPatterns.${vibrationPattern}`),
+    name: t(`timer.channels.${soundMode}`, {
+      pattern: t(`timer.vibrationPatterns.${vibrationPattern}`),
     }),
     vibrationPattern: Array.from({ length: pulseCount }, () => [gapMs, pulseMs]).flat(),
   };

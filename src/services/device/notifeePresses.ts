@@ -6,6 +6,7 @@ import {
 import type { AppLifecycle } from '../AppLifecycle';
 import type { Notifier } from '../Notifier';
 import { createEmitter } from '../emitter';
+import { logWarning } from '../logger';
 
 type SubscribeToPress = Notifier['subscribeToPress'];
 
@@ -20,7 +21,10 @@ function parseTopic(notification: Notification | undefined): NotificationTopic |
 export function createAndroidPressSubscriber(lifecycle: AppLifecycle): SubscribeToPress {
   return listener => {
     async function reportStoredPress() {
-      const press = await notifee.getInitialNotification();
+      const press = await notifee.getInitialNotification().catch(error => {
+        logWarning('getInitialNotification failed', error);
+        return null;
+      });
       const topic = parseTopic(press?.notification);
       // With no stored press, Notifee returns the notification in the activity's launch intent,
       // on every call. That result has no `pressAction`.

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   parseAmountInput,
   type AmountInput,
@@ -6,6 +5,7 @@ import {
 } from '../../../domain/books/amountInput';
 import { countMissingUnits, findQuotaDay } from '../../../domain/books/quotaDays';
 import type { LocalDate } from '../../../domain/dates/localDate';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../i18n/bookFormatters';
 import { formatDetails } from '../../../i18n/formatters';
 import { Caption } from '../../atoms/Caption';
@@ -18,7 +18,7 @@ interface AmountOutcomeProps {
 
 /** States the quota and the progress that saving `amount` would give. */
 export function AmountOutcome({ amount, target, today }: AmountOutcomeProps) {
-  const { t } = useTranslation('translation', { keyPrefix: 'books.amount' });
+  const { t } = useLocale();
   const { formatRatio, formatUnits } = useBookFormatters();
   const { progress, date } = target;
   const { totalUnits } = progress.pass;
@@ -28,15 +28,23 @@ export function AmountOutcome({ amount, target, today }: AmountOutcomeProps) {
 
   function describeEffect(): { text?: string; isSuccess?: boolean } {
     if (unitsDone === totalUnits && !progress.finishedAt) {
-      return { text: t('finishesBook'), isSuccess: true };
+      return { text: t('books.amount.finishesBook'), isSuccess: true };
     }
     if (missingUnits === 0) {
       return {};
     }
     const count = missingUnits - addedUnits;
     return count <= 0
-      ? { text: t(date === today ? 'completesToday' : 'completesDay'), isSuccess: true }
-      : { text: t('missing', { count, units: formatUnits(count, progress.book.unitLabel) }) };
+      ? {
+          text: t(date === today ? 'books.amount.completesToday' : 'books.amount.completesDay'),
+          isSuccess: true,
+        }
+      : {
+          text: t('books.amount.missing', {
+            count,
+            units: formatUnits(count, progress.book.unitLabel),
+          }),
+        };
   }
 
   const { text, isSuccess } = describeEffect();

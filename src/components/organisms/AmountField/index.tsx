@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   AMOUNT_MODES,
@@ -7,6 +6,7 @@ import {
   type AmountTarget,
 } from '../../../domain/books/amountInput';
 import type { LocalDate } from '../../../domain/dates/localDate';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { LIMITED_FONT_SCALE, textPresets } from '../../../theme';
 import { Chip } from '../../atoms/Chip';
 import { Stack } from '../../atoms/Stack';
@@ -23,7 +23,7 @@ interface AmountFieldProps extends Pick<TextFieldProps, 'error' | 'ref'> {
 
 /** The units studied, entered as a count or as the position reached. */
 export function AmountField({ target, today, value, error, onChange, ref }: AmountFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { unitLabel } = target.progress.book;
 
   return (

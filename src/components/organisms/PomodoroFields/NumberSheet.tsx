@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { Button } from '../../atoms/Button';
 import { Caption } from '../../atoms/Caption';
 import { Chip } from '../../atoms/Chip';
@@ -34,7 +34,7 @@ export function NumberSheet({
   onChange,
   onClose,
 }: NumberFieldProps & { onClose(): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [draftValue, setDraftValue] = useState(value);
 
   function handleDone() {
@@ -47,6 +47,7 @@ export function NumberSheet({
       {hint ? <Caption>{hint}</Caption> : null}
       <Row>
         <IconButton
+          isRepeatable
           icon={Minus}
           label={t('timer.pomodoro.decrease')}
           disabled={draftValue <= 1}
@@ -59,6 +60,7 @@ export function NumberSheet({
           {unit ? <Caption>{unit}</Caption> : null}
         </Row>
         <IconButton
+          isRepeatable
           icon={Plus}
           label={t('timer.pomodoro.increase')}
           disabled={draftValue >= maxValue}

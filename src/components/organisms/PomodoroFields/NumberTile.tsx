@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { spacing } from '../../../theme';
 import { Caption } from '../../atoms/Caption';
 import { Icon } from '../../atoms/Icon';
@@ -12,7 +12,7 @@ import { NumberSheet, type NumberFieldProps } from './NumberSheet';
 
 /** A labelled number that opens its `NumberSheet`. */
 export function NumberTile(props: NumberFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const { label, value, unit } = props;
   const valueText = unit ? t('timer.pomodoro.valueWithUnit', { value, unit }) : String(value);

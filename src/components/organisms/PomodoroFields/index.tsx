@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { POMODORO_MAXIMUMS, type PomodoroConfig } from '../../../domain/timer/pomodoro';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { Row } from '../../atoms/Row';
 import { NumberTile } from './NumberTile';
 
@@ -16,7 +16,7 @@ interface PomodoroFieldsProps {
 
 /** The focus length, the break length and the cycle count, side by side. */
 export function PomodoroFields({ value, hint, onChange }: PomodoroFieldsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const minutesUnit = t('common.durationField.unit');
 
   function getFieldProps(field: keyof PomodoroConfig) {

@@ -1,4 +1,4 @@
-import { useFormatters } from '../../../i18n/formatters';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { applyOpacity, createThemedStyles, LIMITED_FONT_SCALE, radii } from '../../../theme';
 import { Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';
@@ -16,7 +16,7 @@ interface BarColumnProps {
 
 /** The full-height touch target, axis label and accessibility label of one bar. */
 export function BarColumn({ bar, hasAxisLabel, isSelected, onPress }: BarColumnProps) {
-  const { formatDuration, formatLabel } = useFormatters();
+  const { formatDuration, formatLabel } = useLocale();
   const styles = useStyles();
   const label = formatLabel([
     `${bar.title}: ${formatDuration(bar.totalMinutes)}`,

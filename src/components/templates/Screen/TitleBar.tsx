@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../../i18n/LocaleContext';
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -27,7 +27,7 @@ export interface TitleBarProps {
 
 /** A large leading title on a tab; a centred title after a back or close button. */
 export function TitleBar({ title, actions, onBack, onClose }: TitleBarProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -1,6 +1,5 @@
 import History from 'lucide-react-native/icons/history';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/atoms/Chip';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
@@ -10,6 +9,7 @@ import { SubjectFilter } from '../../../components/organisms/SubjectFilter';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { PERIOD_KINDS } from '../../../domain/analysis/period';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { BooksCard } from './components/BooksCard';
 import { PlanReportCard } from './components/PlanReportCard';
@@ -21,7 +21,7 @@ import { WeekdaysCard } from './components/WeekdaysCard';
 import { useAnalysisScope } from './hooks/useAnalysisScope';
 
 export function AnalysisScreen({ navigation }: StackScreenProps<'Analysis'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const subjects = useAppData(data => data.subjects);
   const { scope, selectKind, selectSubject, stepPeriod } = useAnalysisScope();
   const { period, subjectId } = scope;

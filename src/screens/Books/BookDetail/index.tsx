@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../components/molecules/SwitchRow';
@@ -16,6 +15,7 @@ import {
   isCurrentPass,
 } from '../../../domain/books/bookProgress';
 import { findById } from '../../../domain/collections/entity';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { setBookPaused } from '../../../stores/bookActions';
 import { BookActions } from './components/BookActions';
@@ -25,7 +25,7 @@ import { HistoryCard } from './components/HistoryCard';
 import { QuotaCard } from './components/QuotaCard';
 
 export function BookDetail({ navigation, route }: StackScreenProps<'BookDetail'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const today = useToday();
   const { bookId } = route.params;

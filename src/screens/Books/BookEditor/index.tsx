@@ -1,5 +1,4 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/atoms/Card';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
@@ -12,9 +11,10 @@ import { MAX_BOOK_TITLE_LENGTH } from '../../../domain/books/book';
 import { applyBookForm, type BookFormValues } from '../../../domain/books/bookForm';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
-import { useSubjectPickerProps } from '../../../hooks/useSubjectPickerProps';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteBook, saveBook } from '../../../stores/bookActions';
+import { saveNewSubject } from '../../../stores/subjectActions';
 import { CoverSection } from './components/CoverSection';
 import { QuotaSection } from './components/QuotaSection';
 import { UnitsSection } from './components/UnitsSection';
@@ -22,19 +22,19 @@ import { useBookForm } from './hooks/useBookForm';
 import { useCoverEditor } from './hooks/useCoverEditor';
 
 export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const today = useToday();
   const { form, draft } = useBookForm(params);
   const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
-  const subjectPickerProps = useSubjectPickerProps();
-  const subjectField = useFieldProps(form.control, 'subjectId');
+  const subjectField = useFieldProps(form.control, 'subject');
   const coverField = useFieldProps(form.control, 'coverFileName');
   const coverEditor = useCoverEditor(coverField.onChange);
 
   async function saveForm(values: BookFormValues) {
     const isCoverWritten = await coverEditor.writeCover();
     if (isCoverWritten) {
+      saveNewSubject(store, values.subject);
       saveBook(store, applyBookForm(draft, values, today));
     }
     return isCoverWritten;
@@ -69,7 +69,7 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
                 placeholder={t('books.editor.titlePlaceholder')}
                 characterLimit={MAX_BOOK_TITLE_LENGTH}
               />
-              <SubjectPicker {...subjectPickerProps} {...subjectField} />
+              <SubjectPicker {...subjectField} />
             </Card>
             <CoverSection editor={coverEditor} />
           </>

@@ -1,6 +1,5 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Divider } from '../../../components/atoms/Divider';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Notice } from '../../../components/molecules/Notice';
@@ -14,12 +13,13 @@ import { calculateBookProgress } from '../../../domain/books/bookProgress';
 import { listQuotaHistory } from '../../../domain/books/quotaDays';
 import { findById } from '../../../domain/collections/entity';
 import type { LocalDate } from '../../../domain/dates/localDate';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 
 type DayFilter = 'all' | 'incomplete';
 
 export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuotaDays'>) {
-  const { t } = useTranslation('translation', { keyPrefix: 'books.quota' });
+  const { t } = useLocale();
   const today = useToday();
   const { bookId, passId } = route.params;
   const book = useAppData(data => findById(data.books, bookId));
@@ -43,7 +43,7 @@ export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuota
 
   return (
     <ListScreen
-      title={book?.title ?? t('title')}
+      title={book?.title ?? t('books.quota.title')}
       onBack={navigation.goBack}
       list={{
         data: filter === 'all' ? quotaDays : incompleteDays,
@@ -56,22 +56,25 @@ export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuota
         ListEmptyComponent: (
           <EmptyState
             icon={CalendarCheck}
-            message={t(filter === 'all' ? 'noDays' : 'noIncompleteDays')}
+            message={t(filter === 'all' ? 'books.quota.noDays' : 'books.quota.noIncompleteDays')}
           />
         ),
       }}
     >
       <SegmentedControl<DayFilter>
-        label={t('filter')}
+        label={t('books.quota.filter')}
         options={[
-          { value: 'all', label: t('allDays') },
-          { value: 'incomplete', label: t('incompleteCount', { count: incompleteDays.length }) },
+          { value: 'all', label: t('books.quota.allDays') },
+          {
+            value: 'incomplete',
+            label: t('books.quota.incompleteCount', { count: incompleteDays.length }),
+          },
         ]}
         value={filter}
         onChange={setFilter}
       />
       {canLog && incompleteDays.length > 0 && (
-        <Notice tone="neutral" message={t('incompleteHint')} />
+        <Notice tone="neutral" message={t('books.quota.incompleteHint')} />
       )}
     </ListScreen>
   );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
@@ -22,12 +21,13 @@ import {
 } from '../../../domain/books/bookProgress';
 import { groupBy } from '../../../domain/collections/aggregate';
 import { findById } from '../../../domain/collections/entity';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { ShelfRow } from './components/ShelfRow';
 import { useShelfLayout } from './hooks/useShelfLayout';
 import { styles } from './styles';
 
 export function Bookshelf() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);

@@ -1,35 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Caption } from '../../../components/atoms/Caption';
 import { Card } from '../../../components/atoms/Card';
 import { Divider } from '../../../components/atoms/Divider';
 import { CardHeader } from '../../../components/molecules/CardHeader';
 import { FormTextField } from '../../../components/molecules/FormTextField';
-import { ListRow } from '../../../components/molecules/ListRow';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { StatRow } from '../../../components/molecules/StatRow';
+import { BackupRow } from '../../../components/organisms/BackupRow';
 import { Screen } from '../../../components/templates/Screen';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppStore } from '../../../context/StoreContext';
 import { createDeletionFormSchema } from '../../../domain/backup/deletionForm';
 import { COUNTED_ENTITIES } from '../../../domain/backup/entityCounts';
-import { useBackupRowProps } from '../../../hooks/useBackupRowProps';
 import { useDataReplacement } from '../../../hooks/useDataReplacement';
 import { useEntityCounts } from '../../../hooks/useEntityCounts';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteAllData } from '../../../stores/dataActions';
 
 const STATS_PER_ROW = 3;
 
 export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllData'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const services = useServices();
   const store = useAppStore();
   const counts = useEntityCounts();
-  const backupRowProps = useBackupRowProps();
   const { isReplacing, runReplacement } = useDataReplacement(
     t('data.deletion.outcomes', { returnObjects: true }),
   );
@@ -56,7 +54,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
         <Caption>{t('data.deletion.details')}</Caption>
       </Card>
       <RowGroup>
-        <ListRow {...backupRowProps} disabled={isReplacing} />
+        <BackupRow disabled={isReplacing} />
       </RowGroup>
       <Card>
         <CardHeader title={t('data.deletion.warning')} />
@@ -73,7 +71,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
           icon={Trash}
           label={t(isReplacing ? 'data.deletion.working' : 'data.deletion.submit')}
           isBusy={isReplacing}
-          disabled={backupRowProps.isBusy}
+
           onPress={() => handleDelete()}
         />
       </Card>

@@ -2,13 +2,13 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LibraryBig from 'lucide-react-native/icons/library-big';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/atoms/Card';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { Screen } from '../../../components/templates/Screen';
 import { useEntityCounts } from '../../../hooks/useEntityCounts';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { useCsvExport } from './hooks/useCsvExport';
 
@@ -19,7 +19,7 @@ const EXPORTS = [
 ] as const;
 
 export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const counts = useEntityCounts();
   const { runningKind, exportCsv } = useCsvExport();
 

@@ -1,7 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { EmptyState } from '../../../components/molecules/EmptyState';
@@ -11,12 +10,13 @@ import { useServices } from '../../../context/ServicesContext';
 import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backup';
 import type { BackupFileResult } from '../../../domain/backup/backupFile';
 import { useTask } from '../../../hooks/useTask';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { readBackup } from '../../../stores/dataActions';
 import { BackupPreview } from './components/BackupPreview';
 
 export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { fileExchange } = useServices();
   const { isRunning, runTask } = useTask();
   const [result, setResult] = useState<BackupFileResult | null>(null);

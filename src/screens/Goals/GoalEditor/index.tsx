@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
@@ -21,13 +20,14 @@ import {
 } from '../../../domain/goals/goalForm';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteGoal, saveGoal } from '../../../stores/goalActions';
 import { DatedFields } from './components/DatedFields';
 import { MinutesFields } from './components/MinutesFields';
 
 export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const today = useToday();
   const goals = useAppData(data => data.goals);

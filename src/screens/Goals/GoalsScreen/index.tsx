@@ -1,7 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Icon } from '../../../components/atoms/Icon';
@@ -15,13 +14,14 @@ import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
 import { groupGoals, type DatedGoal } from '../../../domain/goals/goal';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { GoalButton } from './components/GoalButton';
 import { MinutesGoalCard } from './components/MinutesGoalCard';
 import { useGoalFormatter } from './hooks/useGoalFormatter';
 
 export function GoalsScreen({ navigation }: StackScreenProps<'Goals'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const goals = useAppData(data => data.goals);
   const formatGoal = useGoalFormatter();

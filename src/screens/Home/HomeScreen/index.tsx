@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { CrashCard, ErrorBoundary } from '../../../components/organisms/ErrorBoundary';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { getMonthLists } from '../../../domain/collections/monthlyLists';
@@ -29,11 +30,19 @@ export function HomeScreen() {
       }
       footer={<HomeFooter hasAdSlot={hasAdSlot} />}
     >
-      {hasRecords ? <WeekCard /> : <WelcomeCard />}
-      <QuotasCard />
-      <PlansCard />
-      <GoalsCard />
-      {hasRecords && <TodayRecordsCard />}
+      <ErrorBoundary Fallback={CrashCard}>
+        {hasRecords ? <WeekCard /> : <WelcomeCard />}
+      </ErrorBoundary>
+      <ErrorBoundary Fallback={CrashCard}>
+        <QuotasCard />
+      </ErrorBoundary>
+      <ErrorBoundary Fallback={CrashCard}>
+        <PlansCard />
+      </ErrorBoundary>
+      <ErrorBoundary Fallback={CrashCard}>
+        <GoalsCard />
+      </ErrorBoundary>
+      <ErrorBoundary Fallback={CrashCard}>{hasRecords && <TodayRecordsCard />}</ErrorBoundary>
       <View
         testID="home-spacer"
         style={[styles.recordButtonSpacer, hasAdSlot && styles.adSlotOffset]}

@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
@@ -11,7 +10,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { useToday } from '../../../context/TodayContext';
 import { getMonthRange } from '../../../domain/dates/dateRange';
 import { addMonths, getMonth } from '../../../domain/dates/localDate';
-import { useFormatters } from '../../../i18n/formatters';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { MonthCard } from './components/MonthCard';
 import { TodayComparisonCard } from './components/TodayComparisonCard';
 
@@ -19,8 +18,7 @@ import { TodayComparisonCard } from './components/TodayComparisonCard';
 const FULL_TITLE_MIN_WIDTH = 375;
 
 export function CalendarScreen() {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const { width, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const today = useToday();
@@ -43,12 +41,14 @@ export function CalendarScreen() {
       actions={
         <Row gap="none">
           <IconButton
+            isRepeatable
             icon={ChevronLeft}
             variant="plain"
             label={t('common.previousMonth')}
             onPress={() => stepMonth(-1)}
           />
           <IconButton
+            isRepeatable
             icon={ChevronRight}
             variant="plain"
             label={t('common.nextMonth')}

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/templates/Screen';
 import { useToday } from '../../../context/TodayContext';
 import { addDays } from '../../../domain/dates/localDate';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { DayComparisonCard } from './components/DayComparisonCard';
 import { DayPlansCard } from './components/DayPlansCard';
@@ -10,7 +10,7 @@ import { DayRecordsCard } from './components/DayRecordsCard';
 import { DayStepper } from './components/DayStepper';
 
 export function DayReview({ route, navigation }: StackScreenProps<'DayReview'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
   const { date } = route.params;
 

@@ -1,8 +1,8 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { Notice } from '../../../components/molecules/Notice';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { DetailsSection } from './components/DetailsSection';
 import { ReminderSection } from './components/ReminderSection';
@@ -10,7 +10,7 @@ import { RepeatSection } from './components/RepeatSection';
 import { usePlanEditor } from './hooks/usePlanEditor';
 
 export function PlanEditor({ route, navigation }: StackScreenProps<'PlanEditor'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { form, isNew, isLocked, handleSave, handleClose, handleDelete } = usePlanEditor(
     route.params,
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Caption } from '../../../components/atoms/Caption';
 import { Card } from '../../../components/atoms/Card';
@@ -7,10 +6,11 @@ import { Text } from '../../../components/atoms/Text';
 import { Screen } from '../../../components/templates/Screen';
 import { OFFLINE_GRACE_DAYS } from '../../../domain/entitlement/entitlement';
 import { useStorefrontName } from '../../../hooks/useStorefrontName';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 
 export function LegalScreen({ navigation, route }: StackScreenProps<'Legal'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const storefront = useStorefrontName();
   const { page } = route.params;
   const otherPage = page === 'terms' ? 'privacy' : 'terms';

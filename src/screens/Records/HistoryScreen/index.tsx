@@ -2,7 +2,6 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { EmptyState } from '../../../components/molecules/EmptyState';
@@ -17,7 +16,7 @@ import {
   type HistoryDay,
   type HistoryFilter,
 } from '../../../domain/records/history';
-import { useFormatters } from '../../../i18n/formatters';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { HistoryDayCard } from './components/HistoryDayCard';
 import { HistoryFilters } from './components/HistoryFilters';
@@ -28,8 +27,7 @@ const INITIAL_DAY_COUNT = 6;
 const renderDay = ({ item }: { item: HistoryDay }) => <HistoryDayCard day={item} />;
 
 export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const records = useAppData(data => data.records);
   const { range, subjectId = null, bookId = null } = route.params ?? {};
   const [filter, setFilter] = useState<HistoryFilter>({ query: '', subjectId, bookId, range });

@@ -1,5 +1,4 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/atoms/Card';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
@@ -10,7 +9,7 @@ import { useAppStore } from '../../../context/StoreContext';
 import { MAX_NOTE_LENGTH } from '../../../domain/records/studyRecord';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
-import { useSubjectPickerProps } from '../../../hooks/useSubjectPickerProps';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteRecord } from '../../../stores/recordActions';
 import { BookSection } from './components/BookSection';
@@ -19,12 +18,13 @@ import { useRecordForm } from './hooks/useRecordForm';
 import { useTimerResult } from './hooks/useTimerResult';
 
 export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
-  const { form, draft, storedRecord, saveForm } = useRecordForm(route.params);
+  const { form, draft, storedRecord, isDeleted, saveForm } = useRecordForm(route.params);
   const timerResult = useTimerResult(route.params?.prefill);
   const { handleSave, handleClose, confirmDelete } = useEditor({
     form,
+    isDeleted,
     onSave(values) {
       // Both actions share one write, so a kill can neither lose the result nor offer it twice.
       saveForm(values);
@@ -32,8 +32,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
     },
     discardGuard: timerResult?.discardGuard,
   });
-  const subjectPickerProps = useSubjectPickerProps();
-  const subjectField = useFieldProps(form.control, 'subjectId');
+  const subjectField = useFieldProps(form.control, 'subject');
 
   return (
     <EditorScreen
@@ -43,7 +42,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
     >
       {timerResult?.durationWarning && <Notice message={timerResult.durationWarning} />}
       <Card>
-        <SubjectPicker {...subjectPickerProps} {...subjectField} />
+        <SubjectPicker {...subjectField} />
       </Card>
       <FormProvider {...form}>
         <TimeSection draft={draft} isNewRecord={!storedRecord} />
@@ -64,7 +63,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
           label={t('records.delete')}
           onPress={() =>
             confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>
-              deleteRecord(store, storedRecord),
+              deleteRecord(store, storedRecord.id),
             )
           }
         />

@@ -1,9 +1,9 @@
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppStore } from '../../../context/StoreContext';
 import { useEditor } from '../../../hooks/useEditor';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteTest } from '../../../stores/scoreActions';
 import { DetailsSection } from './components/DetailsSection';
@@ -11,7 +11,7 @@ import { ResultsSection } from './components/ResultsSection';
 import { useTestForm } from './hooks/useTestForm';
 
 export function TestEditor({ route }: StackScreenProps<'TestEditor'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const { form, rowArray, storedTest, changeType, saveForm } = useTestForm(route.params);
   const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
@@ -13,11 +12,12 @@ import { ScreenFrame } from '../../../components/templates/Screen/ScreenFrame';
 import { useAppData } from '../../../context/StoreContext';
 import type { TestType } from '../../../domain/scores/score';
 import { useScoredTests } from '../../../hooks/useScoredTests';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { spacing } from '../../../theme';
 import { TestList } from './components/TestList';
 
 export function TestsScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const hasStoredTests = useAppData(data => data.tests.length > 0);
   const [selectedType, setSelectedType] = useState<TestType | null>(null);

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/templates/Screen';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { AboutSection } from './components/AboutSection';
 import { DataSection } from './components/DataSection';
@@ -10,7 +10,7 @@ import { StudySection } from './components/StudySection';
 import { TimerSection } from './components/TimerSection';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>

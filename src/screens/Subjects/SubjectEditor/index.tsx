@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Archive from 'lucide-react-native/icons/archive';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Caption } from '../../../components/atoms/Caption';
 import { Card } from '../../../components/atoms/Card';
@@ -20,12 +19,13 @@ import {
 } from '../../../domain/subjects/subjectForm';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { addSubject, saveSubject } from '../../../stores/subjectActions';
 import { ColorPicker } from './components/ColorPicker';
 
 export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const subjects = useAppData(data => data.subjects);
   const subject = findById(subjects, route.params?.subjectId);

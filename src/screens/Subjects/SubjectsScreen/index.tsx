@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
@@ -11,12 +10,13 @@ import { RowGroup } from '../../../components/molecules/RowGroup';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
 import { listSelectableSubjects, sortSubjects } from '../../../domain/subjects/subject';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { moveSubject, saveSubject } from '../../../stores/subjectActions';
 import { SubjectRow } from './components/SubjectRow';
 
 export function SubjectsScreen({ navigation }: StackScreenProps<'Subjects'>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const subjects = useAppData(data => data.subjects);
   const activeSubjects = listSelectableSubjects(subjects);

@@ -1,5 +1,4 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { SwitchRow } from '../../../components/molecules/SwitchRow';
@@ -7,6 +6,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
 import { settingsSchema } from '../../../domain/settings/settings';
 import { useSettingProps } from '../../../hooks/useSettingProps';
+import { useLocale } from '../../../i18n/LocaleContext';
 import { ThemeContext } from '../../../theme';
 import { ActiveTimer } from './components/ActiveTimer';
 import { IdleTimer } from './components/IdleTimer';
@@ -14,7 +14,7 @@ import { IdleTimer } from './components/IdleTimer';
 const TIMER_MODES = settingsSchema.shape.timerMode.unwrap().options;
 
 export function TimerScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const session = useAppData(data => data.timerSession);
   const modeProps = useSettingProps('timerMode');
   const silentProps = useSettingProps('silentMode');

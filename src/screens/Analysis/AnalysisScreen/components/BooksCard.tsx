@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -9,14 +8,13 @@ import { listBookTotals } from '../../../../domain/books/bookSummary';
 import { sumBy } from '../../../../domain/collections/aggregate';
 import type { DateRange } from '../../../../domain/dates/dateRange';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
-import { useFormatters } from '../../../../i18n/formatters';
 
 const COLLAPSED_ROW_COUNT = 6;
 
 export function BooksCard({ range, subjectId }: { range: DateRange; subjectId: string | null }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const { formatUnits } = useBookFormatters();
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { StudyBarChart, type StudyBar } from '../../../../components/organisms/StudyBarChart';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 const CHART_HEIGHT = 96;
 
@@ -15,7 +15,7 @@ interface DistributionCardProps {
 
 /** A single-colour bar chart whose header names the highest bar. */
 export function DistributionCard({ title, bars, color, footnote }: DistributionCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const peakBar = bars.reduce((peak, bar) => (bar.totalMinutes > peak.totalMinutes ? bar : peak));
 
   return (

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { LineSample } from '../../../../components/atoms/LineSample';
 import { Row } from '../../../../components/atoms/Row';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useTheme } from '../../../../theme';
 
 interface GoalLegendProps {
@@ -11,8 +10,7 @@ interface GoalLegendProps {
 }
 
 export function GoalLegend({ goalMinutes, metDayCount }: GoalLegendProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const { colors } = useTheme();
   const duration = formatDuration(goalMinutes);
 

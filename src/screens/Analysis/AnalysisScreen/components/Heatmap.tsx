@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
@@ -12,7 +11,7 @@ import type { HeatmapWeek } from '../../../../domain/analysis/heatmap';
 import { isInRange } from '../../../../domain/dates/dateRange';
 import { getMonth } from '../../../../domain/dates/localDate';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { HEAT_LEVELS } from '../../../../theme';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { useHeatmapColor } from '../hooks/useHeatmapColor';
@@ -28,9 +27,8 @@ function isFirstWeekOfMonth({ range }: HeatmapWeek): boolean {
 
 /** A column of days for each of `weeks`. Tapping a column shows its values. */
 export function Heatmap({ weeks, scope }: { weeks: readonly HeatmapWeek[]; scope: AnalysisScope }) {
-  const { t } = useTranslation();
+  const { t, formatDate, formatDuration, formatRelativeDate } = useLocale();
   const getColor = useHeatmapColor();
-  const { formatDate, formatDuration, formatRelativeDate } = useFormatters();
   const formatRange = useRangeFormatter();
   const navigation = useNavigation();
   const today = useToday();

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import type { HeatmapWeek } from '../../../../domain/analysis/heatmap';
 import type { LocalDate } from '../../../../domain/dates/localDate';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, LIMITED_FONT_SCALE } from '../../../../theme';
 import { useHeatmapColor } from '../hooks/useHeatmapColor';
 
@@ -32,8 +31,7 @@ export function HeatmapColumn({
   isSelected,
   onPress,
 }: HeatmapColumnProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const getColor = useHeatmapColor();
   const styles = useStyles();
   const cellSize = width * CELL_SIZE_RATIO;

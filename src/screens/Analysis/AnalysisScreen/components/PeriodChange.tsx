@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import type { CalendarPeriodKind } from '../../../../domain/analysis/period';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 interface PeriodChangeProps {
   kind: CalendarPeriodKind;
@@ -13,8 +12,7 @@ interface PeriodChangeProps {
 }
 
 export function PeriodChange({ kind, changeMinutes, isInProgress }: PeriodChangeProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const isIncrease = changeMinutes > 0;
   const change =
     changeMinutes === 0

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../../components/atoms/Stack';
 import type { ChartLink } from '../../../../components/molecules/ChartDetails';
 import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
 import { getBucketUnit } from '../../../../domain/analysis/periodTotals';
 import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { useStudyBars, type DatedStudyBar } from '../../../../hooks/useStudyBars';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { GoalLegend } from './GoalLegend';
 
 const CHART_HEIGHT = 140;
 
 export function PeriodChart({ scope }: { scope: AnalysisScope }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { period, records, subjectId } = scope;
   const unit = getBucketUnit(period);

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { PeriodStepper } from '../../../../components/molecules/PeriodStepper';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../theme';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 
@@ -14,8 +13,7 @@ interface PeriodHeaderProps {
 }
 
 export function PeriodHeader({ scope, onStep }: PeriodHeaderProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const formatRange = useRangeFormatter();
   const { kind, range } = scope.period;
 

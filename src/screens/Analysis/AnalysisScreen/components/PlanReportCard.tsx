@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -16,6 +15,7 @@ import { listSubjectReports, sumComparisons } from '../../../../domain/plans/pla
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { usePlanData } from '../../../../hooks/usePlanData';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { PlanReportCell } from './PlanReportCell';
 
 interface PlanReportProps {
@@ -24,7 +24,7 @@ interface PlanReportProps {
 }
 
 function PlanReport({ range, subjectId }: PlanReportProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
   const reports = listSubjectReports(usePlanData(), range, useSubjectLookup()).filter(
@@ -60,7 +60,7 @@ function PlanReport({ range, subjectId }: PlanReportProps) {
 }
 
 export function PlanReportCard(props: PlanReportProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const isPlus = useIsPlusActive();
 

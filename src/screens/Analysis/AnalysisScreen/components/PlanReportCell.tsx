@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Stack } from '../../../../components/atoms/Stack';
@@ -7,7 +6,8 @@ import { TONES, type Tone } from '../../../../components/atoms/tones';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import type { DayComparison } from '../../../../domain/plans/planComparison';
 import type { Subject } from '../../../../domain/subjects/subject';
-import { formatCompactDuration, useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
+import { formatCompactDuration } from '../../../../i18n/formatters';
 import { LIMITED_FONT_SCALE, radii, spacing, useTheme } from '../../../../theme';
 
 const TEXT_PROPS = {
@@ -35,8 +35,7 @@ interface PlanReportCellProps {
 }
 
 export function PlanReportCell({ subject, day, today }: PlanReportCellProps) {
-  const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
+  const { t, formatDate, formatDuration } = useLocale();
   const { colors } = useTheme();
   const { background, foreground } = TONES[getTone(day, today)];
 

@@ -1,21 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { StatRow } from '../../../../components/molecules/StatRow';
+import { useToday } from '../../../../context/TodayContext';
 import { getHeatmapRange, listHeatmapWeeks } from '../../../../domain/analysis/heatmap';
 import { calculateStreaks } from '../../../../domain/records/streak';
 import { listStudyDays } from '../../../../domain/records/studyTotals';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useWeekStart } from '../../../../hooks/useWeekStart';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { Heatmap } from './Heatmap';
 
 export function StudyDaysCard({ scope }: { scope: AnalysisScope }) {
-  const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
-  const { today, weekStartsOn } = useCalendarProps();
+  const { t, formatDate, formatDuration } = useLocale();
+  const today = useToday();
+  const weekStartsOn = useWeekStart();
   const { period, records } = scope;
   const range = getHeatmapRange(period, scope.historyRange, weekStartsOn);
   const weeks = listHeatmapWeeks(records, range, weekStartsOn);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
@@ -9,7 +8,7 @@ import { useToday } from '../../../../context/TodayContext';
 import { findIdleSubject } from '../../../../domain/analysis/idleSubject';
 import { listSubjectShares } from '../../../../domain/analysis/periodTotals';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 
 function formatPercentage(ratio: number): string {
@@ -17,8 +16,7 @@ function formatPercentage(ratio: number): string {
 }
 
 export function SubjectsCard({ scope }: { scope: AnalysisScope }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const today = useToday();
   const subjects = useAppData(data => data.subjects);
   const getSubject = useSubjectLookup();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { DurationFigure } from '../../../../components/atoms/DurationFigure';
@@ -8,7 +7,7 @@ import { useToday } from '../../../../context/TodayContext';
 import { summarizePeriod } from '../../../../domain/analysis/periodTotals';
 import { isInRange } from '../../../../domain/dates/dateRange';
 import { calculateStreaks } from '../../../../domain/records/streak';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { usePlanCompletionStat } from '../hooks/usePlanCompletionStat';
 import { PeriodChange } from './PeriodChange';
@@ -21,8 +20,7 @@ interface SummaryCardProps {
 }
 
 export function SummaryCard({ scope, onStep }: SummaryCardProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const today = useToday();
   const { period, records, subjectId } = scope;
   const { totalMinutes, dailyAverageMinutes, changeMinutes } = summarizePeriod(

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useAppData } from '../../../../context/StoreContext';
 import { calculateTimeOfDay, listDayHours } from '../../../../domain/analysis/timeOfDay';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { DistributionCard } from './DistributionCard';
 
 export function TimeOfDayCard({ scope }: { scope: AnalysisScope }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const dayStartHour = useAppData(data => data.settings.dayStartHour);
   const { minutesByHour, untimedRecordCount } = calculateTimeOfDay(
     scope.records,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useAppData } from '../../../../context/StoreContext';
 import {
   calculateWeekdayAverages,
@@ -6,13 +5,12 @@ import {
 } from '../../../../domain/analysis/weekdayAverages';
 import { listWeekdays } from '../../../../domain/dates/localDate';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { DistributionCard } from './DistributionCard';
 
 export function WeekdaysCard({ scope }: { scope: AnalysisScope }) {
-  const { t } = useTranslation();
-  const { formatWeekday } = useFormatters();
+  const { t, formatWeekday } = useLocale();
   const formatRange = useRangeFormatter();
   const weekStartsOn = useAppData(data => data.settings.weekStartsOn);
   const range = getAveragingRange(scope.period, scope.historyRange);

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useAppData } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
 import { getPeriodRange, type Period, type PeriodKind } from '../../../../domain/analysis/period';
 import type { MonthlyLists } from '../../../../domain/collections/monthlyLists';
 import type { DateRange } from '../../../../domain/dates/dateRange';
 import { addDays, type LocalDate } from '../../../../domain/dates/localDate';
 import { getHistoryRange, selectSubjectRecords } from '../../../../domain/records/recordSelection';
 import type { StudyRecord } from '../../../../domain/records/studyRecord';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useWeekStart } from '../../../../hooks/useWeekStart';
 import { useTheme } from '../../../../theme';
 
 /** The selection that every card of Analysis reports on. */
@@ -25,7 +26,8 @@ export interface AnalysisScope {
 
 export function useAnalysisScope() {
   const { colors } = useTheme();
-  const { today, weekStartsOn } = useCalendarProps();
+  const today = useToday();
+  const weekStartsOn = useWeekStart();
   const allRecords = useAppData(data => data.records);
   const getSubject = useSubjectLookup();
   // Without a `date`, the period is the one that contains `today`.

@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Stat } from '../../../../components/molecules/StatRow';
 import { useToday } from '../../../../context/TodayContext';
 import type { DateRange } from '../../../../domain/dates/dateRange';
 import { calculateCompletionRate } from '../../../../domain/plans/completionRate';
 import { usePlanData } from '../../../../hooks/usePlanData';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 /** Returns null if `range` has no plan up to today. */
 export function usePlanCompletionStat(
   { startDate, endDate }: DateRange,
   subjectId: string | null,
 ): Stat | null {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const planData = usePlanData();
   const today = useToday();
   const rate = useMemo(

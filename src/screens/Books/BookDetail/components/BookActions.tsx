@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Row';
 import { ActionBar } from '../../../../components/molecules/ActionBar';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { useStartTimer } from '../../../../hooks/useStartTimer';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 
 export function BookActions({ progress }: { progress: BookProgress }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const startTimer = useStartTimer();
   const { id: bookId, subjectId } = progress.book;

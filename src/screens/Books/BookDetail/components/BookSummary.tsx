@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Chip } from '../../../../components/atoms/Chip';
@@ -6,12 +5,12 @@ import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
-import { BookCover } from '../../../../components/molecules/BookCover';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { BookCover } from '../../../../components/organisms/BookCover';
 import { getCurrentPass } from '../../../../domain/books/book';
 import { getPercentDone, type BookProgress } from '../../../../domain/books/bookProgress';
-import { useCoverLookup } from '../../../../hooks/useCoverLookup';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { ThemeContext } from '../../../../theme';
 
@@ -22,10 +21,9 @@ interface BookSummaryProps {
 }
 
 export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatRatio, formatUnits } = useBookFormatters();
   const getSubject = useSubjectLookup();
-  const getCover = useCoverLookup();
   const { book, pass, unitsDone } = progress;
   const percent = getPercentDone(progress);
 
@@ -33,7 +31,7 @@ export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
     <>
       <Row gap="md">
         <ThemeContext value="light">
-          <BookCover {...getCover(book)} width={78} />
+          <BookCover book={book} width={78} />
         </ThemeContext>
         <Stack fill>
           <Text role="heading" preset="heading" numberOfLines={4}>

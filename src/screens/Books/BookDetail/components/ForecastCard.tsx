@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -14,19 +13,23 @@ import {
 } from '../../../../domain/books/bookProgress';
 import { calculateForecast, calculateQuotaBalance } from '../../../../domain/books/forecast';
 import { countDaysBetween, type LocalDate } from '../../../../domain/dates/localDate';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { PaceStats } from './PaceStats';
 import { ProgressChart } from './ProgressChart';
 
 function BalanceBadge({ balance, unitLabel }: { balance: number; unitLabel: UnitLabel }) {
-  const { t } = useTranslation('translation', { keyPrefix: 'books.detail' });
+  const { t } = useLocale();
   const { formatUnits } = useBookFormatters();
   const count = Math.abs(balance);
   const amount = { count, units: formatUnits(count, unitLabel) };
   return balance < 0 ? (
-    <Badge tone="warning" label={t('behind', amount)} />
+    <Badge tone="warning" label={t('books.detail.behind', amount)} />
   ) : (
-    <Badge tone="success" label={balance > 0 ? t('ahead', amount) : t('onTrack')} />
+    <Badge
+      tone="success"
+      label={balance > 0 ? t('books.detail.ahead', amount) : t('books.detail.onTrack')}
+    />
   );
 }
 
@@ -34,7 +37,7 @@ function FinishByNote({
   finishByDate,
   finishDate,
 }: Record<'finishByDate' | 'finishDate', LocalDate>) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatShortDate } = useBookFormatters();
   const date = formatShortDate(finishByDate, useToday());
   const lateDayCount = countDaysBetween(finishByDate, finishDate);
@@ -52,7 +55,7 @@ function FinishByNote({
 }
 
 export function ForecastCard({ progress }: { progress: BookProgress }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatShortDate } = useBookFormatters();
   const today = useToday();
   const { pass, months, finishedAt } = progress;
@@ -62,7 +65,9 @@ export function ForecastCard({ progress }: { progress: BookProgress }) {
 
   function formatTitle(): string {
     if (finishedAt) {
-      return t('books.detail.finishedOn', { date: formatShortDate(finishedAt, today) });
+      return t('books.detail.finishedOn', {
+        date: formatShortDate(finishedAt, today),
+      });
     }
     if (forecast) {
       return t('books.detail.finishingAround', {

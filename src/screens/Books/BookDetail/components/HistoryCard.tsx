@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
@@ -8,16 +7,15 @@ import { useToday } from '../../../../context/TodayContext';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { listLatestRecords } from '../../../../domain/books/passMonths';
 import { sumAmounts } from '../../../../domain/books/progressEntry';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
-import { useFormatters } from '../../../../i18n/formatters';
 import { styles } from '../styles';
 
 const ROW_COUNT = 5;
 
 /** The latest records of the pass. Renders nothing if it has none. */
 export function HistoryCard({ progress: { book, months } }: { progress: BookProgress }) {
-  const { t } = useTranslation();
-  const { formatDuration, formatRelativeDate } = useFormatters();
+  const { t, formatDuration, formatRelativeDate } = useLocale();
   const { formatUnits } = useBookFormatters();
   const navigation = useNavigation();
   const today = useToday();

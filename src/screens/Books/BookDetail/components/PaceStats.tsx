@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StatRow, type Stat } from '../../../../components/molecules/StatRow';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { calculateTimeSpent, type Forecast } from '../../../../domain/books/forecast';
 import { SECONDS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 /** Below this value, a rate is shown with two significant digits instead of as a whole number. */
 const WHOLE_RATE_MIN = 10;
@@ -19,8 +18,7 @@ export function PaceStats({
   progress: BookProgress;
   forecast: Forecast | null;
 }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const { minutes, minutesPerUnit } = calculateTimeSpent(progress);
 
   function formatUnitTime(unitMinutes: number): string {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -17,13 +16,14 @@ import { countIncompleteDays, listQuotaHistory } from '../../../../domain/books/
 import { getLatestRule, hasAnyQuota } from '../../../../domain/books/quotaRules';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { styles } from '../styles';
 
 const ROW_COUNT = 5;
 
 export function QuotaCard({ progress }: { progress: BookProgress }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatUnits } = useBookFormatters();
   const navigation = useNavigation();
   const today = useToday();

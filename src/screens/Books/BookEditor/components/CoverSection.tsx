@@ -1,32 +1,33 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
-import { BookCover } from '../../../../components/molecules/BookCover';
 import { Notice } from '../../../../components/molecules/Notice';
+import { BookCover } from '../../../../components/organisms/BookCover';
 import type { BookFormInput } from '../../../../domain/books/bookForm';
-import { useCoverLookup } from '../../../../hooks/useCoverLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { CoverEditor } from '../hooks/useCoverEditor';
 
 export function CoverSection({ editor }: { editor: CoverEditor }) {
-  const { t } = useTranslation();
-  const getCover = useCoverLookup();
+  const { t } = useLocale();
   const { control } = useFormContext<BookFormInput>();
-  const [title, subjectId, coverFileName] = useWatch({
+  const [title, subject, coverFileName] = useWatch({
     control,
-    name: ['title', 'subjectId', 'coverFileName'],
+    name: ['title', 'subject', 'coverFileName'],
   });
-  const cover = getCover({ title, subjectId, coverFileName });
   const { pickedUri, problem, pickCover, removeCover } = editor;
 
   return (
     <Card>
       <Row gap="lg">
-        <BookCover {...cover} uri={pickedUri ?? cover.uri} width={78} />
+        <BookCover
+          book={{ title, subjectId: subject.id, coverFileName }}
+          pickedUri={pickedUri}
+          width={78}
+        />
         <Stack fill gap="sm">
           <Button
             variant="secondary"

@@ -1,5 +1,4 @@
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { DividedList } from '../../../../components/molecules/DividedList';
@@ -13,12 +12,12 @@ import { getCurrentPass, type Book } from '../../../../domain/books/book';
 import { suggestFormQuota, type BookFormInput } from '../../../../domain/books/bookForm';
 import { hasQuotaHistory } from '../../../../domain/books/quotaRules';
 import { parseNumberInput } from '../../../../domain/input/numberInput';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 
 function QuotaSuggestion({ draft }: { draft: Book }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatUnits, formatShortDate } = useBookFormatters();
   const today = useToday();
   const records = useAppData(data => data.records);
@@ -49,9 +48,8 @@ function QuotaSuggestion({ draft }: { draft: Book }) {
 }
 
 export function QuotaSection({ draft }: { draft: Book }) {
-  const { t } = useTranslation();
-  const calendarProps = useCalendarProps();
-  const { today, weekStartsOn } = calendarProps;
+  const { t } = useLocale();
+  const today = useToday();
   const { control } = useFormContext<BookFormInput>();
   const weekdaysField = useFieldProps(control, 'weekdays');
   const startField = useFieldProps(control, 'quotaStart');
@@ -69,18 +67,16 @@ export function QuotaSection({ draft }: { draft: Book }) {
       />
       <WeekdayPicker
         label={t('books.editor.weekdays')}
-        weekStartsOn={weekStartsOn}
+
         {...weekdaysField}
       />
       <DividedList>
-        {!isStartFixed && (
-          <DateRow label={t('books.editor.quotaStart')} {...calendarProps} {...startField} />
-        )}
+        {!isStartFixed && <DateRow label={t('books.editor.quotaStart')} {...startField} />}
         <DateRow
           label={t('books.editor.finishBy')}
           minDate={today}
           onClear={() => finishByField.onChange(null)}
-          {...calendarProps}
+
           {...finishByField}
         />
       </DividedList>

@@ -1,5 +1,4 @@
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Row';
@@ -9,9 +8,10 @@ import { SegmentedControl } from '../../../../components/molecules/SegmentedCont
 import { UNIT_LABELS } from '../../../../domain/books/book';
 import type { BookFormInput } from '../../../../domain/books/bookForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function UnitsSection() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { control } = useFormContext<BookFormInput>();
   const unitField = useFieldProps(control, 'unitLabel');
 

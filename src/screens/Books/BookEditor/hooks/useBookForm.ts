@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import {
@@ -11,26 +10,30 @@ import {
   toBookFormInput,
 } from '../../../../domain/books/bookForm';
 import { findById } from '../../../../domain/collections/entity';
-import { listRecentSubjects } from '../../../../domain/records/recentSubjects';
+import { getDefaultSubjectId } from '../../../../domain/records/recentSubjects';
+import { useSubjectInputSchema } from '../../../../hooks/useSubjectInputSchema';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { StackParamList } from '../../../../navigation/types';
 
 export function useBookForm(params: StackParamList['BookEditor']) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const today = useToday();
 
   // Read once: the screen keeps rendering during its exit transition after a save or a delete.
   const [draft] = useState(() => {
-    const { books, subjects, records } = store.getState();
-    const storedBook = findById(books, params?.bookId);
+    const data = store.getState();
+    const storedBook = findById(data.books, params?.bookId);
     if (!storedBook) {
-      return createBookDraft(listRecentSubjects(subjects, records)[0]?.id ?? '', today);
+      return createBookDraft(getDefaultSubjectId(data), today);
     }
     return params?.startsNewPass ? appendPass(storedBook, today) : storedBook;
   });
 
   const form = useForm({
-    resolver: zodResolver(createBookFormSchema(t('books.errors', { returnObjects: true }))),
+    resolver: zodResolver(
+      createBookFormSchema(useSubjectInputSchema(), t('books.errors', { returnObjects: true })),
+    ),
     defaultValues: toBookFormInput(draft, today),
   });
 

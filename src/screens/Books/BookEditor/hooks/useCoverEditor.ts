@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../context/ServicesContext';
 import { useToast } from '../../../../context/ToastContext';
 import { createCoverFileName } from '../../../../domain/books/book';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { PhotoSource } from '../../../../services/PhotoPicker';
 import { logWarning } from '../../../../services/logger';
 
@@ -10,7 +10,7 @@ type CoverProblem = `${PhotoSource}Denied` | 'pickFailed';
 
 /** Holds a picked photo in memory until `writeCover`, so that an abandoned edit leaves no file. */
 export function useCoverEditor(onFileNameChange: (fileName: string | null) => void) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const showToast = useToast();
   const { photoPicker, coverStorage } = useServices();
   const [pickedCover, setPickedCover] = useState<{ fileName: string; base64: string }>();

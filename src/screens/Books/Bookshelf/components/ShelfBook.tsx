@@ -1,34 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
-import { BookCover } from '../../../../components/molecules/BookCover';
 import { getQuotaTone } from '../../../../components/molecules/quotaTone';
+import { BookCover } from '../../../../components/organisms/BookCover';
 import { useToday } from '../../../../context/TodayContext';
 import { getPercentDone, type BookProgress } from '../../../../domain/books/bookProgress';
 import { getTodayQuota } from '../../../../domain/books/bookSummary';
-import { useCoverLookup } from '../../../../hooks/useCoverLookup';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
-import { useFormatters } from '../../../../i18n/formatters';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
 export function ShelfBook({ progress, width }: { progress: BookProgress; width: number }) {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocale();
   const { formatRatio, formatNoQuotaReason } = useBookFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
-  const getCover = useCoverLookup();
   const { book } = progress;
-  const cover = getCover(book);
+  const { color } = useSubjectLookup()(book.subjectId);
   const percent = getPercentDone(progress);
   const { quotaDay, incompleteDayCount } = getTodayQuota(progress, today);
 
@@ -61,14 +58,14 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
       style={{ width }}
     >
       <View style={styles.cover}>
-        <BookCover {...cover} width={width} />
+        <BookCover book={book} width={width} />
         <View aria-hidden style={styles.ring}>
           <ProgressRing
             label={t('books.progress')}
             progress={percent / 100}
             size={44}
             thickness={4}
-            color={cover.color}
+            color={color}
           >
             <Text preset="badge" allowFontScaling={false}>{`${percent}%`}</Text>
           </ProgressRing>

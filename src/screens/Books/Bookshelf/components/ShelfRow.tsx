@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Row } from '../../../../components/atoms/Row';
-import { getCoverHeight } from '../../../../components/molecules/BookCover';
+import { getCoverHeight } from '../../../../components/organisms/BookCover';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 import { ShelfBook } from './ShelfBook';

@@ -1,22 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Clock from 'lucide-react-native/icons/clock';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
-import { BookCover } from '../../../../components/molecules/BookCover';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
 import { AmountField } from '../../../../components/organisms/AmountField';
+import { BookCover } from '../../../../components/organisms/BookCover';
 import { DateRow } from '../../../../components/organisms/DateRow';
 import { DurationField } from '../../../../components/organisms/DurationField';
 import { EditorScreen } from '../../../../components/templates/EditorScreen';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
+import { useToday } from '../../../../context/TodayContext';
 import { calculateBookProgress, type BookProgress } from '../../../../domain/books/bookProgress';
 import {
   applyProgressForm,
@@ -26,12 +26,10 @@ import {
   type ProgressFormValues,
 } from '../../../../domain/books/progressForm';
 import type { LocalDate } from '../../../../domain/dates/localDate';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
-import { useCoverLookup } from '../../../../hooks/useCoverLookup';
 import { useEditor } from '../../../../hooks/useEditor';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
-import { useFormatters } from '../../../../i18n/formatters';
 import { saveRecord } from '../../../../stores/recordActions';
 
 interface ProgressFormProps {
@@ -41,14 +39,11 @@ interface ProgressFormProps {
 }
 
 export function ProgressForm({ progress, initialDate }: ProgressFormProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const { formatAmountError, formatRatio } = useBookFormatters();
   const store = useAppStore();
   const showToast = useToast();
-  const getCover = useCoverLookup();
-  const calendarProps = useCalendarProps();
-  const { today } = calendarProps;
+  const today = useToday();
   const { book, pass, unitsDone } = progress;
 
   const minutesMessage = t('records.errors.minutesRange');
@@ -72,7 +67,7 @@ export function ProgressForm({ progress, initialDate }: ProgressFormProps) {
   const existingRecord = findExistingRecord(target);
 
   function saveForm(values: ProgressFormValues) {
-    saveRecord(store, applyProgressForm(progress, values, today));
+    saveRecord(store, applyProgressForm(store.getState(), progress, values, today));
     if (!progress.finishedAt && calculateBookProgress(book, store.getState().records).finishedAt) {
       showToast({ message: t('books.log.finished', { title: book.title }) });
     }
@@ -90,7 +85,7 @@ export function ProgressForm({ progress, initialDate }: ProgressFormProps) {
     <EditorScreen title={t('books.logProgress')} onClose={handleClose} onSave={handleSave}>
       <Card>
         <Row gap="md">
-          <BookCover {...getCover(book)} width={36} />
+          <BookCover book={book} width={36} />
           <Stack fill>
             <Text preset="heading">{book.title}</Text>
             <Caption>{formatRatio(unitsDone, pass.totalUnits, book.unitLabel)}</Caption>
@@ -103,7 +98,7 @@ export function ProgressForm({ progress, initialDate }: ProgressFormProps) {
         <DateRow
           label={t('common.date')}
           maxDate={today}
-          {...calendarProps}
+
           {...dateField}
           onChange={handleDateChange}
         />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../../context/ServicesContext';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
@@ -12,11 +11,12 @@ import {
 } from '../../../../domain/export/csvRows';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useTask } from '../../../../hooks/useTask';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 type CsvKind = 'records' | 'tests' | 'books';
 
 export function useCsvExport() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { fileExchange } = useServices();
   const store = useAppStore();
   const today = useToday();

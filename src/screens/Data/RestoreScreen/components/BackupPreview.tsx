@@ -1,5 +1,4 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -13,7 +12,7 @@ import type { Backup } from '../../../../domain/backup/backup';
 import { countEntities } from '../../../../domain/backup/entityCounts';
 import { useDataReplacement } from '../../../../hooks/useDataReplacement';
 import { useEntityCounts } from '../../../../hooks/useEntityCounts';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { restoreBackup } from '../../../../stores/dataActions';
 import { CountTable } from './CountTable';
 
@@ -23,8 +22,7 @@ interface BackupPreviewProps {
 }
 
 export function BackupPreview({ backup, onChooseFile }: BackupPreviewProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const { requestConfirmation } = useDialogs();
   const services = useServices();
   const store = useAppStore();

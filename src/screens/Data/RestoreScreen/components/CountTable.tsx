@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { COUNTED_ENTITIES, type EntityCounts } from '../../../../domain/backup/entityCounts';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 
 interface CountTableProps {
@@ -13,7 +13,7 @@ interface CountTableProps {
 }
 
 export function CountTable({ currentCounts, backupCounts }: CountTableProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <DividedList>

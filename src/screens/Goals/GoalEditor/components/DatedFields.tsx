@@ -1,20 +1,20 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { FormTextField } from '../../../../components/molecules/FormTextField';
 import { DateRow } from '../../../../components/organisms/DateRow';
+import { useToday } from '../../../../context/TodayContext';
 import { MAX_GOAL_LABEL_LENGTH } from '../../../../domain/goals/goal';
 import type { GoalFormInput, GoalFormValues } from '../../../../domain/goals/goalForm';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 interface DatedFieldsProps {
   control: Control<GoalFormInput, unknown, GoalFormValues>;
 }
 
 export function DatedFields({ control }: DatedFieldsProps) {
-  const { t } = useTranslation();
-  const calendarProps = useCalendarProps();
+  const { t } = useLocale();
+  const today = useToday();
   const dateField = useFieldProps(control, 'targetDate');
 
   return (
@@ -30,8 +30,8 @@ export function DatedFields({ control }: DatedFieldsProps) {
 
       <DateRow
         label={t('common.date')}
-        minDate={calendarProps.today}
-        {...calendarProps}
+        minDate={today}
+
         {...dateField}
       />
     </Card>

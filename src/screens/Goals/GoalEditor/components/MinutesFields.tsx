@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
@@ -17,7 +16,7 @@ import {
 } from '../../../../domain/goals/goalForm';
 import { listSelectableSubjects } from '../../../../domain/subjects/subject';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 const DURATION_OPTIONS = {
   dailyMinutes: { stepMinutes: 15, presets: [30, 60, 120, 180, 240, 360] },
@@ -30,8 +29,7 @@ interface MinutesFieldsProps {
 }
 
 export function MinutesFields({ control, kind }: MinutesFieldsProps) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const subjects = useAppData(data => data.subjects);
   const minutesField = useFieldProps(control, 'targetMinutes');
   const subjectField = useFieldProps(control, 'subjectId');

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 
 /** Opens the editor of `goalId`. The text of `children` is its accessibility label. */
 export function GoalButton({ goalId, children }: { goalId: string; children: ReactNode }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
 
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -7,15 +6,14 @@ import { GoalMeter } from '../../../../components/organisms/GoalMeter';
 import type { MinutesGoal } from '../../../../domain/goals/goal';
 import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
 import { useGoalContext } from '../../../../hooks/useGoalContext';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useGoalFormatter } from '../hooks/useGoalFormatter';
 import { RecentResults } from './RecentResults';
 
 export function MinutesGoalCard({ goal }: { goal: MinutesGoal }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const goalContext = useGoalContext();
-  const getSubject = useSubjectLookup();
   const formatGoal = useGoalFormatter();
 
   return (
@@ -28,11 +26,7 @@ export function MinutesGoalCard({ goal }: { goal: MinutesGoal }) {
           onPress: () => navigation.navigate('GoalEditor', { goalId: goal.id }),
         }}
       />
-      <GoalMeter
-        goal={goal}
-        progress={calculateGoalProgress(goal, goalContext)}
-        getSubject={getSubject}
-      />
+      <GoalMeter goal={goal} progress={calculateGoalProgress(goal, goalContext)} />
       <Divider />
       <RecentResults goal={goal} />
     </Card>

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../../components/atoms/Icon';
 import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Row } from '../../../../components/atoms/Row';
@@ -11,7 +10,7 @@ import { listRecentResults } from '../../../../domain/goals/goalProgress';
 import { useGoalContext } from '../../../../hooks/useGoalContext';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { LIMITED_FONT_SCALE } from '../../../../theme';
 
 const LAYOUTS = {
@@ -21,8 +20,7 @@ const LAYOUTS = {
 
 /** A progress ring for each of the last days or weeks of `goal`. */
 export function RecentResults({ goal }: { goal: MinutesGoal }) {
-  const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
+  const { t, formatDate, formatDuration } = useLocale();
   const formatRange = useRangeFormatter();
   const goalContext = useGoalContext();
   const getSubject = useSubjectLookup();

@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { getLatestGoalRule, type Goal } from '../../../../domain/goals/goal';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 /** Returns a function that names a goal: `3h a day`, `Math · 7h a week` or its label. */
 export function useGoalFormatter(): (goal: Goal) => string {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const getSubject = useSubjectLookup();
 
   return goal => {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -12,14 +11,13 @@ import { useAppData } from '../../../../context/StoreContext';
 import { groupGoals } from '../../../../domain/goals/goal';
 import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
 import { useGoalContext } from '../../../../hooks/useGoalContext';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function GoalsCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const goals = useAppData(data => data.goals);
   const goalContext = useGoalContext();
-  const getSubject = useSubjectLookup();
   const { minutesGoals, upcomingGoals } = groupGoals(goals, goalContext.today);
   const [nearestGoal] = upcomingGoals;
   const handleOpen = () => navigation.navigate('Goals');
@@ -43,12 +41,7 @@ export function GoalsCard() {
         link={{ label: t('goals.title'), onPress: handleOpen }}
       />
       {minutesGoals.map(goal => (
-        <GoalMeter
-          key={goal.id}
-          goal={goal}
-          progress={calculateGoalProgress(goal, goalContext)}
-          getSubject={getSubject}
-        />
+        <GoalMeter key={goal.id} goal={goal} progress={calculateGoalProgress(goal, goalContext)} />
       ))}
       {nearestGoal && minutesGoals.length > 0 && <Divider />}
       {nearestGoal && <GoalCountdown goal={nearestGoal} today={goalContext.today} />}

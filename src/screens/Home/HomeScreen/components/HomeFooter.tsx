@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { ErrorBoundary } from '../../../../components/organisms/ErrorBoundary';
 import { useServices } from '../../../../context/ServicesContext';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { styles } from '../styles';
 
 export function HomeFooter({ hasAdSlot }: { hasAdSlot: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const { adSlot } = useServices();
 
@@ -21,7 +21,7 @@ export function HomeFooter({ hasAdSlot }: { hasAdSlot: boolean }) {
       />
       {hasAdSlot && (
         <View testID="ad-slot" style={styles.adSlot}>
-          <ErrorBoundary fallback={null}>
+          <ErrorBoundary>
             <adSlot.Banner onOpenPurchase={() => navigation.navigate('Purchase')} />
           </ErrorBoundary>
         </View>

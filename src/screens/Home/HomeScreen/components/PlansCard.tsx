@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
@@ -9,15 +8,14 @@ import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { PlanRow } from '../../../../components/organisms/PlanRow';
 import { useToday } from '../../../../context/TodayContext';
 import { countPlans } from '../../../../domain/plans/planStatus';
-import { usePlanRowProps } from '../../../../hooks/usePlanRowProps';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function PlansCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
   const statuses = usePlanStatuses(today);
-  const getRowProps = usePlanRowProps();
 
   if (statuses.length === 0) {
     return (
@@ -43,7 +41,7 @@ export function PlansCard() {
       />
       <DividedList>
         {statuses.map(status => (
-          <PlanRow key={status.plan.id} {...getRowProps(status)} />
+          <PlanRow key={status.plan.id} status={status} />
         ))}
       </DividedList>
     </Card>

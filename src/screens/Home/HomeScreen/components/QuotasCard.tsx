@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { BookQuotasCard } from '../../../../components/organisms/BookQuotasCard';
 import { useAppData } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
 import { listTodayQuotas } from '../../../../domain/books/bookSummary';
-import { useBookQuotasCardProps } from '../../../../hooks/useBookQuotasCardProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function QuotasCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);
-  const cardProps = useBookQuotasCardProps();
-  const quotas = listTodayQuotas(books, records, cardProps.today);
+  const today = useToday();
+  const quotas = listTodayQuotas(books, records, today);
 
-  return <BookQuotasCard title={t('books.quota.todayTitle')} quotas={quotas} {...cardProps} />;
+  return <BookQuotasCard title={t('books.quota.todayTitle')} quotas={quotas} />;
 }

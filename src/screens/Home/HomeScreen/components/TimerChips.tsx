@@ -1,16 +1,16 @@
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/atoms/Chip';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { useAppData } from '../../../../context/StoreContext';
 import { listRecentSubjects } from '../../../../domain/records/recentSubjects';
 import { useStartTimer } from '../../../../hooks/useStartTimer';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 const MAX_CHIP_COUNT = 6;
 
 /** Starts the timer for a recent subject. During a session, the bar above the tabs replaces it. */
 export function TimerChips() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const startTimer = useStartTimer();
   const subjects = useAppData(data => data.subjects);
   const records = useAppData(data => data.records);

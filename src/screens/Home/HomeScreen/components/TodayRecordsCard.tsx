@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -9,14 +8,13 @@ import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
 import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
-import { useRecordRowProps } from '../../../../hooks/useRecordRowProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function TodayRecordsCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.records);
-  const getRowProps = useRecordRowProps();
   const todayRecords = sortRecordsByStart(listItemsOnDate(records, today));
 
   return (
@@ -31,7 +29,7 @@ export function TodayRecordsCard() {
       ) : (
         <DividedList>
           {todayRecords.map(record => (
-            <RecordRow key={record.id} {...getRowProps(record)} />
+            <RecordRow key={record.id} record={record} />
           ))}
         </DividedList>
       )}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flame from 'lucide-react-native/icons/flame';
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { DurationFigure } from '../../../../components/atoms/DurationFigure';
@@ -14,12 +13,12 @@ import { calculateStreaks } from '../../../../domain/records/streak';
 import { getDayTotal } from '../../../../domain/records/studyTotals';
 import { useGoalContext } from '../../../../hooks/useGoalContext';
 import { useGoalTarget } from '../../../../hooks/useGoalTarget';
-import { formatDetails, useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
+import { formatDetails } from '../../../../i18n/formatters';
 import { spacing } from '../../../../theme';
 
 export function TodaySummary() {
-  const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
+  const { t, formatDate, formatDuration } = useLocale();
   const navigation = useNavigation();
   const goalContext = useGoalContext();
   const targetMinutes = useGoalTarget('dailyMinutes', null)(goalContext.today);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
@@ -10,13 +9,12 @@ import { getTrailingRange } from '../../../../domain/dates/dateRange';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
 import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { useStudyBars } from '../../../../hooks/useStudyBars';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 const CHART_HEIGHT = 96;
 
 export function WeekCard() {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.records);

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function WelcomeCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
 
   return (
@@ -17,6 +17,11 @@ export function WelcomeCard() {
           variant="link"
           label={t('data.restore.title')}
           onPress={() => navigation.navigate('Restore')}
+        />
+        <Button
+          variant="link"
+          label={t('csvImport.title')}
+          onPress={() => navigation.navigate('Import')}
         />
       </EmptyState>
     </Card>

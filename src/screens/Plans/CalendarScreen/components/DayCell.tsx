@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import type { LocalDate } from '../../../../domain/dates/localDate';
-import { formatCompactDuration, useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
+import { formatCompactDuration } from '../../../../i18n/formatters';
 import {
   createThemedStyles,
   getHeatColor,
@@ -28,8 +28,7 @@ interface DayCellProps {
 }
 
 export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: DayCellProps) {
-  const { t } = useTranslation();
-  const { formatDate, formatDuration, formatLabel } = useFormatters();
+  const { t, formatDate, formatDuration, formatLabel } = useLocale();
   const { colors } = useTheme();
   const styles = useStyles();
   const heatColor = getHeatColor(studiedMinutes);

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { MonthGrid } from '../../../../components/organisms/MonthGrid';
 import { useAppData } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
 import { groupBy } from '../../../../domain/collections/aggregate';
 import { getMonthRange } from '../../../../domain/dates/dateRange';
 import { getMonth, type LocalDate, type LocalMonth } from '../../../../domain/dates/localDate';
 import { getDayTotal } from '../../../../domain/records/studyTotals';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 import { DayCell } from './DayCell';
 
@@ -22,9 +22,9 @@ interface MonthCardProps {
 }
 
 export function MonthCard({ month, onStep, onReturnToToday }: MonthCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
-  const { today, weekStartsOn } = useCalendarProps();
+  const today = useToday();
   const records = useAppData(data => data.records);
   const getSubject = useSubjectLookup();
   const { startDate, endDate } = getMonthRange(month);
@@ -44,7 +44,7 @@ export function MonthCard({ month, onStep, onReturnToToday }: MonthCardProps) {
 
   return (
     <Card gap="sm" style={styles.card}>
-      <MonthGrid month={month} weekStartsOn={weekStartsOn} renderDay={renderDay} onStep={onStep} />
+      <MonthGrid month={month} renderDay={renderDay} onStep={onStep} />
       {month !== getMonth(today) && (
         <Button
           variant="secondary"

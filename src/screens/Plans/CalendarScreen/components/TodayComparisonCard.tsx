@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -8,9 +7,10 @@ import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { ComparisonMeter } from '../../../../components/organisms/ComparisonMeter';
 import { useToday } from '../../../../context/TodayContext';
 import { useDayComparisons } from '../../../../hooks/useDayComparisons';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function TodayComparisonCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const date = useToday();
   const comparisons = useDayComparisons(date);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -10,12 +9,11 @@ import { useToday } from '../../../../context/TodayContext';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { sumComparisons } from '../../../../domain/plans/planComparison';
 import { useDayComparisons } from '../../../../hooks/useDayComparisons';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 /** The headline is the studied time, or the planned time if `date` is in the future. */
 export function DayComparisonCard({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const isFuture = date > useToday();
   const comparisons = useDayComparisons(date);
   const { plannedMinutes, actualMinutes } = sumComparisons(comparisons);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
@@ -16,18 +15,17 @@ import { useToday } from '../../../../context/TodayContext';
 import { addDays, type LocalDate } from '../../../../domain/dates/localDate';
 import type { Plan } from '../../../../domain/plans/plan';
 import { countPlans } from '../../../../domain/plans/planStatus';
-import { usePlanRowProps } from '../../../../hooks/usePlanRowProps';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { updatePlan } from '../../../../stores/planActions';
 
 export function DayPlansCard({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const store = useAppStore();
   const showToast = useToast();
   const today = useToday();
   const statuses = usePlanStatuses(date);
-  const getRowProps = usePlanRowProps();
   const hasPlans = statuses.length > 0;
 
   function moveToTomorrow(plan: Plan) {
@@ -51,7 +49,7 @@ export function DayPlansCard({ date }: { date: LocalDate }) {
       {hasPlans ? (
         <DividedList>
           {statuses.map(status => (
-            <PlanRow key={status.plan.id} {...getRowProps(status)}>
+            <PlanRow key={status.plan.id} status={status}>
               {date <= today && !status.isDone && status.plan.seriesId === null && (
                 <Chip
                   icon={CornerUpRight}

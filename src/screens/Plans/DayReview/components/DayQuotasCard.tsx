@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { BookQuotasCard } from '../../../../components/organisms/BookQuotasCard';
 import { useAppData } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
 import { listQuotasOnDate } from '../../../../domain/books/bookSummary';
 import type { LocalDate } from '../../../../domain/dates/localDate';
-import { useBookQuotasCardProps } from '../../../../hooks/useBookQuotasCardProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function DayQuotasCard({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);
-  const cardProps = useBookQuotasCardProps();
-  const quotas = listQuotasOnDate(books, records, date, cardProps.today);
+  const today = useToday();
+  const quotas = listQuotasOnDate(books, records, date, today);
 
-  return <BookQuotasCard title={t('books.quota.dayTitle')} quotas={quotas} {...cardProps} />;
+  return <BookQuotasCard title={t('books.quota.dayTitle')} quotas={quotas} />;
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -12,14 +11,13 @@ import { useAppData } from '../../../../context/StoreContext';
 import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
-import { useRecordRowProps } from '../../../../hooks/useRecordRowProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { DayTimeline } from './DayTimeline';
 
 export function DayRecordsCard({ date }: { date: LocalDate }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const records = useAppData(data => data.records);
-  const getRowProps = useRecordRowProps();
   const dayRecords = sortRecordsByStart(listItemsOnDate(records, date));
 
   return (
@@ -29,7 +27,7 @@ export function DayRecordsCard({ date }: { date: LocalDate }) {
       {dayRecords.length > 0 ? (
         <DividedList>
           {dayRecords.map(record => (
-            <RecordRow key={record.id} {...getRowProps(record)} />
+            <RecordRow key={record.id} record={record} />
           ))}
         </DividedList>
       ) : (

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PeriodStepper } from '../../../../components/molecules/PeriodStepper';
 import { useToday } from '../../../../context/TodayContext';
 import type { LocalDate } from '../../../../domain/dates/localDate';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, radii } from '../../../../theme';
 
 export function DayStepper({ date, onStep }: { date: LocalDate; onStep(offset: -1 | 1): void }) {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { t, formatRelativeDate } = useLocale();
   const styles = useStyles();
   const today = useToday();
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
@@ -10,6 +9,7 @@ import { listTimelineBlocks, type TimelineBlock } from '../../../../domain/plans
 import type { StudyRecord } from '../../../../domain/records/studyRecord';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, LIMITED_FONT_SCALE } from '../../../../theme';
 
 /** Hours after the start of the study date. */
@@ -59,7 +59,7 @@ export function DayTimeline({
   date: LocalDate;
   records: readonly StudyRecord[];
 }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const dayStartHour = useAppData(data => data.settings.dayStartHour);
   const plans = usePlanStatuses(date).map(status => status.plan);
   const planBlocks = listTimelineBlocks(plans, dayStartHour);

@@ -1,7 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Stack } from '../../../../components/atoms/Stack';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
@@ -12,17 +11,16 @@ import { WeekdayPicker } from '../../../../components/organisms/WeekdayPicker';
 import { getWeekday } from '../../../../domain/dates/localDate';
 import { recurrenceSchema, type Recurrence } from '../../../../domain/plans/plan';
 import type { PlanFormInput } from '../../../../domain/plans/planForm';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 import { useRequestPlus } from '../hooks/useRequestPlus';
 
 export function RepeatSection() {
-  const { t } = useTranslation('translation', { keyPrefix: 'plans.editor' });
+  const { t } = useLocale();
   const requestPlus = useRequestPlus();
   const isPlus = useIsPlusActive();
-  const calendarProps = useCalendarProps();
   const { control, clearErrors } = useFormContext<PlanFormInput>();
   const date = useWatch({ control, name: 'date' });
   const repeatField = useFieldProps(control, 'isRepeating');
@@ -48,26 +46,26 @@ export function RepeatSection() {
     <RowGroup>
       <SwitchRow
         icon={Repeat}
-        label={t('repeat')}
-        description={isPlus ? undefined : t('needsPlus')}
+        label={t('plans.editor.repeat')}
+        description={isPlus ? undefined : t('plans.editor.needsPlus')}
         value={repeatField.value}
         onChange={handleRepeatChange}
       />
       {repeatField.value && (
         <Stack gap="md" style={styles.rule}>
           <SegmentedControl
-            label={t('frequency')}
+            label={t('plans.editor.frequency')}
             options={recurrenceSchema.shape.rule.options.map(value => ({
               value,
-              label: t(`rules.${value}`),
+              label: t(`plans.editor.rules.${value}`),
             }))}
             value={ruleField.value}
             onChange={handleRuleChange}
           />
           {ruleField.value === 'weekly' && (
             <WeekdayPicker
-              label={t('weekdays')}
-              weekStartsOn={calendarProps.weekStartsOn}
+              label={t('plans.editor.weekdays')}
+
               {...weekdaysField}
             />
           )}
@@ -75,10 +73,10 @@ export function RepeatSection() {
       )}
       {repeatField.value && (
         <DateRow
-          label={t('until')}
+          label={t('plans.editor.until')}
           minDate={date}
           onClear={() => untilField.onChange(null)}
-          {...calendarProps}
+
           {...untilField}
         />
       )}

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../../../context/DialogContext';
 import { useAppStore } from '../../../../context/StoreContext';
 import type { AppData } from '../../../../domain/appData';
@@ -17,11 +16,14 @@ import {
 } from '../../../../domain/plans/planForm';
 import { getRecurrence } from '../../../../domain/plans/planSeries';
 import { listPlans } from '../../../../domain/plans/planStatus';
-import { listRecentSubjects } from '../../../../domain/records/recentSubjects';
+import { getDefaultSubjectId } from '../../../../domain/records/recentSubjects';
 import { useEditor } from '../../../../hooks/useEditor';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
+import { useSubjectInputSchema } from '../../../../hooks/useSubjectInputSchema';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { StackParamList } from '../../../../navigation/types';
 import { addPlan, deletePlan, savePlanEdit } from '../../../../stores/planActions';
+import { saveNewSubject } from '../../../../stores/subjectActions';
 
 const DELETE_SCOPES = ['single', 'future', 'series'] as const;
 
@@ -29,16 +31,15 @@ const DELETE_SCOPES = ['single', 'future', 'series'] as const;
 function loadPlan(data: AppData, { date, planId }: StackParamList['PlanEditor']) {
   const existingPlan = findById(listPlans(data, { startDate: date, endDate: date }), planId);
   const series = findById(data.planSeries, existingPlan?.seriesId);
-  const recentSubjectId = listRecentSubjects(data.subjects, data.records)[0]?.id ?? '';
   return {
     isNew: !existingPlan,
-    plan: existingPlan ?? createPlanDraft(date, recentSubjectId),
+    plan: existingPlan ?? createPlanDraft(date, getDefaultSubjectId(data)),
     recurrence: series ? getRecurrence(series, date) : null,
   };
 }
 
 export function usePlanEditor(params: StackParamList['PlanEditor']) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const store = useAppStore();
   const { requestChoice } = useDialogs();
@@ -51,7 +52,7 @@ export function usePlanEditor(params: StackParamList['PlanEditor']) {
     ...t('plans.errors', { returnObjects: true }),
   };
   const form = useForm({
-    resolver: zodResolver(createPlanFormSchema(recurrence, messages)),
+    resolver: zodResolver(createPlanFormSchema(recurrence, useSubjectInputSchema(), messages)),
     defaultValues: toPlanFormInput(plan, recurrence),
   });
 
@@ -74,11 +75,13 @@ export function usePlanEditor(params: StackParamList['PlanEditor']) {
       return false;
     }
     if (isNew) {
+      saveNewSubject(store, values.subject);
       addPlan(store, plan, values);
       return true;
     }
     const scope = await requestEditScope(values);
     if (scope) {
+      saveNewSubject(store, values.subject);
       savePlanEdit(store, plan, values, scope);
     }
     return scope !== null;

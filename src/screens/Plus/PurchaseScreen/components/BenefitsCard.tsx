@@ -2,7 +2,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -10,6 +9,7 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 
 const BENEFITS = [
@@ -20,7 +20,7 @@ const BENEFITS = [
 ] as const;
 
 export function BenefitsCard() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
 
   return (

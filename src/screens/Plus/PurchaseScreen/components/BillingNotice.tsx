@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { Tone } from '../../../../components/atoms/tones';
 import { Notice } from '../../../../components/molecules/Notice';
 import { useStorefrontName } from '../../../../hooks/useStorefrontName';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { BillingResult } from '../hooks/useBillingCalls';
 
 const RESULT_TONES: Record<BillingResult, Tone> = {
@@ -16,7 +16,7 @@ const RESULT_TONES: Record<BillingResult, Tone> = {
 };
 
 export function BillingNotice({ result }: { result: BillingResult }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const storefront = useStorefrontName();
   const message = t(`plus.results.${result}`, { storefront });
 

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useTheme } from '../../../../theme';
 import type { BillingCall } from '../hooks/useBillingCalls';
 
 export function BillingProgress({ call, onCancel }: { call: BillingCall; onCancel(): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const label = t(`plus.progress.${call}`);
 

@@ -1,12 +1,11 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { Product } from '../../../../services/Billing';
 import { createThemedStyles, LIMITED_FONT_SCALE, radii, shadows, spacing } from '../../../../theme';
 
@@ -17,8 +16,7 @@ interface ProductOptionProps {
 }
 
 export function ProductOption({ product, isSelected, onSelect }: ProductOptionProps) {
-  const { t } = useTranslation();
-  const { formatLabel } = useFormatters();
+  const { t, formatLabel } = useLocale();
   const styles = useStyles();
   const name = t(`plus.entitlements.${product.id}`);
   const period = t(`plus.products.${product.id}.period`);

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Notice } from '../../../../components/molecules/Notice';
 import type { ProductId } from '../../../../domain/entitlement/entitlement';
 import { useOpenSubscriptionManagement } from '../../../../hooks/useOpenSubscriptionManagement';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { PurchaseLayout } from './PurchaseLayout';
 
 interface PurchaseConfirmationProps {
@@ -16,7 +16,7 @@ export function PurchaseConfirmation({
   productId,
   mustCancelSubscription,
 }: PurchaseConfirmationProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const openSubscriptionManagement = useOpenSubscriptionManagement();
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { ActionBar } from '../../../../components/molecules/ActionBar';
 import { Screen } from '../../../../components/templates/Screen';
 import type { ProductId } from '../../../../domain/entitlement/entitlement';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { BenefitsCard } from './BenefitsCard';
 import { WeekIllustration } from './WeekIllustration';
 
@@ -18,7 +18,7 @@ interface PurchaseLayoutProps {
 }
 
 export function PurchaseLayout({ ownedId, footer, children }: PurchaseLayoutProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
 
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import type { ProductId } from '../../../../domain/entitlement/entitlement';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBillingCalls } from '../hooks/useBillingCalls';
 import { BillingNotice } from './BillingNotice';
 import { BillingProgress } from './BillingProgress';
@@ -12,7 +12,7 @@ import { PurchaseLayout } from './PurchaseLayout';
 import { PurchaseTerms } from './PurchaseTerms';
 
 export function PurchaseOffer({ isSubscriber }: { isSubscriber: boolean }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { products, activeCall, result, ...calls } = useBillingCalls();
   const [selectedId, setSelectedId] = useState<ProductId>('plusMonthly');
   const ownedId = isSubscriber ? 'plusMonthly' : null;

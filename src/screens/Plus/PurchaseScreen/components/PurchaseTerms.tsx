@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { useStorefrontName } from '../../../../hooks/useStorefrontName';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
 /** The renewal terms and legal links that the stores require on a purchase screen. */
 export function PurchaseTerms() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const storefront = useStorefrontName();
 

@@ -5,7 +5,7 @@ import { Caption } from '../../../../components/atoms/Caption';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 
 const COLUMNS = [
@@ -20,7 +20,7 @@ const COLUMNS = [
 
 /** A decorative timetable with two repeating plans. */
 export function WeekIllustration() {
-  const { formatWeekday } = useFormatters();
+  const { formatWeekday } = useLocale();
   const styles = useStyles();
 
   return (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/atoms/Card';
 import { IconButton } from '../../../../components/atoms/IconButton';
@@ -13,22 +12,23 @@ import { RecordRow } from '../../../../components/organisms/RecordRow';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
 import { useToday } from '../../../../context/TodayContext';
-import { copyRecord, type HistoryDay } from '../../../../domain/records/history';
+import type { HistoryDay } from '../../../../domain/records/history';
+import { copyRecord } from '../../../../domain/records/newRecord';
+import { countAvailableMinutes } from '../../../../domain/records/recordChecks';
 import type { StudyRecord } from '../../../../domain/records/studyRecord';
-import { useRecordRowProps } from '../../../../hooks/useRecordRowProps';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
-import { useFormatters } from '../../../../i18n/formatters';
+import { getLocale } from '../../../../i18n';
+import { useLocale } from '../../../../i18n/LocaleContext';
+import { formatDayLimitError } from '../../../../i18n/recordFormatters';
 import { deleteRecord, saveRecord } from '../../../../stores/recordActions';
 import { spacing } from '../../../../theme';
 
 export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day: HistoryDay }) {
-  const { t } = useTranslation();
-  const { formatDuration, formatRelativeDate } = useFormatters();
+  const { t, formatDuration, formatRelativeDate } = useLocale();
   const navigation = useNavigation();
   const store = useAppStore();
   const showToast = useToast();
   const today = useToday();
-  const getRowProps = useRecordRowProps();
   const getSubject = useSubjectLookup();
   const title = formatRelativeDate(day.date, today);
   const total = formatDuration(day.totalMinutes);
@@ -39,11 +39,17 @@ export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day
   });
 
   function handleLogAgain(record: StudyRecord) {
-    const copy = copyRecord(record, today, store.getState().books);
+    const data = store.getState();
+    const copy = copyRecord(data, record, today);
+    const availableMinutes = countAvailableMinutes(data.records, copy);
+    if (copy.minutes > availableMinutes) {
+      showToast({ message: formatDayLimitError(getLocale(), availableMinutes), isFailure: true });
+      return;
+    }
     saveRecord(store, copy);
     showToast({
       message: t('history.loggedAgain', describeRecord(copy)),
-      action: { label: t('common.undo'), onPress: () => deleteRecord(store, copy) },
+      action: { label: t('common.undo'), onPress: () => deleteRecord(store, copy.id) },
     });
   }
 
@@ -61,7 +67,7 @@ export const HistoryDayCard = memo(function HistoryDayCardContent({ day }: { day
         {day.records.map(record => (
           <Row key={record.id} gap="none" align="flex-start">
             <Stack fill>
-              <RecordRow {...getRowProps(record)} />
+              <RecordRow record={record} />
             </Stack>
             <IconButton
               icon={CopyPlus}

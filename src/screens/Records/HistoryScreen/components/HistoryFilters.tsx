@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/atoms/Chip';
 import { Stack } from '../../../../components/atoms/Stack';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
@@ -9,6 +8,7 @@ import { useAppData } from '../../../../context/StoreContext';
 import type { HistoryFilter } from '../../../../domain/records/history';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { SearchField } from './SearchField';
 
 interface HistoryFiltersProps {
@@ -17,7 +17,7 @@ interface HistoryFiltersProps {
 }
 
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const formatRange = useRangeFormatter();
   const subjects = useAppData(data => data.subjects);
   const books = useAppData(data => data.books);

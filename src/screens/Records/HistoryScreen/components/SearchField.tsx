@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../../components/atoms/Icon';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { TextInput } from '../../../../components/atoms/TextInput';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 
 interface SearchFieldProps {
@@ -13,7 +13,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, onChange }: SearchFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
 
   return (

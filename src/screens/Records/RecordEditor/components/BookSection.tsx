@@ -1,33 +1,31 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { AmountField } from '../../../../components/organisms/AmountField';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
-import { listSelectableBooks } from '../../../../domain/books/bookProgress';
-import {
-  findAmountTarget,
-  type RecordDraft,
-  type RecordFormInput,
-} from '../../../../domain/records/recordForm';
+import { findAmountTarget, listRecordBooks } from '../../../../domain/books/recordBookInput';
+import type { RecordDraft } from '../../../../domain/records/newRecord';
+import { getRecordBookContext, type RecordFormInput } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 
 /** Renders nothing if the selected subject has no book to pick. */
 export function BookSection({ draft }: { draft: RecordDraft }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const today = useToday();
-  const books = useAppData(data => data.books);
-  const records = useAppData(data => data.records);
+  const data = useAppData(appData => appData);
   const { control } = useFormContext<RecordFormInput>();
-  const [subjectId, date] = useWatch({ control, name: ['subjectId', 'date'] });
-  const { value: bookId, onChange: onBookChange } = useFieldProps(control, 'bookId');
-  const amountField = useFieldProps(control, 'amount');
-  const selectableBooks = listSelectableBooks(books, records, subjectId, draft.bookId);
-  const target = findAmountTarget(draft, { subjectId, bookId, date }, { books, records });
+  const [subject, date, startTime] = useWatch({ control, name: ['subject', 'date', 'startTime'] });
+  const { value: bookId, onChange: onBookChange } = useFieldProps(control, 'book.bookId');
+  const amountField = useFieldProps(control, 'book.amount');
+
+  const context = getRecordBookContext(draft, { subject, date, startTime }, data);
+  const selectableBooks = listRecordBooks(context);
+  const target = findAmountTarget({ bookId, amount: amountField.value }, context);
   const progress = target?.progress;
 
   if (selectableBooks.length === 0) {

@@ -1,27 +1,29 @@
 import Link from 'lucide-react-native/icons/link';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { DateRow } from '../../../../components/organisms/DateRow';
 import { DurationField } from '../../../../components/organisms/DurationField';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
-import { useServices } from '../../../../context/ServicesContext';
-import type { RecordDraft, RecordFormInput } from '../../../../domain/records/recordForm';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
+import { useToday } from '../../../../context/TodayContext';
+import type { RecordDraft } from '../../../../domain/records/newRecord';
+import type { RecordFormInput } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
-import { usePlanLinkProps } from '../hooks/usePlanLinkProps';
+import { useNightHint } from '../../../../hooks/useNightHint';
+import { useLocale } from '../../../../i18n/LocaleContext';
+import { usePlanLink } from '../hooks/usePlanLink';
+import { OverlapNotice } from './OverlapNotice';
 
 export function TimeSection({ draft, isNewRecord }: { draft: RecordDraft; isNewRecord: boolean }) {
-  const { t } = useTranslation();
-  const { TimePicker } = useServices();
-  const calendarProps = useCalendarProps();
+  const { t } = useLocale();
+  const today = useToday();
   const { control } = useFormContext<RecordFormInput>();
   const minutesField = useFieldProps(control, 'minutes');
-  const dateField = useFieldProps(control, 'date');
+  const dateField = useFieldProps(control, 'date', ['startTime', 'minutes']);
   const startTimeField = useFieldProps(control, 'startTime');
-  const planLinkProps = usePlanLinkProps(draft, isNewRecord);
+  const nightHint = useNightHint(dateField.value, startTimeField.value);
+  const planLink = usePlanLink(draft, isNewRecord);
 
   return (
     <>
@@ -31,25 +33,22 @@ export function TimeSection({ draft, isNewRecord }: { draft: RecordDraft; isNewR
       <RowGroup>
         <DateRow
           label={t('common.date')}
-          maxDate={calendarProps.today}
-          {...calendarProps}
+          maxDate={today}
+
           {...dateField}
         />
         <TimeRow
           label={t('common.startTime')}
-          Picker={TimePicker}
+          description={nightHint}
+
           onClear={() => startTimeField.onChange(null)}
           {...startTimeField}
         />
-        {planLinkProps && (
-          <SelectRow
-            icon={Link}
-            label={t('plans.plan')}
-            hint={t('plans.linkHint')}
-            {...planLinkProps}
-          />
+        {planLink && (
+          <SelectRow icon={Link} label={t('plans.plan')} hint={t('plans.linkHint')} {...planLink} />
         )}
       </RowGroup>
+      <OverlapNotice draft={draft} />
     </>
   );
 }

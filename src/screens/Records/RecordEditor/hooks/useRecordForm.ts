@@ -1,52 +1,68 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../../../context/StoreContext';
+import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
+import { getChangedFields } from '../../../../domain/collections/entity';
 import { findItem } from '../../../../domain/collections/monthlyLists';
-import { listRecentSubjects } from '../../../../domain/records/recentSubjects';
+import { createRecordDraft } from '../../../../domain/records/newRecord';
 import {
   applyRecordForm,
-  createRecordDraft,
   createRecordFormSchema,
-  dropDeletedBook,
   toRecordFormInput,
+  type RecordFormInput,
   type RecordFormValues,
 } from '../../../../domain/records/recordForm';
+import { useSubjectInputSchema } from '../../../../hooks/useSubjectInputSchema';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
+import { formatDayLimitError } from '../../../../i18n/recordFormatters';
 import type { StackParamList } from '../../../../navigation/types';
 import { saveRecord } from '../../../../stores/recordActions';
+import { saveNewSubject } from '../../../../stores/subjectActions';
 
-export function useRecordForm({ recordId, prefill }: StackParamList['RecordEditor'] = {}) {
-  const { t } = useTranslation();
+export function useRecordForm({ recordId, prefill = {} }: StackParamList['RecordEditor'] = {}) {
+  const locale = useLocale();
   const { formatAmountError } = useBookFormatters();
+  const subjectSchema = useSubjectInputSchema();
   const store = useAppStore();
   const today = useToday();
 
-  // Read once: the screen keeps rendering during its exit transition after a delete.
-  const [storedRecord] = useState(() =>
-    recordId ? findItem(store.getState().records, recordId) : undefined,
+  const currentRecord = useAppData(data =>
+    recordId ? findItem(data.records, recordId) : undefined,
   );
-  const [draft] = useState(() => {
-    const { subjects, records, books } = store.getState();
-    const subjectId = listRecentSubjects(subjects, records)[0]?.id ?? '';
-    return (
-      storedRecord ?? createRecordDraft(dropDeletedBook({ subjectId, ...prefill }, books), today)
-    );
-  });
+  // Read once: the screen keeps rendering during its exit transition after a delete.
+  const [storedRecord] = useState(currentRecord);
+  const [draft] = useState(
+    () => storedRecord ?? createRecordDraft(store.getState(), prefill, today),
+  );
 
-  const messages = t('records.errors', { returnObjects: true });
-  const form = useForm({
-    resolver: zodResolver(
-      createRecordFormSchema({ draft, data: store.getState(), today, messages, formatAmountError }),
-    ),
-    defaultValues: toRecordFormInput(draft),
+  /** Each validation reads the data and the clock anew, because the editor can stay open for hours. */
+  const createSchema = () =>
+    createRecordFormSchema({
+      draft,
+      data: store.getState(),
+      nowMs: Date.now(),
+      subjectSchema,
+      messages: locale.t('records.errors', { returnObjects: true }),
+      formatAmountError,
+      formatDayLimitError: minutes => formatDayLimitError(locale, minutes),
+    });
+  const form = useForm<RecordFormInput, unknown, RecordFormValues>({
+    resolver: (...parameters) => zodResolver(createSchema())(...parameters),
+    defaultValues: toRecordFormInput(draft, store.getState()),
   });
 
   function saveForm(values: RecordFormValues) {
-    saveRecord(store, applyRecordForm(draft, values, store.getState()));
+    const record = applyRecordForm(draft, values, store.getState());
+    saveNewSubject(store, values.subject);
+    saveRecord(
+      store,
+      storedRecord && currentRecord
+        ? { ...currentRecord, ...getChangedFields(storedRecord, record) }
+        : record,
+    );
   }
 
-  return { form, draft, storedRecord, saveForm };
+  return { form, draft, storedRecord, isDeleted: storedRecord && !currentRecord, saveForm };
 }

@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
 import { findById } from '../../../../domain/collections/entity';
-import type { RecordFormValues, RecordPrefill } from '../../../../domain/records/recordForm';
+import type { RecordPrefill } from '../../../../domain/records/newRecord';
+import type { RecordFormValues } from '../../../../domain/records/recordForm';
 import { getResultMinutes, needsDurationCheck } from '../../../../domain/timer/timerResult';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { clearTimer } from '../../../../stores/timerActions';
 
 /** Returns what the editor adds for a stopped timer session, or null if `prefill` is not from one. */
 export function useTimerResult(prefill: RecordPrefill | undefined) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const store = useAppStore();
   const showToast = useToast();
   // Read once: the screen keeps rendering during its exit transition after the session is cleared.
@@ -21,10 +20,10 @@ export function useTimerResult(prefill: RecordPrefill | undefined) {
     return null;
   }
   const clearResult = () => clearTimer(store);
-  function handleSaved({ subjectId, minutes }: RecordFormValues) {
+  function handleSaved({ subject, minutes }: RecordFormValues) {
     clearResult();
     // Read from the store, because the same Save can create the subject.
-    const name = findById(store.getState().subjects, subjectId)?.name ?? t('subjects.unknown');
+    const name = findById(store.getState().subjects, subject.id)?.name ?? t('subjects.unknown');
     // The editor closes onto the Timer tab, which shows no records.
     showToast({ message: t('timer.saved', { name, duration: formatDuration(minutes) }) });
   }

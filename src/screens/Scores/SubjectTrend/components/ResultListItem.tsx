@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from '../../../../components/atoms/Divider';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import type { TrendPoint } from '../../../../domain/scores/trend';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 import { ResultValues } from './ResultValues';
 
@@ -18,7 +18,7 @@ interface ResultListItemProps {
 
 /** The items of a virtualised list have no common parent, so each draws its part of the card. */
 export function ResultListItem({ point, isFirst, isLast, onPress }: ResultListItemProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
 
   return (

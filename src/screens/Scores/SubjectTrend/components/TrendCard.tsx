@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Button } from '../../../../components/atoms/Button';
@@ -12,6 +11,7 @@ import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { StatRow } from '../../../../components/molecules/StatRow';
 import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
 import { summarizeTrend, type TrendPoint } from '../../../../domain/scores/trend';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import {
   formatDifference,
   formatPercentage,
@@ -28,7 +28,7 @@ interface TrendCardProps {
 }
 
 export function TrendCard({ points, color, onAdd }: TrendCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { formatTargetDistance } = useScoreFormatters();
   const summary = summarizeTrend(points);
 

@@ -1,10 +1,14 @@
-import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
-import { SubjectField } from '../../../../components/organisms/SubjectField';
+import { FieldError } from '../../../../components/atoms/FieldError';
+import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { useAppData } from '../../../../context/StoreContext';
 import { findSubjectRow, type ResultRow } from '../../../../domain/scores/resultRows';
 import { listSelectableSubjects } from '../../../../domain/subjects/subject';
-import { useSubjectPickerProps } from '../../../../hooks/useSubjectPickerProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 interface AddSubjectCardProps {
   rows: readonly ResultRow[];
@@ -14,20 +18,16 @@ interface AddSubjectCardProps {
 
 /** Offers only the subjects that `rows` lacks, so that a subject appears once in a test. */
 export function AddSubjectCard({ rows, error, onAdd }: AddSubjectCardProps) {
-  const { t } = useTranslation();
-  const { subjects, onCreate } = useSubjectPickerProps();
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const subjects = useAppData(data => data.subjects);
   const activeSubjects = listSelectableSubjects(subjects);
   const unusedSubjects = activeSubjects.filter(subject => !findSubjectRow(rows, subject.id));
 
   return (
-    <Card>
-      <SubjectField
-        label={t('scores.editor.addSubjectTitle')}
-        subjects={subjects}
-        hasSelectableSubjects={activeSubjects.length > 0}
-        error={error}
-        onCreate={name => onAdd(onCreate(name).id)}
-      >
+    <Card gap="xs">
+      <Caption>{t('scores.editor.addSubjectTitle')}</Caption>
+      <ChipGroup>
         {unusedSubjects.map(({ id, name, color }) => (
           <Chip
             key={id}
@@ -37,7 +37,14 @@ export function AddSubjectCard({ rows, error, onAdd }: AddSubjectCardProps) {
             onPress={() => onAdd(id)}
           />
         ))}
-      </SubjectField>
+        <Chip
+          icon={Plus}
+          label={t('subjects.newChip')}
+          aria-label={t('subjects.newTitle')}
+          onPress={() => navigation.navigate('SubjectEditor')}
+        />
+      </ChipGroup>
+      <FieldError message={error} />
     </Card>
   );
 }

@@ -1,18 +1,18 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { FormTextField } from '../../../../components/molecules/FormTextField';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SegmentedControl } from '../../../../components/molecules/SegmentedControl';
 import { DateRow } from '../../../../components/organisms/DateRow';
+import { useToday } from '../../../../context/TodayContext';
 import { TEST_TYPES, type TestType } from '../../../../domain/scores/score';
 import type { TestFormInput } from '../../../../domain/scores/testForm';
-import { useCalendarProps } from '../../../../hooks/useCalendarProps';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function DetailsSection({ onTypeChange }: { onTypeChange(type: TestType): void }) {
-  const { t } = useTranslation();
-  const calendarProps = useCalendarProps();
+  const { t } = useLocale();
+  const today = useToday();
   const { control } = useFormContext<TestFormInput>();
   const type = useWatch({ control, name: 'type' });
   const dateField = useFieldProps(control, 'date');
@@ -45,8 +45,8 @@ export function DetailsSection({ onTypeChange }: { onTypeChange(type: TestType):
       <RowGroup>
         <DateRow
           label={t('common.date')}
-          maxDate={calendarProps.today}
-          {...calendarProps}
+          maxDate={today}
+
           {...dateField}
         />
       </RowGroup>

@@ -1,10 +1,10 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../../components/atoms/Stack';
 import { TextField } from '../../../../components/molecules/TextField';
 import type { ResultField } from '../../../../domain/scores/resultRows';
 import type { TestFormInput } from '../../../../domain/scores/testForm';
 import type { Subject } from '../../../../domain/subjects/subject';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { createThemedStyles, fonts } from '../../../../theme';
 
 export interface ResultRowProps {
@@ -23,7 +23,7 @@ export function ResultInput({
   isLastRow,
   fieldName,
 }: ResultRowProps & { fieldName: ResultField }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const { control, setFocus } = useFormContext<TestFormInput>();
   const { field, fieldState } = useController({

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ColorDot } from '../../../../components/atoms/ColorDot';
 import { FieldError } from '../../../../components/atoms/FieldError';
@@ -9,6 +8,7 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import type { TestFormInput } from '../../../../domain/scores/testForm';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 import { ResultInput, type ResultRowProps } from './ResultInput';
 
@@ -20,7 +20,7 @@ const FIELD_GROUPS = [
 
 export function ResultRowFields({ onRemove, ...rowProps }: ResultRowProps & { onRemove(): void }) {
   const { subject, rowIndex } = rowProps;
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { fontScale } = useWindowDimensions();
   const { errors } = useFormState<TestFormInput>({ name: `rows.${rowIndex}` });
 

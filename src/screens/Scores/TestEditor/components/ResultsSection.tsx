@@ -1,15 +1,15 @@
 import { useFormContext, useFormState, type UseFieldArrayReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { useDialogs } from '../../../../context/DialogContext';
 import { hasEnteredResult, toResultRow } from '../../../../domain/scores/resultRows';
 import type { TestFormInput } from '../../../../domain/scores/testForm';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { AddSubjectCard } from './AddSubjectCard';
 import { ResultRowFields } from './ResultRowFields';
 
 export function ResultsSection({ rowArray }: { rowArray: UseFieldArrayReturn<TestFormInput> }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { requestConfirmation } = useDialogs();
   const getSubject = useSubjectLookup();
   const { control, getValues } = useFormContext<TestFormInput>();

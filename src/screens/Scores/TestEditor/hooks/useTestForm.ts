@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { findById } from '../../../../domain/collections/entity';
@@ -15,11 +14,12 @@ import {
   type TestFormValues,
 } from '../../../../domain/scores/testForm';
 import { listScoredTests } from '../../../../domain/scores/testHistory';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import type { StackParamList } from '../../../../navigation/types';
 import { saveTest } from '../../../../stores/scoreActions';
 
 export function useTestForm({ testId, testType }: StackParamList['TestEditor']) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const today = useToday();
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Card } from '../../../../components/atoms/Card';
@@ -16,6 +15,7 @@ import type { TestType } from '../../../../domain/scores/score';
 import type { ScoredTest } from '../../../../domain/scores/testHistory';
 import { listSubjectTrends, type TrendSummary } from '../../../../domain/scores/trend';
 import type { Subject } from '../../../../domain/subjects/subject';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDifference, formatScorePercentage } from '../../../../i18n/scoreFormatters';
 import { spacing } from '../../../../theme';
 
@@ -56,7 +56,7 @@ interface SubjectCardProps {
 }
 
 function SubjectCard({ subject, summary, onPress }: SubjectCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { latestResult, percentageChange } = summary;
   const percentage = formatScorePercentage(latestResult);
   const change =

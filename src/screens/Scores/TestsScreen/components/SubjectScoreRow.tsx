@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { ColorDot } from '../../../../components/atoms/ColorDot';
@@ -8,10 +7,11 @@ import { Text } from '../../../../components/atoms/Text';
 import type { ScoredResult } from '../../../../domain/scores/score';
 import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
 import type { Subject } from '../../../../domain/subjects/subject';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDifference, formatScore } from '../../../../i18n/scoreFormatters';
 
 export function SubjectScoreRow({ subject, result }: { subject: Subject; result: ScoredResult }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const difference = calculateTargetDifference(result);
 
   const values = (

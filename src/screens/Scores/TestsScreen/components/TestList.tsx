@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { useScrollProps } from '../../../../components/templates/Screen/useScrollProps';
 import type { TestType } from '../../../../domain/scores/score';
 import { groupTestsByType, type ScoredTest } from '../../../../domain/scores/testHistory';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 import { SubjectCards } from './SubjectCards';
 import { TestCard } from './TestCard';
@@ -19,7 +19,7 @@ interface TestListProps {
 }
 
 export function TestList({ tests, testType, emptyState }: TestListProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const sections = groupTestsByType(tests).map(group => ({ key: group.type, data: group.tests }));
 
   return (

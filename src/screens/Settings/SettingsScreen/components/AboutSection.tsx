@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function AboutSection() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
 
   return (

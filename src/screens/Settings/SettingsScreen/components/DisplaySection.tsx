@@ -1,16 +1,16 @@
 import Languages from 'lucide-react-native/icons/languages';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { settingsSchema } from '../../../../domain/settings/settings';
 import { useSettingProps } from '../../../../hooks/useSettingProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 const APPEARANCES = settingsSchema.shape.appearance.unwrap().options;
 const LANGUAGE_SETTINGS = settingsSchema.shape.language.unwrap().options;
 
 export function DisplaySection() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const appearanceProps = useSettingProps('appearance');
   const languageProps = useSettingProps('language');
 

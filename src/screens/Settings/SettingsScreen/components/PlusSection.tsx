@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { Notice } from '../../../../components/molecules/Notice';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { useAppData } from '../../../../context/StoreContext';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { useOpenSubscriptionManagement } from '../../../../hooks/useOpenSubscriptionManagement';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { ThemeContext } from '../../../../theme';
 
 export function PlusSection() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const navigation = useNavigation();
   const openSubscriptionManagement = useOpenSubscriptionManagement();
   const isPlusActive = useIsPlusActive();

@@ -1,19 +1,17 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
 import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
-import { useServices } from '../../../../context/ServicesContext';
 import { useReminderSwitch } from '../../../../hooks/useReminderSwitch';
 import { useSettingProps } from '../../../../hooks/useSettingProps';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function ReminderSection() {
-  const { t } = useTranslation();
-  const { TimePicker } = useServices();
+  const { t } = useLocale();
   const { value: isEnabled, onChange: setIsEnabled } = useSettingProps('reminderEnabled');
   const timeProps = useSettingProps('reminderTime');
-  const { handleToggle, noticeProps } = useReminderSwitch(isEnabled, setIsEnabled);
+  const { handleToggle, needsPermission } = useReminderSwitch(isEnabled, setIsEnabled);
 
   return (
     <>
@@ -24,9 +22,9 @@ export function ReminderSection() {
           value={isEnabled}
           onChange={handleToggle}
         />
-        {isEnabled && <TimeRow label={t('reminders.time')} Picker={TimePicker} {...timeProps} />}
+        {isEnabled && <TimeRow label={t('reminders.time')} {...timeProps} />}
       </RowGroup>
-      <AlertPermissionNotice {...noticeProps} />
+      {needsPermission && <AlertPermissionNotice deniedMessage={t('reminders.permissionDenied')} />}
     </>
   );
 }

@@ -3,7 +3,6 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
@@ -11,11 +10,10 @@ import { listWeekdays } from '../../../../domain/dates/localDate';
 import { getDayStartTime, MAX_DAY_START_HOUR } from '../../../../domain/dates/studyDate';
 import { DEFAULT_SETTINGS } from '../../../../domain/settings/settings';
 import { useSettingProps } from '../../../../hooks/useSettingProps';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function StudySection() {
-  const { t } = useTranslation();
-  const { formatWeekday } = useFormatters();
+  const { t, formatWeekday } = useLocale();
   const navigation = useNavigation();
   const weekStartProps = useSettingProps('weekStartsOn');
   const dayStartProps = useSettingProps('dayStartHour');

@@ -1,5 +1,4 @@
 import Vibrate from 'lucide-react-native/icons/vibrate';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowContent } from '../../../../components/molecules/RowContent';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
@@ -12,11 +11,12 @@ import {
   vibrationPatternSchema,
   type VibrationPattern,
 } from '../../../../domain/timer/vibrationPattern';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { updateSettings } from '../../../../stores/settingsActions';
 import { spacing } from '../../../../theme';
 
 export function TimerSection() {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { haptics } = useServices();
   const store = useAppStore();
   const settings = useAppData(data => data.settings);

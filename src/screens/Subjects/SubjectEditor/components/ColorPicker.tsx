@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Icon } from '../../../../components/atoms/Icon';
@@ -7,10 +6,11 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { SUBJECT_COLORS } from '../../../../domain/subjects/subject';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { MIN_TOUCH_SIZE, radii } from '../../../../theme';
 
 export function ColorPicker({ value, onChange }: { value: string; onChange(color: string): void }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Stack gap="sm">

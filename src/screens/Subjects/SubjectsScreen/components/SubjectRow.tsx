@@ -1,7 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../../components/atoms/Icon';
 import { IconButton } from '../../../../components/atoms/IconButton';
@@ -9,6 +8,7 @@ import { Row } from '../../../../components/atoms/Row';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { RowContent } from '../../../../components/molecules/RowContent';
 import type { Subject } from '../../../../domain/subjects/subject';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
 
 interface SubjectRowProps {
@@ -26,7 +26,7 @@ export function SubjectRow({
   onEdit,
   onMove,
 }: SubjectRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
 
   return (
     <Row gap="none" style={styles.row}>

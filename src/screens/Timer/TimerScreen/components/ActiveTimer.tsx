@@ -1,16 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Row';
 import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
-import { useServices } from '../../../../context/ServicesContext';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
 import type { TimerSession } from '../../../../domain/timer/timerSession';
-import { useNotifierStatus } from '../../../../hooks/useNotifierStatus';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import {
   pauseTimer,
   resumeTimer,
@@ -22,9 +20,7 @@ import { SessionDial } from './SessionDial';
 import { TargetPicker } from './TargetPicker';
 
 export function ActiveTimer({ session }: { session: TimerSession }) {
-  const { t } = useTranslation();
-  const { notifier } = useServices();
-  const notifierStatus = useNotifierStatus();
+  const { t } = useLocale();
   const store = useAppStore();
   const showToast = useToast();
   const isPaused = session.status === 'paused';
@@ -60,12 +56,7 @@ export function ActiveTimer({ session }: { session: TimerSession }) {
         </Row>
       </View>
       {session.pomodoro && (
-        <AlertPermissionNotice
-          tone="neutral"
-          status={notifierStatus}
-          deniedMessage={t('timer.permissionDenied')}
-          notifier={notifier}
-        />
+        <AlertPermissionNotice tone="neutral" deniedMessage={t('timer.permissionDenied')} />
       )}
     </>
   );

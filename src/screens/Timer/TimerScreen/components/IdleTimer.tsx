@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Row';
@@ -14,15 +13,14 @@ import type { PomodoroConfig } from '../../../../domain/timer/pomodoro';
 import { getTimerProgress } from '../../../../domain/timer/timerProgress';
 import type { TimerTarget } from '../../../../domain/timer/timerSession';
 import { useStartTimer } from '../../../../hooks/useStartTimer';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { styles } from '../styles';
 import { TargetPicker } from './TargetPicker';
 import { TimerDial } from './TimerDial';
 
 /** Sets up the next session. Its choices last until that session starts. */
 export function IdleTimer() {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const startTimer = useStartTimer();
   const settings = useAppData(data => data.settings);
   const subjects = useAppData(data => data.subjects);

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { toLocalTime } from '../../../../domain/dates/localTime';
 import { MS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
 import type { TimerSession } from '../../../../domain/timer/timerSession';
 import { useTimerProgress } from '../../../../hooks/useTimerProgress';
-import { useFormatters } from '../../../../i18n/formatters';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { TimerDial } from './TimerDial';
 
 /** The only part of the screen that re-renders on a tick. */
 export function SessionDial({ session }: { session: TimerSession }) {
-  const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { t, formatDuration } = useLocale();
   const progress = useTimerProgress(session);
   const detail = session.pomodoro
     ? t('timer.focused', { duration: formatDuration(Math.floor(progress.focusMs / MS_PER_MINUTE)) })

@@ -1,13 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/atoms/Chip';
 import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import { findById } from '../../../../domain/collections/entity';
 import { listSelectableSubjects } from '../../../../domain/subjects/subject';
 import { changeTargetSubject, type TimerTarget } from '../../../../domain/timer/timerSession';
 import { useOpenScreen } from '../../../../hooks/useOpenScreen';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { TargetSheet } from './TargetSheet';
 
 interface TargetPickerProps {
@@ -17,7 +17,7 @@ interface TargetPickerProps {
 
 /** A chip that names the subject and the book, and opens the sheet that changes them. */
 export function TargetPicker({ value, onChange }: TargetPickerProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const store = useAppStore();
   const openScreen = useOpenScreen();
   const allSubjects = useAppData(data => data.subjects);

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Chip } from '../../../../components/atoms/Chip';
@@ -12,6 +11,7 @@ import { listSelectableBooks } from '../../../../domain/books/bookProgress';
 import { findById } from '../../../../domain/collections/entity';
 import type { Subject } from '../../../../domain/subjects/subject';
 import { changeTargetSubject, type TimerTarget } from '../../../../domain/timer/timerSession';
+import { useLocale } from '../../../../i18n/LocaleContext';
 
 interface TargetSheetProps {
   subjects: readonly Subject[];
@@ -29,7 +29,7 @@ export function TargetSheet({
   onAddSubject,
   onClose,
 }: TargetSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);
   const [target, setTarget] = useState(initialTarget);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Text } from '../../../../components/atoms/Text';
 import { clampNumber } from '../../../../domain/input/numberInput';
 import type { PomodoroConfig } from '../../../../domain/timer/pomodoro';
 import { formatTimerDigits, type TimerProgress } from '../../../../domain/timer/timerProgress';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatPhase } from '../../../../i18n/timerLabels';
 import { LIMITED_FONT_SCALE, useTheme } from '../../../../theme';
 
@@ -28,7 +28,7 @@ interface TimerDialProps {
 }
 
 export function TimerDial({ pomodoro, progress, detail, isPaused }: TimerDialProps) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const availableDiameter = Math.min(width * WINDOW_WIDTH_RATIO, height * WINDOW_HEIGHT_RATIO);

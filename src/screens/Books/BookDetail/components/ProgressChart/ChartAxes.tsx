@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import type { TextProps } from '../../../../../components/atoms/Text';
 import { useToday } from '../../../../../context/TodayContext';
 import { addMonths } from '../../../../../domain/dates/localDate';
-import { useFormatters } from '../../../../../i18n/formatters';
+import { useLocale } from '../../../../../i18n/LocaleContext';
 import { LIMITED_FONT_SCALE } from '../../../../../theme';
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chartLayout';
 
@@ -24,8 +23,7 @@ function AxisLabel({ style, ...props }: TextProps) {
 }
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useLocale();
   const today = useToday();
   const { range, maxUnits, sectionCount, width, yAxisWidth } = layout;
   const dateFormat = range.endDate < addMonths(range.startDate, 12) ? 'monthDay' : 'monthDayYear';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { LineSample } from '../../../../../components/atoms/LineSample';
@@ -7,7 +6,7 @@ import { Text } from '../../../../../components/atoms/Text';
 import { useToday } from '../../../../../context/TodayContext';
 import { SERIES_NAMES, type ProgressPoint } from '../../../../../domain/books/progressSeries';
 import type { LocalDate } from '../../../../../domain/dates/localDate';
-import { useFormatters } from '../../../../../i18n/formatters';
+import { useLocale } from '../../../../../i18n/LocaleContext';
 import type { LineStyles } from './chartLayout';
 
 interface ChartLegendProps {
@@ -18,8 +17,7 @@ interface ChartLegendProps {
 
 /** Names each drawn series, and shows its value on `selectedDate`. */
 export function ChartLegend({ points, selectedDate, lineStyles }: ChartLegendProps) {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { t, formatRelativeDate } = useLocale();
   const today = useToday();
   const selectedPoint = points.find(point => point.date === selectedDate);
   const describedPoints = selectedPoint ? [selectedPoint] : points;

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../../../../../components/atoms/Touchable';
 import { useToday } from '../../../../../context/TodayContext';
 import { SERIES_NAMES, type ProgressPoint } from '../../../../../domain/books/progressSeries';
 import type { LocalDate } from '../../../../../domain/dates/localDate';
-import { useFormatters } from '../../../../../i18n/formatters';
+import { useLocale } from '../../../../../i18n/LocaleContext';
 import { createThemedStyles } from '../../../../../theme';
 import { PLOT_HEIGHT, PLOT_TOP, type ChartLayout } from './chartLayout';
 
@@ -22,8 +21,7 @@ export function PointColumns({
   selectedDate,
   onSelect,
 }: PointColumnsProps) {
-  const { t } = useTranslation();
-  const { formatRelativeDate, formatLabel } = useFormatters();
+  const { t, formatRelativeDate, formatLabel } = useLocale();
   const styles = useStyles();
   const today = useToday();
 

@@ -2,7 +2,7 @@ import { Caption } from '../../../../../components/atoms/Caption';
 import { Touchable } from '../../../../../components/atoms/Touchable';
 import { getYear, type LocalDate } from '../../../../../domain/dates/localDate';
 import type { TrendPoint } from '../../../../../domain/scores/trend';
-import { useFormatters } from '../../../../../i18n/formatters';
+import { useLocale } from '../../../../../i18n/LocaleContext';
 import {
   formatScore,
   formatScorePercentage,
@@ -22,7 +22,7 @@ interface PointColumnProps {
 
 /** The full-height touch target, date label and accessibility label of one result. */
 export function PointColumn({ point, previousDate, width, isSelected, onPress }: PointColumnProps) {
-  const { formatDate, formatLabel } = useFormatters();
+  const { formatDate, formatLabel } = useLocale();
   const { listResultDetails, listTestDetails } = useScoreFormatters();
   const styles = useStyles();
   const { test, result } = point;

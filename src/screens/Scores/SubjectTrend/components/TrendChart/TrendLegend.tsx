@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { ColorDot } from '../../../../../components/atoms/ColorDot';
 import { LineSample } from '../../../../../components/atoms/LineSample';
 import { Row } from '../../../../../components/atoms/Row';
 import type { TrendPoint } from '../../../../../domain/scores/trend';
+import { useLocale } from '../../../../../i18n/LocaleContext';
 import { createThemedStyles, spacing, useTheme } from '../../../../../theme';
 
 /** Names each series that `points` has. */
 export function TrendLegend({ points, color }: { points: readonly TrendPoint[]; color: string }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { colors } = useTheme();
   const styles = useStyles();
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { Row } from '../../../../../components/atoms/Row';
 import { calculateDeviationAxis } from '../../../../../domain/scores/trend';
+import { useLocale } from '../../../../../i18n/LocaleContext';
 import { PlotTile, type PlotProps } from './PlotTile';
 import { ValueAxis } from './ValueAxis';
 import { calculatePlotLayout, PERCENTAGE_AXIS, Y_AXIS_WIDTH } from './plotLayout';
@@ -12,7 +12,7 @@ import { calculatePlotLayout, PERCENTAGE_AXIS, Y_AXIS_WIDTH } from './plotLayout
  * bitmap as large as its view, so a single SVG of 300 results would need over 100 MB.
  */
 export function TrendPlot({ width, ...plotProps }: PlotProps & { width: number }) {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const deviationAxis = calculateDeviationAxis(plotProps.points);
   const viewportWidth = width - Y_AXIS_WIDTH * (deviationAxis ? 2 : 1);
   const layout = calculatePlotLayout(plotProps.points, deviationAxis, viewportWidth);

@@ -1,20 +1,19 @@
 import Archive from 'lucide-react-native/icons/archive';
-import { useTranslation } from 'react-i18next';
-import { useDialogs } from '../context/DialogContext';
-import { useServices } from '../context/ServicesContext';
-import { useAppData, useAppStore } from '../context/StoreContext';
-import { useToast } from '../context/ToastContext';
-import { useToday } from '../context/TodayContext';
-import { MAX_BACKUP_MEGABYTES } from '../domain/backup/backup';
-import { useFormatters } from '../i18n/formatters';
-import { shareBackup } from '../stores/dataActions';
-import { updateSettings } from '../stores/settingsActions';
-import { useTask } from './useTask';
+import { useDialogs } from '../../context/DialogContext';
+import { useServices } from '../../context/ServicesContext';
+import { useAppData, useAppStore } from '../../context/StoreContext';
+import { useToast } from '../../context/ToastContext';
+import { useToday } from '../../context/TodayContext';
+import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backup';
+import { useTask } from '../../hooks/useTask';
+import { useLocale } from '../../i18n/LocaleContext';
+import { shareBackup } from '../../stores/dataActions';
+import { updateSettings } from '../../stores/settingsActions';
+import { ListRow } from '../molecules/ListRow';
 
-/** Returns the props of a `ListRow` that shares a backup and shows the date of the last one. */
-export function useBackupRowProps() {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+/** Shares a backup and shows the date of the last one. */
+export function BackupRow({ disabled }: { disabled?: boolean }) {
+  const { t, formatRelativeDate } = useLocale();
   const { requestChoice, showAlert } = useDialogs();
   const showToast = useToast();
   const services = useServices();
@@ -46,11 +45,14 @@ export function useBackupRowProps() {
     ? t('data.backup.lastBackup', { date: formatRelativeDate(lastBackupDate, today) })
     : t('data.backup.noBackup');
 
-  return {
-    icon: Archive,
-    label: t('data.backup.title'),
-    description: isRunning ? t('data.backup.working') : status,
-    isBusy: isRunning,
-    onPress: () => runTask(backUpData, t('data.backup.failed')),
-  };
+  return (
+    <ListRow
+      icon={Archive}
+      label={t('data.backup.title')}
+      description={isRunning ? t('data.backup.working') : status}
+      isBusy={isRunning}
+      disabled={disabled}
+      onPress={() => runTask(backUpData, t('data.backup.failed'))}
+    />
+  );
 }

@@ -1,6 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import type { Book } from '../../domain/books/book';
+import { useSubjectLookup } from '../../hooks/useSubjectLookup';
+import { useLocale } from '../../i18n/LocaleContext';
 import { applyOpacity, createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
 import { Text } from '../atoms/Text';
 
@@ -9,22 +12,29 @@ const TINT_OPACITY = 0.18;
 const TITLE_MIN_WIDTH = 72;
 const LARGE_TITLE_MIN_WIDTH = 104;
 
-export interface BookCoverSource {
-  title: string;
-  /** The subject's colour, as `#RRGGBB`. */
-  color: string;
-  uri: string | null;
+interface BookCoverProps {
+  book: Pick<Book, 'title' | 'subjectId' | 'coverFileName'>;
+  width: number;
+  /** A photo that is not stored yet. */
+  pickedUri?: string | null;
 }
 
 export function getCoverHeight(width: number): number {
   return Math.round(width * HEIGHT_RATIO);
 }
 
-/** The photo at `uri`, or a title placeholder if there is none or it fails to load. */
-export function BookCover({ title, color, uri, width }: BookCoverSource & { width: number }) {
-  const { t } = useTranslation();
+/** The book's photo, or a title placeholder if there is none or it fails to load. */
+export function BookCover({
+  book: { title, subjectId, coverFileName },
+  width,
+  pickedUri,
+}: BookCoverProps) {
+  const { t } = useLocale();
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
+  const { coverStorage } = useServices();
+  const { color } = useSubjectLookup()(subjectId);
+  const uri = pickedUri ?? (coverFileName && coverStorage.getCoverUri(coverFileName));
   const isLarge = width >= LARGE_TITLE_MIN_WIDTH;
 
   return (

@@ -1,0 +1,3 @@
+export const csvImport = {
+  title: 'Import from CSV',
+};

@@ -4,7 +4,7 @@ import { DialogProvider } from './src/context/DialogContext';
 import { ModalCountProvider } from './src/context/ModalCountContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { StorageAlerts } from './src/context/StorageAlerts';
-import { StoreProvider } from './src/context/StoreContext';
+import { StoreProvider } from './src/context/StoreProvider';
 import { ToastProvider } from './src/context/ToastContext';
 import { TodayProvider } from './src/context/TodayContext';
 import { LocaleProvider } from './src/i18n/LocaleContext';

@@ -1,7 +1,8 @@
 import { buildAppData, buildStudyRecord, MATH, TODAY, YESTERDAY } from '../../../test/builders';
 import { buildBook, buildBookPass, buildBookRecord } from '../../../test/builders/books';
 import { buildTest, buildTestResult } from '../../../test/builders/scores';
-import { listBookRows, listRecordRows, listTestResultRows } from './csvRows';
+import { listBookRows, listRecordRows } from './csvRows';
+import { listTestResultRows } from './testRows';
 
 const LABELS = {
   getSubject: () => MATH,

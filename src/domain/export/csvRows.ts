@@ -12,11 +12,9 @@ import type { LocalDate } from '../dates/localDate';
 import { getPlanTitle } from '../plans/plan';
 import { sortRecordsByStart, type StudyRecord } from '../records/studyRecord';
 import type { TestType } from '../scores/score';
-import { calculatePercentage, roundPercentage } from '../scores/scoreMath';
-import { listScoredTests } from '../scores/testHistory';
 import type { SubjectLookup } from '../subjects/subject';
 
-/** The student's words for ids and enum values. */
+/** Localized labels for ids and enum values. */
 export interface CsvLabels {
   getSubject: SubjectLookup;
   units: Record<UnitLabel, { name: string }>;
@@ -55,25 +53,6 @@ export function listRecordRows(data: AppData, labels: CsvLabels) {
       note: record.note,
     };
   });
-}
-
-/** Returns one row for each result of each test, oldest first. */
-export function listTestResultRows(data: AppData, labels: CsvLabels) {
-  return listScoredTests(data).flatMap(test =>
-    test.results.map(result => ({
-      date: { date: test.date },
-      test: test.name,
-      type: labels.testTypes[test.type],
-      examYear: test.examYear,
-      subject: labels.getSubject(result.subjectId).name,
-      score: result.score,
-      maxScore: result.maxScore,
-      percentage: roundPercentage(calculatePercentage(result)),
-      targetScore: result.targetScore,
-      deviation: result.deviation,
-      rank: result.rank,
-    })),
-  );
 }
 
 /** Returns one row for each pass of each book. */

@@ -92,4 +92,18 @@ export const scores = {
     score: "Score can't be higher than {{maxScore}}.",
     targetScore: "Target can't be higher than {{maxScore}}.",
   },
+  /** The key order is the column order. */
+  csvHeaders: {
+    date: 'Date',
+    test: 'Test',
+    type: 'Type',
+    examYear: 'Exam year',
+    subject: 'Subject',
+    score: 'Score',
+    maxScore: 'Max score',
+    percentage: 'Score (%)',
+    targetScore: 'Target score',
+    deviation: 'Deviation value',
+    rank: 'Rank',
+  },
 };

@@ -92,4 +92,18 @@ export const scores: Translation<typeof en.scores> = {
     score: '得点は{{maxScore}}点以下で入力してください。',
     targetScore: '目標点は{{maxScore}}点以下で入力してください。',
   },
+  /** The key order is the column order. */
+  csvHeaders: {
+    date: '日付',
+    test: 'テスト名',
+    type: '種類',
+    examYear: '年度',
+    subject: '科目',
+    score: '得点',
+    maxScore: '満点',
+    percentage: '得点率（%）',
+    targetScore: '目標点',
+    deviation: '偏差値',
+    rank: '順位',
+  },
 };

@@ -3,12 +3,8 @@ import { useServices } from '../../../../context/ServicesContext';
 import { useAppStore } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { formatCsv } from '../../../../domain/export/csv';
-import {
-  listBookRows,
-  listRecordRows,
-  listTestResultRows,
-  type CsvLabels,
-} from '../../../../domain/export/csvRows';
+import { listBookRows, listRecordRows, type CsvLabels } from '../../../../domain/export/csvRows';
+import { listTestResultRows } from '../../../../domain/export/testRows';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useTask } from '../../../../hooks/useTask';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -26,7 +22,6 @@ export function useCsvExport() {
 
   function formatExport(kind: CsvKind): string {
     const data = store.getState();
-    const headers = t('data.export.headers', { returnObjects: true });
     const labels: CsvLabels = {
       getSubject,
       units: t('books.units', { returnObjects: true }),
@@ -35,11 +30,20 @@ export function useCsvExport() {
     };
     switch (kind) {
       case 'records':
-        return formatCsv(headers.records, listRecordRows(data, labels));
+        return formatCsv(
+          t('books.recordCsvHeaders', { returnObjects: true }),
+          listRecordRows(data, labels),
+        );
       case 'tests':
-        return formatCsv(headers.tests, listTestResultRows(data, labels));
+        return formatCsv(
+          t('scores.csvHeaders', { returnObjects: true }),
+          listTestResultRows(data, labels),
+        );
       case 'books':
-        return formatCsv(headers.books, listBookRows(data, labels, today));
+        return formatCsv(
+          t('books.csvHeaders', { returnObjects: true }),
+          listBookRows(data, labels, today),
+        );
     }
   }
 

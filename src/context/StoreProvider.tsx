@@ -1,7 +1,5 @@
-import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { FailureScreen } from '../components/templates/FailureScreen';
-import type { AppData } from '../domain/appData';
 import { useLocale } from '../i18n/LocaleContext';
 import { NewerSchemaError } from '../repositories/storedValue';
 import { logWarning } from '../services/logger';
@@ -9,9 +7,7 @@ import { openAppStore, type AppStore } from '../stores/appStore';
 import { applyLanguage } from '../stores/languageSync';
 import { startSubscribers } from '../stores/startSubscribers';
 import { useServices } from './ServicesContext';
-import { useRequiredContext } from './useRequiredContext';
-
-const StoreContext = createContext<AppStore | null>(null);
+import { StoreContext } from './StoreContext';
 
 /** Loads the store behind the splash screen, and renders `children` once it has loaded. */
 export function StoreProvider({ children }: { children: ReactNode }) {
@@ -60,14 +56,4 @@ export function StoreProvider({ children }: { children: ReactNode }) {
     );
   }
   return <StoreContext value={store}>{children}</StoreContext>;
-}
-
-/** Returns the store to pass to actions. It does not subscribe the component. */
-export function useAppStore(): AppStore {
-  return useRequiredContext(StoreContext, 'StoreProvider');
-}
-
-/** Subscribes to `selector`, which must return a stored reference or a primitive. */
-export function useAppData<T>(selector: (data: AppData) => T): T {
-  return useStore(useAppStore(), selector);
 }

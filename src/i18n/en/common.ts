@@ -15,6 +15,8 @@ export const common = {
   listSeparator: ', ',
   openSystemSettings: 'Open settings',
   noData: 'No data yet',
+  showMore_one: 'Show {{count}} more',
+  showMore_other: 'Show {{count}} more',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',

@@ -18,6 +18,7 @@ export const common: Translation<typeof en.common> = {
   listSeparator: '、',
   openSystemSettings: '設定を開く',
   noData: 'まだデータがありません',
+  showMore_other: 'さらに{{count}}件を表示',
   today: '今日',
   yesterday: '昨日',
   tomorrow: '明日',

@@ -1,10 +1,13 @@
-import { createContext } from 'react';
-import { useStore } from 'zustand';
+import { createContext, useContext } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import type { AppData } from '../domain/appData';
 import type { AppStore } from '../stores/appStore';
 import { useRequiredContext } from './useRequiredContext';
 
 export const StoreContext = createContext<AppStore | null>(null);
+
+/** The copy of the state that one screen renders; see `ScreenDataProvider`. */
+export const ScreenDataContext = createContext<StoreApi<AppData> | null>(null);
 
 /** Returns the store to pass to actions. It does not subscribe the component. */
 export function useAppStore(): AppStore {
@@ -13,5 +16,6 @@ export function useAppStore(): AppStore {
 
 /** Subscribes to `selector`, which must return a stored reference or a primitive. */
 export function useAppData<T>(selector: (data: AppData) => T): T {
-  return useStore(useAppStore(), selector);
+  const store = useAppStore();
+  return useStore(useContext(ScreenDataContext) ?? store, selector);
 }

@@ -7,6 +7,7 @@ import {
   type FallbackProps,
 } from '../components/organisms/ErrorBoundary';
 import { Screen } from '../components/templates/Screen';
+import { ScreenDataProvider } from '../context/ScreenDataProvider';
 import { useLocale } from '../i18n/LocaleContext';
 
 /** Keeps the rest of the app reachable, and with Settings the backup. */
@@ -25,7 +26,11 @@ function CrashedScreen({ onRetry }: FallbackProps) {
   );
 }
 
-/** Confines a render error to its own screen. */
+/** Confines render errors and store updates to their own screen. */
 export function renderScreenLayout({ children }: { children: ReactElement }) {
-  return <ErrorBoundary Fallback={CrashedScreen}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary Fallback={CrashedScreen}>
+      <ScreenDataProvider>{children}</ScreenDataProvider>
+    </ErrorBoundary>
+  );
 }

@@ -43,8 +43,13 @@ for (const platform of ['android', 'ios']) {
     { stdio: 'inherit' },
   );
   assertNoDevelopmentModules(`${bundlePath}.map`);
-  execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  // As in Gradle's release build, the source map takes the debug information out of the bytecode.
+  execFileSync(
+    hermescPath,
+    ['-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecodePath, bundlePath],
+    {
+      stdio: 'inherit',
+    },
+  );
   console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
 }

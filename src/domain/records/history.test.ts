@@ -1,8 +1,12 @@
-import { buildRecordLists, TODAY, YESTERDAY } from '../../../test/builders';
+import { buildRecordLists, ENGLISH, MATH, TODAY, YESTERDAY } from '../../../test/builders';
+import { buildBook } from '../../../test/builders/books';
 import { EMPTY_HISTORY_FILTER, listHistoryDays } from './history';
 
 const listDays = (overridesList, filter = {}) =>
-  listHistoryDays(buildRecordLists(overridesList), { ...EMPTY_HISTORY_FILTER, ...filter });
+  listHistoryDays(
+    { records: buildRecordLists(overridesList), subjects: [MATH, ENGLISH], books: [buildBook()] },
+    { ...EMPTY_HISTORY_FILTER, ...filter },
+  );
 
 it('lists days newest first, whatever the order of entry', () => {
   const days = listDays([{ date: YESTERDAY }, { date: '2026-12-31' }, { date: TODAY }]);
@@ -25,11 +29,31 @@ it.each([
   ['space\u3000vectors', 'Vectors in space'],
   ['ｐ．１２', 'p.12'],
   ['ﾍﾞｸﾄﾙ', '空間ベクトル'],
+  ['べくとる', '空間ベクトル'],
+  ['resume', 'Résumé'],
+  ["Ohm's", 'Ohm’s law'],
   ['(x+', 'f(x+1)'],
 ])('matches the query %j with the note %j only', (query, note) => {
   expect(listDays([{ note }, { note: 'Limits' }], { query })).toMatchObject([
     { records: [{ note }] },
   ]);
+});
+
+it.each([
+  ['english', 'english-record'],
+  ['drills', 'book-record'],
+  ['math limits', 'book-record'],
+])('matches the query %j with the subject or the book of %s', (query, id) => {
+  const records = [
+    { id: 'english-record', subjectId: ENGLISH.id, note: 'Limits' },
+    { id: 'book-record', bookId: 'calculus', note: 'Limits' },
+  ];
+
+  expect(listDays(records, { query })).toMatchObject([{ records: [{ id }] }]);
+});
+
+it('distinguishes a voiced kana from the unvoiced one', () => {
+  expect(listDays([{ note: 'ガス' }], { query: 'か' })).toEqual([]);
 });
 
 it('totals only the matching records of a day', () => {

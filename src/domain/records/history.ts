@@ -1,14 +1,15 @@
+import type { AppData } from '../appData';
 import { groupBy } from '../collections/aggregate';
 import { compareByDate } from '../collections/compare';
 import { memoizeByIdentity } from '../collections/memoize';
-import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import { getMonthLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
 import type { LocalDate } from '../dates/localDate';
-import { normalizeText } from '../input/textInput';
+import { createRecordMatcher } from './recordSearch';
 import { sortRecordsByStart, sumRecordMinutes, type StudyRecord } from './studyRecord';
 
 export interface HistoryFilter {
-  /** Each of its words must occur in the note, in any case or character width. */
+  /** See `createRecordMatcher`. */
   query: string;
   subjectId: string | null;
   bookId: string | null;
@@ -36,19 +37,19 @@ const listMonthDays = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =
 
 /** Returns the records that match `filter`, grouped by day. Days and records are newest first. */
 export function listHistoryDays(
-  records: MonthlyLists<StudyRecord>,
+  { records, ...namedEntities }: Pick<AppData, 'records' | 'subjects' | 'books'>,
   { query, subjectId, bookId, range }: HistoryFilter,
 ): HistoryDay[] {
   const monthDays = getMonthLists(records, range).reverse().flatMap(listMonthDays);
   const days = range ? monthDays.filter(day => isInRange(day.date, range)) : monthDays;
-  const words = normalizeText(query).match(/\S+/g) ?? [];
-  if (words.length === 0 && subjectId === null && bookId === null) {
+  if (query === '' && subjectId === null && bookId === null) {
     return days;
   }
+  const matchesQuery = createRecordMatcher(namedEntities, query);
   const isMatch = (record: StudyRecord) =>
     (subjectId === null || record.subjectId === subjectId) &&
     (bookId === null || record.bookId === bookId) &&
-    words.every(word => normalizeText(record.note).includes(word));
+    matchesQuery(record);
   return days
     .map(day => createHistoryDay(day.date, day.records.filter(isMatch)))
     .filter(day => day.records.length > 0);

@@ -1,6 +1,7 @@
 export const history = {
   title: 'History',
   search: 'Search notes',
+  searchPlaceholder: 'Search notes, subjects, books',
   clearSearch: 'Clear search',
   book: 'Book',
   allBooks: 'All books',

@@ -4,6 +4,7 @@ import type { en } from '../en';
 export const history: Translation<typeof en.history> = {
   title: '履歴',
   search: 'メモを検索',
+  searchPlaceholder: 'メモ・科目・参考書を検索',
   clearSearch: '検索をクリア',
   book: '参考書',
   allBooks: 'すべての参考書',

@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { EmptyState } from '../../../components/molecules/EmptyState';
@@ -21,22 +22,34 @@ import type { StackScreenProps } from '../../../navigation/types';
 import { HistoryDayCard } from './components/HistoryDayCard';
 import { HistoryFilters } from './components/HistoryFilters';
 
-/** Enough days of one record each to fill a screen. */
-const INITIAL_DAY_COUNT = 6;
+/** Enough records to fill a screen. */
+const INITIAL_RECORD_COUNT = 7;
+
+/** Counts the first of `days` that together hold INITIAL_RECORD_COUNT records. */
+function countInitialDays(days: readonly HistoryDay[]): number {
+  const firstRecords = days
+    .slice(0, INITIAL_RECORD_COUNT)
+    .flatMap(day => day.records)
+    .slice(0, INITIAL_RECORD_COUNT);
+  return Math.max(1, new Set(firstRecords.map(record => record.date)).size);
+}
 
 const renderDay = ({ item }: { item: HistoryDay }) => <HistoryDayCard day={item} />;
 
 export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>) {
   const { t, formatDuration } = useLocale();
-  const records = useAppData(data => data.records);
+  const data = useAppData(
+    useShallow(({ records, subjects, books }) => ({ records, subjects, books })),
+  );
   const { range, subjectId = null, bookId = null } = route.params ?? {};
   const [filter, setFilter] = useState<HistoryFilter>({ query: '', subjectId, bookId, range });
   // A search reads every note, so it must not delay the typed text.
   const deferredFilter = useDeferredValue(filter);
-  const days = useMemo(() => listHistoryDays(records, deferredFilter), [records, deferredFilter]);
+  const days = useMemo(() => listHistoryDays(data, deferredFilter), [data, deferredFilter]);
+  const batchDayCount = countInitialDays(days);
 
   function renderSummary() {
-    if (getMonthLists(records).length === 0) {
+    if (getMonthLists(data.records).length === 0) {
       return (
         <EmptyState icon={History} message={t('history.empty')}>
           <Button
@@ -82,7 +95,8 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
         data: days,
         keyExtractor: day => day.date,
         renderItem: renderDay,
-        initialNumToRender: INITIAL_DAY_COUNT,
+        initialNumToRender: batchDayCount,
+        maxToRenderPerBatch: batchDayCount,
       }}
     >
       <Card isRaised>{renderSummary()}</Card>

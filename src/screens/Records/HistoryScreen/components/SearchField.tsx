@@ -21,7 +21,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
       <Icon source={Search} color="textSecondary" size={18} />
       <TextInput
         aria-label={t('history.search')}
-        placeholder={t('history.search')}
+        placeholder={t('history.searchPlaceholder')}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

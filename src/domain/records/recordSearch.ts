@@ -1,0 +1,38 @@
+import type { AppData } from '../appData';
+import { normalizeText } from '../input/textInput';
+import type { StudyRecord } from './studyRecord';
+
+/** The accents of Latin letters. Japanese voicing marks are outside this block, and stay. */
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+const APOSTROPHES = /[‘’ʼ`´′]/g;
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_OFFSET = 0x60;
+
+/** Ignores case, width, accents, the kind of apostrophe, and hiragana against katakana. */
+function toSearchKey(text: string): string {
+  return normalizeText(text.replace(APOSTROPHES, "'"))
+    .normalize('NFD')
+    .replace(COMBINING_ACCENTS, '')
+    .normalize('NFC')
+    .replace(KATAKANA, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
+}
+
+/** Returns a test of whether each word of `query` is in a record's note, subject name or book title. */
+export function createRecordMatcher(
+  { subjects, books }: Pick<AppData, 'subjects' | 'books'>,
+  query: string,
+) {
+  const words = toSearchKey(query).match(/\S+/g) ?? [];
+  const subjectKeys = new Map(subjects.map(({ id, name }) => [id, toSearchKey(name)]));
+  const bookKeys = new Map<string | null, string>(
+    books.map(({ id, title }) => [id, toSearchKey(title)]),
+  );
+
+  return ({ subjectId, bookId, note }: StudyRecord) =>
+    words.every(
+      word =>
+        subjectKeys.get(subjectId)?.includes(word) ||
+        bookKeys.get(bookId)?.includes(word) ||
+        (note !== '' && toSearchKey(note).includes(word)),
+    );
+}

@@ -6,7 +6,7 @@ test('a first record is on Home after a restart', async ({ page }) => {
 
   await clickButtons(page, '+ Record');
   await page.getByLabel('Subject name').fill('Math');
-  await clickButtons(page, 'Add subject');
+
   await getControl(page, 'radio', '45 minutes').click();
   await clickButtons(page, 'Save');
   await expect(page.getByLabel('Studied today: 45m')).toBeVisible();
@@ -17,7 +17,7 @@ test('a first record is on Home after a restart', async ({ page }) => {
   await expect(getControl(page, 'button', 'Today: 45m, Math 45m')).toBeVisible();
 });
 
-test('a refused save scrolls to its error', async ({ page }) => {
+test('a rejected save scrolls to its error', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 400 });
   await openPreview(page);
   await clickButtons(page, '+ Record');
@@ -25,7 +25,7 @@ test('a refused save scrolls to its error', async ({ page }) => {
   await page.getByLabel('Note').click();
   await clickButtons(page, 'Save');
 
-  await expect(page.getByText('Add or choose a subject.')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Choose a subject, or name a new one.')).toBeInViewport({ ratio: 1 });
 });
 
 test('a wide window shows the app in a phone frame that the control panel fills with data', async ({

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { MINUTES_PER_HOUR, MINUTES_PER_DAY } from '../../domain/dates/timeUnits';
 import { clampNumber, parseNumberInput } from '../../domain/input/numberInput';
 import { useLocale } from '../../i18n/LocaleContext';
@@ -16,7 +16,11 @@ import { ChipGroup } from '../molecules/ChipGroup';
 
 const DEFAULT_STEP_MINUTES = 5;
 const DEFAULT_PRESETS = [15, 25, 30, 45, 60, 90];
-const DIGIT_WIDTH = 30;
+const LONG_PRESETS = [120, 150, 180, 240, 300, 360];
+/** The width of a digit per point of font size. */
+const DIGIT_WIDTH_RATIO = 0.68;
+/** Fits between the steppers on a 320-point screen. Five digits shrink to it. */
+const MAX_INPUT_WIDTH = 120;
 /** The window width at which six 44-point presets fit across a card. */
 const SINGLE_ROW_MIN_WIDTH = 375;
 
@@ -25,6 +29,7 @@ interface DurationFieldProps extends Pick<TextInputProps, 'ref'> {
   /** The minutes as typed. */
   value: string;
   error?: string;
+  /** Replaces the default presets, and their row of hours. */
   presets?: readonly number[];
   /** Labels the presets, which then form rows of three. */
   formatPreset?(minutes: number): string;
@@ -37,7 +42,7 @@ export function DurationField({
   label,
   value,
   error,
-  presets = DEFAULT_PRESETS,
+  presets,
   formatPreset,
   stepMinutes = DEFAULT_STEP_MINUTES,
   maxMinutes = MINUTES_PER_DAY,
@@ -49,6 +54,20 @@ export function DurationField({
   const { width, fontScale } = useWindowDimensions();
   const minutes = parseNumberInput(value) || 0;
   const hasWidePresets = formatPreset !== undefined || width / fontScale < SINGLE_ROW_MIN_WIDTH;
+
+  const widthRatio = clampNumber(value.length, 2, 5) * DIGIT_WIDTH_RATIO;
+  const fontSize = Math.min(textPresets.figure.fontSize, MAX_INPUT_WIDTH / widthRatio);
+
+  const renderPreset = (preset: number, presetLabel: string, style?: ViewProps['style']) => (
+    <Chip
+      key={preset}
+      label={presetLabel}
+      aria-label={formatPreset?.(preset) ?? t('common.durationField.preset', { minutes: preset })}
+      isSelected={preset === minutes}
+      onPress={() => onChange(String(preset))}
+      style={style}
+    />
+  );
 
   /** Moves to the adjacent multiple of `stepMinutes`. */
   function stepDuration(direction: -1 | 1) {
@@ -84,7 +103,7 @@ export function DurationField({
             allowFontScaling={false}
             placeholder="0"
             placeholderTextColor={colors.outline}
-            style={[styles.input, { width: clampNumber(value.length, 2, 4) * DIGIT_WIDTH }]}
+            style={[styles.input, { fontSize, width: fontSize * widthRatio }]}
           />
           <Caption style={styles.unit}>{t('common.durationField.unit')}</Caption>
         </Row>
@@ -97,20 +116,21 @@ export function DurationField({
         />
       </Row>
       <FieldError message={error} />
-      <ChipGroup>
-        {presets.map(preset => (
-          <Chip
-            key={preset}
-            label={formatPreset?.(preset) ?? String(preset)}
-            aria-label={
-              formatPreset?.(preset) ?? t('common.durationField.preset', { minutes: preset })
-            }
-            isSelected={preset === minutes}
-            onPress={() => onChange(String(preset))}
-            style={[styles.preset, hasWidePresets && styles.widePreset]}
-          />
-        ))}
-      </ChipGroup>
+      <View>
+        <ChipGroup>
+          {(presets ?? DEFAULT_PRESETS).map(preset =>
+            renderPreset(preset, formatPreset?.(preset) ?? String(preset), [
+              styles.preset,
+              hasWidePresets && styles.widePreset,
+            ]),
+          )}
+        </ChipGroup>
+        {!presets && (
+          <ChipGroup isScrollable>
+            {LONG_PRESETS.map(preset => renderPreset(preset, formatDuration(preset)))}
+          </ChipGroup>
+        )}
+      </View>
     </Stack>
   );
 }

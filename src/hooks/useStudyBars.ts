@@ -1,4 +1,4 @@
-import type { StudyBar } from '../components/organisms/StudyBarChart';
+import type { StudyBar } from '../components/charts/BarPlot';
 import { useToday } from '../context/TodayContext';
 import { listBuckets, type BucketUnit } from '../domain/analysis/periodTotals';
 import type { MonthlyLists } from '../domain/collections/monthlyLists';
@@ -25,25 +25,33 @@ export function useStudyBars(
   const getSubject = useSubjectLookup();
   const buckets = listBuckets(records, range, unit);
 
-  function formatLabels(date: LocalDate) {
+  function formatLabels(date: LocalDate, isEmphasized: boolean) {
     switch (unit) {
       case 'day':
         return {
           title: formatRelativeDate(date, today),
-          axisLabel: formatDate(date, buckets.length > DAYS_PER_WEEK ? 'day' : 'weekday'),
+          axisLabel: {
+            text: formatDate(date, buckets.length > DAYS_PER_WEEK ? 'day' : 'weekday'),
+            isEmphasized,
+          },
         };
       case 'month':
-        return { title: formatDate(date, 'monthYear'), axisLabel: formatDate(date, 'month') };
+        return {
+          title: formatDate(date, 'monthYear'),
+          axisLabel: { text: formatDate(date, 'month'), isEmphasized },
+        };
       case 'year':
-        return { title: formatDate(date, 'year'), axisLabel: formatDate(date, 'year') };
+        return {
+          title: formatDate(date, 'year'),
+          axisLabel: { text: formatDate(date, 'year'), isEmphasized },
+        };
     }
   }
 
   return buckets.map(bucket => ({
     key: `${unit}/${bucket.range.startDate}`,
-    ...formatLabels(bucket.range.startDate),
+    ...formatLabels(bucket.range.startDate, isInRange(today, bucket.range)),
     range: bucket.range,
-    isCurrent: isInRange(today, bucket.range),
     totalMinutes: bucket.totalMinutes,
     segments: listSubjectMinutes(bucket, getSubject),
   }));

@@ -1,7 +1,8 @@
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
+import type { StudyBar } from '../../../../components/charts/BarPlot';
+import { StudyBarChart } from '../../../../components/charts/StudyBarChart';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
-import { StudyBarChart, type StudyBar } from '../../../../components/organisms/StudyBarChart';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
 const CHART_HEIGHT = 96;

@@ -5,7 +5,7 @@ import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { WidthMeasurer } from '../../../../components/atoms/WidthMeasurer';
-import { ChartDetails } from '../../../../components/molecules/ChartDetails';
+import { ChartDetails } from '../../../../components/charts/ChartDetails';
 import { useToday } from '../../../../context/TodayContext';
 import type { HeatmapWeek } from '../../../../domain/analysis/heatmap';
 import { isInRange } from '../../../../domain/dates/dateRange';

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { Stack } from '../../../../components/atoms/Stack';
-import type { ChartLink } from '../../../../components/molecules/ChartDetails';
-import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
+import type { ChartLink } from '../../../../components/charts/ChartDetails';
+import { STROKES } from '../../../../components/charts/Drawing';
+import { Legend } from '../../../../components/charts/Legend';
+import { StudyBarChart } from '../../../../components/charts/StudyBarChart';
 import { getBucketUnit } from '../../../../domain/analysis/periodTotals';
 import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { useStudyBars, type DatedStudyBar } from '../../../../hooks/useStudyBars';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { useTheme } from '../../../../theme';
 import type { AnalysisScope } from '../hooks/useAnalysisScope';
-import { GoalLegend } from './GoalLegend';
 
 const CHART_HEIGHT = 140;
 
 export function PeriodChart({ scope }: { scope: AnalysisScope }) {
-  const { t } = useLocale();
+  const { t, formatDuration } = useLocale();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { period, records, subjectId } = scope;
   const unit = getBucketUnit(period);
@@ -41,15 +44,25 @@ export function PeriodChart({ scope }: { scope: AnalysisScope }) {
   return (
     <Stack gap="sm">
       <StudyBarChart
-        bars={bars}
+        bars={
+          hasGoalLine
+            ? bars.map(bar => ({ ...bar, goalMinutes: getGoalTarget(bar.range.startDate) }))
+            : bars
+        }
         height={CHART_HEIGHT}
-        goalMinutes={goalMinutes}
         getLinks={getLinks}
       />
       {goalMinutes !== undefined && (
-        <GoalLegend
-          goalMinutes={goalMinutes}
-          metDayCount={bars.filter(bar => bar.totalMinutes >= goalMinutes).length}
+        <Legend
+          items={[
+            {
+              lineStyle: { ...STROKES.reference, color: colors.textSecondary },
+              label: t('analysis.goalLineMet', {
+                duration: formatDuration(goalMinutes),
+                count: bars.filter(bar => bar.totalMinutes >= goalMinutes).length,
+              }),
+            },
+          ]}
         />
       )}
     </Stack>

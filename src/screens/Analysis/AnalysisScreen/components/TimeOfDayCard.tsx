@@ -19,7 +19,7 @@ export function TimeOfDayCard({ scope }: { scope: AnalysisScope }) {
       bars={listDayHours(dayStartHour).map(hour => ({
         key: String(hour),
         title: t('analysis.hourRange', { startHour: hour, endHour: hour + 1 }),
-        axisLabel: t('analysis.hour', { hour }),
+        axisLabel: { text: t('analysis.hour', { hour }) },
         totalMinutes: minutesByHour.get(hour) ?? 0,
       }))}
       footnote={

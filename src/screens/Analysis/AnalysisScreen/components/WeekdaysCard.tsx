@@ -18,7 +18,7 @@ export function WeekdaysCard({ scope }: { scope: AnalysisScope }) {
   const bars = listWeekdays(weekStartsOn).map(weekday => ({
     key: String(weekday),
     title: formatWeekday(weekday, 'weekdayLong'),
-    axisLabel: formatWeekday(weekday),
+    axisLabel: { text: formatWeekday(weekday) },
     totalMinutes: minutesByWeekday.get(weekday) ?? 0,
   }));
   const hasData = bars.some(bar => bar.totalMinutes > 0);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../../components/atoms/Card';
+import { StudyBarChart } from '../../../../components/charts/StudyBarChart';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
-import { StudyBarChart } from '../../../../components/organisms/StudyBarChart';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { sumBy } from '../../../../domain/collections/aggregate';
@@ -33,9 +33,9 @@ export function WeekCard() {
         }}
       />
       <StudyBarChart
-        bars={bars}
+        bars={bars.map(bar => ({ ...bar, goalMinutes: getGoalTarget(bar.range.startDate) }))}
         height={CHART_HEIGHT}
-        goalMinutes={getGoalTarget(today) || undefined}
+
         getLinks={({ range }) => [
           {
             label: t('analysis.reviewDay'),

@@ -1,38 +1,56 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Stack } from '../../../../../components/atoms/Stack';
-import { WidthMeasurer } from '../../../../../components/atoms/WidthMeasurer';
-import type { TrendPoint } from '../../../../../domain/scores/trend';
+import { useColumnSelection } from '../../../../../components/charts/TouchColumns';
+import { getYear } from '../../../../../domain/dates/localDate';
+import {
+  calculatePercentage,
+  calculateTargetPercentage,
+} from '../../../../../domain/scores/scoreMath';
+import { calculateDeviationAxis, type TrendPoint } from '../../../../../domain/scores/trend';
+import { useLocale } from '../../../../../i18n/LocaleContext';
+import {
+  formatScore,
+  formatScorePercentage,
+  useScoreFormatters,
+} from '../../../../../i18n/scoreFormatters';
 import { createThemedStyles, radii, spacing } from '../../../../../theme';
 import { ResultValues } from '../ResultValues';
-import { TrendLegend } from './TrendLegend';
 import { TrendPlot } from './TrendPlot';
 
 /** The score, target and deviation series of `points`. Tapping a result shows its values. */
 export function TrendChart({ points, color }: { points: readonly TrendPoint[]; color: string }) {
+  const { formatDate, formatLabel } = useLocale();
+  const { listResultDetails, listTestDetails } = useScoreFormatters();
   const styles = useStyles();
-  const [selectedId, setSelectedId] = useState<string>();
-  const selectedPoint = points.find(point => point.result.id === selectedId);
+  const selection = useColumnSelection();
+  const selectedPoint = points.find(point => point.result.id === selection.selectedKey);
+  const columns = points.map(({ test, result }) => ({
+    key: result.id,
+    label: formatLabel([
+      `${test.name}: ${formatScorePercentage(result)}`,
+      formatScore(result),
+      ...listResultDetails(result),
+      ...listTestDetails(test),
+    ]),
+    axisLabel: { text: formatDate(test.date, 'monthDayShort'), group: getYear(test.date) },
+    percentage: calculatePercentage(result),
+    deviation: result.deviation,
+    targetPercentage: calculateTargetPercentage(result),
+  }));
 
   return (
     <Stack gap="sm">
-      <WidthMeasurer>
-        {width => (
-          <TrendPlot
-            points={points}
-            color={color}
-            width={width}
-            selectedId={selectedId}
-            onSelect={resultId => setSelectedId(resultId === selectedId ? undefined : resultId)}
-          />
-        )}
-      </WidthMeasurer>
+      <TrendPlot
+        columns={columns}
+        deviationAxis={calculateDeviationAxis(points)}
+        color={color}
+        selection={selection}
+      />
       {selectedPoint && (
         <View testID="selected-result" style={styles.details}>
           <ResultValues point={selectedPoint} />
         </View>
       )}
-      <TrendLegend points={points} color={color} />
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
+import { useLocale } from '../../i18n/LocaleContext';
 import { Button } from '../atoms/Button';
 
 const PAGE_SIZE = 10;

@@ -37,3 +37,38 @@ describe("the notifier's icon", () => {
     expect(findMatches(keepFile, /@drawable\/(\w+)/g)).toContain(iconName);
   });
 });
+
+describe("the phone's own backup", () => {
+  const [coverDirectory] = findMatches(
+    'src/services/device/deviceCoverStorage.ts',
+    /\{DocumentDirectoryPath\}\/(\w+)/g,
+  );
+  const databaseRule = '<include domain="database" path="async-storage" />';
+  const coverAttributes = `domain="file" path="${coverDirectory}"`;
+
+  it('is enabled, with both rule files', () => {
+    const pattern = /android:((?:allowBackup|dataExtractionRules|fullBackupContent)=".+")/g;
+
+    expect(findMatches('android/app/src/main/AndroidManifest.xml', pattern)).toEqual([
+      'allowBackup="true"',
+      'dataExtractionRules="@xml/data_extraction_rules"',
+      'fullBackupContent="@xml/backup_rules"',
+    ]);
+  });
+
+  it.each([
+    ['xml/data_extraction_rules', 'cloud-backup', []],
+    ['xml/data_extraction_rules', 'device-transfer', [`<include ${coverAttributes} />`]],
+    [
+      'xml-v28/backup_rules',
+      'full-backup-content',
+      [`<include ${coverAttributes} requireFlags="deviceToDeviceTransfer" />`],
+    ],
+    ['xml/backup_rules', 'full-backup-content', []],
+  ])('in %s, %s has the database, and covers only for a transfer', (fileName, tag, coverRules) => {
+    const pattern = new RegExp(`<${tag}>(.+)</${tag}>`, 'gs');
+    const [rules] = findMatches(`${RESOURCE_DIRECTORY}/${fileName}.xml`, pattern);
+
+    expect(rules.match(/<.+>/g)).toEqual([databaseRule, ...coverRules]);
+  });
+});

@@ -50,3 +50,28 @@ it("bundles the notifier's silent sound", () => {
 
   expect(resourceNames).toContain(fileName);
 });
+
+it("has Android's build number in both build configurations", () => {
+  const [versionCode] = findMatches('android/app/build.gradle', /versionCode (\d+)/g);
+
+  expect(findMatches(PROJECT, /CURRENT_PROJECT_VERSION = (.+);/g)).toEqual([
+    versionCode,
+    versionCode,
+  ]);
+});
+
+it("has the bundle id that the database's path uses", () => {
+  const [bundleId] = findMatches('src/services/device/deviceStorage.ts', /BUNDLE_ID = '(.+)'/g);
+
+  expect(findMatches(PROJECT, /BUNDLE_IDENTIFIER = "(.+)";/g)).toEqual([bundleId, bundleId]);
+});
+
+it('is entitled to time-sensitive notifications in both build configurations', () => {
+  const expectedKey = 'com.apple.developer.usernotifications.time-sensitive';
+
+  const enabledKeys = findMatches(PROJECT, /CODE_SIGN_ENTITLEMENTS = (.+);/g).flatMap(filePath =>
+    findMatches(`ios/${filePath}`, /<key>(.+)<\/key>\s*<true\/>/g),
+  );
+
+  expect(enabledKeys).toEqual([expectedKey, expectedKey]);
+});

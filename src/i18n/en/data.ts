@@ -1,7 +1,7 @@
 export const data = {
   title: 'Your data',
   footnote:
-    'Your data stays on this phone unless you share it. Back up now and then, and always before changing phones.',
+    "Your phone's own backup includes your study data, if it's turned on. It may leave out cover photos. Use Back up for a complete copy, or to move between iPhone and Android.",
   entities: {
     records: 'Records',
     subjects: 'Subjects',

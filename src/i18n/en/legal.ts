@@ -30,18 +30,22 @@ export const legal = {
       },
       responsibility: {
         heading: 'Backups and alerts',
-        body: "We have no copy of your data and can't recover it, so make a backup in Settings from time to time. Your phone can delay or silence alerts, so don't rely on them alone on an exam day. Kotsulog is provided as it is. These terms don't limit your rights as a consumer.",
+        body: "We have no copy of your data and can't recover it, so keep your phone's own backup on, and make a backup in Settings from time to time. Your phone can delay or silence alerts, so don't rely on them alone on an exam day. Kotsulog is provided as it is. These terms don't limit your rights as a consumer.",
       },
     },
   },
   privacy: {
     title: 'Privacy Policy',
-    summary: 'Your study stays on your phone',
+    summary: 'We never see your study',
     lastUpdated: 'Last updated January 8, 2027',
     sections: {
       storage: {
         heading: 'What Kotsulog keeps',
         body: 'Your records, plans, books, test results, goals and settings are saved on this phone. Kotsulog has no account, no server and no analytics, so we never see them.',
+      },
+      phoneBackup: {
+        heading: "Your phone's own backup",
+        body: "If your phone backs up to iCloud, Google or a computer, or copies itself to a new phone, your study data goes with it. So do cover photos, except in Google's backup. Your phone does this, under Apple's or Google's privacy policy, and you can turn it off in your phone's settings.",
       },
       photos: {
         heading: 'Camera and photos',
@@ -61,11 +65,11 @@ export const legal = {
       },
       sharing: {
         heading: 'Exports and backups',
-        body: "A CSV export or a backup goes only where you choose to send it. These files aren't encrypted, so anyone who has one can read it.",
+        body: "A CSV export or a backup goes only where you choose to send it. These files aren't encrypted, so anyone who has one can read it. When you restore a backup, the data it replaces is kept on this phone only, so that you can undo it.",
       },
       deletion: {
         heading: 'Deleting your data',
-        body: 'Use Delete all data in Settings, or delete the app. Files you saved or sent somewhere else stay there until you delete them.',
+        body: "Use Delete all data in Settings, or delete the app. Either also erases the data kept for Undo restore. Files you saved or sent somewhere else, and your phone's earlier backups, stay until they are deleted or replaced.",
       },
     },
   },

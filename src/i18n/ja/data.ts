@@ -4,7 +4,7 @@ import type { en } from '../en';
 export const data: Translation<typeof en.data> = {
   title: 'データ',
   footnote:
-    'データは、自分で共有しないかぎりこの端末の外には出ません。ときどきバックアップしておきましょう。機種変更の前は忘れずに。',
+    '端末のバックアップがオンなら、勉強データも一緒に保存されます（表紙写真は含まれないことがあります）。すべてを残したいときや、iPhoneとAndroidの間で移すときは、上の「バックアップ」を使ってください。',
   entities: {
     records: '記録',
     subjects: '科目',

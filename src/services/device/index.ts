@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import { findBestLanguageTag, getCountry, uses24HourClock } from 'react-native-localize';
 import type { Services } from '..';
@@ -12,14 +11,12 @@ import { createDeviceKeepAwake } from './deviceKeepAwake';
 import { createDeviceLifecycle } from './deviceLifecycle';
 import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePhotoPicker } from './devicePhotoPicker';
+import { createDeviceStorage } from './deviceStorage';
 import { createDeviceViewCapture } from './deviceViewCapture';
-
-/** Names the database file. Changing it makes existing data unreachable. */
-const DATABASE_NAME = 'kotsulog';
 
 export function createDeviceServices(): Services {
   return {
-    storage: createAsyncStorage(DATABASE_NAME),
+    storage: createDeviceStorage(),
     lifecycle: createDeviceLifecycle(),
     deviceLocale: {
       findBestLanguage: languages => findBestLanguageTag(languages)?.languageTag,

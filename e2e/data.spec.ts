@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { clickButtons, openPreview } from './preview';
-import { chooseFile } from './screens/data';
+import { chooseFile, restoreFixture } from './screens/data';
 
 test('a downloaded backup restores the data after Delete all and survives a restart', async ({
   page,
@@ -23,5 +23,17 @@ test('a downloaded backup restores the data after Delete all and survives a rest
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.reload();
 
+  await expect(page.getByLabel(expectedLabel)).toBeVisible();
+});
+
+test('a wrong restore is undone after a restart', async ({ page }) => {
+  await openPreview(page, { data: 'sample' });
+  const expectedLabel = await page.getByLabel(/^Studied today/).getAttribute('aria-label');
+
+  await restoreFixture(page);
+  await page.reload();
+  await clickButtons(page, 'Settings', 'Undo restore', 'Undo');
+
+  await expect(page.getByText('Restore undone')).toBeVisible();
   await expect(page.getByLabel(expectedLabel)).toBeVisible();
 });

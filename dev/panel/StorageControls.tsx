@@ -1,8 +1,9 @@
 import { PanelSection, PanelToggle, type PanelProps } from './controls';
 
-export function StorageControls({ services: { storage } }: PanelProps) {
+export function StorageControls({ services: { storage, undoStorage } }: PanelProps) {
   async function resetPreview() {
     await storage.clearStorage();
+    await undoStorage.clearStorage();
     // The other stand-ins keep their state in localStorage.
     localStorage.clear();
     window.parent.location.assign('/');

@@ -11,6 +11,7 @@ import { createPreviewLocale } from './previewLocale';
 import { createPreviewNotifier } from './previewNotifier';
 import { createPreviewPhotoPicker } from './previewPhotoPicker';
 import { createPreviewStorage } from './previewStorage';
+import { createPreviewUndoStorage } from './previewUndoStorage';
 import { createPreviewViewCapture } from './previewViewCapture';
 
 export function createPreviewServices() {
@@ -31,6 +32,7 @@ export function createPreviewServices() {
     billing: createPreviewBilling(),
     adSlot: createPreviewAdSlot(getAdParameter()),
     fileExchange: createPreviewFileExchange(),
+    undoStorage: createPreviewUndoStorage(),
     viewCapture: createPreviewViewCapture(),
     TimePicker: PreviewTimePicker,
   } satisfies Services;

@@ -1,18 +1,20 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import type { FileExchange } from '../../src/services/FileExchange';
+import type { FileExchange, OutgoingFile } from '../../src/services/FileExchange';
 
-/** A download stands in for the share sheet, and a file input for the document picker. */
+/** A download stands in for sharing and saving, and a file input for the document picker. */
 export function createPreviewFileExchange(): FileExchange {
   const objectUrls: string[] = [];
 
+  async function downloadFile({ name, mimeType, ...content }: OutgoingFile) {
+    const part = 'text' in content ? content.text : fromBase64(content.base64);
+    const href = URL.createObjectURL(new Blob([part], { type: mimeType }));
+    objectUrls.push(href);
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  }
+
   return {
-    async shareFile({ name, mimeType, ...content }) {
-      const part = 'text' in content ? content.text : fromBase64(content.base64);
-      const href = URL.createObjectURL(new Blob([part], { type: mimeType }));
-      objectUrls.push(href);
-      Object.assign(document.createElement('a'), { href, download: name }).click();
-      return 'shared';
-    },
+    shareFile: downloadFile,
+    saveFile: file => downloadFile(file).then(() => 'saved'),
     async pickFile() {
       const input = Object.assign(document.createElement('input'), { type: 'file' });
       await new Promise(resolve => {
@@ -24,7 +26,6 @@ export function createPreviewFileExchange(): FileExchange {
       return file
         ? {
             sizeBytes: file.size,
-            readText: () => file.text(),
             readBytes: async () => new Uint8Array(await file.arrayBuffer()),
           }
         : null;

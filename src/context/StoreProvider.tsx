@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { LoadFailure } from '../components/organisms/LoadFailure';
 import { FailureScreen } from '../components/templates/FailureScreen';
 import { useLocale } from '../i18n/LocaleContext';
 import { NewerSchemaError } from '../repositories/storedValue';
 import { logWarning } from '../services/logger';
 import { openAppStore, type AppStore } from '../stores/appStore';
 import { applyLanguage } from '../stores/languageSync';
+import { requestReminderPermission } from '../stores/reminderPermission';
 import { startSubscribers } from '../stores/startSubscribers';
 import { useServices } from './ServicesContext';
 import { StoreContext } from './StoreContext';
@@ -22,6 +24,7 @@ export function StoreProvider({ children }: { children: ReactNode }) {
       const loadedStore = await openAppStore(services.storage);
       applyLanguage(loadedStore.getState().settings.language, services.deviceLocale);
       setLoadResult({ store: loadedStore });
+      requestReminderPermission(loadedStore.getState(), services.notifier);
     } catch (error) {
       logWarning('openAppStore failed', error);
       applyLanguage('system', services.deviceLocale);
@@ -44,16 +47,18 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   if (!loadResult) {
     return null;
   }
-  if (!store) {
-    const messageKey =
-      loadResult.error instanceof NewerSchemaError ? 'newerVersionMessage' : 'loadMessage';
+  // No restore is offered, because it would overwrite data that an update can open.
+  if (loadResult.error instanceof NewerSchemaError) {
     return (
       <FailureScreen
         title={t('common.failures.loadTitle')}
-        message={t(`common.failures.${messageKey}`)}
+        message={t('common.failures.newerVersionMessage')}
         onRetry={loadStore}
       />
     );
+  }
+  if (!store) {
+    return <LoadFailure onReload={loadStore} />;
   }
   return <StoreContext value={store}>{children}</StoreContext>;
 }

@@ -2,19 +2,24 @@ import { useRef, useState } from 'react';
 import { useToast } from '../context/ToastContext';
 import { logWarning } from '../services/logger';
 
+export interface TaskRunner {
+  /** It is drawn before the task can block the JS thread. */
+  isRunning: boolean;
+  /** Reports `failureMessage` if `task` rejects. Does nothing while another task runs. */
+  runTask(task: () => Promise<unknown>, failureMessage: string): Promise<void>;
+}
+
 function waitForNextFrame(): Promise<void> {
   // An animation frame callback runs before its frame is drawn.
   return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }
 
-/** Runs one long task at a time. `isRunning` is drawn before the task can block the JS thread. */
-export function useTask() {
-  const showToast = useToast();
+/** Runs one long task at a time. */
+export function useTaskRunner(onFailure: (message: string) => void): TaskRunner {
   const [isRunning, setIsRunning] = useState(false);
   // A ref, because a second tap can arrive before the next render.
   const isRunningRef = useRef(false);
 
-  /** Shows `failureMessage` if `task` rejects. */
   async function runTask(task: () => Promise<unknown>, failureMessage: string): Promise<void> {
     if (isRunningRef.current) {
       return;
@@ -26,7 +31,7 @@ export function useTask() {
       await task();
     } catch (error) {
       logWarning('runTask failed', error);
-      showToast({ message: failureMessage, isFailure: true });
+      onFailure(failureMessage);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);
@@ -34,4 +39,10 @@ export function useTask() {
   }
 
   return { isRunning, runTask };
+}
+
+/** A `useTaskRunner` that reports a failure in a toast. */
+export function useTask(): TaskRunner {
+  const showToast = useToast();
+  return useTaskRunner(message => showToast({ message, isFailure: true }));
 }

@@ -4,23 +4,22 @@ export type OutgoingFile = {
   mimeType: string;
 } & ({ text: string } | { base64: string });
 
-/** `unknown`: the platform does not distinguish a completed share from a cancelled one. */
-export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
+export type SaveOutcome = 'saved' | 'cancelled';
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Decodes the file as UTF-8. Call it at most once. */
-  readText(): Promise<string>;
-  /** Call it at most once, and instead of `readText`. */
+  /** Call it at most once. */
   readBytes(): Promise<Uint8Array>;
 }
 
-/** Passes files out of the app through the share sheet, and into it through the document picker. */
+/** Passes files out of the app and into it. Text is written as UTF-8. */
 export interface FileExchange {
-  /** Writes `file`, its text as UTF-8, to a temporary directory, and opens the share sheet for it. */
-  shareFile(file: OutgoingFile): Promise<ShareOutcome>;
+  /** Opens the share sheet for `file`. Android does not report whether it was shared. */
+  shareFile(file: OutgoingFile): Promise<void>;
+  /** Asks for a destination for `file`, and reports whether it arrived there. */
+  saveFile(file: OutgoingFile): Promise<SaveOutcome>;
   /** Resolves to null if the picker is cancelled. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes the app's own copies of shared and picked files. */
+  /** Deletes the app's own copies of shared, saved and picked files. */
   deleteTemporaryFiles(): Promise<void>;
 }

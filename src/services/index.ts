@@ -11,6 +11,7 @@ import type { Notifier } from './Notifier';
 import type { PhotoPicker } from './PhotoPicker';
 import type { SplashScreen } from './SplashScreen';
 import type { TimePicker } from './TimePicker';
+import type { UndoStorage } from './UndoStorage';
 import type { ViewCapture } from './ViewCapture';
 
 /** Everything that the app needs from its platform. Each entry point passes its own to `App`. */
@@ -27,6 +28,7 @@ export interface Services {
   billing: Billing;
   adSlot: AdSlot;
   fileExchange: FileExchange;
+  undoStorage: UndoStorage;
   viewCapture: ViewCapture;
   TimePicker: TimePicker;
 }

@@ -1,8 +1,16 @@
 import { listCoverFileNames } from '../domain/books/book';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
+import type { CoverStorage } from '../services/CoverStorage';
 import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
+
+export async function deleteCovers(
+  coverStorage: CoverStorage,
+  fileNames: readonly string[],
+): Promise<void> {
+  await Promise.all(fileNames.map(fileName => coverStorage.deleteCover(fileName)));
+}
 
 /**
  * Deletes each cover file that a state change stops referencing. Other unreferenced files are
@@ -14,7 +22,7 @@ export function startCoverCleanup(store: AppStore, { coverStorage }: Services): 
   async function deleteUnreferencedCovers(fileNames: readonly string[]) {
     const referencedNames = new Set(listCoverFileNames(store.getState().books));
     const unreferencedNames = fileNames.filter(fileName => !referencedNames.has(fileName));
-    await Promise.all(unreferencedNames.map(fileName => coverStorage.deleteCover(fileName)));
+    await deleteCovers(coverStorage, unreferencedNames);
   }
 
   /** After a failed save, the stored books still reference `fileNames`. */

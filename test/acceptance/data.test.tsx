@@ -85,6 +85,17 @@ describe('Delete all data', () => {
     expect(services.fileExchange.temporaryFiles).toEqual([]);
   });
 
+  it('deletes nothing while a backup runs', async () => {
+    const app = await renderAppWithData();
+    app.services.coverStorage.readCover = () => new Promise(() => {});
+    await openSettingsRow('Delete all data');
+    await enterText('Type DELETE to confirm', 'DELETE');
+    await pressTaskButton('Back up');
+    await pressTaskButton('Delete everything');
+
+    expect(await app.readStoredData()).toMatchObject(COMPLETE_DATA);
+  });
+
   it('discards the running timer', async () => {
     const app = await renderAppWithData({ timerSession: buildTimerSession() });
     await deleteAllData();

@@ -10,7 +10,7 @@ async function openSettings(fileExchangeOverrides = {}) {
   return app;
 }
 
-it('shares one dated file, even after a double tap', async () => {
+it('saves one dated file, even after a double tap', async () => {
   const { services } = await openSettings();
   await pressButton('Back up');
   await pressTaskButton('Back up');
@@ -36,23 +36,12 @@ it('shows the date of the last backup after a restart', async () => {
   expect(screen.getByText('Last backup: Fri, Jan 8')).toBeOnTheScreen();
 });
 
-it('treats a cancelled share sheet as neither a backup nor an error', async () => {
-  await openSettings({ shareOutcome: 'cancelled' });
+it('treats a cancelled save as neither a backup nor an error', async () => {
+  await openSettings({ saveOutcome: 'cancelled' });
   await pressTaskButton('Back up');
 
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
-});
-
-it.each([
-  ['Yes, I saved it', 'Last backup: Today'],
-  ['Not this time', 'No backup yet'],
-])('after an unknown share outcome, the answer "%s" shows "%s"', async (answer, expectedText) => {
-  await openSettings({ shareOutcome: 'unknown' });
-  await pressTaskButton('Back up');
-  await pressButton(answer);
-
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('reports a failed write', async () => {
@@ -72,7 +61,7 @@ it('backs up a book whose cover file is missing', async () => {
   expect(lists.books).toMatchObject([{ title: 'Calculus Drills', coverFileName: null }]);
 });
 
-it('explains, and shares nothing, if the backup would be too large to restore', async () => {
+it('explains, and saves nothing, if the backup would be too large to restore', async () => {
   const { services } = await openSettings();
   services.coverStorage.files.set('calculus.jpg', 'A'.repeat(100_000_000));
   await pressTaskButton('Back up');

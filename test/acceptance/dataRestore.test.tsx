@@ -45,11 +45,10 @@ describe('choosing a file', () => {
   it.each([
     ['a truncated file', BACKUP_TEXT.slice(0, -20), /is damaged or isn't a backup/],
     ['an empty file', '', /is damaged or isn't a backup/],
-    ['a CSV file', '\ufeffDate,Subject\r\n2027-01-08,Math', /is damaged or isn't a backup/],
     ["another app's JSON", '{"version":1,"habits":[]}', /isn't from Kotsulog/],
     ['a newer backup', buildEditedBackupText({ schemaVersion: 99 }), /needs a newer version/],
   ])(
-    'refuses %s with its own message and no write',
+    'rejects %s with its own message and no write',
     async (_description, text, expectedMessage) => {
       const app = await openRestoreScreen();
       await chooseFile(app, text);
@@ -59,20 +58,27 @@ describe('choosing a file', () => {
     },
   );
 
-  it('refuses a file over 100 MB without reading it', async () => {
+  it('points from a CSV file to Import', async () => {
+    await chooseFile(await openRestoreScreen(), '\ufeffDate,Subject\r\n2027-01-08,Math');
+    await pressButton('Import from CSV');
+
+    expect(screen.getByRole('heading', { name: 'Import from CSV' })).toBeOnTheScreen();
+  });
+
+  it('rejects a file over 100 MB without reading it', async () => {
     const { services } = await openRestoreScreen();
-    services.fileExchange.pickedFile = { sizeBytes: 100_000_001, readText: jest.fn() };
+    services.fileExchange.pickedFile = { sizeBytes: 100_000_001, readBytes: jest.fn() };
     await pressTaskButton('Choose a file');
 
     expect(screen.getByText(/^This file is over 100 MB/)).toBeOnTheScreen();
-    expect(services.fileExchange.pickedFile.readText).not.toHaveBeenCalled();
+    expect(services.fileExchange.pickedFile.readBytes).not.toHaveBeenCalled();
   });
 
   it('reports a failed read', async () => {
     captureWarnings();
     const { services } = await openRestoreScreen();
-    const readText = jest.fn().mockRejectedValue(new Error('EIO'));
-    services.fileExchange.pickedFile = { sizeBytes: 1, readText };
+    const readBytes = jest.fn().mockRejectedValue(new Error('EIO'));
+    services.fileExchange.pickedFile = { sizeBytes: 1, readBytes };
     await pressTaskButton('Choose a file');
 
     expect(screen.getByText(/^Couldn't open the file/)).toBeOnTheScreen();

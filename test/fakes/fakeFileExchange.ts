@@ -1,14 +1,14 @@
 import type {
   FileExchange,
   PickedFile,
-  ShareOutcome,
+  SaveOutcome,
   OutgoingFile,
 } from '../../src/services/FileExchange';
 
 export interface FakeFileExchange extends FileExchange {
-  /** The files passed to `shareFile` and not deleted since, oldest first. */
+  /** The files passed to `shareFile` or `saveFile` and not deleted since, oldest first. */
   temporaryFiles: OutgoingFile[];
-  shareOutcome: ShareOutcome;
+  saveOutcome: SaveOutcome;
   /** The result of `pickFile`; null cancels the picker. */
   pickedFile: PickedFile | null;
   shouldFailWrites: boolean;
@@ -18,7 +18,6 @@ export function buildPickedFile(content: string | Uint8Array): PickedFile {
   const buffer = Buffer.from(content);
   return {
     sizeBytes: buffer.length,
-    readText: async () => buffer.toString(),
     readBytes: async () => new Uint8Array(buffer),
   };
 }
@@ -26,15 +25,18 @@ export function buildPickedFile(content: string | Uint8Array): PickedFile {
 export function createFakeFileExchange(): FakeFileExchange {
   const fileExchange: FakeFileExchange = {
     temporaryFiles: [],
-    shareOutcome: 'shared',
+    saveOutcome: 'saved',
     pickedFile: null,
     shouldFailWrites: false,
     async shareFile(file) {
       if (fileExchange.shouldFailWrites) {
-        throw new Error('shareFile rejected because shouldFailWrites is true');
+        throw new Error('The write was rejected because shouldFailWrites is true');
       }
       fileExchange.temporaryFiles.push(file);
-      return fileExchange.shareOutcome;
+    },
+    async saveFile(file) {
+      await fileExchange.shareFile(file);
+      return fileExchange.saveOutcome;
     },
     pickFile: async () => fileExchange.pickedFile,
     async deleteTemporaryFiles() {

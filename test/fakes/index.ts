@@ -10,6 +10,7 @@ import { createFakeLifecycle } from './fakeLifecycle';
 import { createFakeNotifier } from './fakeNotifier';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeUndoStorage } from './fakeUndoStorage';
 import { createFakeViewCapture } from './fakeViewCapture';
 
 export function createFakeServices() {
@@ -26,6 +27,7 @@ export function createFakeServices() {
     billing: createFakeBilling(),
     adSlot: createPreviewAdSlot(),
     fileExchange: createFakeFileExchange(),
+    undoStorage: createFakeUndoStorage(),
     viewCapture: createFakeViewCapture(),
     TimePicker: FakeTimePicker,
   };

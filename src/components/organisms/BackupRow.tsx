@@ -5,38 +5,36 @@ import { useAppData, useAppStore } from '../../context/StoreContext';
 import { useToast } from '../../context/ToastContext';
 import { useToday } from '../../context/TodayContext';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/backup/backup';
-import { useTask } from '../../hooks/useTask';
+import type { TaskRunner } from '../../hooks/useTask';
 import { useLocale } from '../../i18n/LocaleContext';
-import { shareBackup } from '../../stores/dataActions';
-import { updateSettings } from '../../stores/settingsActions';
+import { saveBackup } from '../../stores/dataActions';
 import { ListRow } from '../molecules/ListRow';
 
-/** Shares a backup and shows the date of the last one. */
-export function BackupRow({ disabled }: { disabled?: boolean }) {
+interface BackupRowProps {
+  /** The screen owns it, so that it can disable whatever would replace the data during a backup. */
+  runner: TaskRunner;
+  disabled: boolean;
+}
+
+/** Saves a backup and shows the date of the last one. */
+export function BackupRow({ runner: { isRunning, runTask }, disabled }: BackupRowProps) {
   const { t, formatRelativeDate } = useLocale();
-  const { requestChoice, showAlert } = useDialogs();
+  const { showAlert } = useDialogs();
   const showToast = useToast();
   const services = useServices();
   const store = useAppStore();
   const today = useToday();
   const lastBackupDate = useAppData(data => data.settings.lastBackupDate);
-  const { isRunning, runTask } = useTask();
-
-  function confirmFileSaved() {
-    const { confirmLabel, ...text } = t('data.backup.savedDialog', { returnObjects: true });
-    return requestChoice({ ...text, choices: [{ value: true, label: confirmLabel }] });
-  }
 
   async function backUpData() {
     const options = { date: today, missingSubjectName: t('subjects.unknown') };
-    const outcome = await shareBackup(store, services, options);
+    const outcome = await saveBackup(store, services, options);
     if (outcome === 'tooLarge') {
       showAlert({
         title: t('data.backup.tooLargeTitle'),
         message: t('data.backup.tooLargeMessage', { megabytes: MAX_BACKUP_MEGABYTES }),
       });
-    } else if (outcome === 'shared' || (outcome === 'unknown' && (await confirmFileSaved()))) {
-      updateSettings(store, { lastBackupDate: today });
+    } else if (outcome === 'saved') {
       showToast({ message: t('data.backup.done') });
     }
   }

@@ -1,5 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StatusBar } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, spacing, ThemeContext } from '../../theme';
 import { Button } from '../atoms/Button';
@@ -9,25 +11,34 @@ import { EmptyState } from '../molecules/EmptyState';
 interface FailureScreenProps {
   title: string;
   message: string;
-  onRetry(): void;
+  onRetry?(): void;
+  /** Other actions, under Retry. */
+  children?: ReactNode;
 }
 
 /** Depends on no store or navigator, so it can render when either has failed. */
-export function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
+export function FailureScreen({ title, message, onRetry, children }: FailureScreenProps) {
   const { t } = useLocale();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   return (
-    <Stack fill justify="center" style={useStyles().screen}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <StatusBar barStyle="light-content" />
-      <ThemeContext value="navy">
-        <EmptyState icon={TriangleAlert} title={title} message={message}>
-          <Button label={t('common.retry')} onPress={onRetry} />
-        </EmptyState>
-      </ThemeContext>
-    </Stack>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ThemeContext value="navy">
+          <EmptyState icon={TriangleAlert} title={title} message={message} />
+          <Stack gap="md">
+            {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+            {children}
+          </Stack>
+        </ThemeContext>
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  screen: { padding: spacing.xl, backgroundColor: colors.header },
+  screen: { flex: 1, backgroundColor: colors.header },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
 }));

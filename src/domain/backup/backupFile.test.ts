@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { buildStudyRecord } from '../../../test/builders';
 import { buildBook } from '../../../test/builders/books';
 import {
@@ -8,7 +7,7 @@ import {
   COMPLETE_DATA,
   COVERS,
 } from '../../../test/builders/data';
-import { countUtf8Bytes, parseBackupFile } from './backupFile';
+import { parseBackupFile } from './backupFile';
 
 describe('formatBackupFile', () => {
   it('writes no entitlement', () => {
@@ -54,6 +53,16 @@ describe('parseBackupFile', () => {
     },
   );
 
+  it.each([
+    ['csv', '\ufeff"Date","Subject"\r\n2027-01-08,Math'],
+    ['csv', '日付\t教科\n2027/1/8\t数学'],
+    ['csv', ',Math,English\n2027-01-08,30,45'],
+    ['corrupted', '%PDF-1.7\n1, 2'],
+    ['corrupted', 'PK\u0003\u0004\0,'],
+  ])('reports the error %s for %j', (error, text) => {
+    expect(parseBackupFile(text)).toEqual({ error });
+  });
+
   it('reports a newer schemaVersion whatever the shape of its content', () => {
     const text = '{"format":"kotsulog-backup","schemaVersion":99,"archive":[]}';
 
@@ -81,16 +90,5 @@ describe('parseBackupFile', () => {
 
       expect(parseBackupFile(text)).toMatchObject({ error: 'corrupted' });
     },
-  );
-});
-
-it('counts the UTF-8 bytes of any text', () => {
-  fc.assert(
-    fc.property(
-      fc.string({ unit: fc.constantFrom(...'a\u007f\u0080é\u07ff\u0800数！😀') }),
-      text => {
-        expect(countUtf8Bytes(text)).toBe(Buffer.byteLength(text));
-      },
-    ),
   );
 });

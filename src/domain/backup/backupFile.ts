@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { AppData } from '../appData';
-import { sumBy } from '../collections/aggregate';
 import { parseJson } from '../input/jsonInput';
 import { SCHEMA_VERSION, upgradeSnapshot } from '../migrations/migrations';
 import type { ValidationIssue } from '../migrations/validation';
@@ -14,7 +13,7 @@ import {
 } from './backup';
 import { hasValidReferences, repairReferences } from './references';
 
-export type BackupFileError = 'corrupted' | 'unknownFormat' | 'newerVersion' | 'tooLarge';
+export type BackupFileError = 'corrupted' | 'csv' | 'unknownFormat' | 'newerVersion' | 'tooLarge';
 
 export type BackupFileResult =
   | { backup: Backup; error?: undefined }
@@ -23,6 +22,9 @@ export type BackupFileResult =
 export interface BackupOptions extends Pick<Backup, 'date'> {
   missingSubjectName: string;
 }
+
+/** A first cell and its delimiter. JSON starts with a bracket, and a binary file has NUL bytes. */
+const CSV_START_PATTERN = /^[^{[\0\n]{0,200}[,;\t]/;
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const versionSchema = z.object({ schemaVersion: z.int().min(1) });
@@ -81,9 +83,10 @@ function parseBackupContent(json: unknown, schemaVersion: number): BackupFileRes
 /** Migrates a backup of an earlier version. */
 export function parseBackupFile(text: string): BackupFileResult {
   // `trimStart` also removes the BOM that a text editor can add.
-  const json = parseJson(text.trimStart());
+  const content = text.trimStart();
+  const json = parseJson(content);
   if (json === undefined) {
-    return { error: 'corrupted' };
+    return { error: CSV_START_PATTERN.test(content) ? 'csv' : 'corrupted' };
   }
   if (!formatSchema.safeParse(json).success) {
     return { error: 'unknownFormat' };
@@ -96,13 +99,4 @@ export function parseBackupFile(text: string): BackupFileResult {
     return { error: 'newerVersion' };
   }
   return parseBackupContent(json, schemaVersion);
-}
-
-/** Returns the size of `text` in UTF-8 without allocating its encoded form. */
-export function countUtf8Bytes(text: string): number {
-  const countCodeUnits = (pattern: RegExp) => sumBy(text.matchAll(pattern), ([run]) => run.length);
-  // Each half of a surrogate pair takes two bytes.
-  const multiByteCount = countCodeUnits(/[\u0080-\uffff]+/g);
-  const threeByteCount = countCodeUnits(/[\u0800-\ud7ff\ue000-\uffff]+/g);
-  return text.length + multiByteCount + threeByteCount;
 }

@@ -12,9 +12,9 @@ function removeDuplicateIds<T extends Entity>(list: readonly T[]): T[] {
   return [...indexById(list).values()];
 }
 
-function listMissingSubjectIds(lists: EntityLists): string[] {
-  const { subjects, records, plans, planSeries, books, goals, testResults } = lists;
-  const subjectsById = indexById(subjects);
+/** Returns each id once. */
+export function listReferencedSubjectIds(lists: EntityLists): string[] {
+  const { records, plans, planSeries, books, goals, testResults } = lists;
   const referencedIds = [
     records,
     plans,
@@ -25,7 +25,12 @@ function listMissingSubjectIds(lists: EntityLists): string[] {
   ]
     .flat()
     .flatMap(entity => entity.subjectId ?? []);
-  return [...new Set(referencedIds)].filter(id => !subjectsById.has(id));
+  return [...new Set(referencedIds)];
+}
+
+function listMissingSubjectIds(lists: EntityLists): string[] {
+  const subjectsById = indexById(lists.subjects);
+  return listReferencedSubjectIds(lists).filter(id => !subjectsById.has(id));
 }
 
 function isBookLinkValid({ bookId, bookPassId }: StudyRecord, book: Book | undefined): boolean {
@@ -85,7 +90,7 @@ function removeInvalidReferences({ lists, covers }: Backup): EntityLists {
   };
 }
 
-/** Each lost subject becomes an archived subject named `<missingSubjectName> <number>`. */
+/** Each missing subject becomes an archived subject named `<missingSubjectName> <number>`. */
 export function repairReferences(backup: Backup, missingSubjectName: string): Backup {
   const lists = removeInvalidReferences(backup);
   const subjects = [...lists.subjects];

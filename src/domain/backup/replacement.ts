@@ -2,6 +2,7 @@
 import { EMPTY_APP_DATA, type AppData } from '../appData';
 import { createCoverFileName } from '../books/book';
 import { groupByMonth } from '../collections/monthlyLists';
+import type { LocalDate } from '../dates/localDate';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import type { Backup } from './backup';
 
@@ -21,12 +22,15 @@ export function renameCovers(backup: Backup): Backup {
 }
 
 /** The result has no timer, because a running one references the entities that are replaced. */
-export function toRestoredData({ date, settings, lists }: Backup): AppData {
+export function toRestoredData(
+  { settings, lists }: Backup,
+  lastBackupDate: LocalDate | null,
+): AppData {
   return {
     ...lists,
     records: groupByMonth(lists.records),
     plans: groupByMonth(lists.plans),
-    settings: { ...DEFAULT_SETTINGS, ...settings, lastBackupDate: date },
+    settings: { ...DEFAULT_SETTINGS, ...settings, lastBackupDate },
     timerSession: null,
   };
 }

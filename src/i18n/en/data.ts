@@ -10,6 +10,20 @@ export const data = {
     tests: 'Tests',
     goals: 'Goals',
   },
+  counts: {
+    records_one: '{{count}} record',
+    records_other: '{{count}} records',
+    subjects_one: '{{count}} subject',
+    subjects_other: '{{count}} subjects',
+    books_one: '{{count}} book',
+    books_other: '{{count}} books',
+    plans_one: '{{count}} plan',
+    plans_other: '{{count}} plans',
+    tests_one: '{{count}} test',
+    tests_other: '{{count}} tests',
+    goals_one: '{{count}} goal',
+    goals_other: '{{count}} goals',
+  },
   backup: {
     title: 'Back up',
     noBackup: 'No backup yet',
@@ -20,12 +34,6 @@ export const data = {
     tooLargeTitle: 'This backup would be too large',
     tooLargeMessage:
       "A backup over {{megabytes}} MB can't be restored, so none was made. Remove the cover photos of some books and try again.",
-    savedDialog: {
-      title: 'Did you save the backup?',
-      message: "Your phone doesn't tell Kotsulog whether the file was saved or sent.",
-      confirmLabel: 'Yes, I saved it',
-      cancelLabel: 'Not this time',
-    },
   },
   restore: {
     title: 'Restore from a backup',
@@ -39,6 +47,7 @@ export const data = {
     errors: {
       corrupted:
         "This file is damaged or isn't a backup. Choose another. Nothing has been changed.",
+      csv: 'This looks like a CSV file, not a backup. Its records can be imported instead. Nothing has been changed.',
       unknownFormat: "This file isn't from Kotsulog. Choose another. Nothing has been changed.",
       newerVersion:
         'This backup needs a newer version of Kotsulog. Update the app and try again. Nothing has been changed.',
@@ -52,11 +61,14 @@ export const data = {
     replaceWarning:
       "Restoring replaces all the study data, covers and settings on this phone. The two aren't merged.",
     timerWarning: "Your timer will be discarded, and its time won't be recorded.",
+    overwriteWarning:
+      "The backup from {{date}} has {{counts}}.\n\nIt replaces the data that couldn't be opened. This can't be undone.",
     submit: 'Restore this backup',
     working: 'Restoring…',
     dialog: {
       title: 'Replace your data?',
-      message: "Anything that isn't in the backup will be lost. This can't be undone.",
+      message:
+        "Anything that isn't in the backup will be removed. Undo restore in Settings brings it back.",
       confirmLabel: 'Replace',
     },
     outcomes: {
@@ -64,20 +76,31 @@ export const data = {
       failed: "Couldn't restore, so nothing has been changed. Check your free space and try again.",
     },
   },
+  undo: {
+    title: 'Undo restore',
+    description: 'Back to {{date}}, {{time}}',
+    dialog: {
+      title: 'Undo the restore?',
+      message:
+        'Your data goes back to how it was on {{date}} at {{time}}.\n\nComes back: {{addedItems}}.\n\nGoes for good: {{removedItems}}.',
+      confirmLabel: 'Undo',
+    },
+    earlierSettings: 'your earlier settings',
+    timer: 'your running timer',
+    laterChanges: 'any changes since the restore',
+    outcomes: {
+      done: 'Restore undone',
+      failed:
+        "Couldn't undo the restore, so nothing has been changed. Check your free space and try again.",
+    },
+  },
   export: {
     title: 'Export as CSV',
     heading: 'Open it in a spreadsheet',
     introduction: 'Choose what to export. The file opens in Excel, Numbers and Google Sheets.',
-    footnote: "A CSV file can't be restored. To move to a new phone, use Back up.",
+    footnote:
+      'Only study records can be imported from a CSV file. To move to a new phone, use Back up.',
     kinds: { records: 'Study records', tests: 'Test results', books: 'Book progress' },
-    counts: {
-      records_one: '{{count}} record',
-      records_other: '{{count}} records',
-      tests_one: '{{count}} test',
-      tests_other: '{{count}} tests',
-      books_one: '{{count}} book',
-      books_other: '{{count}} books',
-    },
     empty: 'Nothing to export yet',
     working: 'Preparing the file…',
     failed: "Couldn't export. Check that your phone has free space and try again.",

@@ -13,6 +13,14 @@ export const data: Translation<typeof en.data> = {
     tests: 'テスト',
     goals: '目標',
   },
+  counts: {
+    records_other: '記録{{count}}件',
+    subjects_other: '科目{{count}}件',
+    books_other: '参考書{{count}}冊',
+    plans_other: '予定{{count}}件',
+    tests_other: 'テスト{{count}}件',
+    goals_other: '目標{{count}}件',
+  },
   backup: {
     title: 'バックアップ',
     noBackup: 'まだ作成していません',
@@ -23,12 +31,6 @@ export const data: Translation<typeof en.data> = {
     tooLargeTitle: 'バックアップが大きすぎます',
     tooLargeMessage:
       '{{megabytes}}MBを超えるバックアップは復元できないため、作成しませんでした。参考書の表紙写真をいくつか削除して、もう一度試してください。',
-    savedDialog: {
-      title: 'バックアップを保存しましたか？',
-      message: 'この端末では、ファイルを保存・送信できたかどうかをアプリから確認できません。',
-      confirmLabel: '保存した',
-      cancelLabel: '保存していない',
-    },
   },
   restore: {
     title: 'バックアップから復元',
@@ -43,6 +45,7 @@ export const data: Translation<typeof en.data> = {
     errors: {
       corrupted:
         'このファイルは壊れているか、バックアップではありません。別のファイルを選んでください。データは変更されていません。',
+      csv: 'これはバックアップではなく、CSVファイルのようです。CSVの記録は、取り込みで追加できます。データは変更されていません。',
       unknownFormat:
         'これはKotsulogのファイルではありません。別のファイルを選んでください。データは変更されていません。',
       newerVersion:
@@ -57,11 +60,14 @@ export const data: Translation<typeof en.data> = {
     replaceWarning:
       '復元すると、この端末の勉強データ・表紙写真・設定はすべてバックアップの内容に置き換わります。',
     timerWarning: '計測中のタイマーは破棄され、その時間は記録されません。',
+    overwriteWarning:
+      '{{date}}のバックアップには、{{counts}}が入っています。\n\n開けなかったデータは、この内容に置き換わります。元には戻せません。',
     submit: 'このバックアップを復元',
     working: '復元しています…',
     dialog: {
       title: 'データを置き換えますか？',
-      message: 'バックアップに入っていないデータは消えます。元には戻せません。',
+      message:
+        'バックアップに入っていないデータは消えます。設定の「復元を取り消す」で元に戻せます。',
       confirmLabel: '置き換える',
     },
     outcomes: {
@@ -70,18 +76,32 @@ export const data: Translation<typeof en.data> = {
         '復元できませんでした。データは元のままです。空き容量を確認して、もう一度試してください。',
     },
   },
+  undo: {
+    title: '復元を取り消す',
+    description: '{{date}} {{time}}の状態へ',
+    dialog: {
+      title: '復元を取り消しますか？',
+      message:
+        'データを{{date}} {{time}}の状態に戻します。\n\n戻るもの：{{addedItems}}\n\n完全に消えるもの：{{removedItems}}',
+      confirmLabel: '復元前に戻す',
+    },
+    earlierSettings: '以前の設定',
+    timer: '計測中のタイマー',
+    laterChanges: '復元後のすべての変更',
+    outcomes: {
+      done: '復元を取り消しました',
+      failed:
+        '復元を取り消せませんでした。データは変更されていません。空き容量を確認して、もう一度試してください。',
+    },
+  },
   export: {
     title: 'CSVで書き出す',
     heading: '表計算アプリで開く',
     introduction:
       '書き出すデータを選んでください。Excel、Numbers、Googleスプレッドシートで開けます。',
-    footnote: 'CSVファイルからは復元できません。機種変更には「バックアップ」を使ってください。',
+    footnote:
+      'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使ってください。',
     kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進み具合' },
-    counts: {
-      records_other: '{{count}}件',
-      tests_other: '{{count}}回分',
-      books_other: '{{count}}冊',
-    },
     empty: 'まだデータがありません',
     working: '書き出しています…',
     failed: '書き出せませんでした。空き容量を確認して、もう一度試してください。',

@@ -1,5 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { MS_PER_HOUR } from '../../domain/dates/timeUnits';
@@ -21,11 +21,12 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
+  saveDocuments: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const FILE = { name: 'records.csv', mimeType: 'text/csv', text: '数学' };
-const { shareFile, pickFile, deleteTemporaryFiles } = createDeviceFileExchange();
+const { shareFile, saveFile, pickFile, deleteTemporaryFiles } = createDeviceFileExchange();
 
 function pickFileOfSize(size) {
   pick.mockResolvedValue([{ uri: 'content://documents/1', size }]);
@@ -35,7 +36,7 @@ function pickFileOfSize(size) {
 beforeEach(() => {
   jest.resetAllMocks();
   fs.readDir.mockResolvedValue([]);
-  fs.readFile.mockResolvedValue('{}');
+  fs.readFile.mockResolvedValue('e30=');
   Share.open.mockResolvedValue({ success: true });
   keepLocalCopy.mockResolvedValue([
     { status: 'success', localUri: 'file:///app%20caches/uuid/copy' },
@@ -46,24 +47,12 @@ describe('shareFile', () => {
   it('shares a UTF-8 file from the caches directory', async () => {
     await shareFile(FILE);
 
-    expect(fs.writeFile).toHaveBeenCalledWith('/caches/exchange/records.csv', '数学', 'utf8');
+    expect(fs.writeFile).toHaveBeenCalledWith('/caches/exchange/records.csv', '5pWw5a2m', 'base64');
     expect(Share.open).toHaveBeenCalledWith({
       url: 'file:///caches/exchange/records.csv',
       type: 'text/csv',
       failOnCancel: false,
     });
-  });
-
-  it.each([
-    ['ios', true, 'shared'],
-    ['ios', false, 'cancelled'],
-    ['android', true, 'shared'],
-    ['android', false, 'unknown'],
-  ])('on %s, maps success %s to %s', async (platform, success, expectedOutcome) => {
-    jest.replaceProperty(Platform, 'OS', platform);
-    Share.open.mockResolvedValue({ success });
-
-    expect(await shareFile(FILE)).toBe(expectedOutcome);
   });
 
   it('opens no share sheet if the write fails', async () => {
@@ -82,6 +71,45 @@ describe('shareFile', () => {
     await shareFile(FILE);
 
     expect(fs.unlink.mock.calls).toEqual([['/caches/exchange/old.csv']]);
+  });
+});
+
+describe('saveFile on iOS', () => {
+  it.each([
+    [true, 'saved'],
+    [false, 'cancelled'],
+  ])("maps the share sheet's success %s to %s", async (success, expectedOutcome) => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    Share.open.mockResolvedValue({ success });
+
+    expect(await saveFile(FILE)).toBe(expectedOutcome);
+  });
+});
+
+describe('saveFile on Android', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it('copies the file to the chosen document', async () => {
+    saveDocuments.mockResolvedValue([{ uri: 'content://documents/1', error: null }]);
+
+    expect(await saveFile(FILE)).toBe('saved');
+    expect(saveDocuments).toHaveBeenCalledWith({
+      sourceUris: ['file:///caches/exchange/records.csv'],
+      fileName: 'records.csv',
+      mimeType: 'text/csv',
+    });
+  });
+
+  it('resolves to cancelled when the dialog is closed', async () => {
+    saveDocuments.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await saveFile(FILE)).toBe('cancelled');
+  });
+
+  it('rejects when the response has an error', async () => {
+    saveDocuments.mockResolvedValue([{ error: 'No data was copied to the destination file' }]);
+
+    await expect(saveFile(FILE)).rejects.toThrow('No data was copied');
   });
 });
 
@@ -113,7 +141,7 @@ describe('pickFile', () => {
   it('reads the copy at its percent-decoded path', async () => {
     const file = await pickFileOfSize(2);
 
-    expect(await file.readText()).toBe('{}');
+    expect(await file.readBytes()).toEqual(Uint8Array.of(0x7b, 0x7d));
     expect(fs.moveFile).toHaveBeenCalledWith(
       'file:///app caches/uuid/copy',
       fs.readFile.mock.lastCall[0],
@@ -124,7 +152,7 @@ describe('pickFile', () => {
     fs.readFile.mockRejectedValue(new Error('EIO'));
     const file = await pickFileOfSize(2);
 
-    await expect(file.readText()).rejects.toThrow('EIO');
+    await expect(file.readBytes()).rejects.toThrow('EIO');
     expect(fs.unlink.mock.calls).toEqual([
       ['file:///app caches/uuid'],
       [fs.readFile.mock.lastCall[0]],
@@ -137,11 +165,11 @@ describe('pickFile', () => {
     });
 
     it('rejects the read', async () => {
-      await expect((await pickFileOfSize(2)).readText()).rejects.toThrow('No data was copied');
+      await expect((await pickFileOfSize(2)).readBytes()).rejects.toThrow('No data was copied');
     });
 
     it('still reads an empty file', async () => {
-      expect(await (await pickFileOfSize(0)).readText()).toBe('');
+      expect(await (await pickFileOfSize(0)).readBytes()).toHaveLength(0);
     });
   });
 });

@@ -1,21 +1,25 @@
 import {
   CachesDirectoryPath,
-  exists,
   mkdir,
   moveFile,
   readDir,
-  readFile,
   stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { createId } from '../../domain/collections/entity';
 import { MS_PER_DAY } from '../../domain/dates/timeUnits';
-import type { FileExchange, PickedFile, ShareOutcome, OutgoingFile } from '../FileExchange';
+import type { FileExchange, OutgoingFile, PickedFile, SaveOutcome } from '../FileExchange';
+import { deletePath, readFileBytes, writeTextFile } from './fileSystem';
 
 /** On Android, react-native-share can expose only files under the caches directory. */
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/exchange`;
@@ -32,23 +36,40 @@ async function prepareTemporaryDirectory(): Promise<void> {
   }
 }
 
-async function shareFile(file: OutgoingFile): Promise<ShareOutcome> {
-  const { name, mimeType } = file;
-  const path = `${TEMPORARY_DIRECTORY}/${name}`;
+/** Returns the URI of `file` in TEMPORARY_DIRECTORY. */
+async function writeTemporaryFile(file: OutgoingFile): Promise<string> {
+  const path = `${TEMPORARY_DIRECTORY}/${file.name}`;
   await prepareTemporaryDirectory();
-  await ('text' in file
-    ? writeFile(path, file.text, 'utf8')
-    : writeFile(path, file.base64, 'base64'));
-  const { success } = await Share.open({
-    url: `file://${path}`,
-    type: mimeType,
-    failOnCancel: false,
-  });
-  if (success) {
-    return 'shared';
+  await ('text' in file ? writeTextFile(path, file.text) : writeFile(path, file.base64, 'base64'));
+  return `file://${path}`;
+}
+
+/** The document picker rejects when it is cancelled. */
+function ignoreCancellation(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return null;
   }
-  // Most Android share targets finish with RESULT_CANCELED even after they accept the file.
-  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
+  throw error;
+}
+
+/** The outcome holds only on iOS: most Android targets report a cancellation after accepting a file. */
+async function openShareSheet(file: OutgoingFile): Promise<SaveOutcome> {
+  const url = await writeTemporaryFile(file);
+  const { success } = await Share.open({ url, type: file.mimeType, failOnCancel: false });
+  return success ? 'saved' : 'cancelled';
+}
+
+async function openSaveDialog(file: OutgoingFile): Promise<SaveOutcome> {
+  const responses = await saveDocuments({
+    sourceUris: [await writeTemporaryFile(file)],
+    fileName: file.name,
+    mimeType: file.mimeType,
+  }).catch(ignoreCancellation);
+  // `saveDocuments` resolves even if it copied nothing.
+  if (responses?.[0].error) {
+    throw new Error(`saveDocuments failed for ${file.name}: ${responses[0].error}`);
+  }
+  return responses ? 'saved' : 'cancelled';
 }
 
 /** Returns the path of a copy of the picked `uri` in TEMPORARY_DIRECTORY. */
@@ -75,42 +96,31 @@ async function toPickedFile(uri: string, reportedSize: number | null): Promise<P
   const copyPath = reportedSize === null ? await copyPickedFile(uri) : null;
   const sizeBytes = copyPath ? (await stat(copyPath)).size : (reportedSize ?? 0);
 
-  async function readContent(encoding: 'utf8' | 'base64'): Promise<string> {
+  async function readBytes(): Promise<Uint8Array> {
     // On Android, `keepLocalCopy` fails for an empty file.
     if (reportedSize === 0) {
-      return '';
+      return new Uint8Array();
     }
     const path = copyPath ?? (await copyPickedFile(uri));
-    return readFile(path, encoding).finally(() => unlink(path));
+    return readFileBytes(path).finally(() => unlink(path));
   }
 
-  return {
-    sizeBytes,
-    readText: () => readContent('utf8'),
-    readBytes: async () => fromBase64(await readContent('base64')),
-  };
+  return { sizeBytes, readBytes };
 }
 
 async function pickFile(): Promise<PickedFile | null> {
-  try {
-    // No type filter: document providers disagree on the MIME type of a JSON file.
-    const [{ uri, size }] = await pick();
-    return await toPickedFile(uri, size);
-  } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
-    }
-    throw error;
-  }
-}
-
-async function deleteTemporaryFiles(): Promise<void> {
-  // `unlink` rejects for a missing path.
-  if (await exists(TEMPORARY_DIRECTORY)) {
-    await unlink(TEMPORARY_DIRECTORY);
-  }
+  // No type filter: document providers disagree on the MIME type of a JSON file.
+  const responses = await pick().catch(ignoreCancellation);
+  return responses && toPickedFile(responses[0].uri, responses[0].size);
 }
 
 export function createDeviceFileExchange(): FileExchange {
-  return { shareFile, pickFile, deleteTemporaryFiles };
+  return {
+    async shareFile(file) {
+      await openShareSheet(file);
+    },
+    saveFile: file => (Platform.OS === 'android' ? openSaveDialog(file) : openShareSheet(file)),
+    pickFile,
+    deleteTemporaryFiles: () => deletePath(TEMPORARY_DIRECTORY),
+  };
 }

@@ -12,6 +12,7 @@ jest.mock('./deviceFileExchange', () => ({ createDeviceFileExchange: jest.fn() }
 jest.mock('./deviceHaptics', () => ({ createDeviceHaptics: jest.fn() }));
 jest.mock('./deviceKeepAwake', () => ({ createDeviceKeepAwake: jest.fn() }));
 jest.mock('./deviceStorage', () => ({ createDeviceStorage: jest.fn() }));
+jest.mock('./deviceUndoStorage', () => ({ createDeviceUndoStorage: jest.fn() }));
 jest.mock('./deviceViewCapture', () => ({ createDeviceViewCapture: jest.fn() }));
 jest.mock('./deviceNotifier', () => ({ createDeviceNotifier: jest.fn() }));
 jest.mock('./devicePhotoPicker', () => ({ createDevicePhotoPicker: jest.fn() }));

@@ -12,6 +12,7 @@ import { createDeviceLifecycle } from './deviceLifecycle';
 import { createDeviceNotifier } from './deviceNotifier';
 import { createDevicePhotoPicker } from './devicePhotoPicker';
 import { createDeviceStorage } from './deviceStorage';
+import { createDeviceUndoStorage } from './deviceUndoStorage';
 import { createDeviceViewCapture } from './deviceViewCapture';
 
 export function createDeviceServices(): Services {
@@ -32,6 +33,7 @@ export function createDeviceServices(): Services {
     billing: createDeviceBilling(),
     adSlot: createDeviceAdSlot(),
     fileExchange: createDeviceFileExchange(),
+    undoStorage: createDeviceUndoStorage(),
     viewCapture: createDeviceViewCapture(),
     TimePicker: DeviceTimePicker,
   };

@@ -17,6 +17,7 @@ import { createDeletionFormSchema } from '../../../domain/backup/deletionForm';
 import { COUNTED_ENTITIES } from '../../../domain/backup/entityCounts';
 import { useDataReplacement } from '../../../hooks/useDataReplacement';
 import { useEntityCounts } from '../../../hooks/useEntityCounts';
+import { useTask } from '../../../hooks/useTask';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteAllData } from '../../../stores/dataActions';
@@ -28,6 +29,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
   const services = useServices();
   const store = useAppStore();
   const counts = useEntityCounts();
+  const backupRunner = useTask();
   const { isReplacing, runReplacement } = useDataReplacement(
     t('data.deletion.outcomes', { returnObjects: true }),
   );
@@ -54,7 +56,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
         <Caption>{t('data.deletion.details')}</Caption>
       </Card>
       <RowGroup>
-        <BackupRow disabled={isReplacing} />
+        <BackupRow runner={backupRunner} disabled={isReplacing} />
       </RowGroup>
       <Card>
         <CardHeader title={t('data.deletion.warning')} />
@@ -71,7 +73,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
           icon={Trash}
           label={t(isReplacing ? 'data.deletion.working' : 'data.deletion.submit')}
           isBusy={isReplacing}
-
+          disabled={backupRunner.isRunning}
           onPress={() => handleDelete()}
         />
       </Card>

@@ -36,7 +36,7 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
         {EXPORTS.map(({ kind, icon }) => {
           const count = counts[kind];
           const countText =
-            count > 0 ? t(`data.export.counts.${kind}`, { count }) : t('data.export.empty');
+            count > 0 ? t(`data.counts.${kind}`, { count }) : t('data.export.empty');
           const isBusy = kind === runningKind;
           return (
             <ListRow

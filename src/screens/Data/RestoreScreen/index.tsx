@@ -7,16 +7,17 @@ import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Notice } from '../../../components/molecules/Notice';
 import { Screen } from '../../../components/templates/Screen';
 import { useServices } from '../../../context/ServicesContext';
-import { MAX_BACKUP_MEGABYTES } from '../../../domain/backup/backup';
 import type { BackupFileResult } from '../../../domain/backup/backupFile';
 import { useTask } from '../../../hooks/useTask';
 import { useLocale } from '../../../i18n/LocaleContext';
+import { formatBackupFileError } from '../../../i18n/dataFormatters';
 import type { StackScreenProps } from '../../../navigation/types';
-import { readBackup } from '../../../stores/dataActions';
+import { readBackup } from '../../../stores/restoreActions';
 import { BackupPreview } from './components/BackupPreview';
 
 export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { fileExchange } = useServices();
   const { isRunning, runTask } = useTask();
   const [result, setResult] = useState<BackupFileResult | null>(null);
@@ -30,12 +31,15 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
     }, t('data.restore.readFailed'));
   }
 
+  const importAction = { label: t('csvImport.title'), onPress: () => navigation.replace('Import') };
+
   return (
     <Screen title={t('data.restore.title')} onBack={navigation.goBack}>
       {result?.error && (
         <Notice
-          tone="danger"
-          message={t(`data.restore.errors.${result.error}`, { megabytes: MAX_BACKUP_MEGABYTES })}
+          tone={result.error === 'csv' ? 'warning' : 'danger'}
+          message={formatBackupFileError(locale, result.error)}
+          action={result.error === 'csv' ? importAction : undefined}
         />
       )}
       {result?.backup ? (

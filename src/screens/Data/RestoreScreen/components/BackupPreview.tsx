@@ -8,12 +8,13 @@ import { Notice } from '../../../../components/molecules/Notice';
 import { useDialogs } from '../../../../context/DialogContext';
 import { useServices } from '../../../../context/ServicesContext';
 import { useAppData, useAppStore } from '../../../../context/StoreContext';
+import { useToday } from '../../../../context/TodayContext';
 import type { Backup } from '../../../../domain/backup/backup';
-import { countEntities } from '../../../../domain/backup/entityCounts';
+import { countEntities, hasEntities } from '../../../../domain/backup/entityCounts';
 import { useDataReplacement } from '../../../../hooks/useDataReplacement';
 import { useEntityCounts } from '../../../../hooks/useEntityCounts';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { restoreBackup } from '../../../../stores/dataActions';
+import { restoreBackup } from '../../../../stores/restoreActions';
 import { CountTable } from './CountTable';
 
 interface BackupPreviewProps {
@@ -26,9 +27,10 @@ export function BackupPreview({ backup, onChooseFile }: BackupPreviewProps) {
   const { requestConfirmation } = useDialogs();
   const services = useServices();
   const store = useAppStore();
+  const today = useToday();
   const hasTimer = useAppData(data => data.timerSession !== null);
   const currentCounts = useEntityCounts();
-  const hasCurrentData = Object.values(currentCounts).some(count => count > 0);
+  const hasCurrentData = hasEntities(currentCounts);
   const { isReplacing, runReplacement } = useDataReplacement(
     t('data.restore.outcomes', { returnObjects: true }),
   );
@@ -36,7 +38,8 @@ export function BackupPreview({ backup, onChooseFile }: BackupPreviewProps) {
   async function handleRestore() {
     const dialog = t('data.restore.dialog', { returnObjects: true });
     if (!isReplacing && (!hasCurrentData || (await requestConfirmation(dialog)))) {
-      await runReplacement(() => restoreBackup(store, services, backup));
+      const options = { date: today, missingSubjectName: t('subjects.unknown') };
+      await runReplacement(() => restoreBackup(store, services, backup, options));
     }
   }
 

@@ -1,55 +1,24 @@
 import fc from 'fast-check';
 import { generateDataSet } from '../../dev/data';
-import { buildAppData, buildStudyRecord, ENGLISH, MATH, TODAY } from '../../test/builders';
+import { buildAppData, buildStudyRecord, MATH, TODAY } from '../../test/builders';
 import { buildBook } from '../../test/builders/books';
-import {
-  BACKUP_DATE,
-  buildBackupText,
-  buildEditedBackupText,
-  COMPLETE_DATA,
-  COVERS,
-} from '../../test/builders/data';
+import { buildBackupText, buildEditedBackupText, COVERS } from '../../test/builders/data';
 import { captureWarnings } from '../../test/captureWarnings';
-import { createFakeServices } from '../../test/fakes';
-import { createFakeCoverStorage } from '../../test/fakes/fakeCoverStorage';
-import { toEntityLists } from '../domain/backup/backup';
+import {
+  BACKUP_OPTIONS,
+  EXPECTED_DATA,
+  FAULTS,
+  normalizeData,
+  OLD_COVERS,
+  openStore,
+  readStoredData,
+} from '../../test/flows/dataStore';
 import { parseBackupFile } from '../domain/backup/backupFile';
 import { upsertItem } from '../domain/collections/monthlyLists';
-import { openAppStore } from './appStore';
-import { deleteAllData, restoreBackup, shareBackup } from './dataActions';
+import { NewerSchemaError } from '../repositories/storedValue';
+import { deleteAllData, saveBackup } from './dataActions';
+import { restoreAfterLoadFailure } from './restoreActions';
 import { updateSettings } from './settingsActions';
-
-/** Its cover has the name of the backup's cover, and other contents. */
-const OLD_DATA = buildAppData({
-  subjects: [ENGLISH],
-  records: [buildStudyRecord({ subjectId: ENGLISH.id, date: '2026-11-30' })],
-  books: [buildBook({ id: 'grammar', subjectId: ENGLISH.id, coverFileName: 'calculus.jpg' })],
-});
-const OLD_COVERS = { 'calculus.jpg': 'b2xk' };
-const NEW_DATA = buildAppData({ ...COMPLETE_DATA, settings: { lastBackupDate: BACKUP_DATE } });
-
-async function openStore(data = OLD_DATA, covers = OLD_COVERS) {
-  const services = { ...createFakeServices(), coverStorage: createFakeCoverStorage(covers) };
-  const store = await openAppStore(services.storage);
-  await store.persistence.replaceData(() => data);
-  const restoreText = text => restoreBackup(store, services, parseBackupFile(text).backup);
-  return { store, services, restoreText };
-}
-
-/** Flattens the monthly lists, and replaces each cover's name, which a restore changes, by its contents. */
-function normalizeData(data, covers) {
-  const books = data.books.map(({ coverFileName, ...book }) => ({
-    ...book,
-    cover: covers[coverFileName],
-  }));
-  return { ...data, ...toEntityLists(data), books };
-}
-
-/** Returns what a new launch would load. */
-async function readStoredData({ storage, coverStorage }) {
-  const store = await openAppStore(storage);
-  return normalizeData(store.getState(), Object.fromEntries(coverStorage.files));
-}
 
 it('gives the same study data after back up, delete all and restore', async () => {
   const dataArbitrary = fc
@@ -73,7 +42,7 @@ it('gives the same study data after back up, delete all and restore', async () =
       const covers = { 'cover.jpg': cover };
       const { store, services, restoreText } = await openStore(data, covers);
 
-      await shareBackup(store, services, { date: TODAY, missingSubjectName: 'Unknown subject' });
+      await saveBackup(store, services, BACKUP_OPTIONS);
       const [{ text }] = services.fileExchange.temporaryFiles;
       await deleteAllData(store, services);
       await restoreText(text);
@@ -85,32 +54,22 @@ it('gives the same study data after back up, delete all and restore', async () =
 });
 
 describe.each([
-  ['coverStorage', 'writeCover', 'old', normalizeData(OLD_DATA, OLD_COVERS)],
-  ['storage', 'getAllKeys', 'old', normalizeData(OLD_DATA, OLD_COVERS)],
-  ['storage', 'setMany', 'old', normalizeData(OLD_DATA, OLD_COVERS)],
-  ['storage', 'removeMany', 'new', normalizeData(NEW_DATA, COVERS)],
-])('at the %s.%s step of a restore', (serviceName, methodName, dataName, expectedData) => {
-  async function restoreWithFault(faultyImplementation) {
+  ['coverStorage', 'readCover', 'old'],
+  ['undoStorage', 'writeText', 'old'],
+  ['coverStorage', 'writeCover', 'old'],
+  ['storage', 'getAllKeys', 'old'],
+  ['storage', 'setMany', 'old'],
+  ['storage', 'removeMany', 'new'],
+])('at the %s.%s step of a restore', (serviceName, methodName, dataName) => {
+  it.each(FAULTS)(`%s leaves all the ${dataName} data`, async (_fault, faultyImplementation) => {
     jest.useFakeTimers();
     captureWarnings();
     const { services, restoreText } = await openStore();
     jest.spyOn(services[serviceName], methodName).mockImplementationOnce(faultyImplementation);
     restoreText(buildBackupText()).catch(() => {});
     await jest.runAllTimersAsync();
-    return readStoredData(services);
-  }
 
-  it(`a failure leaves all the ${dataName} data`, async () => {
-    const rejectCall = () => Promise.reject(new Error(`${methodName} rejected`));
-
-    expect(await restoreWithFault(rejectCall)).toEqual(expectedData);
-  });
-
-  it(`a process kill leaves all the ${dataName} data`, async () => {
-    // As after a kill, no later step runs, and no error handler.
-    const suspendCall = () => new Promise(() => {});
-
-    expect(await restoreWithFault(suspendCall)).toEqual(expectedData);
+    expect(await readStoredData(services)).toEqual(EXPECTED_DATA[dataName]);
   });
 });
 
@@ -184,4 +143,37 @@ describe('restoreBackup', () => {
       expect(requestPermission).toHaveBeenCalledTimes(requestCount);
     },
   );
+});
+
+describe('restoreAfterLoadFailure', () => {
+  const { backup } = parseBackupFile(buildBackupText());
+
+  it('replaces a value that cannot be read', async () => {
+    const { services } = await openStore();
+    services.storage.values.set('records/2026-11', 'x'.repeat(2_200_000));
+
+    await restoreAfterLoadFailure(services, backup, BACKUP_OPTIONS);
+
+    expect(await readStoredData(services)).toEqual(EXPECTED_DATA.new);
+  });
+
+  it('keeps an undo file if the storage has recovered', async () => {
+    const { services } = await openStore();
+
+    await restoreAfterLoadFailure(services, backup, BACKUP_OPTIONS);
+
+    expect(services.undoStorage.files.size).toBe(1);
+  });
+
+  it('writes nothing if the recovered storage has a newer version', async () => {
+    const { services } = await openStore();
+    services.storage.values.set('subjects', '{"schemaVersion":99,"data":[]}');
+    services.storage.writes = [];
+
+    await expect(restoreAfterLoadFailure(services, backup, BACKUP_OPTIONS)).rejects.toThrow(
+      NewerSchemaError,
+    );
+
+    expect(services.storage.writes).toEqual([]);
+  });
 });

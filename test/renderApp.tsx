@@ -46,7 +46,7 @@ export async function renderApp({
 
     /** Backgrounds the app, where no JavaScript timer fires, until the local time `resumeTime`. */
     async resumeApp(resumeTime = Date.now()) {
-      services.lifecycle.enterBackground();
+      await act(async () => services.lifecycle.enterBackground());
       jest.setSystemTime(new Date(resumeTime));
       await act(async () => services.lifecycle.enterForeground());
       await advanceClock(0);

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Period } from '../domain/analysis/period';
+import type { Period, PeriodKind } from '../domain/analysis/period';
 import type { DateRange } from '../domain/dates/dateRange';
 import type { LocalDate } from '../domain/dates/localDate';
 import type { RecordPrefill } from '../domain/records/newRecord';
@@ -22,7 +22,7 @@ export type StackParamList = {
   Settings: undefined;
   Subjects: undefined;
   SubjectEditor: { subjectId: string } | undefined;
-  Analysis: undefined;
+  Analysis: { periodKind?: PeriodKind } | undefined;
   AnalysisShare: { period: Period; subjectId: string | null };
   History: { range?: DateRange; subjectId?: string; bookId?: string } | undefined;
   Goals: undefined;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH, MATH, YESTERDAY } from '../builders';
+import { listBarMinutes } from '../flows/charts';
 import {
   advanceClock,
   doublePressButton,
@@ -47,6 +48,7 @@ describe('acceptance check 2: a 45-minute record', () => {
 
     expect(screen.getByLabelText('Studied today: 45m')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Today: 45m, Math 45m' })).toBeOnTheScreen();
+    expect(listBarMinutes()).toEqual([0, 0, 0, 0, 0, 0, 45]);
   });
 });
 

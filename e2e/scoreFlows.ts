@@ -11,10 +11,31 @@ export async function fillFirstTest(page, values) {
   await openFromTests(page, 'Add test');
   await page.getByLabel('Test name').fill('Term 2 finals');
   await page.getByLabel('Subject name').fill('Math');
-  await clickButtons(page, 'Add subject');
   for (const [field, text] of Object.entries(values)) {
     await getControl(page, 'textbox', `Math ${field}`).fill(text);
   }
+}
+
+/** Adds a row for the new subject `name` to the open editor. */
+export async function addNewSubject(page, name) {
+  await clickButtons(page, 'New subject');
+  await page.getByLabel('Subject name').last().fill(name);
+}
+
+export const LONG_SUBJECT_NAMES = ['英語コミュニケーションⅠ', '英語コミュニケーションⅡ'];
+export const LONG_RANK = '12345/380000';
+
+/** On a fresh install, leaves the editor open on a mock exam with long subject names and ranks. */
+export async function fillLongValues(page) {
+  await fillFirstTest(page, { score: '80', rank: LONG_RANK });
+  await getControl(page, 'radio', 'Mock').click();
+  for (const name of LONG_SUBJECT_NAMES) {
+    await addNewSubject(page, name);
+    await page.getByLabel(`${name} score`).fill('75');
+    await page.getByLabel(`${name} deviation value`).fill('57.3');
+  }
+  await page.getByLabel('Overall deviation value').fill('58.4');
+  await page.getByLabel('Overall rank').fill(LONG_RANK);
 }
 
 /** On a fresh install, saves one test dated today per element of `scores`, and opens the trend. */

@@ -1,13 +1,21 @@
-import type { ScoredResult } from '../domain/scores/score';
+import type { TestResult } from '../domain/scores/score';
 import {
   calculatePercentage,
   roundPercentage,
   type ScoreFraction,
 } from '../domain/scores/scoreMath';
-import type { ScoredTest } from '../domain/scores/testHistory';
+import type { TestSheet } from '../domain/scores/testHistory';
 import { useLocale } from './LocaleContext';
 
-const OPTIONAL_RESULT_FIELDS = ['targetScore', 'deviation', 'rank'] as const;
+const OPTIONAL_RESULT_FIELDS = [
+  'targetScore',
+  'deviation',
+  'targetDeviation',
+  'classAverage',
+  'rank',
+] as const;
+
+type OptionalResultField = (typeof OPTIONAL_RESULT_FIELDS)[number];
 
 export function formatPercentage(percentage: number): string {
   return `${roundPercentage(percentage)}%`;
@@ -41,8 +49,13 @@ export function useScoreFormatters() {
     return t(`scores.targetDistance.${direction}`, { count: Math.abs(difference) });
   }
 
+  /** Formats a difference of two percentages as `+3.1 pt`. */
+  function formatPercentageChange(change: number): string {
+    return t('scores.percentagePoints', { difference: formatDifference(change) });
+  }
+
   /** Returns the date, then the exam year and the attempt number where they apply. */
-  function listTestDetails({ date, examYear, attemptNumber }: ScoredTest): string[] {
+  function listTestDetails({ date, examYear, attemptNumber }: TestSheet): string[] {
     return [
       formatDate(date, 'monthDayYear'),
       ...(examYear === null ? [] : [t('scores.examYearValue', { year: examYear })]),
@@ -50,12 +63,15 @@ export function useScoreFormatters() {
     ];
   }
 
-  /** Returns each optional value that `result` has, with its label. */
-  function listResultDetails(result: ScoredResult): string[] {
-    return OPTIONAL_RESULT_FIELDS.filter(field => result[field] !== null).map(
-      field => `${t(`scores.fields.${field}`)} ${result[field]}`,
-    );
+  /** Returns each of `fields` that `result` has, with its label. */
+  function listResultDetails(
+    result: Pick<TestResult, OptionalResultField>,
+    fields: readonly OptionalResultField[] = OPTIONAL_RESULT_FIELDS,
+  ): string[] {
+    return fields
+      .filter(field => result[field] !== null)
+      .map(field => `${t(`scores.fields.${field}`)} ${result[field]}`);
   }
 
-  return { formatTargetDistance, listTestDetails, listResultDetails };
+  return { formatTargetDistance, formatPercentageChange, listTestDetails, listResultDetails };
 }

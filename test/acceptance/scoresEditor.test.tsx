@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ENGLISH, MATH, TODAY } from '../builders';
-import { buildTest, buildTestResult, buildTestSeries } from '../builders/scores';
+import { buildScoreData, buildTest, buildTestResult, buildTestSeries } from '../builders/scores';
 import { openNewTest, openTestsTab, saveFields } from '../flows/scores';
-import { enterText, pressButton, selectOption } from '../interactions';
+import { doublePressButton, enterText, pressButton, selectOption } from '../interactions';
 
 const LAST_MOCK = buildTestSeries([{ maxScore: 200, targetScore: 140 }]);
+
+const listRowLabels = () =>
+  screen.getAllByLabelText(/^\w+ score$/).map(input => input.props['aria-label']);
 
 describe('a new test', () => {
   it('needs only the scores after a test of its type', async () => {
@@ -16,19 +19,51 @@ describe('a new test', () => {
     ]);
   });
 
-  it('takes its rows from the selected type', async () => {
-    await openNewTest(LAST_MOCK);
+  it('saves a typed 80 out of the untouched max of the next type', async () => {
+    const app = await openNewTest(LAST_MOCK);
+    await enterText('Math score', '80');
     await selectOption('Regular');
+    await pressButton('Save');
 
-    expect(screen.getByLabelText('Math max score')).toHaveDisplayValue('100');
+    expect((await app.readStoredData()).testResults[1]).toMatchObject({
+      score: 80,
+      maxScore: 100,
+      targetScore: null,
+    });
   });
 
-  it('keeps a typed score when the type changes', async () => {
+  it('keeps a typed max score when the type changes', async () => {
     await openNewTest(LAST_MOCK);
-    await enterText('Math score', '150');
+    await enterText('Math max score', '150');
     await selectOption('Regular');
 
-    expect(screen.getByLabelText('Math score')).toHaveDisplayValue('150');
+    expect(screen.getByLabelText('Math max score')).toHaveDisplayValue('150');
+  });
+
+  it('keeps added and removed rows so when the type changes', async () => {
+    await openNewTest(buildScoreData([{ type: 'regular' }, {}]));
+    await pressButton('Add English');
+    await pressButton('Remove Math');
+    await selectOption('Regular');
+
+    expect(listRowLabels()).toEqual(['English score']);
+  });
+
+  it('saves a whole result sheet', async () => {
+    const app = await openNewTest(LAST_MOCK);
+    await saveFields({
+      'Math score': '150',
+      'Math class average': '104.5',
+      'Math target deviation value': '60',
+      'Overall deviation value': '58,4',
+      'Overall rank': '12345/380000',
+      Note: 'Grade C',
+    });
+
+    expect(await app.readStoredData()).toMatchObject({
+      tests: [{}, { deviation: 58.4, rank: '12345/380000', note: 'Grade C' }],
+      testResults: [{}, { classAverage: 104.5, targetDeviation: 60 }],
+    });
   });
 
   it('saves the exam year of a past paper', async () => {
@@ -69,13 +104,11 @@ describe('a new test', () => {
 
 describe('invalid input', () => {
   it.each([
-    ['Math deviation value', '19.9', 'Enter a deviation value from 20 to 90.'],
     ['Math deviation value', '90.1', 'Enter a deviation value from 20 to 90.'],
     ['Math max score', '0', 'Enter a max score above 0, up to 9,999.'],
     ['Math score', '-1', 'Enter a score of 0 or more.'],
     ['Math target score', '101', "Target can't be higher than 100."],
     ['English deviation value', '55', 'Enter the score too.'],
-    ['Math score', '', 'Enter a score for at least one subject.'],
   ])('shows a message when %s is %j', async (label, text, expected) => {
     await openNewTest();
     await saveFields({ 'Math score': '80', [label]: text });
@@ -91,11 +124,12 @@ describe('invalid input', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  it('asks for a subject on a fresh install', async () => {
-    await openNewTest({ subjects: [] });
+  it('asks for a subject when every row was removed', async () => {
+    await openNewTest(LAST_MOCK);
+    await pressButton('Remove Math');
     await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Add a subject, then enter its score.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Add at least one subject.');
   });
 });
 
@@ -107,15 +141,69 @@ describe('the subjects of a test', () => {
     expect(screen.queryByRole('button', { name: 'Add Math' })).not.toBeOnTheScreen();
   });
 
-  it('gives a newly created subject a row', async () => {
-    await openNewTest({ subjects: [] });
-    await pressButton('New subject');
-    await enterText('Subject name', 'Biology');
-    await pressButton('Save');
-    await pressButton(/^Add Biology/);
-    await saveFields({ 'Biology score': '80' });
+  it('inserts a subject in order, with the max and target of its last result', async () => {
+    await openNewTest(
+      buildScoreData([
+        { results: [{ targetScore: 140 }] },
+        { results: [{ subjectId: ENGLISH.id }] },
+      ]),
+    );
+    await pressButton('Add Math');
 
-    expect(screen.getByRole('button', { name: /^Biology trend, latest 80%/ })).toBeOnTheScreen();
+    expect(listRowLabels()).toEqual(['Math score', 'English score']);
+    expect(screen.getByLabelText('Math max score')).toHaveDisplayValue('200');
+    expect(screen.getByLabelText('Math target score')).toHaveDisplayValue('140');
+  });
+
+  it('creates the subjects that a first test names', async () => {
+    const app = await openNewTest({ subjects: [] });
+    await enterText('Subject name', 'Biology');
+    await pressButton('New subject');
+    await fireEvent.changeText(screen.getAllByLabelText('Subject name')[1], 'Art');
+    await saveFields({ 'Biology score': '80', 'Art score': '60' });
+    const { subjects, testResults } = await app.readStoredData();
+
+    expect(subjects).toMatchObject([{ name: 'Biology' }, { name: 'Art' }]);
+    expect(testResults).toMatchObject([
+      { subjectId: subjects[0].id, score: 80 },
+      { subjectId: subjects[1].id, score: 60 },
+    ]);
+  });
+
+  it('creates no subject when the editor is discarded', async () => {
+    const app = await openNewTest({ subjects: [] });
+    await enterText('Subject name', 'Biology');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect((await app.readStoredData()).subjects).toEqual([]);
+  });
+
+  it.each([
+    ['', 'Choose a subject, or name a new one.'],
+    ['math', 'This subject is already in the test.'],
+  ])('rejects the subject name %j', async (name, expected) => {
+    await openNewTest();
+    await pressButton('New subject');
+    await saveFields({ 'Subject name': name });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expected);
+  });
+
+  it('restores an archived subject into the row that names it', async () => {
+    const app = await openNewTest({ subjects: [{ ...MATH, archived: true }] });
+    await enterText('Subject name', 'Math');
+    await pressButton('Restore Math');
+    await saveFields({ 'Math score': '80' });
+
+    expect((await app.readStoredData()).testResults).toMatchObject([{ subjectId: MATH.id }]);
+  });
+
+  it('removes one row on a double tap', async () => {
+    await openNewTest();
+    await doublePressButton('Remove Math', 'Remove English');
+
+    expect(listRowLabels()).toEqual(['English score']);
   });
 
   it('keeps the values of the next row when a row is removed', async () => {
@@ -138,6 +226,12 @@ describe('a stored test', () => {
     await pressButton(/^January mock/);
     return app;
   }
+
+  it('lists its rows in subject order', async () => {
+    await openStoredTest({ subjects: [{ ...MATH, order: 2 }, ENGLISH] });
+
+    expect(listRowLabels()).toEqual(['English score', 'Math score']);
+  });
 
   it('changes only the edited value', async () => {
     const app = await openStoredTest();

@@ -1,6 +1,7 @@
 import { createId } from '../../src/domain/collections/entity';
 import { addDays } from '../../src/domain/dates/localDate';
-import { MATH, TODAY } from '.';
+import { listTestSheets } from '../../src/domain/scores/testHistory';
+import { ENGLISH, MATH, TODAY } from '.';
 
 export function buildTest(overrides = {}) {
   return {
@@ -49,4 +50,33 @@ export function buildTestSeries(resultOverridesList) {
     buildTestResult({ testId: tests[index].id, ...overrides }),
   );
   return { tests, testResults };
+}
+
+/**
+ * Returns `subjects`, `tests` and `testResults`. Each element of `overridesList` holds the fields of
+ * the test whose id is its index, and `results`, which defaults to one Math result.
+ */
+export function buildScoreData(overridesList) {
+  const sheets = overridesList.map(({ results = [{}], ...fields }, index) => {
+    const test = buildTest({ id: String(index), ...fields });
+    return {
+      test,
+      results: results.map(result => buildTestResult({ testId: test.id, ...result })),
+    };
+  });
+  return {
+    subjects: [MATH, ENGLISH],
+    tests: sheets.map(sheet => sheet.test),
+    testResults: sheets.flatMap(sheet => sheet.results),
+  };
+}
+
+export function buildTestSheets(overridesList) {
+  return listTestSheets(buildScoreData(overridesList));
+}
+
+/** Returns an element for `buildScoreData`: a past paper with one Math `score` out of 800. */
+export function buildPastPaper({ score = 480, ...overrides } = {}) {
+  const results = [{ score, maxScore: 800 }];
+  return { name: 'North Tech', type: 'pastPaper', examYear: 2024, results, ...overrides };
 }

@@ -1,65 +1,98 @@
 import { ENGLISH, MATH } from '../../../test/builders';
-import { buildTest, buildTestResult, buildTestSeries } from '../../../test/builders/scores';
-import { listTemplateRows, replaceTemplateRows, toResultRow } from './resultRows';
-import { listScoredTests } from './testHistory';
+import { buildScoreData } from '../../../test/builders/scores';
+import { applyRowTemplate, createSubjectRow, listTemplateRows } from './resultRows';
+import { getRowTemplate } from './testFormInput';
+
+const DATA = buildScoreData([
+  { results: [{ subjectId: ENGLISH.id, maxScore: 250, targetScore: 180 }, { targetScore: 120 }] },
+  {
+    results: [
+      { targetScore: 140, targetDeviation: 60, classAverage: 99, deviation: 55, rank: '12' },
+    ],
+  },
+  { type: 'pastPaper', results: [{ subjectId: ENGLISH.id, maxScore: 150 }, {}] },
+]);
+const MOCK_TEMPLATE = getRowTemplate(DATA, 'mock');
+const REGULAR_TEMPLATE = getRowTemplate(DATA, 'regular');
+
+const listSubjectIds = rows => rows.map(row => row.subject.id);
 
 describe('listTemplateRows', () => {
-  it('copies only the subject, max score and target of the last test', () => {
-    const tests = listScoredTests(
-      buildTestSeries([{ targetScore: 120 }, { targetScore: 140, deviation: 55, rank: '12' }]),
-    );
-
-    expect(listTemplateRows(tests, [MATH, ENGLISH], 'mock')).toEqual([
+  it('copies only the subject, max score and targets of the last test', () => {
+    expect(listTemplateRows(MOCK_TEMPLATE)).toMatchObject([
       {
-        subjectId: 'math',
+        subject: { id: 'math' },
         score: '',
         maxScore: '200',
         targetScore: '140',
+        classAverage: '',
         deviation: '',
+        targetDeviation: '60',
         rank: '',
       },
     ]);
   });
 
   it('lists every active subject out of 100 for the first test of a type', () => {
-    const tests = listScoredTests(buildTestSeries([{}]));
+    expect(listTemplateRows(REGULAR_TEMPLATE)).toMatchObject([
+      { subject: { id: 'math' }, maxScore: '100' },
+      { subject: { id: 'english' }, maxScore: '100' },
+    ]);
+  });
 
-    expect(listTemplateRows(tests, [MATH, ENGLISH], 'regular')).toMatchObject([
-      { subjectId: 'math', maxScore: '100' },
-      { subjectId: 'english', maxScore: '100' },
+  it('follows the subject order, not the entry order', () => {
+    expect(listSubjectIds(listTemplateRows(getRowTemplate(DATA, 'pastPaper')))).toEqual([
+      'math',
+      'english',
     ]);
   });
 
   it('omits a subject that was archived after the last test', () => {
-    const testResults = [buildTestResult(), buildTestResult({ subjectId: ENGLISH.id })];
-    const tests = listScoredTests({ tests: [buildTest()], testResults });
+    const data = { ...DATA, subjects: [{ ...MATH, archived: true }, ENGLISH] };
 
-    expect(listTemplateRows(tests, [{ ...MATH, archived: true }, ENGLISH], 'mock')).toMatchObject([
-      { subjectId: 'english' },
+    expect(listSubjectIds(listTemplateRows(getRowTemplate(data, 'pastPaper')))).toEqual([
+      'english',
     ]);
   });
 });
 
-describe('replaceTemplateRows', () => {
-  const previousTemplate = ['math', 'english'].map(subjectId => toResultRow({ subjectId }));
-  const nextTemplate = [toResultRow({ subjectId: 'math', maxScore: 200 })];
-  const [mathRow, englishRow] = previousTemplate;
-  const replaceRows = rows => replaceTemplateRows(rows, previousTemplate, nextTemplate);
-
-  it('replaces unedited rows', () => {
-    expect(replaceRows(previousTemplate)).toEqual(nextTemplate);
+it('gives an added subject the max and target of its own last result of the type', () => {
+  expect(createSubjectRow(MOCK_TEMPLATE, ENGLISH.id)).toMatchObject({
+    maxScore: '250',
+    targetScore: '180',
   });
+});
 
-  it('prefers an edited row to the template row of its subject', () => {
-    expect(replaceRows([{ ...mathRow, score: '80' }, englishRow])).toMatchObject([
-      { subjectId: 'math', score: '80', maxScore: '100' },
+describe('applyRowTemplate', () => {
+  const [mathRow, englishRow] = listTemplateRows(REGULAR_TEMPLATE);
+  const applyMockTemplate = (rows, removedIds = []) =>
+    applyRowTemplate(rows, MOCK_TEMPLATE, new Set(removedIds));
+
+  it('replaces unedited suggestions', () => {
+    expect(applyMockTemplate([mathRow, englishRow])).toMatchObject([
+      { subject: { id: 'math' }, maxScore: '200' },
     ]);
   });
 
-  it('keeps an edited row whose subject is not in the next template', () => {
-    expect(replaceRows([mathRow, { ...englishRow, targetScore: '70' }])).toMatchObject([
-      { subjectId: 'math', maxScore: '200' },
-      { subjectId: 'english', targetScore: '70' },
+  it('refills the untouched max of a row with a typed score', () => {
+    expect(applyMockTemplate([{ ...mathRow, score: '80', editedFields: ['score'] }])).toMatchObject(
+      [{ score: '80', maxScore: '200' }],
+    );
+  });
+
+  it('keeps a typed max, even one that equals the previous default', () => {
+    expect(applyMockTemplate([{ ...mathRow, editedFields: ['maxScore'] }])).toMatchObject([
+      { maxScore: '100' },
     ]);
+  });
+
+  it('keeps an added row that has no typed value', () => {
+    const rows = applyMockTemplate([{ ...englishRow, isSuggested: false }]);
+
+    expect(listSubjectIds(rows)).toEqual(['math', 'english']);
+  });
+
+  it('does not suggest a removed subject', () => {
+    expect(applyMockTemplate([], ['math'])).toEqual([]);
   });
 });

@@ -51,8 +51,12 @@ export const testResultSchema = z
 export type Test = z.infer<typeof testSchema>;
 export type TestType = Test['type'];
 export type TestResult = z.infer<typeof testResultSchema>;
-export type ScoredResult = TestResult & { score: number };
 
-export function hasScore(result: TestResult): result is ScoredResult {
+/** The values of one subject's result, or of a test's total, once it has a score. */
+export type ScoredResult = Omit<TestResult, 'testId' | 'subjectId'> & { score: number };
+
+export function hasScore<Result extends Pick<TestResult, 'score'>>(
+  result: Result,
+): result is Result & { score: number } {
   return result.score !== null;
 }

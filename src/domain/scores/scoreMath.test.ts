@@ -4,7 +4,7 @@ import {
   calculateTargetDifference,
   calculateTargetPercentage,
   roundPercentage,
-  sumScores,
+  sumPoints,
 } from './scoreMath';
 
 it.each([
@@ -34,7 +34,5 @@ it.each([
 });
 
 it('sums decimal scores without floating-point error', () => {
-  const results = [0.1, 0.2].map(score => buildTestResult({ score, maxScore: 10 }));
-
-  expect(sumScores(results)).toEqual({ score: 0.3, maxScore: 20 });
+  expect(sumPoints([0.1, 0.2])).toBe(0.3);
 });

@@ -9,7 +9,7 @@ export function roundPercentage(percentage: number): number {
 }
 
 /** Removes the floating-point error from a sum or difference of decimal scores. */
-function roundPoints(points: number): number {
+export function roundPoints(points: number): number {
   return Number(points.toFixed(6));
 }
 
@@ -26,9 +26,6 @@ export function calculateTargetDifference({ score, targetScore }: ScoredResult):
   return targetScore === null ? null : roundPoints(score - targetScore);
 }
 
-export function sumScores(results: readonly ScoredResult[]): ScoreFraction {
-  return {
-    score: roundPoints(sumBy(results, result => result.score)),
-    maxScore: roundPoints(sumBy(results, result => result.maxScore)),
-  };
+export function sumPoints(values: readonly number[]): number {
+  return roundPoints(sumBy(values, points => points));
 }

@@ -1,57 +1,78 @@
 import { z } from 'zod';
-import { createId } from '../collections/entity';
 import type { LocalDate } from '../dates/localDate';
-import { createOptionalNumberInputSchema, toNumberInput } from '../input/numberInput';
-import { createTextInputSchema } from '../input/textInput';
-import { toResultRow, type ResultField } from './resultRows';
-import { testResultSchema, testSchema, type Test, type TestResult } from './score';
-import type { ScoredTest } from './testHistory';
+import { createOptionalNumberInputSchema } from '../input/numberInput';
+import { createTextInputSchema, normalizeText, trimText } from '../input/textInput';
+import type { SubjectChoice, SubjectInputSchema } from '../subjects/subjectForm';
+import { RESULT_FIELDS, type ResultField } from './resultFields';
+import { hasScore, testResultSchema, testSchema, type Test } from './score';
+import { sumPoints } from './scoreMath';
+
+const POINT_FIELDS = ['score', 'targetScore', 'classAverage'] as const;
 
 type TestFormMessages = Record<
   | 'nameLength'
   | 'futureDate'
   | 'examYearRange'
+  | 'passMarkRange'
   | 'subjectRequired'
+  | 'subjectDuplicate'
   | 'resultRequired'
   | 'scoreRequired'
   | 'scoreRange'
   | 'maxScoreRange'
   | 'targetScoreRange'
+  | 'classAverageRange'
   | 'deviationRange'
-  | 'rankLength',
+  | 'rankLength'
+  | 'noteLength',
   string
 >;
 
 interface TestFormContext {
   storedTest?: Test;
   today: LocalDate;
+  subjectSchema: SubjectInputSchema;
   messages: TestFormMessages;
-  formatAboveMaxMessage(field: 'score' | 'targetScore', maxScore: number): string;
+  formatAboveMaxMessage(
+    field: (typeof POINT_FIELDS)[number] | 'passMark',
+    maxScore: number,
+  ): string;
 }
 
-function createResultRowSchema({ messages, formatAboveMaxMessage }: TestFormContext) {
+function createRankInputSchema(message: string) {
+  return z
+    .string()
+    .transform(text => trimText(text) || null)
+    .refine(rank => testSchema.shape.rank.safeParse(rank).success, message);
+}
+
+function createRowSchema({ subjectSchema, messages, formatAboveMaxMessage }: TestFormContext) {
   const fields = testResultSchema.shape;
   return z
     .object({
-      subjectId: fields.subjectId,
+      subject: subjectSchema,
+      isSuggested: z.boolean(),
+      editedFields: z.array(z.enum(RESULT_FIELDS)),
       score: createOptionalNumberInputSchema(fields.score, messages.scoreRange),
       maxScore: createOptionalNumberInputSchema(fields.maxScore, messages.maxScoreRange),
       targetScore: createOptionalNumberInputSchema(fields.targetScore, messages.targetScoreRange),
+      classAverage: createOptionalNumberInputSchema(
+        fields.classAverage,
+        messages.classAverageRange,
+      ),
       deviation: createOptionalNumberInputSchema(fields.deviation, messages.deviationRange),
-      rank: createTextInputSchema(fields.rank.unwrap(), messages.rankLength),
+      targetDeviation: createOptionalNumberInputSchema(fields.deviation, messages.deviationRange),
+      rank: createRankInputSchema(messages.rankLength),
     })
     .superRefine((row, context) => {
       const addError = (field: ResultField, message: string) =>
         context.addIssue({ code: 'custom', path: [field], message });
 
-      if (row.score === null && (row.deviation !== null || row.rank !== '')) {
+      if (row.score === null && (row.deviation !== null || row.rank !== null)) {
         addError('score', messages.scoreRequired);
       }
-      if (row.score !== null && row.maxScore === null) {
-        addError('maxScore', messages.maxScoreRange);
-      }
       const validMaxScore = fields.maxScore.safeParse(row.maxScore).data;
-      for (const field of ['score', 'targetScore'] as const) {
+      for (const field of POINT_FIELDS) {
         if (validMaxScore !== undefined && (row[field] ?? 0) > validMaxScore) {
           addError(field, formatAboveMaxMessage(field, validMaxScore));
         }
@@ -59,76 +80,87 @@ function createResultRowSchema({ messages, formatAboveMaxMessage }: TestFormCont
     });
 }
 
-export function createTestFormSchema(context: TestFormContext) {
-  const { storedTest, today, messages } = context;
+type RowValues = z.output<ReturnType<typeof createRowSchema>>;
+
+/** Returns the rows to store. Once a test has a score, a suggested row needs a typed value. */
+export function listIncludedRows(rows: readonly RowValues[]): readonly RowValues[] {
+  return rows.some(hasScore)
+    ? rows.filter(row => !row.isSuggested || row.editedFields.some(field => row[field] !== null))
+    : rows;
+}
+
+/** Rows with equal keys name the same subject. Each new subject has a random id, so its name is used. */
+function getSubjectKey({ id, newSubject }: SubjectChoice): string {
+  return newSubject ? `name/${normalizeText(newSubject.name)}` : `id/${id}`;
+}
+
+function createRowsSchema(formContext: TestFormContext) {
+  const { messages } = formContext;
+  return z
+    .array(createRowSchema(formContext))
+    .min(1, { error: messages.subjectRequired, abort: true })
+    .superRefine((rows, context) => {
+      const includedRows = listIncludedRows(rows);
+      const subjectKeys = rows.map(row => getSubjectKey(row.subject));
+
+      rows.forEach((row, rowIndex) => {
+        const addError = (field: keyof RowValues, message: string) =>
+          context.addIssue({ code: 'custom', path: [rowIndex, field], message });
+
+        if (subjectKeys.indexOf(getSubjectKey(row.subject)) < rowIndex) {
+          addError('subject', messages.subjectDuplicate);
+        }
+        if (row.maxScore === null && includedRows.includes(row)) {
+          addError('maxScore', messages.maxScoreRange);
+        }
+      });
+    });
+}
+
+export function createTestFormSchema(formContext: TestFormContext) {
+  const { storedTest, today, messages, formatAboveMaxMessage } = formContext;
   const fields = testSchema.shape;
   const baseSchema = z.object({
     name: createTextInputSchema(fields.name, messages.nameLength),
-    // A stored date can be after `today` following a change of time zone or of the day start.
-    date: fields.date.refine(
-      date => date <= today || date === storedTest?.date,
-      messages.futureDate,
-    ),
-    rows: z
-      .array(createResultRowSchema(context))
-      .min(1, { error: messages.subjectRequired, abort: true })
-      .refine(rows => rows.some(row => row.score !== null), {
-        error: messages.resultRequired,
-        path: [0, 'score'],
-        when: ({ issues }) => issues.length === 0,
-      }),
+    date: fields.date,
+    rows: createRowsSchema(formContext),
+    deviation: createOptionalNumberInputSchema(fields.deviation, messages.deviationRange),
+    rank: createRankInputSchema(messages.rankLength),
+    note: createTextInputSchema(fields.note, messages.noteLength),
   });
+  const hiddenFieldSchema = z.string().transform(() => null);
 
-  return z.discriminatedUnion('type', [
-    baseSchema.extend({
-      type: fields.type.extract(['pastPaper']),
-      examYear: createOptionalNumberInputSchema(fields.examYear, messages.examYearRange),
-    }),
-    baseSchema.extend({
-      type: fields.type.exclude(['pastPaper']),
-      examYear: z.string().transform(() => null),
-    }),
-  ]);
+  return z
+    .discriminatedUnion('type', [
+      baseSchema.extend({
+        type: fields.type.extract(['pastPaper']),
+        examYear: createOptionalNumberInputSchema(fields.examYear, messages.examYearRange),
+        passMark: createOptionalNumberInputSchema(fields.passMark, messages.passMarkRange),
+      }),
+      baseSchema.extend({
+        type: fields.type.exclude(['pastPaper']),
+        examYear: hiddenFieldSchema,
+        passMark: hiddenFieldSchema,
+      }),
+    ])
+    .superRefine(({ date, rows, deviation, rank, passMark }, context) => {
+      const addError = (path: PropertyKey[], message: string) =>
+        context.addIssue({ code: 'custom', path, message });
+      const isScored = rows.some(hasScore);
+      const maxScore = sumPoints(listIncludedRows(rows).map(row => row.maxScore ?? NaN));
+
+      // A stored date can be after `today` following a change of time zone or of the day start.
+      if (isScored && date > today && date !== storedTest?.date) {
+        addError(['date'], messages.futureDate);
+      }
+      if (!isScored && (deviation !== null || rank !== null)) {
+        addError([deviation === null ? 'rank' : 'deviation'], messages.resultRequired);
+      }
+      if (passMark !== null && passMark > maxScore) {
+        addError(['passMark'], formatAboveMaxMessage('passMark', maxScore));
+      }
+    });
 }
 
 export type TestFormInput = z.input<ReturnType<typeof createTestFormSchema>>;
 export type TestFormValues = z.output<ReturnType<typeof createTestFormSchema>>;
-
-export function toTestFormInput({
-  name,
-  type,
-  date,
-  examYear,
-  results,
-}: ScoredTest): TestFormInput {
-  return { name, type, date, examYear: toNumberInput(examYear), rows: results.map(toResultRow) };
-}
-
-/** Omits each row that has no score. Keeps the ids of `storedTest` and of its results. */
-export function applyTestForm(
-  storedTest: ScoredTest | undefined,
-  { rows, ...testFields }: TestFormValues,
-): { test: Test; results: TestResult[] } {
-  const testId = storedTest?.id ?? createId();
-  const results = rows.flatMap(({ score, maxScore, rank, ...row }) => {
-    if (score === null || maxScore === null) {
-      return [];
-    }
-    const storedResult = storedTest?.results.find(result => result.subjectId === row.subjectId);
-    const id = storedResult?.id ?? createId();
-    return {
-      ...row,
-      id,
-      testId,
-      score,
-      maxScore,
-      rank: rank || null,
-      classAverage: null,
-      targetDeviation: null,
-    };
-  });
-  return {
-    test: { id: testId, passMark: null, deviation: null, rank: null, note: '', ...testFields },
-    results,
-  };
-}

@@ -1,9 +1,9 @@
-import { buildTest, buildTestResult } from '../../../test/builders/scores';
-import { listScoredTests } from './testHistory';
+import { buildTest, buildTestResult, buildTestSheets } from '../../../test/builders/scores';
+import { listTestSheets } from './testHistory';
 
 const PAPER = buildTest({ id: 'first', type: 'pastPaper', name: 'Tokyo A', examYear: 2024 });
 
-const listTests = tests => listScoredTests({ tests, testResults: [] });
+const listTests = tests => listTestSheets({ tests, testResults: [] });
 
 it('orders tests by date, then by entry', () => {
   const tests = [
@@ -18,7 +18,7 @@ it('orders tests by date, then by entry', () => {
 it('ignores a result whose test is not stored', () => {
   const data = { tests: [buildTest()], testResults: [buildTestResult({ testId: 'missing' })] };
 
-  expect(listScoredTests(data)).toMatchObject([{ results: [] }]);
+  expect(listTestSheets(data)).toMatchObject([{ results: [] }]);
 });
 
 it.each([
@@ -45,4 +45,35 @@ it('does not count mock exams of one name as attempts', () => {
   const tests = [buildTest({ id: 'first' }), buildTest({ id: 'second' })];
 
   expect(listTests(tests)[1].attemptNumber).toBe(1);
+});
+
+describe('the total', () => {
+  const getTotal = overrides => buildTestSheets([overrides])[0].total;
+
+  it('omits the max score of a subject with no score', () => {
+    const results = [{}, { subjectId: 'english', score: null, maxScore: 100 }];
+
+    expect(getTotal({ results })).toMatchObject({ score: 130, maxScore: 200 });
+  });
+
+  it('counts a score of 0', () => {
+    expect(getTotal({ results: [{ score: 0 }] })).toMatchObject({ score: 0, maxScore: 200 });
+  });
+
+  it('is null until a subject has a score', () => {
+    expect(getTotal({ results: [{ score: null }] })).toBeNull();
+  });
+
+  it.each([
+    [150, 290],
+    [null, null],
+  ])('gives the targets 140 and %p the target %p', (targetScore, expected) => {
+    const results = [{ targetScore: 140 }, { subjectId: 'english', targetScore }];
+
+    expect(getTotal({ results }).targetScore).toBe(expected);
+  });
+
+  it.each([58.4, null])("has the entered deviation value %p, not the subjects' mean", deviation => {
+    expect(getTotal({ deviation, results: [{ deviation: 61 }] }).deviation).toBe(deviation);
+  });
 });

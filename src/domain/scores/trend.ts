@@ -1,28 +1,38 @@
-import { sumBy } from '../collections/aggregate';
+import { groupBy, sumBy } from '../collections/aggregate';
 import { clampNumber } from '../input/numberInput';
+import { normalizeText } from '../input/textInput';
 import { sortSubjects, type Subject } from '../subjects/subject';
-import type { ScoredResult, TestType } from './score';
+import { hasScore, type ScoredResult, type Test, type TestType } from './score';
 import { calculatePercentage, roundPercentage } from './scoreMath';
-import type { ScoredTest } from './testHistory';
+import { groupTestsByName, type TestSheet } from './testHistory';
 
 export interface TrendFilter {
-  subjectId: string;
+  /** Null selects the total of each test. */
+  subjectId: string | null;
   /** Null selects all types. */
   testType: TestType | null;
+  /** Null selects all names. */
+  testName: string | null;
 }
 
 export interface TrendPoint {
-  test: ScoredTest;
+  test: TestSheet;
   result: ScoredResult;
 }
 
 export interface TrendSummary {
   latestResult: ScoredResult;
-  /** Percentage points since the previous result; null if there is none. */
+  /** Percentage points since the previous comparable result; null if there is none. */
   percentageChange: number | null;
   bestPercentage: number;
   /** Each result has equal weight, whatever its max score. */
   averagePercentage: number;
+}
+
+export interface Trend {
+  /** Null for the trend of the totals. */
+  subject: Subject | null;
+  summary: TrendSummary;
 }
 
 export interface AxisRange {
@@ -30,11 +40,46 @@ export interface AxisRange {
   max: number;
 }
 
-export function listTrendPoints(tests: readonly ScoredTest[], subjectId: string): TrendPoint[] {
+export function matchesFilter(
+  test: Test,
+  { testType, testName }: Omit<TrendFilter, 'subjectId'>,
+): boolean {
+  return (
+    (testType === null || test.type === testType) &&
+    (testName === null || normalizeText(test.name) === normalizeText(testName))
+  );
+}
+
+/** Returns a point for each of `tests` that has a score for `subjectId` (null: a total). */
+export function listTrendPoints(
+  tests: readonly TestSheet[],
+  subjectId: string | null,
+): TrendPoint[] {
   return tests.flatMap(test => {
-    const result = test.results.find(candidate => candidate.subjectId === subjectId);
+    const result =
+      subjectId === null
+        ? test.total
+        : test.results.filter(hasScore).find(candidate => candidate.subjectId === subjectId);
     return result ? { test, result } : [];
   });
+}
+
+/**
+ * Returns the names within `testType` that a trend of `points` can be limited to: the selected
+ * `testName`, those of past papers, and repeated ones.
+ */
+export function listTrendNames(
+  points: readonly TrendPoint[],
+  { testType, testName }: TrendFilter,
+): string[] {
+  const tests = points
+    .map(point => point.test)
+    .filter(test => matchesFilter(test, { testType, testName: null }));
+  const otherNames = groupTestsByName(tests)
+    .filter(group => group.tests.length > 1 || group.tests.some(test => test.type === 'pastPaper'))
+    .map(group => group.name)
+    .filter(name => normalizeText(name) !== normalizeText(testName ?? ''));
+  return testName === null ? otherNames : [testName, ...otherNames];
 }
 
 /** Subtracts rounded percentages, so that the change agrees with the two displayed values. */
@@ -44,12 +89,18 @@ function calculatePercentageChange(previous: ScoredResult, latest: ScoredResult)
   );
 }
 
+/** Tests are comparable within one type and, for past papers, within one name. */
+function areComparable(test: Test, { type, name }: Test): boolean {
+  return matchesFilter(test, { testType: type, testName: type === 'pastPaper' ? name : null });
+}
+
 /** Takes `points` oldest first. Returns null if there are none. */
 export function summarizeTrend(points: readonly TrendPoint[]): TrendSummary | null {
-  const [latest, previous] = points.slice(-2).reverse();
+  const latest = points.at(-1);
   if (!latest) {
     return null;
   }
+  const previous = points.filter(point => areComparable(point.test, latest.test)).at(-2);
   const percentages = points.map(point => calculatePercentage(point.result));
   return {
     latestResult: latest.result,
@@ -59,10 +110,15 @@ export function summarizeTrend(points: readonly TrendPoint[]): TrendSummary | nu
   };
 }
 
-/** Returns the summary of each of `subjects` that has a result in `tests`, in subject order. */
-export function listSubjectTrends(tests: readonly ScoredTest[], subjects: readonly Subject[]) {
-  return sortSubjects(subjects).flatMap(subject => {
-    const summary = summarizeTrend(listTrendPoints(tests, subject.id));
+/** Returns the trend of the totals, then of each of `subjects` that has a score, in subject order. */
+export function listTrends(tests: readonly TestSheet[], subjects: readonly Subject[]): Trend[] {
+  const pointsBySubjectId = groupBy(
+    tests.flatMap(test => test.results.filter(hasScore).map(result => ({ test, result }))),
+    point => point.result.subjectId,
+  );
+  return [null, ...sortSubjects(subjects)].flatMap(subject => {
+    const points = subject ? pointsBySubjectId.get(subject.id) : listTrendPoints(tests, null);
+    const summary = summarizeTrend(points ?? []);
     return summary ? { subject, summary } : [];
   });
 }

@@ -1,45 +1,73 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
-import { TestTypeFilter } from '../../../components/organisms/TestTypeFilter';
+import { IconButton } from '../../../components/atoms/IconButton';
 import { ListScreen } from '../../../components/templates/ListScreen';
-import { listTrendPoints } from '../../../domain/scores/trend';
-import { useScoredTests } from '../../../hooks/useScoredTests';
+import { useToast } from '../../../context/ToastContext';
+import { listTrendPoints, matchesFilter } from '../../../domain/scores/trend';
+import { useSavedTest } from '../../../hooks/useSavedTest';
 import { useSubjectLookup } from '../../../hooks/useSubjectLookup';
+import { useTestSheets } from '../../../hooks/useTestSheets';
+import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
+import { useTheme } from '../../../theme';
 import { ResultListItem } from './components/ResultListItem';
 import { TrendCard } from './components/TrendCard';
+import { TrendFilters } from './components/TrendFilters';
 
 export function SubjectTrend({ navigation, route }: StackScreenProps<'SubjectTrend'>) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const showToast = useToast();
   const getSubject = useSubjectLookup();
-  const subject = getSubject(route.params.subjectId);
-  const [testType, setTestType] = useState(route.params.testType);
-  const tests = useScoredTests(testType);
-  const points = useMemo(() => listTrendPoints(tests, subject.id), [tests, subject.id]);
+  const [filter, setFilter] = useState(route.params);
+  const { subjectId, testType, testName } = filter;
+  const subject = subjectId === null ? undefined : getSubject(subjectId);
+  const tests = useTestSheets(null);
+  const allPoints = useMemo(() => listTrendPoints(tests, subjectId), [tests, subjectId]);
+  const points = useMemo(
+    () => allPoints.filter(point => matchesFilter(point.test, filter)),
+    [allPoints, filter],
+  );
+  const listedPoints = [...points].reverse();
+  const handleAdd = () => navigation.navigate('TestEditor', { testType, subjectId: subject?.id });
+
+  useSavedTest(test => {
+    if (!allPoints.some(point => point.test.id === test.id)) {
+      showToast({ message: t('scores.trend.savedWithoutScore') });
+    } else if (!matchesFilter(test, filter)) {
+      setFilter({ subjectId, testType: testType && test.type, testName: null });
+    }
+  });
 
   return (
     <ListScreen
-      title={subject.name}
+      title={subject?.name ?? t('scores.total')}
       onBack={navigation.goBack}
-      hero={<TestTypeFilter value={testType} onChange={setTestType} />}
+      actions={
+        points.length > 0 && <IconButton icon={Plus} label={t('scores.add')} onPress={handleAdd} />
+      }
+      hero={<TrendFilters points={allPoints} value={filter} onChange={setFilter} />}
       list={{
-        data: [...points].reverse(),
+        data: listedPoints,
         keyExtractor: point => point.result.id,
         windowSize: 3,
         renderItem: ({ item, index }) => (
           <ResultListItem
             point={item}
+            previousPoint={listedPoints[index + 1]}
+            subjectId={subjectId}
             isFirst={index === 0}
-            isLast={index === points.length - 1}
             onPress={() => navigation.navigate('TestEditor', { testId: item.test.id })}
           />
         ),
       }}
     >
-      {/* The key returns the chart to the newest result when the type changes. */}
+      {/* The key returns the chart to the newest result when the filter changes. */}
       <TrendCard
-        key={testType}
+        key={`${testType}/${testName}`}
         points={points}
-        color={subject.color}
-        onAdd={() => navigation.navigate('TestEditor', { testType })}
+        color={subject?.color ?? colors.accent}
+        onAdd={handleAdd}
       />
     </ListScreen>
   );

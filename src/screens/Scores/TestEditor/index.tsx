@@ -7,14 +7,21 @@ import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteTest } from '../../../stores/scoreActions';
 import { DetailsSection } from './components/DetailsSection';
+import { OverallSection } from './components/OverallSection';
 import { ResultsSection } from './components/ResultsSection';
+import { useResultRows } from './hooks/useResultRows';
 import { useTestForm } from './hooks/useTestForm';
 
 export function TestEditor({ route }: StackScreenProps<'TestEditor'>) {
   const { t } = useLocale();
   const store = useAppStore();
-  const { form, rowArray, storedTest, changeType, saveForm } = useTestForm(route.params);
-  const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
+  const { form, storedTest, isDeleted, saveForm } = useTestForm(route.params);
+  const rowsState = useResultRows(form, !storedTest);
+  const { handleSave, handleClose, confirmDelete } = useEditor({
+    form,
+    isDeleted,
+    onSave: saveForm,
+  });
 
   return (
     <EditorScreen
@@ -23,8 +30,9 @@ export function TestEditor({ route }: StackScreenProps<'TestEditor'>) {
       onSave={handleSave}
     >
       <FormProvider {...form}>
-        <DetailsSection onTypeChange={changeType} />
-        <ResultsSection rowArray={rowArray} />
+        <DetailsSection onTypeChange={rowsState.changeType} />
+        <ResultsSection rowsState={rowsState} />
+        <OverallSection />
       </FormProvider>
       {storedTest && (
         <DeleteButton

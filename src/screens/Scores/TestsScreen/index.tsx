@@ -10,8 +10,9 @@ import { EmptyState } from '../../../components/molecules/EmptyState';
 import { TestTypeFilter } from '../../../components/organisms/TestTypeFilter';
 import { ScreenFrame } from '../../../components/templates/Screen/ScreenFrame';
 import { useAppData } from '../../../context/StoreContext';
-import type { TestType } from '../../../domain/scores/score';
-import { useScoredTests } from '../../../hooks/useScoredTests';
+import type { Test, TestType } from '../../../domain/scores/score';
+import { useSavedTest } from '../../../hooks/useSavedTest';
+import { useTestSheets } from '../../../hooks/useTestSheets';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { spacing } from '../../../theme';
 import { TestList } from './components/TestList';
@@ -21,9 +22,20 @@ export function TestsScreen() {
   const navigation = useNavigation();
   const hasStoredTests = useAppData(data => data.tests.length > 0);
   const [selectedType, setSelectedType] = useState<TestType | null>(null);
+  const [savedTest, setSavedTest] = useState<Test>();
   const testType = hasStoredTests ? selectedType : null;
-  const tests = useScoredTests(testType);
+  const tests = useTestSheets(testType);
   const handleAdd = () => navigation.navigate('TestEditor', { testType });
+
+  useSavedTest(test => {
+    setSelectedType(testType && test.type);
+    setSavedTest(test);
+  });
+
+  function handleTypeChange(type: TestType | null) {
+    setSelectedType(type);
+    setSavedTest(undefined);
+  }
 
   const emptyState = (
     <Card>
@@ -49,11 +61,17 @@ export function TestsScreen() {
       {/* Outside the list, so that each type is one tap away at any scroll offset. */}
       {hasStoredTests && (
         <View style={styles.filterBar}>
-          <TestTypeFilter value={testType} onChange={setSelectedType} />
+          <TestTypeFilter value={testType} onChange={handleTypeChange} />
         </View>
       )}
       {/* The key resets the scroll offset when the type changes. */}
-      <TestList key={testType} tests={tests} testType={testType} emptyState={emptyState} />
+      <TestList
+        key={testType}
+        tests={tests}
+        testType={testType}
+        savedTest={savedTest}
+        emptyState={emptyState}
+      />
     </ScreenFrame>
   );
 }

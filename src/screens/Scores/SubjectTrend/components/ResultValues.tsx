@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import type { TrendPoint } from '../../../../domain/scores/trend';
 import { formatDetails } from '../../../../i18n/formatters';
@@ -11,28 +11,26 @@ import {
   useScoreFormatters,
 } from '../../../../i18n/scoreFormatters';
 
-/** Every value of one result; `children` is the trailing content. */
+/** Every value of one result; `children` follow as further lines. */
 export function ResultValues({ point, children }: { point: TrendPoint; children?: ReactNode }) {
   const { listResultDetails, listTestDetails } = useScoreFormatters();
   const { test, result } = point;
   const resultDetails = listResultDetails(result);
 
   return (
-    <Row>
-      <Stack fill>
-        <Row align="flex-start">
-          <Text preset="bodyStrong" fill>
-            {test.name}
-          </Text>
-          <Text preset="bodyStrong">{formatScore(result)}</Text>
-        </Row>
-        <Row align="flex-start">
-          <Caption fill>{formatDetails(listTestDetails(test))}</Caption>
-          <Caption>{formatScorePercentage(result)}</Caption>
-        </Row>
-        {resultDetails.length > 0 && <Caption>{formatDetails(resultDetails)}</Caption>}
-      </Stack>
+    <View>
+      <Row align="flex-start">
+        <Text preset="bodyStrong" fill>
+          {test.name}
+        </Text>
+        <Text preset="bodyStrong">{formatScore(result)}</Text>
+      </Row>
+      <Row align="flex-start">
+        <Caption fill>{formatDetails(listTestDetails(test))}</Caption>
+        <Caption>{formatScorePercentage(result)}</Caption>
+      </Row>
+      {resultDetails.length > 0 && <Caption>{formatDetails(resultDetails)}</Caption>}
       {children}
-    </Row>
+    </View>
   );
 }

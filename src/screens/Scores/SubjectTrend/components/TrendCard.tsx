@@ -13,7 +13,6 @@ import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
 import { summarizeTrend, type TrendPoint } from '../../../../domain/scores/trend';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import {
-  formatDifference,
   formatPercentage,
   formatScorePercentage,
   useScoreFormatters,
@@ -29,7 +28,7 @@ interface TrendCardProps {
 
 export function TrendCard({ points, color, onAdd }: TrendCardProps) {
   const { t } = useLocale();
-  const { formatTargetDistance } = useScoreFormatters();
+  const { formatTargetDistance, formatPercentageChange } = useScoreFormatters();
   const summary = summarizeTrend(points);
 
   if (!summary) {
@@ -48,7 +47,7 @@ export function TrendCard({ points, color, onAdd }: TrendCardProps) {
     { label: t('scores.trend.average'), value: formatPercentage(averagePercentage) },
     ...(percentageChange === null
       ? []
-      : [{ label: t('scores.trend.change'), value: formatDifference(percentageChange) }]),
+      : [{ label: t('scores.trend.change'), value: formatPercentageChange(percentageChange) }]),
   ];
 
   return (

@@ -1,28 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
 import { FieldError } from '../../../../components/atoms/FieldError';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { useAppData } from '../../../../context/StoreContext';
-import { findSubjectRow, type ResultRow } from '../../../../domain/scores/resultRows';
+import { findSubjectRow } from '../../../../domain/scores/resultRows';
+import type { TestFormInput } from '../../../../domain/scores/testForm';
 import { listSelectableSubjects } from '../../../../domain/subjects/subject';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
-interface AddSubjectCardProps {
-  rows: readonly ResultRow[];
-  error?: string;
-  onAdd(subjectId: string): void;
-}
-
-/** Offers only the subjects that `rows` lacks, so that a subject appears once in a test. */
-export function AddSubjectCard({ rows, error, onAdd }: AddSubjectCardProps) {
+/**
+ * Offers only the subjects that have no row, so that a subject appears once in a test. For a new
+ * subject, `onAdd` receives an empty `subjectId`.
+ */
+export function AddSubjectCard({ onAdd }: { onAdd(subjectId: string): void }) {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const { control } = useFormContext<TestFormInput>();
+  const { errors } = useFormState({ control, name: 'rows' });
+  const rows = useWatch({ control, name: 'rows' });
   const subjects = useAppData(data => data.subjects);
-  const activeSubjects = listSelectableSubjects(subjects);
-  const unusedSubjects = activeSubjects.filter(subject => !findSubjectRow(rows, subject.id));
+  const unusedSubjects = listSelectableSubjects(subjects).filter(
+    subject => !findSubjectRow(rows, subject.id),
+  );
 
   return (
     <Card gap="xs">
@@ -41,10 +42,10 @@ export function AddSubjectCard({ rows, error, onAdd }: AddSubjectCardProps) {
           icon={Plus}
           label={t('subjects.newChip')}
           aria-label={t('subjects.newTitle')}
-          onPress={() => navigation.navigate('SubjectEditor')}
+          onPress={() => onAdd('')}
         />
       </ChipGroup>
-      <FieldError message={error} />
+      <FieldError message={(errors.rows?.root ?? errors.rows)?.message} />
     </Card>
   );
 }

@@ -1,68 +1,114 @@
 import X from 'lucide-react-native/icons/x';
-import { useFormState } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { ColorDot } from '../../../../components/atoms/ColorDot';
 import { FieldError } from '../../../../components/atoms/FieldError';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { TextField } from '../../../../components/molecules/TextField';
+import { ArchivedNameNotice } from '../../../../components/organisms/ArchivedNameNotice';
+import { trimText } from '../../../../domain/input/textInput';
+import type { ResultField } from '../../../../domain/scores/resultFields';
 import type { TestFormInput } from '../../../../domain/scores/testForm';
+import { toSubjectInput } from '../../../../domain/subjects/subjectForm';
+import { useFieldProps } from '../../../../hooks/useFieldProps';
+import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
+import { useVisibleFields } from '../hooks/useVisibleFields';
 import { ResultInput, type ResultRowProps } from './ResultInput';
 
-/** The groups share a line if it fits both `minWidth` values at the current font scale. */
-const FIELD_GROUPS = [
-  { fieldNames: ['score', 'maxScore', 'targetScore'], minWidth: 156 },
-  { fieldNames: ['deviation', 'rank'], minWidth: 132 },
-] as const;
+/** Points on the first line, and the standing among other students on the second. */
+const FIELD_LINES: readonly (readonly ResultField[])[] = [
+  ['score', 'maxScore', 'targetScore', 'classAverage'],
+  ['deviation', 'targetDeviation', 'rank'],
+];
+const MAX_FIELDS_PER_LINE = 4;
 
-export function ResultRowFields({ onRemove, ...rowProps }: ResultRowProps & { onRemove(): void }) {
-  const { subject, rowIndex } = rowProps;
+function splitIntoLines(fields: readonly ResultField[]) {
+  return fields.length > MAX_FIELDS_PER_LINE
+    ? FIELD_LINES.map(line => line.filter(field => fields.includes(field)))
+    : [fields];
+}
+
+interface ResultRowFieldsProps extends ResultRowProps {
+  onRemove(): void;
+}
+
+export function ResultRowFields({ onRemove, ...rowProps }: ResultRowFieldsProps) {
+  const { rowIndex } = rowProps;
   const { t } = useLocale();
-  const { fontScale } = useWindowDimensions();
-  const { errors } = useFormState<TestFormInput>({ name: `rows.${rowIndex}` });
+  const getSubject = useSubjectLookup();
+  const { control, setFocus } = useFormContext<TestFormInput>();
+  const { errors } = useFormState({ control, name: `rows.${rowIndex}` });
+  const { value, onChange, ...nameProps } = useFieldProps(control, `rows.${rowIndex}.subject`, [
+    'rows',
+  ]);
+  const visibleFields = useVisibleFields(rowIndex);
+  const subject = value.id === '' ? undefined : getSubject(value.id);
+  const subjectName = subject?.name ?? (trimText(value.newName) || t('subjects.newTitle'));
 
   return (
-    <View style={styles.container}>
-      <Row>
-        <ColorDot color={subject.color} />
-        <Text preset="bodyStrong" fill>
-          {subject.name}
-        </Text>
+    <Stack gap="sm" style={styles.container}>
+      <Row align={subject ? 'center' : 'flex-start'}>
+        {subject ? (
+          <>
+            <ColorDot color={subject.color} />
+            <Text preset="bodyStrong" fill>
+              {subject.name}
+            </Text>
+          </>
+        ) : (
+          <Stack fill gap="sm">
+            <TextField
+              label={t('subjects.name')}
+              placeholder={t('subjects.namePlaceholder')}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              value={value.newName}
+              onChangeText={newName => onChange({ id: '', newName })}
+              onSubmitEditing={() => setFocus(`rows.${rowIndex}.${visibleFields[0] ?? 'score'}`)}
+              {...nameProps}
+            />
+            <ArchivedNameNotice
+              name={value.newName}
+              onRestored={subjectId => onChange(toSubjectInput(subjectId))}
+            />
+          </Stack>
+        )}
         <IconButton
           icon={X}
           variant="plain"
-          label={t('scores.editor.removeSubject', { subject: subject.name })}
+          label={t('scores.editor.removeSubject', { subject: subjectName })}
           onPress={onRemove}
           style={styles.removeButton}
         />
       </Row>
-      <Row wrap gap="xs" align="flex-start">
-        {FIELD_GROUPS.map(({ fieldNames, minWidth }) => (
-          <Stack
-            key={fieldNames[0]}
-            gap="xs"
-            style={[styles.group, { flexBasis: minWidth * fontScale }]}
-          >
-            <Row gap="xs" align="flex-end">
-              {fieldNames.map(fieldName => (
-                <ResultInput key={fieldName} fieldName={fieldName} {...rowProps} />
-              ))}
-            </Row>
+      {splitIntoLines(visibleFields).map((fieldNames, lineIndex) => (
+        <Stack key={lineIndex} gap="xs">
+          <Row wrap gap="xs" align="flex-end">
             {fieldNames.map(fieldName => (
-              <FieldError key={fieldName} message={errors.rows?.[rowIndex]?.[fieldName]?.message} />
+              <ResultInput
+                key={fieldName}
+                fieldName={fieldName}
+                subjectName={subjectName}
+                {...rowProps}
+              />
             ))}
-          </Stack>
-        ))}
-      </Row>
-    </View>
+          </Row>
+          {fieldNames.map(fieldName => (
+            <FieldError key={fieldName} message={errors.rows?.[rowIndex]?.[fieldName]?.message} />
+          ))}
+        </Stack>
+      ))}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingBottom: spacing.md },
-  removeButton: { marginRight: -spacing.md },
-  group: { flexGrow: 1, flexShrink: 1 },
+  container: { paddingVertical: spacing.md },
+  // The negative margin keeps the touch target from increasing the row's height.
+  removeButton: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

@@ -1,54 +1,48 @@
-import { useFormContext, useFormState, type UseFieldArrayReturn } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { useDialogs } from '../../../../context/DialogContext';
-import { hasEnteredResult, toResultRow } from '../../../../domain/scores/resultRows';
+import { hasEnteredResult } from '../../../../domain/scores/resultRows';
 import type { TestFormInput } from '../../../../domain/scores/testForm';
-import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import type { ResultRowsState } from '../hooks/useResultRows';
+import { useIsFutureTest } from '../hooks/useVisibleFields';
 import { AddSubjectCard } from './AddSubjectCard';
 import { ResultRowFields } from './ResultRowFields';
 
-export function ResultsSection({ rowArray }: { rowArray: UseFieldArrayReturn<TestFormInput> }) {
+export function ResultsSection({ rowsState }: { rowsState: ResultRowsState }) {
   const { t } = useLocale();
   const { requestConfirmation } = useDialogs();
-  const getSubject = useSubjectLookup();
-  const { control, getValues } = useFormContext<TestFormInput>();
-  const { errors } = useFormState({ control, name: 'rows' });
-  const { fields: rows, append, remove } = rowArray;
+  const { getValues } = useFormContext<TestFormInput>();
+  const section = useIsFutureTest() ? 'targets' : 'results';
+  const { rowKeys, addRow, removeRow } = rowsState;
 
   async function handleRemove(rowIndex: number) {
     if (
       !hasEnteredResult(getValues(`rows.${rowIndex}`)) ||
       (await requestConfirmation(t('scores.editor.removeDialog', { returnObjects: true })))
     ) {
-      remove(rowIndex);
+      removeRow(rowIndex);
     }
-  }
-
-  function handleAdd(subjectId: string) {
-    append(toResultRow({ subjectId }), { focusName: `rows.${rows.length}.score` });
   }
 
   return (
     <>
-      {rows.length > 0 && (
-        <RowGroup title={t('scores.editor.results')} footnote={t('scores.editor.resultsHint')}>
-          {rows.map((row, rowIndex) => (
+      {rowKeys.length > 0 && (
+        <RowGroup
+          title={t(`scores.editor.${section}`)}
+          footnote={t(`scores.editor.${section}Hint`)}
+        >
+          {rowKeys.map((rowKey, rowIndex) => (
             <ResultRowFields
-              key={row.id}
-              subject={getSubject(row.subjectId)}
+              key={rowKey}
               rowIndex={rowIndex}
-              isLastRow={rowIndex === rows.length - 1}
+              isLastRow={rowIndex === rowKeys.length - 1}
               onRemove={() => handleRemove(rowIndex)}
             />
           ))}
         </RowGroup>
       )}
-      <AddSubjectCard
-        rows={rows}
-        error={(errors.rows?.root ?? errors.rows)?.message}
-        onAdd={handleAdd}
-      />
+      <AddSubjectCard onAdd={addRow} />
     </>
   );
 }

@@ -1,44 +1,50 @@
-import { StyleSheet } from 'react-native';
-import { Badge } from '../../../../components/atoms/Badge';
-import { ColorDot } from '../../../../components/atoms/ColorDot';
+import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
-import { SplitRow } from '../../../../components/atoms/SplitRow';
 import { Text } from '../../../../components/atoms/Text';
-import type { ScoredResult } from '../../../../domain/scores/score';
+import { hasScore, type TestResult } from '../../../../domain/scores/score';
 import { calculateTargetDifference } from '../../../../domain/scores/scoreMath';
 import type { Subject } from '../../../../domain/subjects/subject';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { formatDifference, formatScore } from '../../../../i18n/scoreFormatters';
+import {
+  formatDifference,
+  formatScore,
+  useScoreFormatters,
+} from '../../../../i18n/scoreFormatters';
+import { SubjectRow } from './SubjectRow';
 
-export function SubjectScoreRow({ subject, result }: { subject: Subject; result: ScoredResult }) {
+/** The width of a subject's dot and its gap. */
+const NAME_INSET = 18;
+
+/** A score beside its deviation value, above the other values that the student entered. */
+export function SubjectScoreRow({ subject, result }: { subject: Subject; result: TestResult }) {
   const { t } = useLocale();
-  const difference = calculateTargetDifference(result);
+  const { listResultDetails } = useScoreFormatters();
 
-  const values = (
-    <Row style={styles.values}>
-      <Text preset="captionStrong">{formatScore(result)}</Text>
-      {difference !== null && (
-        <Row justify="flex-end" style={styles.badgeColumn}>
-          <Badge
-            label={t('scores.targetDistance.compact', {
-              difference: formatDifference(difference),
-            })}
-            tone={difference < 0 ? 'warning' : 'success'}
-          />
-        </Row>
-      )}
-    </Row>
-  );
+  if (!hasScore(result)) {
+    return <SubjectRow subject={subject} detail={t('scores.noScore')} />;
+  }
+  const difference = calculateTargetDifference(result);
+  const [deviation] = listResultDetails(result, ['deviation']);
+  const details = listResultDetails(result, ['targetDeviation', 'classAverage', 'rank']);
 
   return (
-    <SplitRow leadingText={subject.name} trailing={values}>
-      <ColorDot color={subject.color} />
-      <Text fill>{subject.name}</Text>
-    </SplitRow>
+    <View>
+      <SubjectRow subject={subject} detail={deviation} value={formatScore(result)} />
+      <Row wrap style={styles.details}>
+        {difference !== null && (
+          <Text preset="badge" color={difference < 0 ? 'warning' : 'success'}>
+            {t('scores.targetDistance.compact', { difference: formatDifference(difference) })}
+          </Text>
+        )}
+        {details.map(detail => (
+          <Caption key={detail} preset="axis">
+            {detail}
+          </Caption>
+        ))}
+      </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  values: { marginLeft: 'auto' },
-  badgeColumn: { minWidth: 84 },
-});
+const styles = StyleSheet.create({ details: { rowGap: 0, marginLeft: NAME_INSET } });

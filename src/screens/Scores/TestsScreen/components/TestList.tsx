@@ -1,50 +1,83 @@
-import type { ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { useScrollProps } from '../../../../components/templates/Screen/useScrollProps';
-import type { TestType } from '../../../../domain/scores/score';
-import { groupTestsByType, type ScoredTest } from '../../../../domain/scores/testHistory';
+import { useToday } from '../../../../context/TodayContext';
+import type { Test, TestType } from '../../../../domain/scores/score';
+import type { TestSheet } from '../../../../domain/scores/testHistory';
+import { listTestItems, type TestListItem } from '../../../../domain/scores/testList';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
-import { SubjectCards } from './SubjectCards';
+import { useScrollToTest } from '../hooks/useScrollToTest';
+import { PaperTableCard } from './PaperTableCard';
 import { TestCard } from './TestCard';
+import { TrendCards } from './TrendCards';
+import { UpcomingTestCard } from './UpcomingTestCard';
 
 const RENDER_BATCH_SIZE = 6;
 
+interface ListItemProps {
+  item: TestListItem;
+  testType: TestType | null;
+}
+
+// FlatList renders all of its mounted items again whenever its window moves.
+const ListItem = memo(function ListItemContent({ item, testType }: ListItemProps) {
+  const { t } = useLocale();
+
+  switch (item.kind) {
+    case 'upcomingTest':
+      return <UpcomingTestCard test={item.test} previousTest={item.previousTest} />;
+    case 'trends':
+      return <TrendCards tests={item.tests} testType={testType} />;
+    case 'heading':
+      return (
+        <View style={styles.heading}>
+          <CardHeader
+            title={t(`scores.groups.${item.type}`)}
+            detail={t('scores.testCount', { count: item.testCount })}
+          />
+        </View>
+      );
+    case 'scoredTest':
+      return <TestCard test={item.test} total={item.total} />;
+    case 'paperTable':
+      return <PaperTableCard table={item.table} />;
+  }
+});
+
 interface TestListProps {
   /** Oldest first. */
-  tests: readonly ScoredTest[];
+  tests: readonly TestSheet[];
   testType: TestType | null;
+  /** The test to scroll to. */
+  savedTest?: Test;
   emptyState: ReactElement;
 }
 
-export function TestList({ tests, testType, emptyState }: TestListProps) {
-  const { t } = useLocale();
-  const sections = groupTestsByType(tests).map(group => ({ key: group.type, data: group.tests }));
+export function TestList({ tests, testType, savedTest, emptyState }: TestListProps) {
+  const today = useToday();
+  const items = useMemo(() => listTestItems(tests, today), [tests, today]);
 
   return (
-    <SectionList
+    <FlatList
       {...useScrollProps()}
-      sections={sections}
+      {...useScrollToTest(items, savedTest)}
+      data={items}
       initialNumToRender={RENDER_BATCH_SIZE}
       maxToRenderPerBatch={RENDER_BATCH_SIZE}
       windowSize={5}
-      stickySectionHeadersEnabled={false}
-      ListHeaderComponent={<SubjectCards tests={tests} testType={testType} />}
       ListEmptyComponent={emptyState}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <CardHeader
-            title={t(`scores.groups.${section.key}`)}
-            detail={t('scores.testCount', { count: section.data.length })}
-          />
+      renderItem={({ item, index }) => (
+        <View style={index > 0 && styles.laterItem}>
+          <ListItem item={item} testType={testType} />
         </View>
       )}
-      renderItem={({ item }) => <TestCard test={item} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.xl, paddingHorizontal: spacing.xs },
+  heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+  laterItem: { paddingTop: spacing.md },
 });

@@ -1,0 +1,68 @@
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Caption } from '../../../../../components/atoms/Caption';
+import { Row } from '../../../../../components/atoms/Row';
+import { Stack } from '../../../../../components/atoms/Stack';
+import { Text } from '../../../../../components/atoms/Text';
+import type { PaperTable } from '../../../../../domain/scores/pastPapers';
+import { useLocale } from '../../../../../i18n/LocaleContext';
+import { MIN_TOUCH_SIZE, spacing } from '../../../../../theme';
+import { AttemptCell, EmptyCell } from './PaperCells';
+
+const YEAR_WIDTH = 44;
+const MIN_CELL_WIDTH = 56;
+const VISIBLE_COLUMN_COUNT = 3;
+/** The visible width of a further column, which shows that the grid scrolls. */
+const OVERFLOW_WIDTH = 20;
+
+/** Exam years by attempts. The years stay in place while the attempts scroll sideways. */
+export function PaperGrid({ table: { name, rows }, width }: { table: PaperTable; width: number }) {
+  const { t } = useLocale();
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const columnCount = Math.max(VISIBLE_COLUMN_COUNT, ...rows.map(row => row.attempts.length + 1));
+  const columnsWidth =
+    width - YEAR_WIDTH * scale - (columnCount > VISIBLE_COLUMN_COUNT ? OVERFLOW_WIDTH : 0);
+  const cellSize = {
+    width: Math.max(
+      MIN_CELL_WIDTH * scale,
+      (columnsWidth + spacing.xs) / VISIBLE_COLUMN_COUNT - spacing.xs,
+    ),
+    height: MIN_TOUCH_SIZE * scale,
+  };
+  const firstHeaders = t('scores.papers.firstAttempts', { returnObjects: true });
+
+  return (
+    <Row gap="none" align="flex-end">
+      <Stack aria-hidden gap="xs" style={{ width: YEAR_WIDTH * scale }}>
+        {rows.map(({ examYear }) => (
+          <Stack key={examYear} justify="center" style={{ height: cellSize.height }}>
+            <Text preset="captionStrong">{examYear ?? t('scores.papers.noYear')}</Text>
+          </Stack>
+        ))}
+      </Stack>
+      <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false}>
+        <Stack gap="xs">
+          <Row aria-hidden gap="xs">
+            {Array.from({ length: columnCount }, (_, index) => (
+              <Caption key={index} preset="axis" align="center" style={{ width: cellSize.width }}>
+                {firstHeaders[index] ??
+                  t('scores.papers.laterAttempt', { attemptNumber: index + 1 })}
+              </Caption>
+            ))}
+          </Row>
+          {rows.map(({ examYear, attempts }) => (
+            <Row key={examYear} gap="xs">
+              {attempts.map(attempt => (
+                <AttemptCell key={attempt.test.id} attempt={attempt} size={cellSize} />
+              ))}
+              <EmptyCell
+                pastPaper={{ name, examYear }}
+                attemptNumber={attempts.length + 1}
+                size={cellSize}
+              />
+            </Row>
+          ))}
+        </Stack>
+      </ScrollView>
+    </Row>
+  );
+}

@@ -15,7 +15,7 @@ export function PlusControls({ services: { billing } }: PanelProps) {
       />
       <PanelSelect
         label="Purchase outcome"
-        options={['purchased', 'pending', 'cancelled', 'refused']}
+        options={['purchased', 'pending', 'cancelled', 'rejected']}
         initialValue={billing.purchaseOutcome}
         onChange={outcome => {
           billing.purchaseOutcome = outcome;

@@ -7,8 +7,8 @@ export interface FakeBilling extends Billing {
   entitlement: Entitlement;
   /** `offline` rejects each call; `stalled` delays its response until `releaseStalledCalls`. */
   connection: 'online' | 'offline' | 'stalled';
-  /** `refused` makes `purchaseProduct` reject. */
-  purchaseOutcome: PurchaseOutcome | 'refused';
+  /** `rejected` makes `purchaseProduct` reject. */
+  purchaseOutcome: PurchaseOutcome | 'rejected';
   releaseStalledCalls(): void;
   approvePendingPurchase(): void;
   /** Assigns `entitlement` and notifies the purchase update listeners. */
@@ -49,8 +49,8 @@ export function createFakeBilling(): FakeBilling {
     openSubscriptionManagement: () => sendResponse(undefined),
     async purchaseProduct(productId) {
       const outcome = await sendResponse(billing.purchaseOutcome);
-      if (outcome === 'refused') {
-        throw new Error(`Purchase of ${productId} rejected because purchaseOutcome is refused`);
+      if (outcome === 'rejected') {
+        throw new Error(`Purchase of ${productId} failed because purchaseOutcome is rejected`);
       }
       if (outcome === 'purchased') {
         billing.entitlement = getEntitlementAfterPurchase(productId);

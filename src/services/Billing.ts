@@ -9,7 +9,7 @@ export interface Product {
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
-/** Each asynchronous method rejects if the store is unreachable or refuses the call. */
+/** Each asynchronous method rejects if the store is unreachable or returns an error. */
 export interface Billing {
   getProducts(): Promise<Product[]>;
   purchaseProduct(productId: ProductId): Promise<PurchaseOutcome>;

@@ -84,7 +84,7 @@ describe('offline, Plus', () => {
     await app.resumeApp('2027-01-20T12:00');
     await pressButton('Settings');
 
-    expect(screen.getByRole('button', { name: 'Kotsulog Plus, Free plan' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Kotsulog Plus, Monthly' })).toBeOnTheScreen();
     expect(screen.getByText(/^Plus is paused/)).toBeOnTheScreen();
   });
 });

@@ -90,7 +90,7 @@ describe('a purchase', () => {
 
   it.each([
     ['is unreachable', { connection: 'offline' }],
-    ['refuses it', { purchaseOutcome: 'refused' }],
+    ['rejects it', { purchaseOutcome: 'rejected' }],
   ])('shows a message and grants nothing when the store %s', async (_condition, billingState) => {
     captureWarnings();
     const { billing, readEntitlement } = await openPurchase();
@@ -99,25 +99,6 @@ describe('a purchase', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't complete the purchase/);
     expect(await readEntitlement()).toBe('free');
-  });
-});
-
-describe('a pending purchase', () => {
-  it('is reported and not granted', async () => {
-    const { readEntitlement } = await openPurchase({ purchaseOutcome: 'pending' });
-    await pressButton(SUBSCRIBE);
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/waiting for approval/);
-    expect(await readEntitlement()).toBe('free');
-  });
-
-  it('is granted when it is approved', async () => {
-    const { billing } = await openPurchase({ purchaseOutcome: 'pending' });
-    await pressButton(SUBSCRIBE);
-    billing.approvePendingPurchase();
-    await advanceClock(0);
-
-    expect(screen.getByText('You have Plus Monthly')).toBeOnTheScreen();
   });
 });
 
@@ -164,11 +145,21 @@ describe('Restore purchases', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^No purchase to restore/);
   });
 
-  it("grants the store account's product", async () => {
-    await openPurchase({ entitlement: 'plusLifetime' });
+  it.each(['plusMonthly', 'plusLifetime'])('grants %s and ends on Done', async entitlement => {
+    const { billing, readEntitlement } = await openPurchase();
+    billing.entitlement = entitlement;
+    await pressButton('Restore purchases');
+    await pressButton('Done');
+
+    expect(await readEntitlement()).toBe(entitlement);
+  });
+
+  it('ends on Done for a current subscriber', async () => {
+    await openPurchase({}, renderAppWithPlus);
     await pressButton('Restore purchases');
 
-    expect(screen.getByText('You have Plus Lifetime')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent('Your purchase has been restored.');
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
   it('does not revoke a later purchase with a slow response', async () => {

@@ -11,7 +11,7 @@ import { Button } from '../atoms/Button';
 import { Notice } from '../molecules/Notice';
 import { FailureScreen } from '../templates/FailureScreen';
 
-/** Offers Retry and a restore. It has no store, so it confirms and reports in place of dialogs and toasts. */
+/** Offers Retry and a restore. It confirms and reports inline, because it has no dialog or toast provider. */
 export function LoadFailure({ onReload }: { onReload(): void }) {
   const locale = useLocale();
   const { t, formatDate, formatLabel } = locale;
@@ -68,6 +68,7 @@ export function LoadFailure({ onReload }: { onReload(): void }) {
       })}
     >
       <Button
+        variant="danger"
         label={t(isRunning ? 'data.restore.working' : 'data.restore.submit')}
         isBusy={isRunning}
         onPress={() => runTask(() => restoreAndReload(backup), t('data.restore.outcomes.failed'))}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '../settings/settings';
-import { isPlusActive } from './entitlement';
+import { getPendingProductId, isPlusActive } from './entitlement';
 
 const LAST_CHECK = '2027-01-08T12:00:00.000Z';
 
@@ -30,4 +30,13 @@ it('never activates Plus for the free entitlement', () => {
       expect(isPlusActive(buildSettings('free'), Date.parse(LAST_CHECK) + offsetMs)).toBe(false);
     }),
   );
+});
+
+it.each([
+  ['2027-01-15T12:00:00.000Z', 'plusLifetime'],
+  ['2027-01-15T12:00:00.001Z', null],
+])('at %s, the pending product of a request on January 8 is %s', (now, expected) => {
+  const pendingPurchase = { productId: 'plusLifetime', requestedAt: '2027-01-08T12:00:00.000Z' };
+
+  expect(getPendingProductId({ pendingPurchase }, Date.parse(now))).toBe(expected);
 });

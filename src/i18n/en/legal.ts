@@ -36,7 +36,7 @@ export const legal = {
   },
   privacy: {
     title: 'Privacy Policy',
-    summary: 'We never see your study',
+    summary: 'Your study data is yours',
     lastUpdated: 'Last updated January 8, 2027',
     sections: {
       storage: {

@@ -100,7 +100,7 @@ export const data: Translation<typeof en.data> = {
     introduction:
       '書き出すデータを選んでください。Excel、Numbers、Googleスプレッドシートで開けます。',
     footnote:
-      'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使ってください。',
+      'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使います。',
     kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進み具合' },
     empty: 'まだデータがありません',
     working: '書き出しています…',

@@ -52,7 +52,7 @@ export const legal: Translation<typeof en.plus.legal> = {
       },
       photos: {
         heading: 'カメラと写真',
-        body: '参考書に表紙を付けるときだけ使います。選んだ写真のコピーをアプリ内に保存し、アップロードはしません。',
+        body: '参考書に表紙を付けるときだけ使います。選んだ写真のコピーをアプリ内に保存します。アプリがアップロードすることはありません。',
       },
       notifications: {
         heading: '通知',

@@ -57,7 +57,7 @@ async function getProducts(): Promise<Product[]> {
 }
 
 async function getCurrentEntitlement(): Promise<Entitlement> {
-  // Offline, both stores answer a purchase query from their cache, which would renew the offline
+  // Offline, both stores serve a purchase query from their cache, which would renew the offline
   // grace period forever. A product query needs the network, so it rejects instead.
   const [purchases] = await Promise.all([
     queryAndFinishPurchases(),

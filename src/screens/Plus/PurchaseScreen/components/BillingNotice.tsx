@@ -2,12 +2,16 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Tone } from '../../../../components/atoms/tones';
 import { Notice } from '../../../../components/molecules/Notice';
+import type { ProductId } from '../../../../domain/entitlement/entitlement';
 import { useStorefrontName } from '../../../../hooks/useStorefrontName';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import type { BillingResult } from '../hooks/useBillingCalls';
 
-const RESULT_TONES: Record<BillingResult, Tone> = {
-  pending: 'warning',
+type NoticeResult = BillingResult | `${ProductId}Pending`;
+
+const RESULT_TONES: Record<NoticeResult, Tone> = {
+  plusMonthlyPending: 'warning',
+  plusLifetimePending: 'warning',
   restored: 'success',
   nothingToRestore: 'neutral',
   getProductsFailed: 'danger',
@@ -15,7 +19,7 @@ const RESULT_TONES: Record<BillingResult, Tone> = {
   restorePurchasesFailed: 'danger',
 };
 
-export function BillingNotice({ result }: { result: BillingResult }) {
+export function BillingNotice({ result }: { result: NoticeResult }) {
   const { t } = useLocale();
   const storefront = useStorefrontName();
   const message = t(`plus.results.${result}`, { storefront });

@@ -5,19 +5,18 @@ import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { ActionBar } from '../../../../components/molecules/ActionBar';
 import { Screen } from '../../../../components/templates/Screen';
-import type { ProductId } from '../../../../domain/entitlement/entitlement';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { BenefitsCard } from './BenefitsCard';
 import { WeekIllustration } from './WeekIllustration';
 
 interface PurchaseLayoutProps {
-  /** The product that the headline confirms, or null for the free tier. */
-  ownedId: ProductId | null;
+  headline: string;
+  tagline: string;
   footer: ReactNode;
   children?: ReactNode;
 }
 
-export function PurchaseLayout({ ownedId, footer, children }: PurchaseLayoutProps) {
+export function PurchaseLayout({ headline, tagline, footer, children }: PurchaseLayoutProps) {
   const { t } = useLocale();
   const navigation = useNavigation();
 
@@ -29,9 +28,9 @@ export function PurchaseLayout({ ownedId, footer, children }: PurchaseLayoutProp
         <Stack gap="xs">
           <WeekIllustration />
           <Text role="heading" preset="title" align="center">
-            {t(ownedId ? `plus.products.${ownedId}.owned` : 'plus.headline')}
+            {headline}
           </Text>
-          <Caption align="center">{t(ownedId ? 'plus.thanks' : 'plus.tagline')}</Caption>
+          <Caption align="center">{tagline}</Caption>
         </Stack>
       }
       footer={<ActionBar>{footer}</ActionBar>}

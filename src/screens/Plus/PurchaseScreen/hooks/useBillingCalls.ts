@@ -4,12 +4,18 @@ import { useAppStore } from '../../../../context/StoreContext';
 import type { ProductId } from '../../../../domain/entitlement/entitlement';
 import type { Product } from '../../../../services/Billing';
 import { logWarning } from '../../../../services/logger';
-import { purchasePlus, restoreEntitlement } from '../../../../stores/entitlementActions';
+import {
+  checkEntitlement,
+  purchasePlus,
+  restoreEntitlement,
+} from '../../../../stores/entitlementActions';
 
 export type BillingCall = 'getProducts' | 'purchaseProduct' | 'restorePurchases';
-export type BillingResult = 'pending' | 'restored' | 'nothingToRestore' | `${BillingCall}Failed`;
+export type BillingResult = 'restored' | 'nothingToRestore' | `${BillingCall}Failed`;
 
-/** Loads the products on mount, and tracks the progress and result of the latest billing call. */
+export type BillingCalls = ReturnType<typeof useBillingCalls>;
+
+/** Loads the products and the entitlement on mount, and tracks the latest billing call. */
 export function useBillingCalls() {
   const store = useAppStore();
   const { billing } = useServices();
@@ -34,15 +40,19 @@ export function useBillingCalls() {
 
   const loadProducts = () =>
     trackCall('getProducts', async () => {
-      const loadedProducts = await billing.getProducts();
+      // No product is offered until the store has said what the account already owns.
+      const [loadedProducts] = await Promise.all([
+        billing.getProducts(),
+        checkEntitlement(store, billing),
+      ]);
       setProducts(loadedProducts);
       return loadedProducts.length === 0 ? 'getProductsFailed' : null;
     });
 
   const purchaseProduct = (productId: ProductId) =>
     trackCall('purchaseProduct', async () => {
-      const outcome = await purchasePlus(store, billing, productId);
-      return outcome === 'pending' ? 'pending' : null;
+      await purchasePlus(store, billing, productId);
+      return null;
     });
 
   const restorePurchases = () =>

@@ -7,6 +7,7 @@ import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { useAppData } from '../../../../context/StoreContext';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { useOpenSubscriptionManagement } from '../../../../hooks/useOpenSubscriptionManagement';
+import { usePendingProductId } from '../../../../hooks/usePendingProductId';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { ThemeContext } from '../../../../theme';
 
@@ -17,6 +18,18 @@ export function PlusSection() {
   const isPlusActive = useIsPlusActive();
   const entitlement = useAppData(data => data.settings.entitlement);
   const hasPurchase = entitlement !== 'free';
+  const isPaused = hasPurchase && !isPlusActive;
+  const isPending = usePendingProductId() !== null;
+
+  function getHint(): string {
+    if (isPaused) {
+      return t('plus.settings.pausedHint');
+    }
+    if (isPending) {
+      return t('plus.settings.pendingHint');
+    }
+    return t(hasPurchase ? 'plus.settings.activeHint' : 'plus.settings.freeHint');
+  }
 
   return (
     <>
@@ -25,8 +38,8 @@ export function PlusSection() {
           <ListRow
             icon={Sparkles}
             label={t('plus.title')}
-            description={t(isPlusActive ? 'plus.settings.activeHint' : 'plus.settings.freeHint')}
-            value={t(`plus.entitlements.${isPlusActive ? entitlement : 'free'}`)}
+            description={getHint()}
+            value={t(`plus.entitlements.${entitlement}`)}
             onPress={() => navigation.navigate('Purchase')}
           />
           {hasPurchase && (
@@ -39,7 +52,7 @@ export function PlusSection() {
           )}
         </RowGroup>
       </ThemeContext>
-      {hasPurchase && !isPlusActive && <Notice message={t('plus.settings.unconfirmed')} />}
+      {isPaused && <Notice message={t('plus.settings.unconfirmed')} />}
     </>
   );
 }

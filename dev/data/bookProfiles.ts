@@ -1,4 +1,5 @@
 import { MAX_BOOK_UNITS, type Book } from '../../src/domain/books/book';
+import type { EntryKind } from '../../src/domain/books/progressEntry';
 import type { Weekday } from '../../src/domain/dates/localDate';
 import { DATA_SETS, type DataSetName } from './dataSets';
 
@@ -8,6 +9,12 @@ export interface PassProfile {
   startOffset: number;
   dailyQuota: number | null;
   weekdays?: Weekday[];
+  /** How the records state their work. Defaults to `amount`. */
+  entryKind?: EntryKind;
+  /** With ranges: every record with this interval also reviews earlier units. */
+  reviewInterval?: number;
+  /** With ranges: the third record leaves out this many units. */
+  skippedUnits?: number;
   initialUnits?: number;
   finishByOffset?: number;
   pauseOffset?: number;
@@ -32,16 +39,34 @@ const SAMPLE_PROFILES: BookProfile[] = [
   {
     title: 'Core Vocabulary',
     subjectId: 'english',
-    unitLabel: 'problems',
+    unitLabel: 'words',
     passes: [
-      { totalUnits: 1900, initialUnits: 800, startOffset: -10, dailyQuota: 50, todayUnits: 50 },
+      {
+        totalUnits: 1900,
+        initialUnits: 800,
+        startOffset: -10,
+        dailyQuota: 50,
+        todayUnits: 50,
+        finishByOffset: 9,
+        entryKind: 'range',
+        reviewInterval: 2,
+      },
     ],
   },
   {
     title: 'Mechanics Workbook',
     subjectId: 'physics',
     unitLabel: 'problems',
-    passes: [{ totalUnits: 180, startOffset: -32, dailyQuota: 4, weekdays: [0, 2, 5] }],
+    passes: [
+      {
+        totalUnits: 180,
+        startOffset: -32,
+        dailyQuota: 4,
+        weekdays: [0, 2, 5],
+        entryKind: 'range',
+        skippedUnits: 12,
+      },
+    ],
   },
   {
     title: 'World History Q&A',
@@ -60,7 +85,14 @@ const SAMPLE_PROFILES: BookProfile[] = [
     subjectId: 'math',
     unitLabel: 'pages',
     passes: [
-      { totalUnits: 160, initialUnits: 120, startOffset: -20, dailyQuota: null, weekdays: [6] },
+      {
+        totalUnits: 160,
+        initialUnits: 120,
+        startOffset: -20,
+        dailyQuota: null,
+        weekdays: [6],
+        entryKind: 'upTo',
+      },
     ],
   },
   {
@@ -96,7 +128,7 @@ export function listBookProfiles(name: DataSetName): BookProfile[] {
     title,
     subjectId: 'math',
     unitLabel: 'problems',
-    passes: [{ totalUnits, startOffset, dailyQuota: 10 }],
+    passes: [{ totalUnits, startOffset, dailyQuota: 10, entryKind: 'range', reviewInterval: 4 }],
   });
   const profiles = [
     ...SAMPLE_PROFILES,

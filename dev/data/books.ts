@@ -1,6 +1,7 @@
 import type { AppData } from '../../src/domain/appData';
 import type { Book, BookPass } from '../../src/domain/books/book';
-import { toAmountEntries } from '../../src/domain/books/progressEntry';
+import type { ProgressEntry } from '../../src/domain/books/progressEntry';
+import { getRangeSize, type UnitRange } from '../../src/domain/books/unitRange';
 import { groupBy } from '../../src/domain/collections/aggregate';
 import { groupByMonth, listAllItems } from '../../src/domain/collections/monthlyLists';
 import {
@@ -14,6 +15,9 @@ import { listBookProfiles, type PassProfile } from './bookProfiles';
 import type { GeneratorContext } from './dataSets';
 
 const UNITS_WITHOUT_QUOTA = 8;
+const SKIPPING_RECORD_NUMBER = 3;
+/** The size of a review as a multiple of the record's new units. */
+const REVIEW_RATIO = 3;
 /** A day's units as a multiple of its quota. */
 const QUOTA_RATIOS = [0.5, 1, 1, 1, 1, 1, 1, 1, 1, 1.1, 1.2, 1.4];
 
@@ -58,6 +62,26 @@ function generateDailyUnits(
   return profile.todayUnits ? unitsByDate.set(today, profile.todayUnits) : unitsByDate;
 }
 
+/** States the new units `range` in the way of `profile`. `recordNumber` starts at 1. */
+function buildEntries(
+  { entryKind, reviewInterval }: PassProfile,
+  range: UnitRange,
+  recordNumber: number,
+): ProgressEntry[] {
+  if (entryKind === 'upTo') {
+    return [{ kind: 'upTo', endUnit: range.endUnit }];
+  }
+  if (entryKind !== 'range') {
+    return [{ kind: 'amount', unitCount: getRangeSize(range) }];
+  }
+  const review = {
+    startUnit: Math.max(1, range.startUnit - REVIEW_RATIO * getRangeSize(range)),
+    endUnit: range.startUnit - 1,
+  };
+  const ranges = reviewInterval && recordNumber % reviewInterval === 0 ? [review, range] : [range];
+  return ranges.map(units => ({ kind: 'range', ...units }));
+}
+
 /** Prefers a record of `subjectId`. */
 function findUnlinkedRecord(dayRecords: StudyRecord[], subjectId: string): StudyRecord | undefined {
   const unlinkedRecords = dayRecords.filter(record => record.bookId === null);
@@ -71,20 +95,22 @@ export function addBooks(data: AppData, context: GeneratorContext): AppData {
 
   function addPass(bookId: string, subjectId: string, profile: PassProfile): BookPass {
     const pass = generatePass(profile, context);
-    let remainingUnits = pass.totalUnits - pass.initialUnits;
+    let startUnit = pass.initialUnits + 1;
+    let recordNumber = 0;
     for (const [date, units] of generateDailyUnits(profile, context)) {
       const record = findUnlinkedRecord(recordsByDate.get(date) ?? [], subjectId);
-      if (record && remainingUnits > 0) {
-        const unitsDone = Math.min(units, remainingUnits);
-        const note = record.subjectId === subjectId ? record.note : '';
+      if (record && startUnit <= pass.totalUnits) {
+        recordNumber++;
+        startUnit += recordNumber === SKIPPING_RECORD_NUMBER ? (profile.skippedUnits ?? 0) : 0;
+        const endUnit = Math.min(startUnit + units - 1, pass.totalUnits);
         Object.assign(record, {
           subjectId,
-          note,
+          note: record.subjectId === subjectId ? record.note : '',
           bookId,
           bookPassId: pass.id,
-          progressEntries: toAmountEntries(unitsDone),
+          progressEntries: buildEntries(profile, { startUnit, endUnit }, recordNumber),
         });
-        remainingUnits -= unitsDone;
+        startUnit = endUnit + 1;
       }
     }
     return pass;

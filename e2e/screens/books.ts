@@ -20,6 +20,7 @@ const sampleScreens = [
     name: 'book-detail-point',
     navigate: page => openBooks(page, /^Core Vocabulary, \d+%/, /^Yesterday: Actual/),
   },
+  { name: 'book-detail-gap', navigate: page => openBooks(page, /^Mechanics Workbook, \d+%/) },
   { name: 'book-detail-no-quota', navigate: page => openBooks(page, /^Vectors, \d+%/) },
   {
     name: 'book-detail-paused',
@@ -35,12 +36,25 @@ const sampleScreens = [
     name: 'book-log-new-record',
     navigate: page => clickButtons(page, 'Log progress, Mechanics Workbook'),
   },
+  {
+    name: 'book-log-ranges',
+    async navigate(page) {
+      await clickButtons(page, 'Log progress, Mechanics Workbook', 'Add another range');
+      await page.getByLabel('From 2').fill('109');
+      await page.getByLabel('To 2').fill('88');
+      await clickButtons(page, 'Save');
+    },
+  },
+  { name: 'book-quotas-done', navigate: page => clickButtons(page, /^\d+ done$/) },
+  { name: 'book-marked-finished', navigate: page => openBooks(page, CALCULUS, 'Mark as finished') },
   { name: 'book-editor', navigate: page => openBooks(page, CALCULUS, 'Edit book') },
   {
     name: 'book-new-pass',
     async navigate(page) {
       await openShelfBook(page, /^Finished/, /^Algebra Review/);
       await clickButtons(page, 'Start pass 2');
+      await getControl(page, 'switch', 'Only part of the book').click();
+      await page.getByLabel('First problem').fill('88');
     },
   },
   { name: 'book-record-editor', navigate: page => clickButtons(page, /^Math, .*Calculus Drills/) },

@@ -1,15 +1,26 @@
-import type { AmountMode, AmountTarget } from '../domain/books/amountInput';
+import type { AmountError } from '../domain/books/amountError';
+import type { AmountTarget } from '../domain/books/amountTarget';
 import type { UnitLabel } from '../domain/books/book';
-import { countUnitsThrough, getBookStatus, type BookProgress } from '../domain/books/bookProgress';
+import { getBookStatus, type BookProgress } from '../domain/books/bookProgress';
+import type { CoverageChange } from '../domain/books/coverage';
+import type { ProgressEntry } from '../domain/books/progressEntry';
 import { countMissingUnits, type QuotaDay } from '../domain/books/quotaDays';
 import { getLatestRule } from '../domain/books/quotaRules';
+import { getRangeSize, sumRangeSizes, type UnitRange } from '../domain/books/unitRange';
 import { getYear, type LocalDate } from '../domain/dates/localDate';
 import { useLocale } from './LocaleContext';
+import { formatDetails } from './formatters';
 
 const NO_BREAK_SPACE = '\u00A0';
+const MAX_LISTED_RANGE_COUNT = 6;
 
 export function useBookFormatters() {
-  const { t, formatDate } = useLocale();
+  const { t, formatDate, formatLabel } = useLocale();
+
+  /** Formats as `1,900`. */
+  function formatNumber(value: number): string {
+    return t('books.number', { value });
+  }
 
   /** Formats as `10 pages`. */
   function formatUnits(count: number, unitLabel: UnitLabel): string {
@@ -18,7 +29,10 @@ export function useBookFormatters() {
 
   /** Formats as `4 of 10`, or with `unitLabel` as `4 of 10 pages`. */
   function formatRatio(done: number, total: number, unitLabel?: UnitLabel): string {
-    return t('books.ratio', { done, total: unitLabel ? formatUnits(total, unitLabel) : total });
+    return t('books.ratio', {
+      done,
+      total: unitLabel ? formatUnits(total, unitLabel) : formatNumber(total),
+    });
   }
 
   function formatQuotaState(quotaDay: QuotaDay, today: LocalDate): string {
@@ -45,24 +59,80 @@ export function useBookFormatters() {
     return t(progress.pass.quotaStart > today ? 'books.quota.notStarted' : 'books.quota.restDay');
   }
 
-  function formatAmountError(mode: AmountMode, { progress, date }: AmountTarget): string {
-    if (mode === 'count') {
-      return t('books.amount.countRange');
+  /** Formats as `1–20, 31`, and counts the ranges after the first few. */
+  function formatRanges(ranges: readonly UnitRange[]): string {
+    const text = formatLabel(
+      ranges
+        .slice(0, MAX_LISTED_RANGE_COUNT)
+        .map(({ startUnit, endUnit }) =>
+          startUnit === endUnit ? String(startUnit) : t('books.range', { startUnit, endUnit }),
+        ),
+    );
+    const count = ranges.length - MAX_LISTED_RANGE_COUNT;
+    return count > 0 ? t('books.coverage.moreRanges', { ranges: text, count }) : text;
+  }
+
+  /** Formats as `page 40` or `pages 88–109`. */
+  function formatUnitNumbers(unitLabel: UnitLabel, startUnit: number, endUnit = startUnit): string {
+    const range = { startUnit, endUnit };
+    return t(`books.units.${unitLabel}.numbers`, {
+      count: getRangeSize(range),
+      numbers: formatRanges([range]),
+    });
+  }
+
+  function formatEntry(entry: ProgressEntry, unitLabel: UnitLabel): string {
+    switch (entry.kind) {
+      case 'amount':
+        return formatUnits(entry.unitCount, unitLabel);
+      case 'upTo':
+        return t('books.upTo', { position: formatUnitNumbers(unitLabel, entry.endUnit) });
+      case 'range':
+        return formatUnitNumbers(unitLabel, entry.startUnit, entry.endUnit);
     }
-    const unitsDone = countUnitsThrough(progress, date);
-    const position = t(`books.units.${progress.book.unitLabel}.position`, { number: unitsDone });
-    const limits = { min: unitsDone + 1, max: progress.pass.totalUnits };
-    if (unitsDone === 0) {
-      return t('books.amount.positionRange', limits);
+  }
+
+  /** Formats `entries` as they were stated: `10 pages, up to page 50, pages 88–109`. */
+  function formatEntries(entries: readonly ProgressEntry[], unitLabel: UnitLabel): string {
+    return formatLabel(entries.map(entry => formatEntry(entry, unitLabel)));
+  }
+
+  /** Formats as `20 new`, `Review` or `20 new · 30 review`. */
+  function formatReviewShare({ ranges, newUnits }: CoverageChange): string {
+    const reviewUnits = sumRangeSizes(ranges) - newUnits;
+    return newUnits === 0
+      ? t('books.coverage.review')
+      : formatDetails([
+          t('books.coverage.newCount', { count: newUnits }),
+          reviewUnits > 0 && t('books.coverage.reviewCount', { count: reviewUnits }),
+        ]);
+  }
+
+  function formatAmountError(error: AmountError, { progress, coverage }: AmountTarget): string {
+    const { unitLabel } = progress.book;
+    const { startUnit: min, endUnit: max } = coverage.bounds;
+    if (error.code !== 'alreadyCovered') {
+      const count = progress.pass.totalUnits;
+      return t(`books.amount.errors.${error.code}`, {
+        min,
+        max,
+        count,
+        total: formatUnits(count, unitLabel),
+      });
     }
-    return unitsDone === limits.max
-      ? t('books.amount.positionAtEnd', { position })
-      : t('books.amount.positionAfter', { position, ...limits });
+    const position = formatUnitNumbers(unitLabel, error.reachedUnit);
+    return error.reachedUnit === max
+      ? t('books.amount.errors.alreadyAtEnd', { position })
+      : t('books.amount.errors.alreadyCovered', { position, min: error.reachedUnit + 1, max });
   }
 
   return {
+    formatNumber,
     formatUnits,
     formatRatio,
+    formatRanges,
+    formatEntries,
+    formatReviewShare,
     formatQuotaState,
     formatShortDate,
     formatNoQuotaReason,

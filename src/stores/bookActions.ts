@@ -1,28 +1,65 @@
-import { getCurrentPass, NO_BOOK, upsertPass, type Book } from '../domain/books/book';
-import { applyQuotaChange } from '../domain/books/quotaRules';
-import { removeById, upsertById } from '../domain/collections/entity';
-import { updateItems } from '../domain/collections/monthlyLists';
+import type { AppData } from '../domain/appData';
+import { removePass, upsertPass, type Book, type BookPass } from '../domain/books/book';
+import { removeBook } from '../domain/books/bookDeletion';
+import type { BookProgress } from '../domain/books/bookProgress';
+import { pauseReopenedPasses } from '../domain/books/passTransitions';
+import { getFirstOpenDate } from '../domain/books/quotaDays';
+import { applyQuotaChange, type QuotaSettings } from '../domain/books/quotaRules';
+import { findById, upsertById } from '../domain/collections/entity';
 import type { LocalDate } from '../domain/dates/localDate';
+import { toStudyDate } from '../domain/dates/studyDate';
 import type { AppStore } from './appStore';
 
-export function saveBook(store: AppStore, book: Book): void {
-  store.setState(({ books }) => ({ books: upsertById(books, book) }));
+/** Applies an edit of books or records, any of which can reopen a finished pass. */
+export function applyProgressEdit(
+  store: AppStore,
+  getChanges: (data: AppData) => Partial<AppData>,
+): void {
+  store.setState(previous => {
+    const next = { ...previous, ...getChanges(previous) };
+    const today = toStudyDate(Date.now(), next.settings.dayStartHour);
+    return { ...next, books: pauseReopenedPasses(previous, next, today) };
+  });
 }
 
-export function setBookPaused(
+export function saveBook(store: AppStore, book: Book): void {
+  applyProgressEdit(store, ({ books }) => ({ books: upsertById(books, book) }));
+}
+
+export function deleteBook(store: AppStore, bookId: string): void {
+  store.setState(data => {
+    const book = findById(data.books, bookId);
+    return book ? removeBook(data, book) : data;
+  });
+}
+
+/** Does nothing if the pass no longer exists. */
+export function updatePass(store: AppStore, passId: string, changes: Partial<BookPass>): void {
+  applyProgressEdit(store, ({ books }) => ({
+    books: books.map(book => {
+      const pass = findById(book.passes, passId);
+      return pass ? upsertPass(book, { ...pass, ...changes }) : book;
+    }),
+  }));
+}
+
+export function deletePass(store: AppStore, bookId: string, passId: string): void {
+  applyProgressEdit(store, ({ books }) => ({
+    books: books.map(book => (book.id === bookId ? removePass(book, passId) : book)),
+  }));
+}
+
+/** Applies `changes` from today, or from tomorrow if today's quota is done. */
+export function changeQuota(
   store: AppStore,
-  book: Book,
-  paused: boolean,
+  progress: BookProgress,
+  changes: Partial<QuotaSettings>,
   today: LocalDate,
 ): void {
-  const pass = applyQuotaChange(getCurrentPass(book), { paused }, today);
-  saveBook(store, { ...book, passes: upsertPass(book, pass) });
-}
-
-/** The book's records keep their minutes. */
-export function deleteBook(store: AppStore, bookId: string): void {
-  store.setState(({ books, records }) => ({
-    books: removeById(books, bookId),
-    records: updateItems(records, record => record.bookId === bookId, NO_BOOK),
-  }));
+  const { id, quotaRules } = applyQuotaChange(
+    progress.pass,
+    changes,
+    getFirstOpenDate(progress, today),
+  );
+  updatePass(store, id, { quotaRules });
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TODAY, YESTERDAY } from '../builders';
-import { buildQuotaRule } from '../builders/books';
+import { buildAmountEntry, buildQuotaRule } from '../builders/books';
+import { buildTimerSession } from '../builders/timer';
 import { openBookDetail, renderWithBook } from '../flows/books';
 import {
   enterText,
@@ -68,12 +69,12 @@ describe("Log progress from Home's quota row", () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('3');
   });
 
-  it('keeps a typed amount when the date changes', async () => {
+  it('keeps a typed amount when the date changes, even if it equals the prefill', async () => {
     await openLogProgress({ [YESTERDAY]: 7 });
-    await enterText('Amount', '25');
+    await enterText('Amount', '10');
     await selectRowOption('Date', 'Thursday, January 7');
 
-    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('25');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('10');
   });
 
   it('announces a finished book', async () => {
@@ -110,7 +111,7 @@ describe("Record Editor's book section", () => {
   it('rejects a fractional amount', async () => {
     await saveBookRecord('2.5');
 
-    expect(screen.getByText('Enter a whole number from 1 to 99,999.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a whole number from 1 to 300.')).toBeOnTheScreen();
   });
 });
 
@@ -125,6 +126,34 @@ it("records a timer started from Book Detail against the book's pass", async () 
   expect(await readRecords(app)).toMatchObject([
     { minutes: 20, bookPassId: 'calculus-1', progressEntries: [{ kind: 'amount', unitCount: 8 }] },
   ]);
+});
+
+describe("4 pages logged while the book's timer runs", () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderWithBook({
+      data: { timerSession: buildTimerSession({ bookId: 'calculus', pomodoro: null }) },
+    });
+    await openTab('Home');
+    await pressButton('Log progress, Calculus Drills');
+    await enterText('Amount', '4');
+    await pressButton('Save');
+  });
+
+  it("count toward Home's quota at once", () => {
+    expect(screen.getByText('4 of 10 pages')).toBeOnTheScreen();
+  });
+
+  it("are saved in the session's one record", async () => {
+    await app.resumeApp(`${TODAY}T12:20`);
+    await openTab('Timer');
+    await pressButton('Stop');
+    await pressButton('Save');
+
+    expect(await readRecords(app)).toMatchObject([
+      { minutes: 20, progressEntries: [buildAmountEntry(4)] },
+    ]);
+  });
 });
 
 it("keeps a book's incomplete days on Home on a rest day", async () => {

@@ -1,5 +1,4 @@
 import { calculateBookProgress } from '../../src/domain/books/bookProgress';
-import { toAmountEntries } from '../../src/domain/books/progressEntry';
 import { groupByMonth } from '../../src/domain/collections/monthlyLists';
 import { buildStudyRecord, MATH, YESTERDAY } from '.';
 
@@ -42,20 +41,24 @@ export function buildBook({ id = 'calculus', pass = {}, ...overrides } = {}) {
   };
 }
 
+export const buildAmountEntry = unitCount => ({ kind: 'amount', unitCount });
+export const buildUpToEntry = endUnit => ({ kind: 'upTo', endUnit });
+export const buildRangeEntry = (startUnit, endUnit) => ({ kind: 'range', startUnit, endUnit });
+
 /** By default, a record of the first pass of `buildBook({ id: bookId })`. */
 export function buildBookRecord({ bookId = 'calculus', unitCount = 10, ...overrides } = {}) {
   return buildStudyRecord({
     bookId,
     bookPassId: `${bookId}-1`,
-    progressEntries: toAmountEntries(unitCount),
+    progressEntries: unitCount ? [buildAmountEntry(unitCount)] : [],
     ...overrides,
   });
 }
 
-/** Returns one record of the default book for each entry of `unitsByDate`. */
+/** Returns one record of the default book for each date. Its value is an amount or a progress entry. */
 export function buildBookRecords(unitsByDate) {
-  return Object.entries(unitsByDate).map(([date, unitCount]) =>
-    buildBookRecord({ date, unitCount }),
+  return Object.entries(unitsByDate).map(([date, units]) =>
+    buildBookRecord(units.kind ? { date, progressEntries: [units] } : { date, unitCount: units }),
   );
 }
 

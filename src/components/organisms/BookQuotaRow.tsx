@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../context/TodayContext';
+import type { Book } from '../../domain/books/book';
 import type { BookQuota } from '../../domain/books/bookSummary';
+import { listNextRanges } from '../../domain/books/coverage';
+import { countMissingUnits, listRecentStates, type QuotaDay } from '../../domain/books/quotaDays';
+import type { UnitRange } from '../../domain/books/unitRange';
 import { useLocale } from '../../i18n/LocaleContext';
 import { useBookFormatters } from '../../i18n/bookFormatters';
 import { spacing } from '../../theme';
@@ -15,17 +20,35 @@ import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 import { getQuotaTone } from '../molecules/quotaTone';
 import { BookCover } from './BookCover';
+import { QuotaMarks } from './QuotaMarks';
 
-export function BookQuotaRow({ progress, quotaDay, incompleteDayCount }: BookQuota) {
+interface QuotaRowContentProps {
+  book: Book;
+  passId: string;
+  quotaDay: QuotaDay | undefined;
+  quotaText: string;
+  nextRange?: UnitRange;
+  recentStates?: readonly (QuotaDay['state'] | null)[];
+  incompleteDayCount?: number;
+}
+
+function QuotaRowContent({
+  book,
+  passId,
+  quotaDay,
+  quotaText,
+  nextRange,
+  recentStates,
+  incompleteDayCount,
+}: QuotaRowContentProps) {
   const { t, formatLabel } = useLocale();
-  const { formatRatio, formatQuotaState, formatNoQuotaReason } = useBookFormatters();
+  const { formatRanges, formatQuotaState } = useBookFormatters();
   const navigation = useNavigation();
   const today = useToday();
-  const { id: bookId, title, unitLabel } = progress.book;
+  const { id: bookId, title } = book;
   const isDue = quotaDay?.date === today && quotaDay.state === 'upcoming';
-  const quotaText = quotaDay
-    ? formatRatio(quotaDay.done, quotaDay.required, unitLabel)
-    : formatNoQuotaReason(progress, today);
+  const nextText =
+    isDue && nextRange ? t('books.quota.next', { range: formatRanges([nextRange]) }) : undefined;
   const incompleteText = incompleteDayCount
     ? t('books.quota.incompleteDays', { count: incompleteDayCount })
     : null;
@@ -34,18 +57,27 @@ export function BookQuotaRow({ progress, quotaDay, incompleteDayCount }: BookQuo
     <Row>
       <Touchable
         aria-label={formatLabel([title, quotaText, incompleteText])}
+        accessibilityHint={nextText}
         onPress={() => navigation.navigate('BookDetail', { bookId })}
         style={styles.target}
       >
         <Row gap="md">
-          <BookCover book={progress.book} width={30} />
+          <BookCover book={book} width={30} />
           <Stack fill>
             <Text preset="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
             <Row wrap style={styles.details}>
               <Caption>{quotaText}</Caption>
-              {incompleteText !== null && <Caption color="danger">{incompleteText}</Caption>}
+              {nextText !== undefined && <Caption color="text">{nextText}</Caption>}
+            </Row>
+            <Row wrap style={styles.history}>
+              {recentStates?.some(Boolean) && <QuotaMarks states={recentStates} />}
+              {incompleteDayCount ? (
+                <Caption preset="axis">
+                  {t('books.quota.incompleteCount', { count: incompleteDayCount })}
+                </Caption>
+              ) : null}
             </Row>
           </Stack>
         </Row>
@@ -55,7 +87,7 @@ export function BookQuotaRow({ progress, quotaDay, incompleteDayCount }: BookQuo
           icon={Plus}
           variant="soft"
           label={t('common.labelledValue', { label: t('books.logProgress'), value: title })}
-          onPress={() => navigation.navigate('LogProgress', { bookId })}
+          onPress={() => navigation.navigate('LogProgress', { bookId, passId })}
         />
       ) : (
         quotaDay && (
@@ -66,7 +98,37 @@ export function BookQuotaRow({ progress, quotaDay, incompleteDayCount }: BookQuo
   );
 }
 
+// Any saved record gives every book a new `progress`, so the props are compared by value.
+const MemoizedContent = memo(
+  QuotaRowContent,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
+export function BookQuotaRow({ quota, hasMarks }: { quota: BookQuota; hasMarks?: boolean }) {
+  const { formatRatio, formatNoQuotaReason } = useBookFormatters();
+  const today = useToday();
+  const { progress, quotaDay, incompleteDayCount } = quota;
+  const { book, pass, coverage } = progress;
+
+  return (
+    <MemoizedContent
+      book={book}
+      passId={pass.id}
+      quotaDay={quotaDay}
+      quotaText={
+        quotaDay
+          ? formatRatio(quotaDay.done, quotaDay.required, book.unitLabel)
+          : formatNoQuotaReason(progress, today)
+      }
+      nextRange={listNextRanges(coverage, countMissingUnits(quotaDay))[0]}
+      recentStates={hasMarks ? listRecentStates(progress, today) : undefined}
+      incompleteDayCount={incompleteDayCount}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   target: { flex: 1, paddingVertical: spacing.sm },
   details: { rowGap: 0 },
+  history: { rowGap: 2, marginTop: 2 },
 });

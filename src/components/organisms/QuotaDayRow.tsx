@@ -16,8 +16,8 @@ import { getQuotaTone } from '../molecules/quotaTone';
 interface QuotaDayRowProps {
   quotaDay: QuotaDay;
   today: LocalDate;
-  /** Makes the row a button, unless its date is after `today`. */
-  onLog?(date: LocalDate): void;
+  /** The row is a button unless its date is after `today`. */
+  onLog(date: LocalDate): void;
 }
 
 export function QuotaDayRow({ quotaDay, today, onLog }: QuotaDayRowProps) {
@@ -48,7 +48,7 @@ export function QuotaDayRow({ quotaDay, today, onLog }: QuotaDayRowProps) {
     </Stack>
   );
 
-  return onLog && date <= today ? (
+  return date <= today ? (
     <Touchable
       aria-label={label}
       accessibilityHint={t('books.logProgress')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAppData } from '../../context/StoreContext';
-import { sumAmounts } from '../../domain/books/progressEntry';
 import { findById } from '../../domain/collections/entity';
 import { getTime } from '../../domain/dates/localTime';
 import type { StudyRecord } from '../../domain/records/studyRecord';
@@ -18,16 +17,13 @@ import { Touchable } from '../atoms/Touchable';
 
 export function RecordRow({ record }: { record: StudyRecord }) {
   const { formatDuration, formatLabel, formatTime } = useLocale();
-  const { formatUnits } = useBookFormatters();
+  const { formatEntries } = useBookFormatters();
   const navigation = useNavigation();
   const subject = useSubjectLookup()(record.subjectId);
   const book = useAppData(data => findById(data.books, record.bookId));
 
   const duration = formatDuration(record.minutes);
-  const units =
-    book && sumAmounts(record.progressEntries)
-      ? formatUnits(sumAmounts(record.progressEntries), book.unitLabel)
-      : null;
+  const units = book && formatEntries(record.progressEntries, book.unitLabel);
   const details = [record.startAt && formatTime(getTime(record.startAt)), book?.title, units];
   const label = formatLabel([subject.name, duration, ...details, record.note]);
 

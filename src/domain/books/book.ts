@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createId, idSchema, upsertById } from '../collections/entity';
+import { createId, idSchema, removeById, upsertById } from '../collections/entity';
 import { localDateSchema, weekdaySchema, type LocalDate } from '../dates/localDate';
 
 export const MAX_BOOK_TITLE_LENGTH = 100;
@@ -64,13 +64,15 @@ export function getPassOnDate({ passes }: Book, date: LocalDate): BookPass {
 }
 
 /** Replaces the pass with the id of `pass`, or appends `pass`. */
-export function upsertPass(
-  { passes: [firstPass, ...laterPasses] }: Book,
-  pass: BookPass,
-): Book['passes'] {
-  return firstPass.id === pass.id
-    ? [pass, ...laterPasses]
-    : [firstPass, ...upsertById(laterPasses, pass)];
+export function upsertPass(book: Book, pass: BookPass): Book {
+  const [firstPass = pass, ...laterPasses] = upsertById(book.passes, pass);
+  return { ...book, passes: [firstPass, ...laterPasses] };
+}
+
+/** Returns `book` unchanged if `passId` is its only pass. */
+export function removePass(book: Book, passId: string): Book {
+  const [firstPass, ...laterPasses] = removeById(book.passes, passId);
+  return firstPass ? { ...book, passes: [firstPass, ...laterPasses] } : book;
 }
 
 /** Image decoders detect the format from the content, so one extension serves every photo. */

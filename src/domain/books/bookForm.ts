@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createId } from '../collections/entity';
+import { findById, getChangedFields } from '../collections/entity';
 import type { MonthlyLists } from '../collections/monthlyLists';
-import { getLaterDate } from '../dates/dateOrder';
-import { addDays, type LocalDate } from '../dates/localDate';
+import { getEarlierDate } from '../dates/dateOrder';
+import type { LocalDate } from '../dates/localDate';
 import {
   createNumberInputSchema,
   createOptionalNumberInputSchema,
@@ -15,25 +15,41 @@ import { toSubjectInput, type SubjectInputSchema } from '../subjects/subjectForm
 import {
   bookPassSchema,
   bookSchema,
-  getCurrentPass,
   quotaRuleSchema,
+  unitCountSchema,
   upsertPass,
   type Book,
   type BookPass,
 } from './book';
+import type { BookDraft } from './bookDraft';
 import { calculateBookProgress } from './bookProgress';
-import { sumThroughDate } from './passMonths';
-import { applyQuotaChange, getLatestRule, hasQuotaHistory, suggestDailyQuota } from './quotaRules';
+import { getPassBounds } from './coverage';
+import { applyQuotaChange, getLatestRule, hasQuotaHistory, moveQuotaStart } from './quotaRules';
+import { suggestDailyQuota } from './quotaSuggestion';
 
 type BookFormMessages = Record<
   | 'titleLength'
   | 'totalRange'
+  | 'lastBeforeFirst'
   | 'initialRange'
   | 'quotaRange'
   | 'weekdaysRequired'
   | 'finishBeforeStart',
   string
 >;
+
+function toPassUnits(values: {
+  firstUnit: number | null;
+  lastUnit: number;
+  initialUnits: number | null;
+}) {
+  const firstUnit = values.firstUnit || 1;
+  return {
+    firstUnit,
+    totalUnits: values.lastUnit - firstUnit + 1,
+    initialUnits: values.initialUnits || 0,
+  };
+}
 
 export function createBookFormSchema(
   subjectSchema: SubjectInputSchema,
@@ -46,27 +62,28 @@ export function createBookFormSchema(
       subject: subjectSchema,
       unitLabel: fields.unitLabel,
       coverFileName: fields.coverFileName,
-      totalUnits: createNumberInputSchema(fields.totalUnits, messages.totalRange),
+      /** Blank means 1, which makes `lastUnit` the total. */
+      firstUnit: createOptionalNumberInputSchema(fields.firstUnit, messages.totalRange),
+      lastUnit: createNumberInputSchema(unitCountSchema, messages.totalRange),
       initialUnits: createOptionalNumberInputSchema(fields.initialUnits, messages.initialRange),
       dailyQuota: createOptionalNumberInputSchema(fields.dailyQuota, messages.quotaRange),
       weekdays: fields.weekdays.min(1, messages.weekdaysRequired),
       quotaStart: fields.quotaStart,
       finishByDate: fields.finishByDate,
     })
-    .superRefine(({ initialUnits, totalUnits, dailyQuota, quotaStart, finishByDate }, context) => {
-      if (initialUnits !== null && initialUnits >= totalUnits) {
-        context.addIssue({
-          code: 'custom',
-          path: ['initialUnits'],
-          message: messages.initialRange,
-        });
+    .superRefine((values, context) => {
+      const { dailyQuota, quotaStart, finishByDate } = values;
+      const { totalUnits, initialUnits } = toPassUnits(values);
+      const reportError = (field: keyof typeof values, message: string) =>
+        context.addIssue({ code: 'custom', path: [field], message });
+
+      if (values.firstUnit !== null && totalUnits < 1) {
+        reportError('lastUnit', messages.lastBeforeFirst);
+      } else if (initialUnits > 0 && initialUnits >= totalUnits) {
+        reportError('initialUnits', messages.initialRange);
       }
       if (dailyQuota !== null && finishByDate !== null && finishByDate < quotaStart) {
-        context.addIssue({
-          code: 'custom',
-          path: ['finishByDate'],
-          message: messages.finishBeforeStart,
-        });
+        reportError('finishByDate', messages.finishBeforeStart);
       }
     });
 }
@@ -74,104 +91,107 @@ export function createBookFormSchema(
 export type BookFormInput = z.input<ReturnType<typeof createBookFormSchema>>;
 export type BookFormValues = z.output<ReturnType<typeof createBookFormSchema>>;
 
-function createPass(totalUnits: number, quotaStart: LocalDate): BookPass {
-  return {
-    id: createId(),
-    startDate: quotaStart,
-    firstUnit: 1,
-    totalUnits,
-    initialUnits: 0,
-    quotaStart,
-    finishByDate: null,
-    earlyFinishDate: null,
-    quotaRules: [],
-  };
-}
-
-/** Returns the editor's starting point for a new book. Its title and total are not yet valid. */
-export function createBookDraft(subjectId: string, today: LocalDate): Book {
-  return {
-    id: createId(),
-    title: '',
-    subjectId,
-    unitLabel: 'pages',
-    coverFileName: null,
-    passes: [createPass(0, today)],
-  };
-}
-
-/** Appends a pass that starts on `today`, with the total and the quota of the current one. */
-export function appendPass(book: Book, today: LocalDate): Book {
-  const currentPass = getCurrentPass(book);
-  const rule = { ...getLatestRule(currentPass), paused: false };
-  const nextPass = applyQuotaChange(createPass(currentPass.totalUnits, today), rule, today);
-  return { ...book, passes: upsertPass(book, nextPass) };
-}
-
-/** The form edits `draft` and its current pass. */
-export function toBookFormInput(draft: Book, today: LocalDate): BookFormInput {
-  const pass = getCurrentPass(draft);
+export function toBookFormInput({ book, pass }: BookDraft): BookFormInput {
   const rule = getLatestRule(pass);
   return {
-    title: draft.title,
-    subject: toSubjectInput(draft.subjectId),
-    unitLabel: draft.unitLabel,
-    coverFileName: draft.coverFileName,
-    totalUnits: toNumberInput(pass.totalUnits || null),
+    title: book.title,
+    subject: toSubjectInput(book.subjectId),
+    unitLabel: book.unitLabel,
+    coverFileName: book.coverFileName,
+    firstUnit: toNumberInput(pass.firstUnit === 1 ? null : pass.firstUnit),
+    lastUnit: toNumberInput(getPassBounds(pass).endUnit || null),
     initialUnits: toNumberInput(pass.initialUnits || null),
     dailyQuota: toNumberInput(rule.dailyQuota),
     weekdays: rule.weekdays,
-    // A first quota on an older book must not apply to the days before it was set.
-    quotaStart: hasQuotaHistory(pass, today)
-      ? pass.quotaStart
-      : getLaterDate(pass.quotaStart, today),
+    quotaStart: pass.quotaStart,
     finishByDate: pass.finishByDate,
   };
 }
 
-export function applyBookForm(draft: Book, values: BookFormValues, today: LocalDate): Book {
-  const {
-    totalUnits,
-    initialUnits,
-    dailyQuota,
-    weekdays,
-    quotaStart,
-    finishByDate,
-    subject,
-    ...bookFields
-  } = values;
+/** Returns the start dates that keep the passes of the book in order. */
+export function getStartDateLimits({ book: { passes }, pass }: BookDraft) {
+  const index = passes.indexOf(pass);
+  return { minDate: passes[index - 1]?.startDate, maxDate: passes[index + 1]?.startDate };
+}
+
+function applyPassFields(
+  storedPass: BookPass,
+  draftPass: BookPass,
+  values: BookFormValues,
+  today: LocalDate,
+): BookPass {
+  const { dailyQuota, weekdays, quotaStart, finishByDate } = values;
+  const isStartEdited = quotaStart !== draftPass.quotaStart;
   const pass = {
-    ...getCurrentPass(draft),
-    totalUnits,
-    initialUnits: initialUnits ?? 0,
-    finishByDate,
+    // A pass takes records from today even if its quota starts later.
+    ...(isStartEdited
+      ? { ...moveQuotaStart(storedPass, quotaStart), startDate: getEarlierDate(quotaStart, today) }
+      : storedPass),
+    ...getChangedFields(draftPass, { ...draftPass, ...toPassUnits(values), finishByDate }),
   };
-  const rule = { ...getLatestRule(pass), dailyQuota, weekdays };
-  const scheduledPass = hasQuotaHistory(pass, today)
-    ? applyQuotaChange(pass, rule, today)
-    : { ...pass, quotaStart, quotaRules: [{ ...rule, effectiveDate: quotaStart }] };
+
+  const draftRule = getLatestRule(draftPass);
+  const quotaChanges = getChangedFields(draftRule, { ...draftRule, dailyQuota, weekdays });
+  // Only a first quota that comes with its own start date applies to past dates.
+  const changeDate = isStartEdited && !hasQuotaHistory(storedPass, today) ? quotaStart : today;
+  return Object.keys(quotaChanges).length > 0
+    ? applyQuotaChange(pass, quotaChanges, changeDate)
+    : pass;
+}
+
+/** Applies the `values` that differ from `draft` to the book as it is now in `storedBooks`. */
+export function applyBookForm(
+  storedBooks: readonly Book[],
+  draft: BookDraft,
+  values: BookFormValues,
+  today: LocalDate,
+): Book {
+  const { title, subject, unitLabel, coverFileName } = values;
+  const book = findById(storedBooks, draft.book.id) ?? draft.book;
+  const pass = findById(book.passes, draft.pass.id) ?? draft.pass;
   return {
-    ...draft,
-    ...bookFields,
-    subjectId: subject.id,
-    passes: upsertPass(draft, scheduledPass),
+    ...upsertPass(book, applyPassFields(pass, draft.pass, values, today)),
+    ...getChangedFields(draft.book, {
+      ...draft.book,
+      title,
+      subjectId: subject.id,
+      unitLabel,
+      coverFileName,
+    }),
   };
+}
+
+/** Reads the unit fields of an unvalidated form. Returns null while they give no total. */
+export function parseFormUnits(
+  input: Pick<BookFormInput, 'firstUnit' | 'lastUnit' | 'initialUnits'>,
+) {
+  const units = toPassUnits({
+    firstUnit: parseNumberInput(input.firstUnit),
+    lastUnit: parseNumberInput(input.lastUnit),
+    initialUnits: parseNumberInput(input.initialUnits),
+  });
+  return unitCountSchema.safeParse(units.totalUnits).success ? units : null;
 }
 
 /** Returns the quota that finishes the book by `input.finishByDate`, or null if `input` determines none. */
 export function suggestFormQuota(
-  draft: Book,
+  draft: BookDraft,
   input: BookFormInput,
   records: MonthlyLists<StudyRecord>,
   today: LocalDate,
 ): number | null {
-  const startDate = getLaterDate(input.quotaStart, today);
-  const { months } = calculateBookProgress(draft, records);
-  const remainingUnits =
-    parseNumberInput(input.totalUnits) -
-    (parseNumberInput(input.initialUnits) || 0) -
-    sumThroughDate(months, 'units', addDays(startDate, -1));
-  return input.finishByDate && remainingUnits > 0
-    ? suggestDailyQuota(remainingUnits, { startDate, endDate: input.finishByDate }, input.weekdays)
-    : null;
+  const { quotaStart, finishByDate, weekdays } = input;
+  const units = parseFormUnits(input);
+  if (!units || finishByDate === null) {
+    return null;
+  }
+  // Only new units need a new replay; that of the stored pass is cached.
+  const unitChanges = getChangedFields(draft.pass, { ...draft.pass, ...units });
+  const replayedPass =
+    Object.keys(unitChanges).length > 0 ? { ...draft.pass, ...units } : draft.pass;
+  const pass = applyQuotaChange({ ...replayedPass, quotaStart, finishByDate }, { weekdays }, today);
+  return suggestDailyQuota(
+    { ...calculateBookProgress(draft.book, records, replayedPass), pass },
+    today,
+  );
 }

@@ -1,10 +1,15 @@
-import { sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
 import { addDays, type LocalDate } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
-import { getCurrentPass, type Book, type BookPass } from './book';
-import { groupMonthsByPassId, sumThroughDate, type PassMonth } from './passMonths';
+import { getCurrentPass, type Book } from './book';
+import {
+  getInitialState,
+  listPassDays,
+  type PassDay,
+  type PassState,
+  type ReplayedRecord,
+} from './passReplay';
 import { getLatestRule } from './quotaRules';
 
 export const BOOK_STATUSES = ['inProgress', 'paused', 'finished'] as const;
@@ -12,51 +17,14 @@ export const BOOK_STATUSES = ['inProgress', 'paused', 'finished'] as const;
 export type BookStatus = (typeof BOOK_STATUSES)[number];
 
 /** One pass of a book, with the figures that its records determine. */
-export interface BookProgress {
+export interface BookProgress extends PassState {
   book: Book;
-  pass: BookPass;
   /** Starts at 1. */
   passNumber: number;
-  months: readonly PassMonth[];
-  /** Includes `pass.initialUnits`, and is capped at `pass.totalUnits`. */
-  unitsDone: number;
-  /** The date on which `unitsDone` reached `pass.totalUnits`. */
+  /** The dates that have a record, oldest first. */
+  days: readonly PassDay[];
+  /** The date on which the last unit was covered, or on which the pass was marked as finished. */
   finishedAt: LocalDate | null;
-}
-
-function findFinishDate(pass: BookPass, months: readonly PassMonth[]): LocalDate | null {
-  let remainingUnits = pass.totalUnits - pass.initialUnits;
-  if (remainingUnits <= 0) {
-    return pass.quotaStart;
-  }
-  for (const month of months) {
-    if (month.units < remainingUnits) {
-      remainingUnits -= month.units;
-      continue;
-    }
-    for (const day of month.days) {
-      remainingUnits -= day.units;
-      if (remainingUnits <= 0) {
-        return day.date;
-      }
-    }
-  }
-  return null;
-}
-
-function buildProgress(
-  book: Book,
-  pass: BookPass,
-  months: readonly PassMonth[] = [],
-): BookProgress {
-  return {
-    book,
-    pass,
-    passNumber: book.passes.indexOf(pass) + 1,
-    months,
-    unitsDone: Math.min(pass.totalUnits, pass.initialUnits + sumBy(months, month => month.units)),
-    finishedAt: findFinishDate(pass, months),
-  };
 }
 
 export function calculateBookProgress(
@@ -64,7 +32,18 @@ export function calculateBookProgress(
   records: MonthlyLists<StudyRecord>,
   pass = getCurrentPass(book),
 ): BookProgress {
-  return buildProgress(book, pass, groupMonthsByPassId(records).get(pass.id));
+  const days = listPassDays(pass, records);
+  const state = days.at(-1)?.state ?? getInitialState(pass);
+  const { fullCoverageDate } = state;
+  return {
+    ...state,
+    book,
+    passNumber: book.passes.indexOf(pass) + 1,
+    days,
+    finishedAt: fullCoverageDate
+      ? getEarlierDate(fullCoverageDate, pass.earlyFinishDate)
+      : pass.earlyFinishDate,
+  };
 }
 
 /** Returns the progress of every pass of `books`, in the order of `books` and of their passes. */
@@ -72,10 +51,7 @@ export function listPassProgress(
   books: readonly Book[],
   records: MonthlyLists<StudyRecord>,
 ): BookProgress[] {
-  const monthsByPassId = groupMonthsByPassId(records);
-  return books.flatMap(book =>
-    book.passes.map(pass => buildProgress(book, pass, monthsByPassId.get(pass.id))),
-  );
+  return books.flatMap(book => book.passes.map(pass => calculateBookProgress(book, records, pass)));
 }
 
 export function isCurrentPass({ book, pass }: BookProgress): boolean {
@@ -105,19 +81,56 @@ export function listSelectableBooks(
     .map(({ book }) => book);
 }
 
-/** Returns `unitsDone` as it was at the end of `date`. */
-export function countUnitsThrough({ pass, months }: BookProgress, date: LocalDate): number {
-  return Math.min(pass.totalUnits, pass.initialUnits + sumThroughDate(months, 'units', date));
+/** Returns the last of `days` that is not after `date`, by binary search. */
+function findLatestDay(days: readonly PassDay[], date: LocalDate): PassDay | undefined {
+  let [startIndex, endIndex] = [0, days.length];
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    const middleDay = days[middleIndex];
+    if (middleDay && middleDay.date <= date) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
+  }
+  return days[startIndex - 1];
 }
 
-/** Returns `unitsDone` as it was at the start of `date`. */
-export function countUnitsBefore(progress: BookProgress, date: LocalDate): number {
-  return countUnitsThrough(progress, addDays(date, -1));
+export function findPassDay({ days }: BookProgress, date: LocalDate): PassDay | undefined {
+  const day = findLatestDay(days, date);
+  return day?.date === date ? day : undefined;
+}
+
+export function findReplayedRecord(
+  progress: BookProgress,
+  { id, date }: Pick<StudyRecord, 'id' | 'date'>,
+): ReplayedRecord | undefined {
+  return findPassDay(progress, date)?.records.find(({ record }) => record.id === id);
+}
+
+/** Returns the last `maxCount` records, newest first. */
+export function listLatestRecords({ days }: BookProgress, maxCount: number): ReplayedRecord[] {
+  // Every day has at least one record.
+  return days
+    .slice(-maxCount)
+    .flatMap(day => day.records)
+    .slice(-maxCount)
+    .reverse();
+}
+
+/** Returns the state of the pass at the end of `date`. */
+export function getStateAfter({ pass, days }: BookProgress, date: LocalDate): PassState {
+  return findLatestDay(days, date)?.state ?? getInitialState(pass);
+}
+
+/** Returns the state of the pass at the start of `date`. */
+export function getStateBefore(progress: BookProgress, date: LocalDate): PassState {
+  return getStateAfter(progress, addDays(date, -1));
 }
 
 /** Returns `quotaStart`, or the date of the first record if that is earlier. */
-export function getPassStartDate({ pass, months }: BookProgress): LocalDate {
-  return getEarlierDate(pass.quotaStart, months[0]?.days[0]?.date);
+export function getFirstStudyDate({ pass, days }: BookProgress): LocalDate {
+  return getEarlierDate(pass.quotaStart, days[0]?.date);
 }
 
 /**
@@ -126,7 +139,12 @@ export function getPassStartDate({ pass, months }: BookProgress): LocalDate {
  */
 export function getPassEndDate({ book, passNumber, finishedAt }: BookProgress): LocalDate | null {
   const nextPass = book.passes[passNumber];
-  return finishedAt ?? (nextPass ? addDays(nextPass.quotaStart, -1) : null);
+  return finishedAt ?? (nextPass ? addDays(nextPass.startDate, -1) : null);
+}
+
+/** True until the end of the date on which the pass is finished. */
+export function isOpenOnDate({ finishedAt }: BookProgress, date: LocalDate): boolean {
+  return finishedAt === null || finishedAt >= date;
 }
 
 export function getBookStatus({ pass, finishedAt }: BookProgress): BookStatus {
@@ -134,6 +152,10 @@ export function getBookStatus({ pass, finishedAt }: BookProgress): BookStatus {
     return 'finished';
   }
   return getLatestRule(pass).paused ? 'paused' : 'inProgress';
+}
+
+export function isInProgress(progress: BookProgress): boolean {
+  return isCurrentPass(progress) && getBookStatus(progress) === 'inProgress';
 }
 
 /** Rounds down, so that only a finished pass reads 100. */

@@ -1,5 +1,10 @@
 import { TODAY, YESTERDAY } from '../../../test/builders';
-import { buildBook, buildBookRecord, buildBookRecords } from '../../../test/builders/books';
+import {
+  buildBook,
+  buildBookPass,
+  buildBookRecord,
+  buildBookRecords,
+} from '../../../test/builders/books';
 import { groupByMonth } from '../collections/monthlyLists';
 import { listBookTotals, listQuotasOnDate, listTodayQuotas } from './bookSummary';
 
@@ -14,6 +19,15 @@ it("keeps a book among today's quotas on the day that it is finished", () => {
 
 it("omits a book that was finished earlier from today's quotas", () => {
   expect(listTodayQuotas(books, buildRecords({ [YESTERDAY]: 300 }), TODAY)).toEqual([]);
+});
+
+it("keeps today's done quota when the next pass starts on the finish day", () => {
+  const nextPass = buildBookPass({ id: 'calculus-2', startDate: TODAY, quotaStart: '2027-01-09' });
+  const book = buildBook({ passes: [buildBookPass(), nextPass] });
+
+  expect(listTodayQuotas([book], buildRecords({ [TODAY]: 300 }), TODAY)).toMatchObject([
+    { quotaDay: { state: 'done' } },
+  ]);
 });
 
 it('lists the past quota of a book that was finished later', () => {

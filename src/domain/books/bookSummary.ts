@@ -5,13 +5,12 @@ import { addDays, type LocalDate } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
 import type { Book } from './book';
 import {
-  countUnitsThrough,
-  getBookStatus,
-  listBookProgress,
+  getStateAfter,
+  isInProgress,
+  isOpenOnDate,
   listPassProgress,
   type BookProgress,
 } from './bookProgress';
-import { sumThroughDate, type BookTotals } from './passMonths';
 import { countIncompleteDays, findQuotaDay, type QuotaDay } from './quotaDays';
 
 /** The quota of one pass on one date. */
@@ -31,24 +30,20 @@ export function getTodayQuota(progress: BookProgress, today: LocalDate): BookQuo
   };
 }
 
-function isOpenOnDate({ finishedAt }: BookProgress, date: LocalDate): boolean {
-  return finishedAt === null || finishedAt >= date;
-}
-
 /** Returns the books with a quota due on `today`, then the other books in progress that have an incomplete day. */
 export function listTodayQuotas(
   books: readonly Book[],
   records: MonthlyLists<StudyRecord>,
   today: LocalDate,
 ): BookQuota[] {
-  const quotas = listBookProgress(books, records)
+  const quotas = listPassProgress(books, records)
     .filter(progress => isOpenOnDate(progress, today))
     .map(progress => getTodayQuota(progress, today));
   return [
     ...quotas.filter(({ quotaDay }) => quotaDay),
     ...quotas.filter(
       ({ progress, quotaDay, incompleteDayCount }) =>
-        !quotaDay && incompleteDayCount !== 0 && getBookStatus(progress) === 'inProgress',
+        !quotaDay && incompleteDayCount !== 0 && isInProgress(progress),
     ),
   ];
 }
@@ -68,24 +63,26 @@ export function listQuotasOnDate(
     });
 }
 
-/** Returns the books that were studied in `range`, most minutes first. Units beyond a pass's total do not count. */
+/** Returns the books that were studied in `range`, most minutes first. `units` counts the newly covered ones. */
 export function listBookTotals(
   books: readonly Book[],
   records: MonthlyLists<StudyRecord>,
   { startDate, endDate }: DateRange,
-): (BookTotals & { book: Book })[] {
+): { book: Book; units: number; minutes: number }[] {
   const previousDate = addDays(startDate, -1);
-  const countUnits = (progress: BookProgress) =>
-    countUnitsThrough(progress, endDate) - countUnitsThrough(progress, previousDate);
-  const countMinutes = ({ months }: BookProgress) =>
-    sumThroughDate(months, 'minutes', endDate) - sumThroughDate(months, 'minutes', previousDate);
+  const sumIncrease = (passes: readonly BookProgress[], field: 'unitsDone' | 'minutes') =>
+    sumBy(
+      passes,
+      progress =>
+        getStateAfter(progress, endDate)[field] - getStateAfter(progress, previousDate)[field],
+    );
 
   return Array.from(
     groupBy(listPassProgress(books, records), progress => progress.book),
     ([book, passes]) => ({
       book,
-      units: sumBy(passes, countUnits),
-      minutes: sumBy(passes, countMinutes),
+      units: sumIncrease(passes, 'unitsDone'),
+      minutes: sumIncrease(passes, 'minutes'),
     }),
   )
     .filter(totals => totals.minutes > 0)

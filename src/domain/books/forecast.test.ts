@@ -1,6 +1,8 @@
 import { TODAY, YESTERDAY } from '../../../test/builders';
-import { buildBookProgress, buildQuotaRule } from '../../../test/builders/books';
-import { calculateForecast, calculateQuotaBalance, calculateTimeSpent } from './forecast';
+import { buildBookProgress, buildQuotaRule, buildRangeEntry } from '../../../test/builders/books';
+import { listDates } from '../dates/dateRange';
+import { addDays, getWeekday } from '../dates/localDate';
+import { calculateForecast, calculateQuotaBalance } from './forecast';
 
 describe('calculateForecast', () => {
   const getForecast = (pass, unitsByDate) =>
@@ -20,8 +22,19 @@ describe('calculateForecast', () => {
     });
   });
 
+  it('excludes paused days from the pace', () => {
+    const quotaRules = [
+      buildQuotaRule({ effectiveDate: '2027-01-01', paused: true }),
+      buildQuotaRule(),
+    ];
+
+    expect(
+      getForecast({ quotaStart: '2027-01-01', quotaRules }, { [YESTERDAY]: 10 }).unitsPerDay,
+    ).toBe(10);
+  });
+
   it('uses only the last 14 days', () => {
-    const unitsByDate = { '2026-12-25': 100, '2026-12-26': 21, [TODAY]: 7 };
+    const unitsByDate = { '2026-12-25': 100, '2026-12-26': 18, [TODAY]: 10 };
 
     expect(getForecast({}, unitsByDate).unitsPerDay).toBe(2);
   });
@@ -55,6 +68,28 @@ describe('calculateQuotaBalance with a quota of 10', () => {
     expect(calculateQuotaBalance(progress, TODAY)).toBe(0);
   });
 
+  it('counts from the latest quota change', () => {
+    const quotaRules = [
+      buildQuotaRule({ effectiveDate: '2027-01-01' }),
+      buildQuotaRule({ dailyQuota: 15 }),
+    ];
+    const progress = buildBookProgress(
+      { quotaStart: '2027-01-01', quotaRules },
+      { [YESTERDAY]: 12 },
+    );
+
+    expect(calculateQuotaBalance(progress, TODAY)).toBe(-3);
+  });
+
+  it('counts a review, as the quota does', () => {
+    const progress = buildBookProgress(
+      { initialUnits: 50 },
+      { [YESTERDAY]: buildRangeEntry(1, 10) },
+    );
+
+    expect(calculateQuotaBalance(progress, TODAY)).toBe(0);
+  });
+
   it('is never further behind than the units that are left', () => {
     const progress = buildBookProgress({ totalUnits: 8 }, { [TODAY]: 5 });
 
@@ -62,9 +97,30 @@ describe('calculateQuotaBalance with a quota of 10', () => {
   });
 });
 
-it('excludes initialUnits from the minutes per unit', () => {
-  expect(calculateTimeSpent(buildBookProgress({ initialUnits: 120 }, { [TODAY]: 12 }))).toEqual({
-    minutes: 30,
-    minutesPerUnit: 2.5,
+describe('200 pages, 50 done, and 10 met on each weekday from Monday, March 1', () => {
+  const quotaRules = [buildQuotaRule({ effectiveDate: '2027-03-01', weekdays: [1, 2, 3, 4, 5] })];
+  const pass = { totalUnits: 200, initialUnits: 50, quotaStart: '2027-03-01', quotaRules };
+  const dates = listDates({ startDate: '2027-03-01', endDate: '2027-03-18' });
+
+  function getFinishDate(lastMetDate, today, todayUnits = {}) {
+    const metDates = dates.filter(
+      date => date <= lastMetDate && ![0, 6].includes(getWeekday(date)),
+    );
+    const unitsByDate = { ...Object.fromEntries(metDates.map(date => [date, 10])), ...todayUnits };
+    return calculateForecast(buildBookProgress(pass, unitsByDate), today).finishDate;
+  }
+
+  it('forecasts March 19 at the end of every day', () => {
+    expect(new Set(dates.map(date => getFinishDate(date, date)))).toEqual(new Set(['2027-03-19']));
+  });
+
+  it('forecasts March 19 at the start of every later day', () => {
+    expect(new Set(dates.map(date => getFinishDate(date, addDays(date, 1))))).toEqual(
+      new Set(['2027-03-19']),
+    );
+  });
+
+  it("forecasts March 19 while today's quota is partly done", () => {
+    expect(getFinishDate('2027-03-01', '2027-03-02', { '2027-03-02': 3 })).toBe('2027-03-19');
   });
 });

@@ -1,73 +1,103 @@
-import { sumBy } from '../collections/aggregate';
 import { getLaterDate } from '../dates/dateOrder';
-import { countDaysInRange } from '../dates/dateRange';
-import { addDays, type LocalDate } from '../dates/localDate';
+import { listDates } from '../dates/dateRange';
+import { addDays, getWeekday, type LocalDate, type Weekday } from '../dates/localDate';
+import { DAYS_PER_WEEK } from '../dates/timeUnits';
+import type { BookPass } from './book';
 import {
-  countUnitsBefore,
-  countUnitsThrough,
-  getBookStatus,
-  getPassEndDate,
-  getPassStartDate,
-  isCurrentPass,
+  findPassDay,
+  getFirstStudyDate,
+  getStateAfter,
+  getStateBefore,
+  isInProgress,
   type BookProgress,
 } from './bookProgress';
-import { findPassDay } from './passMonths';
-import { getLatestRule, getScheduledUnits, summarizeSchedule } from './quotaRules';
+import { countMissingUnits, findQuotaDay } from './quotaDays';
+import {
+  findQuotaChangeDate,
+  getLatestRule,
+  getRuleOnDate,
+  getScheduledUnits,
+  summarizeSchedule,
+} from './quotaRules';
 
 const PACE_DAY_COUNT = 14;
+/** Keeps the year of a forecast within the four digits of a `LocalDate`. */
+const MAX_WEEK_COUNT = 300_000;
 
 export interface Forecast {
+  /** New units per study day: a date that is neither a rest day nor paused. */
   unitsPerDay: number;
   finishDate: LocalDate;
 }
 
-/**
- * Projects the finish date from the pace of the last PACE_DAY_COUNT calendar days. `today` counts
- * only once it has units. Returns null for a book that is not in progress or has no recent units.
- */
-export function calculateForecast(progress: BookProgress, today: LocalDate): Forecast | null {
-  if (!isCurrentPass(progress) || getBookStatus(progress) !== 'inProgress') {
-    return null;
-  }
-  const endDate = findPassDay(progress.months, today)?.units ? today : addDays(today, -1);
-  const startDate = getLaterDate(addDays(endDate, 1 - PACE_DAY_COUNT), getPassStartDate(progress));
-  const recentUnits = countUnitsThrough(progress, endDate) - countUnitsBefore(progress, startDate);
+function isStudyDay(pass: BookPass, date: LocalDate): boolean {
+  const { paused, weekdays } = getRuleOnDate(pass, date);
+  return !paused && weekdays.includes(getWeekday(date));
+}
+
+/** Returns the `dayCount`th date after `date` that falls on one of `weekdays`. */
+function addStudyDays(date: LocalDate, dayCount: number, weekdays: readonly Weekday[]) {
+  const firstWeek = listDates({
+    startDate: addDays(date, 1),
+    endDate: addDays(date, DAYS_PER_WEEK),
+  }).filter(candidate => weekdays.includes(getWeekday(candidate)));
+  const weekCount = Math.min(MAX_WEEK_COUNT, Math.floor((dayCount - 1) / firstWeek.length));
+  const firstWeekDate = firstWeek[(dayCount - 1) % firstWeek.length];
+  return firstWeekDate && addDays(firstWeekDate, weekCount * DAYS_PER_WEEK);
+}
+
+/** Projects from the PACE_DAY_COUNT dates that end on `endDate`. Returns null if they have no new unit. */
+function projectFinish(progress: BookProgress, endDate: LocalDate): Forecast | null {
+  const { pass, unitsDone } = getStateAfter(progress, endDate);
+  const startDate = getLaterDate(addDays(endDate, 1 - PACE_DAY_COUNT), getFirstStudyDate(progress));
+  const recentUnits = unitsDone - getStateBefore(progress, startDate).unitsDone;
   if (recentUnits <= 0) {
     return null;
   }
-  const dayCount = countDaysInRange({ startDate, endDate });
-  const remainingUnits = progress.pass.totalUnits - progress.unitsDone;
-  return {
-    unitsPerDay: recentUnits / dayCount,
-    finishDate: addDays(endDate, Math.ceil((remainingUnits * dayCount) / recentUnits)),
-  };
-}
-
-/** Returns what `unitsDone` would be at the end of `date` if each quota had been met exactly. */
-export function calculateQuotaTarget(progress: BookProgress, date: LocalDate): number {
-  const { pass } = progress;
-  const { units } = summarizeSchedule(pass, { startDate: pass.quotaStart, endDate: date });
-  return Math.min(pass.totalUnits, countUnitsBefore(progress, pass.quotaStart) + units);
+  const studyDates = listDates({ startDate, endDate }).filter(date => isStudyDay(pass, date));
+  const dayCount = Math.max(1, studyDates.length);
+  const remainingDayCount = Math.ceil(((pass.totalUnits - unitsDone) * dayCount) / recentUnits);
+  const finishDate = addStudyDays(endDate, remainingDayCount, getLatestRule(pass).weekdays);
+  return finishDate ? { unitsPerDay: recentUnits / dayCount, finishDate } : null;
 }
 
 /**
- * Returns the units ahead of (positive) or behind (negative) the quota, or null if no quota is
- * running. Today's quota is not behind until the day ends.
+ * Returns null for a pass that is not in progress or has no recent new units. A partly done `today`
+ * would understate the pace, so it counts only if no earlier date gives one.
+ */
+export function calculateForecast(progress: BookProgress, today: LocalDate): Forecast | null {
+  if (!isInProgress(progress)) {
+    return null;
+  }
+  const isTodayDone =
+    findPassDay(progress, today)?.workedUnits &&
+    countMissingUnits(findQuotaDay(progress, today, today)) === 0;
+  return (
+    projectFinish(progress, isTodayDone ? today : addDays(today, -1)) ??
+    projectFinish(progress, today)
+  );
+}
+
+/**
+ * Returns the units of work ahead of (positive) or behind (negative) the quotas since the latest
+ * quota change, or null if no quota is running. Today's quota is not behind until the day ends.
  */
 export function calculateQuotaBalance(progress: BookProgress, today: LocalDate): number | null {
   const { pass, unitsDone } = progress;
-  if (getPassEndDate(progress) || pass.quotaStart > today || !getLatestRule(pass).dailyQuota) {
+  const startDate = findQuotaChangeDate(pass);
+  if (
+    !isInProgress(progress) ||
+    !getLatestRule(pass).dailyQuota ||
+    !startDate ||
+    startDate > today
+  ) {
     return null;
   }
-  const unitsBeforeToday = countUnitsBefore(progress, today);
-  const pastBalance = unitsBeforeToday - calculateQuotaTarget(progress, addDays(today, -1));
-  const todaySurplus = Math.max(0, unitsDone - unitsBeforeToday - getScheduledUnits(pass, today));
+  const pastBalance =
+    getStateBefore(progress, today).workedUnits -
+    getStateBefore(progress, startDate).workedUnits -
+    summarizeSchedule(pass, { startDate, endDate: addDays(today, -1) }).units;
+  const todayUnits = findPassDay(progress, today)?.workedUnits ?? 0;
+  const todaySurplus = Math.max(0, todayUnits - getScheduledUnits(pass, today));
   return Math.max(pastBalance + todaySurplus, unitsDone - pass.totalUnits);
-}
-
-/** `minutesPerUnit` is null until a unit is logged; `initialUnits` took no recorded time. */
-export function calculateTimeSpent({ pass, months, unitsDone }: BookProgress) {
-  const minutes = sumBy(months, month => month.minutes);
-  const loggedUnits = unitsDone - pass.initialUnits;
-  return { minutes, minutesPerUnit: loggedUnits > 0 ? minutes / loggedUnits : null };
 }

@@ -10,11 +10,19 @@ export const progressEntrySchema = z.discriminatedUnion('kind', [
 ]);
 
 export type ProgressEntry = z.infer<typeof progressEntrySchema>;
+export type EntryKind = ProgressEntry['kind'];
 
-export function toAmountEntries(unitCount: number | null): ProgressEntry[] {
-  return unitCount ? [{ kind: 'amount', unitCount }] : [];
-}
-
-export function sumAmounts(entries: readonly ProgressEntry[]): number {
-  return entries.reduce((sum, entry) => sum + (entry.kind === 'amount' ? entry.unitCount : 0), 0);
+/** Appends `added` to `entries`. Consecutive amounts become one, which covers the same units. */
+export function appendEntries(
+  entries: readonly ProgressEntry[],
+  added: readonly ProgressEntry[],
+): ProgressEntry[] {
+  const [last, next] = [entries.at(-1), added[0]];
+  return last?.kind === 'amount' && next?.kind === 'amount'
+    ? [
+        ...entries.slice(0, -1),
+        { kind: 'amount', unitCount: last.unitCount + next.unitCount },
+        ...added.slice(1),
+      ]
+    : [...entries, ...added];
 }

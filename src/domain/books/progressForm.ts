@@ -1,31 +1,43 @@
 import { z } from 'zod';
 import type { AppData } from '../appData';
+import { findById } from '../collections/entity';
 import type { LocalDate } from '../dates/localDate';
 import { parseNumberInput, toNumberInput } from '../input/numberInput';
 import { createRecord } from '../records/newRecord';
+import { countAvailableMinutes } from '../records/recordChecks';
 import { studyRecordSchema, type StudyRecord } from '../records/studyRecord';
+import { findAmountError } from './amountError';
 import {
   amountInputSchema,
   parseAmountInput,
+  suggestAmountInput,
   type AmountErrorFormatter,
-  type AmountInput,
-  type AmountTarget,
 } from './amountInput';
-import type { BookProgress } from './bookProgress';
-import { findPassDay } from './passMonths';
-import { sumAmounts, toAmountEntries } from './progressEntry';
-import { countMissingUnits, findQuotaDay } from './quotaDays';
+import { createAmountTarget, listRecentRecords } from './amountTarget';
+import { getPassOnDate, type Book } from './book';
+import { calculateBookProgress, findPassDay } from './bookProgress';
+import { findSessionRecord, includeSessionRecord } from './sessionRecord';
 
-interface ProgressFormContext {
-  progress: BookProgress;
-  minutesMessage: string;
-  formatAmountError: AmountErrorFormatter;
+export interface ProgressFormContext {
+  data: AppData;
+  book: Book;
+  /** If set, the form asks only for the amount of this record. */
+  timedRecord?: StudyRecord;
+  today: LocalDate;
 }
 
+interface ProgressFormMessages {
+  minutesRange: string;
+  formatAmountError: AmountErrorFormatter;
+  formatDayLimitError(availableMinutes: number): string;
+}
+
+/** `passId` and `amount` are null until the student edits them, and follow `date` meanwhile. */
 const progressFormSchema = z.object({
   date: studyRecordSchema.shape.date,
-  amount: amountInputSchema,
-  /** Creates a record even if `date` already has one for the pass. */
+  passId: studyRecordSchema.shape.bookPassId,
+  amount: amountInputSchema.nullable(),
+  /** Creates a record even if `date` already has a session of the pass. */
   isSeparateRecord: z.boolean(),
   /** Used only for a new record. */
   minutes: z.string(),
@@ -33,67 +45,70 @@ const progressFormSchema = z.object({
 
 export type ProgressFormValues = z.infer<typeof progressFormSchema>;
 
-/** Returns the last record of the pass on `date`. */
-export function findExistingRecord({ progress, date }: AmountTarget): StudyRecord | undefined {
-  return findPassDay(progress.months, date)?.records.at(-1);
+export function getDefaultProgressValues(
+  { data, book, timedRecord, today }: ProgressFormContext,
+  prefill: { date?: LocalDate; passId?: string } = {},
+): ProgressFormValues {
+  const sessionRecord = findSessionRecord(data);
+  const sessionDate = sessionRecord?.bookId === book.id ? sessionRecord.date : undefined;
+  const date = timedRecord?.date ?? prefill.date ?? sessionDate ?? today;
+  const passId = timedRecord?.bookPassId ?? prefill.passId ?? null;
+  return {
+    date,
+    passId: passId === getPassOnDate(book, date).id ? null : passId,
+    amount: null,
+    isSeparateRecord: false,
+    minutes: toNumberInput(listRecentRecords(book, data.records)[0]?.record.minutes),
+  };
 }
 
-function findRecordToExtend(
-  progress: BookProgress,
-  { date, isSeparateRecord }: ProgressFormValues,
+/** Determines the entries that `values` state, and the record that they are added to. */
+export function resolveProgressForm(
+  { data, book, timedRecord, today }: ProgressFormContext,
+  values: ProgressFormValues,
 ) {
-  return isSeparateRecord ? undefined : findExistingRecord({ progress, date });
+  const { date } = values;
+  const pass = findById(book.passes, values.passId) ?? getPassOnDate(book, date);
+  const sessionRecord = findSessionRecord(data);
+  const existingRecord =
+    timedRecord ??
+    (sessionRecord?.bookPassId === pass.id && sessionRecord.date === date
+      ? sessionRecord
+      : findPassDay(calculateBookProgress(book, data.records, pass), date)?.records.at(-1)?.record);
+  const isNewRecord = !existingRecord || values.isSeparateRecord;
+  const bookFields = { subjectId: book.subjectId, bookId: book.id, bookPassId: pass.id };
+  const record = isNewRecord
+    ? createRecord(data, { ...bookFields, date, minutes: parseNumberInput(values.minutes) }, today)
+    : existingRecord;
+  const target = createAmountTarget(includeSessionRecord(data), book, pass, record);
+  const amount = values.amount ?? suggestAmountInput(target);
+  return { target, amount, entries: parseAmountInput(amount, target), existingRecord, isNewRecord };
 }
 
-export function createProgressFormSchema({
-  progress,
-  minutesMessage,
-  formatAmountError,
-}: ProgressFormContext) {
+export function createProgressFormSchema(
+  formContext: ProgressFormContext,
+  messages: ProgressFormMessages,
+) {
   return progressFormSchema.superRefine((values, context) => {
-    const target = { progress, date: values.date };
-    if (parseAmountInput(values.amount, target) === null) {
-      const message = formatAmountError(values.amount.mode, target);
-      context.addIssue({ code: 'custom', path: ['amount'], message });
+    const reportError = (field: keyof ProgressFormValues, message: string) =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    const { target, entries, isNewRecord } = resolveProgressForm(formContext, values);
+
+    const amountError =
+      entries.length === 0 && !formContext.timedRecord
+        ? ({ code: 'required' } as const)
+        : findAmountError(entries, target);
+    if (amountError) {
+      reportError('amount', messages.formatAmountError(amountError, target));
     }
-    const minutes = studyRecordSchema.shape.minutes.safeParse(parseNumberInput(values.minutes));
-    if (!minutes.success && !findRecordToExtend(progress, values)) {
-      context.addIssue({ code: 'custom', path: ['minutes'], message: minutesMessage });
+    if (!isNewRecord) {
+      return;
+    }
+    const availableMinutes = countAvailableMinutes(formContext.data.records, target.record);
+    if (!studyRecordSchema.shape.minutes.safeParse(target.record.minutes).success) {
+      reportError('minutes', messages.minutesRange);
+    } else if (target.record.minutes > availableMinutes) {
+      reportError('minutes', messages.formatDayLimitError(availableMinutes));
     }
   });
-}
-
-/** Returns the units that the quota on `date` still needs; blank if it needs none. */
-export function getDefaultAmount({ progress, date }: AmountTarget, today: LocalDate): AmountInput {
-  const missingUnits = countMissingUnits(findQuotaDay(progress, date, today));
-  return { mode: 'count', text: toNumberInput(missingUnits || null) };
-}
-
-/** Returns the date's record with the amount added, or a new record. */
-export function applyProgressForm(
-  data: AppData,
-  progress: BookProgress,
-  values: ProgressFormValues,
-  today: LocalDate,
-): StudyRecord {
-  const { book, pass } = progress;
-  const { date } = values;
-  const record =
-    findRecordToExtend(progress, values) ??
-    createRecord(
-      data,
-      {
-        subjectId: book.subjectId,
-        bookId: book.id,
-        bookPassId: pass.id,
-        date,
-        minutes: parseNumberInput(values.minutes),
-      },
-      today,
-    );
-  const addedUnits = parseAmountInput(values.amount, { progress, date }) ?? 0;
-  return {
-    ...record,
-    progressEntries: toAmountEntries(sumAmounts(record.progressEntries) + addedUnits),
-  };
 }

@@ -2,13 +2,13 @@ import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import { isInRange, type DateRange } from '../dates/dateRange';
 import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
 import {
-  countUnitsThrough,
+  getFirstStudyDate,
   getPassEndDate,
-  getPassStartDate,
+  getStateAfter,
   type BookProgress,
 } from './bookProgress';
-import { calculateForecast, calculateQuotaTarget } from './forecast';
-import { hasAnyQuota } from './quotaRules';
+import { calculateForecast } from './forecast';
+import { findQuotaChangeDate, summarizeSchedule } from './quotaRules';
 
 const MAX_INTERVAL_COUNT = 40;
 const MAX_FORECAST_DAY_COUNT = 365;
@@ -20,16 +20,27 @@ export type SeriesName = (typeof SERIES_NAMES)[number];
 /** Cumulative units at the end of `date`; null where a series has no value. */
 export type ProgressPoint = { date: LocalDate } & Record<SeriesName, number | null>;
 
-/** Returns evenly spaced dates of `range`, plus its last date and `today`. */
-function listSampleDates(range: DateRange, today: LocalDate): LocalDate[] {
+/** Returns evenly spaced dates of `range`, plus its last date and `extraDates`. */
+function listSampleDates(range: DateRange, extraDates: LocalDate[]): LocalDate[] {
   const dayCount = countDaysBetween(range.startDate, range.endDate);
   const stepDays = Math.ceil(dayCount / MAX_INTERVAL_COUNT);
   const dates = Array.from({ length: Math.ceil(dayCount / stepDays) }, (_, index) =>
     addDays(range.startDate, index * stepDays),
   );
-  return [...new Set([...dates, today, range.endDate])]
+  return [...new Set([...dates, ...extraDates, range.endDate])]
     .filter(date => isInRange(date, range))
     .sort();
+}
+
+/** Returns what `unitsDone` would be on `endDate` if each quota after `originDate` were met with new units. */
+function calculateQuotaTarget(
+  progress: BookProgress,
+  originDate: LocalDate,
+  endDate: LocalDate,
+): number {
+  const { pass, unitsDone } = getStateAfter(progress, originDate);
+  const { units } = summarizeSchedule(pass, { startDate: addDays(originDate, 1), endDate });
+  return Math.min(pass.totalUnits, unitsDone + units);
 }
 
 /** Returns the chart's points, from the day before the pass started to its real or projected end. */
@@ -40,7 +51,7 @@ export function buildProgressSeries(
   const { pass, unitsDone } = progress;
   const finishDate = calculateForecast(progress, today)?.finishDate ?? today;
   const forecastDayCount = countDaysBetween(today, finishDate);
-  const firstDate = getPassStartDate(progress);
+  const firstDate = getFirstStudyDate(progress);
   const lastDate =
     getPassEndDate(progress) ?? getEarlierDate(finishDate, addDays(today, MAX_FORECAST_DAY_COUNT));
   const range = { startDate: addDays(firstDate, -1), endDate: getLaterDate(firstDate, lastDate) };
@@ -48,16 +59,18 @@ export function buildProgressSeries(
   const projectUnits = (date: LocalDate) =>
     unitsDone + ((pass.totalUnits - unitsDone) * countDaysBetween(today, date)) / forecastDayCount;
 
-  /** The quota line runs from the day before `quotaStart` to the first sample at the total. */
-  const isOnQuotaLine = (date: LocalDate, previousDate = date) =>
-    hasAnyQuota(pass) &&
-    date >= addDays(pass.quotaStart, -1) &&
-    calculateQuotaTarget(progress, previousDate) < pass.totalUnits;
+  // The quota line leaves the actual line at the latest quota change, and ends at the total.
+  const changeDate = findQuotaChangeDate(pass);
+  const originDate = changeDate && addDays(changeDate, -1);
+  const getQuotaTarget = (date: LocalDate | undefined) =>
+    originDate && date && date >= originDate
+      ? calculateQuotaTarget(progress, originDate, date)
+      : null;
 
-  const points = listSampleDates(range, today).map((date, index, dates) => ({
+  const points = listSampleDates(range, [today, originDate ?? today]).map((date, index, dates) => ({
     date,
-    actual: date <= today ? countUnitsThrough(progress, date) : null,
-    quota: isOnQuotaLine(date, dates[index - 1]) ? calculateQuotaTarget(progress, date) : null,
+    actual: date <= today ? getStateAfter(progress, date).unitsDone : null,
+    quota: getQuotaTarget(dates[index - 1]) === pass.totalUnits ? null : getQuotaTarget(date),
     forecast: forecastDayCount > 0 && date >= today ? Math.round(projectUnits(date)) : null,
   }));
   return { range, points };

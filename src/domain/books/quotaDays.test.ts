@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 import { TODAY, YESTERDAY } from '../../../test/builders';
-import { buildBookProgress, buildQuotaRule } from '../../../test/builders/books';
+import { buildBookProgress, buildQuotaRule, buildRangeEntry } from '../../../test/builders/books';
 import { addDays } from '../dates/localDate';
-import { countIncompleteDays, findQuotaDay, listQuotaDays, listQuotaHistory } from './quotaDays';
+import {
+  countIncompleteDays,
+  findQuotaDay,
+  listQuotaDays,
+  listQuotaHistory,
+  listRecentStates,
+} from './quotaDays';
 
 const listHistoryDates = progress => listQuotaHistory(progress, TODAY).map(day => day.date);
 
@@ -53,6 +59,35 @@ it('ends the upcoming days where meeting each quota would finish the book', () =
   ]);
 });
 
+it('requires only what was done on the day that a pass is marked as finished', () => {
+  const progress = buildBookProgress({ earlyFinishDate: YESTERDAY }, { [YESTERDAY]: 4 });
+
+  expect(listQuotaHistory(progress, TODAY)).toEqual([
+    { date: YESTERDAY, required: 4, done: 4, state: 'done' },
+  ]);
+});
+
+describe('listRecentStates', () => {
+  const listStates = unitsByDate =>
+    listRecentStates(buildBookProgress({ quotaStart: '2027-01-06' }, unitsByDate), TODAY);
+
+  it("ends yesterday while today's quota is open", () => {
+    expect(listStates({ [YESTERDAY]: 10 })).toEqual([
+      null,
+      null,
+      null,
+      null,
+      null,
+      'incomplete',
+      'done',
+    ]);
+  });
+
+  it("ends today once today's quota is done", () => {
+    expect(listStates({ [TODAY]: 10 }).slice(-3)).toEqual(['incomplete', 'incomplete', 'done']);
+  });
+});
+
 it('counts as many incomplete days as it lists, for any rules and records', () => {
   const dateArbitrary = fc.integer({ min: -50, max: 2 }).map(offset => addDays(TODAY, offset));
   const settingsArbitrary = fc.record({
@@ -64,13 +99,17 @@ it('counts as many incomplete days as it lists, for any rules and records', () =
   fc.assert(
     fc.property(
       fc.dictionary(dateArbitrary, settingsArbitrary, { minKeys: 1 }),
-      fc.dictionary(dateArbitrary, fc.nat(25), { maxKeys: 40, size: 'max' }),
+      fc.dictionary(dateArbitrary, fc.oneof(fc.nat(25), fc.constant(buildRangeEntry(1, 12))), {
+        maxKeys: 40,
+        size: 'max',
+      }),
       fc.integer({ min: 1, max: 400 }),
-      (settingsByDate, unitsByDate, totalUnits) => {
+      fc.option(dateArbitrary),
+      (settingsByDate, unitsByDate, totalUnits, earlyFinishDate) => {
         const dates = Object.keys(settingsByDate).sort();
         const quotaRules = dates.map(date => ({ ...settingsByDate[date], effectiveDate: date }));
         const progress = buildBookProgress(
-          { totalUnits, quotaStart: dates[0], quotaRules },
+          { totalUnits, earlyFinishDate, quotaStart: dates[0], quotaRules },
           unitsByDate,
         );
         const incompleteDays = listQuotaHistory(progress, TODAY).filter(

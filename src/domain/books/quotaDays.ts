@@ -1,18 +1,21 @@
-import { sumBy } from '../collections/aggregate';
-import { memoizeByIdentity } from '../collections/memoize';
 import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
-import { listDates, type DateRange } from '../dates/dateRange';
-import { addDays, getMonth, type LocalDate } from '../dates/localDate';
+import { getTrailingRange, listDates, type DateRange } from '../dates/dateRange';
+import { addDays, type LocalDate } from '../dates/localDate';
 import { DAYS_PER_WEEK } from '../dates/timeUnits';
-import type { BookPass } from './book';
-import { countUnitsBefore, getPassEndDate, type BookProgress } from './bookProgress';
-import { listDaysInRange, type PassDay } from './passMonths';
-import { getScheduledUnits, summarizeSchedule } from './quotaRules';
+import {
+  findPassDay,
+  getPassEndDate,
+  getStateAfter,
+  getStateBefore,
+  type BookProgress,
+} from './bookProgress';
+import { getRequiredUnits, summarizeSchedule } from './quotaRules';
 
 export interface QuotaDay {
   date: LocalDate;
   /** The quota, or the units that were left at the start of `date` if those are fewer. */
   required: number;
+  /** All of the date's work, review included. */
   done: number;
   /** Today is `upcoming` until it is done. */
   state: 'upcoming' | 'done' | 'incomplete';
@@ -37,18 +40,20 @@ export function listQuotaDays(
   range: DateRange,
   today: LocalDate,
 ): QuotaDay[] {
-  const { pass, months } = progress;
+  const { pass } = progress;
   const startDate = getLaterDate(pass.quotaStart, getEarlierDate(range.startDate, today));
   const endDate = getEarlierDate(range.endDate, getPassEndDate(progress));
-  const days = listDaysInRange(months, { startDate, endDate });
-  const unitsByDate = new Map(days.map(day => [day.date, day.units]));
   const quotaDays: QuotaDay[] = [];
-  let remainingUnits = pass.totalUnits - countUnitsBefore(progress, startDate);
+  let remainingUnits = pass.totalUnits - getStateBefore(progress, startDate).unitsDone;
 
   for (const date of listDates({ startDate, endDate })) {
-    const required = Math.min(getScheduledUnits(pass, date), remainingUnits);
-    const done = Math.min(unitsByDate.get(date) ?? 0, remainingUnits);
-    remainingUnits -= date < today ? done : Math.max(done, required);
+    const { workedUnits: done = 0, newUnits = 0 } = findPassDay(progress, date) ?? {};
+    const required = getRequiredUnits(
+      pass,
+      date,
+      date === pass.earlyFinishDate ? done : remainingUnits,
+    );
+    remainingUnits -= newUnits + (date < today ? 0 : Math.max(0, required - done));
     if (required > 0 && date >= range.startDate) {
       quotaDays.push(buildQuotaDay(date, required, done, today));
     }
@@ -89,29 +94,27 @@ export function countMissingUnits(quotaDay: QuotaDay | undefined): number {
   return quotaDay ? Math.max(0, quotaDay.required - quotaDay.done) : 0;
 }
 
-function isQuotaMet(pass: BookPass, { date, units }: PassDay): boolean {
-  const quota = getScheduledUnits(pass, date);
-  return quota > 0 && units >= quota;
+/** Returns the first date whose quota is still open: `today`, or tomorrow once today's is done. */
+export function getFirstOpenDate(progress: BookProgress, today: LocalDate): LocalDate {
+  return findQuotaDay(progress, today, today)?.state === 'done' ? addDays(today, 1) : today;
 }
 
-/** Returns a function that lists the dates of one month's `days` that met the full quota of `pass`. */
-const getMetDateLister = memoizeByIdentity((pass: BookPass) =>
-  memoizeByIdentity((days: readonly PassDay[]) =>
-    days.filter(day => isQuotaMet(pass, day)).map(day => day.date),
-  ),
-);
+/** Returns the results of the seven dates before the first open one; null where nothing was required. */
+export function listRecentStates(
+  progress: BookProgress,
+  today: LocalDate,
+): (QuotaDay['state'] | null)[] {
+  const range = getTrailingRange(addDays(getFirstOpenDate(progress, today), -1), DAYS_PER_WEEK);
+  const quotaDays = listQuotaDays(progress, range, today);
+  return listDates(range).map(date => quotaDays.find(day => day.date === date)?.state ?? null);
+}
 
-/** Counts the `incomplete` quota days from the schedule and the recorded dates, without listing them. */
+/** Counts the `incomplete` quota days. Listing them would cost a step for each day of the pass. */
 export function countIncompleteDays(progress: BookProgress, today: LocalDate): number {
-  const { pass, months, finishedAt } = progress;
-  // `finishedAt` is the only date that can be done with less than the full quota.
+  const { pass, finishedAt } = progress;
+  // The finish date requires only what was done on it, so it is never incomplete.
   const lastOpenDate = finishedAt ? addDays(finishedAt, -1) : getPassEndDate(progress);
   const endDate = getEarlierDate(addDays(today, -1), lastOpenDate);
-  const endMonth = getMonth(endDate);
-  const listMetDates = getMetDateLister(pass);
-  const metDayCount = sumBy(months, ({ month, days }) => {
-    const dates = listMetDates(days);
-    return month < endMonth ? dates.length : dates.filter(date => date <= endDate).length;
-  });
-  return summarizeSchedule(pass, { startDate: pass.quotaStart, endDate }).dayCount - metDayCount;
+  const { dayCount } = summarizeSchedule(pass, { startDate: pass.quotaStart, endDate });
+  return dayCount - getStateAfter(progress, endDate).doneDayCount;
 }

@@ -1,16 +1,10 @@
 import { sumBy } from '../collections/aggregate';
 import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import { countWeekdaysInRange, type DateRange } from '../dates/dateRange';
-import {
-  addDays,
-  getWeekday,
-  listWeekdays,
-  type LocalDate,
-  type Weekday,
-} from '../dates/localDate';
+import { addDays, getWeekday, listWeekdays, type LocalDate } from '../dates/localDate';
 import type { BookPass, QuotaRule } from './book';
 
-type QuotaSettings = Omit<QuotaRule, 'effectiveDate'>;
+export type QuotaSettings = Omit<QuotaRule, 'effectiveDate'>;
 
 const NO_QUOTA: QuotaSettings = { dailyQuota: null, weekdays: listWeekdays(0), paused: false };
 
@@ -22,15 +16,30 @@ function getActiveQuota(rule: QuotaSettings): number {
   return rule.paused ? 0 : (rule.dailyQuota ?? 0);
 }
 
-/** Returns the quota that the rules set for `date`; 0 on a rest day or a paused day. */
-export function getScheduledUnits(pass: BookPass, date: LocalDate): number {
+export function getRuleOnDate(pass: BookPass, date: LocalDate): QuotaSettings {
   let effectiveRule = NO_QUOTA;
   for (const rule of pass.quotaRules) {
     if (rule.effectiveDate <= date) {
       effectiveRule = rule;
     }
   }
-  return effectiveRule.weekdays.includes(getWeekday(date)) ? getActiveQuota(effectiveRule) : 0;
+  return effectiveRule;
+}
+
+/** Returns the quota that the rules set for `date`; 0 on a rest day or a paused day. */
+export function getScheduledUnits(pass: BookPass, date: LocalDate): number {
+  const rule = getRuleOnDate(pass, date);
+  return rule.weekdays.includes(getWeekday(date)) ? getActiveQuota(rule) : 0;
+}
+
+/** Returns the quota of `date`, limited to the `remainingUnits` at its start. */
+export function getRequiredUnits(pass: BookPass, date: LocalDate, remainingUnits: number): number {
+  return Math.min(getScheduledUnits(pass, date), remainingUnits);
+}
+
+/** Returns the date on which a quota was last set, changed or resumed. */
+export function findQuotaChangeDate(pass: BookPass): LocalDate | undefined {
+  return pass.quotaRules.filter(rule => getActiveQuota(rule) > 0).at(-1)?.effectiveDate;
 }
 
 /** Counts the dates of `range` that have a quota, and sums their quotas, without visiting each date. */
@@ -55,34 +64,56 @@ export function hasAnyQuota(pass: BookPass): boolean {
   return pass.quotaRules.some(rule => rule.dailyQuota !== null);
 }
 
-/** True if a quota took effect before `today`. `quotaStart` is then fixed. */
+/** True if a quota took effect before `today`. */
 export function hasQuotaHistory(pass: BookPass, today: LocalDate): boolean {
   return pass.quotaRules.some(rule => rule.dailyQuota !== null && rule.effectiveDate < today);
 }
 
-/** Applies `changes` from `today`, or from a later `quotaStart`. Earlier dates keep their rules. */
+/** Applies `changes` from `date`, or from a later `quotaStart`. Earlier dates keep their rules. */
 export function applyQuotaChange(
   pass: BookPass,
   changes: Partial<QuotaSettings>,
-  today: LocalDate,
+  date: LocalDate,
 ): BookPass {
-  const effectiveDate = getLaterDate(today, pass.quotaStart);
-  const rule = { ...getLatestRule(pass), ...changes, effectiveDate };
+  const latestRule = pass.quotaRules.at(-1);
+  const settings = { ...getLatestRule(pass), ...changes };
+  // A change during a pause that starts tomorrow must not bring that pause forward.
+  const minDate =
+    latestRule?.paused && settings.paused ? latestRule.effectiveDate : pass.quotaStart;
+  const effectiveDate = getLaterDate(date, minDate);
   const earlierRules = pass.quotaRules.filter(earlier => earlier.effectiveDate < effectiveDate);
-  const previous = earlierRules.at(-1);
+  const previous = earlierRules.at(-1) ?? NO_QUOTA;
   const isRedundant =
-    previous?.dailyQuota === rule.dailyQuota &&
-    previous.paused === rule.paused &&
-    previous.weekdays.join() === rule.weekdays.join();
-  return { ...pass, quotaRules: isRedundant ? earlierRules : [...earlierRules, rule] };
+    previous.dailyQuota === settings.dailyQuota &&
+    previous.paused === settings.paused &&
+    previous.weekdays.join() === settings.weekdays.join();
+  return {
+    ...pass,
+    quotaRules: isRedundant ? earlierRules : [...earlierRules, { ...settings, effectiveDate }],
+  };
 }
 
-/** Returns the smallest quota that covers `remainingUnits` in `range`, or null if no date of it has a quota. */
-export function suggestDailyQuota(
-  remainingUnits: number,
-  range: DateRange,
-  weekdays: readonly Weekday[],
-): number | null {
-  const dayCount = countWeekdaysInRange(range, weekdays);
-  return dayCount > 0 ? Math.ceil(remainingUnits / dayCount) : null;
+/** Pauses the dates from `startDate` to the day before `today`. Other dates keep their rules. */
+export function pausePastDates(pass: BookPass, startDate: LocalDate, today: LocalDate): BookPass {
+  const effectiveDate = getLaterDate(startDate, pass.quotaStart);
+  if (effectiveDate >= today || !hasAnyQuota(pass)) {
+    return pass;
+  }
+  const todayRule = { ...getRuleOnDate(pass, today), effectiveDate: today };
+  const quotaRules = [
+    ...pass.quotaRules.filter(rule => rule.effectiveDate < effectiveDate),
+    { ...todayRule, effectiveDate, paused: true },
+    todayRule,
+    ...pass.quotaRules.filter(rule => rule.effectiveDate > today),
+  ];
+  return { ...pass, quotaRules };
+}
+
+/** An earlier `quotaStart` extends the first rule. A later one drops the rules that ended before it. */
+export function moveQuotaStart(pass: BookPass, quotaStart: LocalDate): BookPass {
+  const startedCount = pass.quotaRules.filter(rule => rule.effectiveDate <= quotaStart).length;
+  const quotaRules = pass.quotaRules
+    .slice(Math.max(0, startedCount - 1))
+    .map((rule, index) => (index === 0 ? { ...rule, effectiveDate: quotaStart } : rule));
+  return { ...pass, quotaStart, quotaRules };
 }

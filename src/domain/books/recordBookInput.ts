@@ -2,24 +2,28 @@
 import { z } from 'zod';
 import type { AppData } from '../appData';
 import { findById } from '../collections/entity';
-import { listItemsOnDate, removeItem } from '../collections/monthlyLists';
-import { toNumberInput } from '../input/numberInput';
+import { listItemsOnDate } from '../collections/monthlyLists';
 import type { RecordDraft } from '../records/newRecord';
 import { studyRecordSchema, type StudyRecord } from '../records/studyRecord';
+import { findAmountError } from './amountError';
 import {
   amountInputSchema,
-  isAmountEmpty,
+  createBlankInput,
+  getLastEntryKind,
   parseAmountInput,
+  toEntryInput,
   type AmountErrorFormatter,
-  type AmountTarget,
+  type AmountInput,
 } from './amountInput';
+import { createAmountTarget, type AmountTarget } from './amountTarget';
 import { getPassOnDate, NO_BOOK, type Book } from './book';
-import { calculateBookProgress, listSelectableBooks } from './bookProgress';
-import { sumAmounts, toAmountEntries } from './progressEntry';
+import { calculateBookProgress, isOpenOnDate } from './bookProgress';
 
+/** `passId` and `amount` are null until the student edits them, and follow the other fields meanwhile. */
 export const recordBookInputSchema = z.object({
   bookId: studyRecordSchema.shape.bookId,
-  amount: amountInputSchema,
+  passId: studyRecordSchema.shape.bookPassId,
+  amount: amountInputSchema.nullable(),
 });
 
 export type RecordBookInput = z.infer<typeof recordBookInputSchema>;
@@ -33,37 +37,58 @@ export interface RecordBookContext extends Pick<StudyRecord, 'subjectId' | 'date
 export function toRecordBookInput({
   draft,
 }: Pick<RecordBookContext, 'draft' | 'data'>): RecordBookInput {
-  return {
-    bookId: draft.bookId,
-    amount: { mode: 'count', text: toNumberInput(sumAmounts(draft.progressEntries) || null) },
-  };
+  return { bookId: draft.bookId, passId: null, amount: null };
 }
 
-/** The draft's own book stays selectable in any state, unless the subject changes to another than the book's. */
-export function listRecordBooks({ draft, data, subjectId }: RecordBookContext): Book[] {
-  return listSelectableBooks(data.books, data.records, subjectId, draft.bookId).filter(
-    book => book.subjectId === subjectId || subjectId === draft.subjectId,
+/**
+ * Returns the subject's books that were not yet finished on `date`. The draft's own book stays
+ * selectable in any state, unless the subject changes to another than the book's.
+ */
+export function listRecordBooks({ draft, data, subjectId, date }: RecordBookContext): Book[] {
+  return data.books.filter(book =>
+    book.id === draft.bookId
+      ? subjectId === book.subjectId || subjectId === draft.subjectId
+      : subjectId === book.subjectId &&
+        isOpenOnDate(calculateBookProgress(book, data.records), date),
   );
 }
 
-/** Returns the pass that the amount counts toward, without the units of the draft itself. */
+function findStoredRecord({ draft, data }: RecordBookContext): StudyRecord | undefined {
+  return findById(listItemsOnDate(data.records, draft.date), draft.id);
+}
+
+/** A stored record keeps its pass. A new one moves to the pass of its date when that is edited. */
 export function findAmountTarget(
-  { bookId }: RecordBookInput,
+  { bookId, passId }: Pick<RecordBookInput, 'bookId' | 'passId'>,
   context: RecordBookContext,
 ): AmountTarget | undefined {
-  const {
-    draft,
-    data: { records },
-    date,
-  } = context;
-  const book = findById(listRecordBooks(context), bookId);
+  const { draft, data, date, startAt } = context;
+  const book = bookId === null ? undefined : findById(listRecordBooks(context), bookId);
   if (!book) {
     return undefined;
   }
-  const storedRecord = findById(listItemsOnDate(records, draft.date), draft.id);
-  const otherRecords = storedRecord ? removeItem(records, storedRecord) : records;
-  const pass = findById(book.passes, draft.bookPassId) ?? getPassOnDate(book, date);
-  return { progress: calculateBookProgress(book, otherRecords, pass), date };
+  const keepsPass = date === draft.date || findStoredRecord(context);
+  const pass =
+    findById(book.passes, passId) ??
+    findById(book.passes, keepsPass ? draft.bookPassId : null) ??
+    getPassOnDate(book, date);
+  const record = { ...draft, date, startAt, minutes: draft.minutes ?? 0, progressEntries: [] };
+  const storedEntries = pass.id === draft.bookPassId ? draft.progressEntries : [];
+  return { ...createAmountTarget(data.records, book, pass, record), storedEntries };
+}
+
+/** Returns what the amount field shows until it is edited. */
+export function getDraftAmount(
+  { progressEntries }: RecordDraft,
+  target: AmountTarget,
+): AmountInput {
+  return progressEntries.length > 0
+    ? progressEntries.map(toEntryInput)
+    : [createBlankInput(getLastEntryKind(target), target)];
+}
+
+function getEntries({ amount }: RecordBookInput, draft: RecordDraft, target: AmountTarget) {
+  return amount ? parseAmountInput(amount, target) : draft.progressEntries;
 }
 
 /** Reports each error of `input` with its path inside the field. */
@@ -72,10 +97,13 @@ export function validateRecordBookInput(
   context: RecordBookContext & { formatAmountError: AmountErrorFormatter },
   reportError: (path: PropertyKey[], message: string) => void,
 ): void {
-  const { amount } = input;
   const target = findAmountTarget(input, context);
-  if (target && !isAmountEmpty(amount) && parseAmountInput(amount, target) === null) {
-    reportError(['amount'], context.formatAmountError(amount.mode, target));
+  if (!target) {
+    return;
+  }
+  const error = findAmountError(getEntries(input, context.draft, target), target);
+  if (error) {
+    reportError(['amount'], context.formatAmountError(error, target));
   }
 }
 
@@ -87,12 +115,8 @@ export function toRecordBookFields(
   if (!target) {
     // A stored record keeps its reference to a book that is missing because of corrupted storage.
     const isBookMissing = input.bookId !== null && !findById(context.data.books, input.bookId);
-    return isBookMissing ? {} : NO_BOOK;
+    return isBookMissing && findStoredRecord(context)?.bookId === input.bookId ? {} : NO_BOOK;
   }
-  const { book, pass } = target.progress;
-  return {
-    bookId: book.id,
-    bookPassId: pass.id,
-    progressEntries: toAmountEntries(parseAmountInput(input.amount, target)),
-  };
+  const { bookId, bookPassId } = target.record;
+  return { bookId, bookPassId, progressEntries: getEntries(input, context.draft, target) };
 }

@@ -1,5 +1,11 @@
 import { buildAppData, buildStudyRecord, MATH, TODAY, YESTERDAY } from '../../../test/builders';
-import { buildBook, buildBookPass, buildBookRecord } from '../../../test/builders/books';
+import {
+  buildBook,
+  buildBookPass,
+  buildBookRecord,
+  buildRangeEntry,
+  buildUpToEntry,
+} from '../../../test/builders/books';
 import { buildTest, buildTestResult } from '../../../test/builders/scores';
 import { listBookRows, listRecordRows } from './csvRows';
 import { listTestResultRows } from './testRows';
@@ -28,11 +34,25 @@ it('orders records by date, then by start time', () => {
   expect(rows.map(row => row.minutes)).toEqual([1, 2, 3, 4]);
 });
 
-it('leaves the cells of a lost book and plan empty', () => {
-  const records = [buildBookRecord({ planId: 'lost' })];
+it('leaves the cells of a missing book and plan empty', () => {
+  const records = [buildBookRecord({ planId: 'missing' })];
 
   expect(listRecordRows(buildAppData({ records }), LABELS)).toMatchObject([
     { book: null, pass: null, unit: null, plan: null },
+  ]);
+});
+
+it('gives the amount and the ranges of each kind of entry', () => {
+  const records = [
+    buildBookRecord({ progressEntries: [buildUpToEntry(20)] }),
+    buildBookRecord({ progressEntries: [buildRangeEntry(3, 5), buildRangeEntry(21, 290)] }),
+    buildBookRecord({ unitCount: 50 }),
+  ];
+
+  expect(listRecordRows(buildAppData({ books: [buildBook()], records }), LABELS)).toMatchObject([
+    { amount: 20, ranges: '1–20' },
+    { amount: 273, ranges: '3–5, 21–290' },
+    { amount: 50, ranges: '291–300' },
   ]);
 });
 

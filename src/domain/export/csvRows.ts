@@ -1,10 +1,15 @@
 import type { AppData } from '../appData';
 import type { UnitLabel } from '../books/book';
-import { getPercentDone, listPassProgress } from '../books/bookProgress';
-import { sumAmounts } from '../books/progressEntry';
+import {
+  findReplayedRecord,
+  getPercentDone,
+  listPassProgress,
+  type BookProgress,
+} from '../books/bookProgress';
 import { countIncompleteDays } from '../books/quotaDays';
 import { getLatestRule } from '../books/quotaRules';
-import { groupBy, sumBy } from '../collections/aggregate';
+import type { UnitRange } from '../books/unitRange';
+import { groupBy } from '../collections/aggregate';
 import { compareStrings } from '../collections/compare';
 import { indexById } from '../collections/entity';
 import { listAllItems } from '../collections/monthlyLists';
@@ -29,28 +34,38 @@ function listRecordsInOrder({ records }: AppData): StudyRecord[] {
     .flatMap(([, dayRecords]) => sortRecordsByStart(dayRecords));
 }
 
+/** A spreadsheet would read `3-5` as a date, so the separator is an en dash. */
+function formatRange({ startUnit, endUnit }: UnitRange): string {
+  return `${startUnit}–${endUnit}`;
+}
+
 /** Returns one row for each record, oldest first. */
 export function listRecordRows(data: AppData, labels: CsvLabels) {
   const booksById = indexById(data.books);
   const plansById = indexById(listAllItems(data.plans));
+  const progressByPassId = new Map<string | null, BookProgress>(
+    listPassProgress(data.books, data.records).map(progress => [progress.pass.id, progress]),
+  );
 
   return listRecordsInOrder(data).map(record => {
     const book = booksById.get(record.bookId);
     const plan = plansById.get(record.planId);
     const subject = labels.getSubject(record.subjectId).name;
-    const passIndex = book?.passes.findIndex(pass => pass.id === record.bookPassId) ?? -1;
+    const progress = progressByPassId.get(record.bookPassId);
+    const change = progress && findReplayedRecord(progress, record)?.change;
     return {
       date: { date: record.date },
       startAt: { date: record.startAt },
       subject,
       minutes: record.minutes,
       book: book?.title ?? null,
-      pass: passIndex === -1 ? null : passIndex + 1,
-      amount: sumAmounts(record.progressEntries) || null,
+      pass: progress?.passNumber ?? null,
+      amount: change?.statedUnits || null,
       unit: book ? labels.units[book.unitLabel].name : null,
       plan: plan ? getPlanTitle(plan, data.books, subject) : null,
       source: labels.sources[record.source],
       note: record.note,
+      ranges: change?.ranges.map(formatRange).join(', ') ?? null,
     };
   });
 }
@@ -67,7 +82,7 @@ export function listBookRows(data: AppData, labels: CsvLabels, today: LocalDate)
       unitsDone: progress.unitsDone,
       totalUnits: pass.totalUnits,
       percentage: getPercentDone(progress),
-      minutes: sumBy(progress.months, month => month.minutes),
+      minutes: progress.minutes,
       dailyQuota: getLatestRule(pass).dailyQuota,
       incompleteDayCount: countIncompleteDays(progress, today),
       startDate: { date: pass.quotaStart },

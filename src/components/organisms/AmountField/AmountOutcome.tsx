@@ -1,59 +1,51 @@
-import {
-  parseAmountInput,
-  type AmountInput,
-  type AmountTarget,
-} from '../../../domain/books/amountInput';
+import { useToday } from '../../../context/TodayContext';
+import { findAmountError } from '../../../domain/books/amountError';
+import { parseAmountInput, type AmountInput } from '../../../domain/books/amountInput';
+import { previewProgress, type AmountTarget } from '../../../domain/books/amountTarget';
+import { applyEntries } from '../../../domain/books/coverage';
 import { countMissingUnits, findQuotaDay } from '../../../domain/books/quotaDays';
-import type { LocalDate } from '../../../domain/dates/localDate';
+import { sumRangeSizes } from '../../../domain/books/unitRange';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../i18n/bookFormatters';
 import { formatDetails } from '../../../i18n/formatters';
 import { Caption } from '../../atoms/Caption';
 
-interface AmountOutcomeProps {
-  amount: AmountInput;
-  target: AmountTarget;
-  today: LocalDate;
-}
-
 /** States the quota and the progress that saving `amount` would give. */
-export function AmountOutcome({ amount, target, today }: AmountOutcomeProps) {
+export function AmountOutcome({ amount, target }: { amount: AmountInput; target: AmountTarget }) {
   const { t } = useLocale();
-  const { formatRatio, formatUnits } = useBookFormatters();
-  const { progress, date } = target;
-  const { totalUnits } = progress.pass;
-  const addedUnits = parseAmountInput(amount, target) ?? 0;
-  const unitsDone = Math.min(totalUnits, progress.unitsDone + addedUnits);
-  const missingUnits = countMissingUnits(findQuotaDay(progress, date, today));
+  const { formatRatio, formatUnits, formatReviewShare } = useBookFormatters();
+  const today = useToday();
+  const { date } = target.record;
+  const typedEntries = parseAmountInput(amount, target);
+  const entries = findAmountError(typedEntries, target) ? [] : typedEntries;
+  const change = applyEntries(target.coverage, entries);
+  const workedUnits = sumRangeSizes(change.ranges);
+  const progress = previewProgress(target, entries);
+  const { unitLabel } = progress.book;
+  const quotaDay = findQuotaDay(progress, date, today);
 
   function describeEffect(): { text?: string; isSuccess?: boolean } {
-    if (unitsDone === totalUnits && !progress.finishedAt) {
+    if (progress.finishedAt && !target.progress.finishedAt) {
       return { text: t('books.amount.finishesBook'), isSuccess: true };
     }
-    if (missingUnits === 0) {
-      return {};
+    const count = countMissingUnits(quotaDay);
+    if (count > 0) {
+      return { text: t('books.amount.missing', { count, units: formatUnits(count, unitLabel) }) };
     }
-    const count = missingUnits - addedUnits;
-    return count <= 0
+    return countMissingUnits(findQuotaDay(target.progress, date, today)) > 0
       ? {
           text: t(date === today ? 'books.amount.completesToday' : 'books.amount.completesDay'),
           isSuccess: true,
         }
-      : {
-          text: t('books.amount.missing', {
-            count,
-            units: formatUnits(count, progress.book.unitLabel),
-          }),
-        };
+      : {};
   }
 
   const { text, isSuccess } = describeEffect();
   const parts = [
-    amount.mode === 'position' &&
-      addedUnits > 0 &&
-      formatUnits(addedUnits, progress.book.unitLabel),
+    entries.some(entry => entry.kind !== 'amount') && formatUnits(workedUnits, unitLabel),
+    workedUnits > change.newUnits && formatReviewShare(change),
     text,
-    formatRatio(unitsDone, totalUnits),
+    formatRatio(progress.unitsDone, progress.pass.totalUnits),
   ];
 
   return <Caption color={isSuccess ? 'success' : 'textSecondary'}>{formatDetails(parts)}</Caption>;

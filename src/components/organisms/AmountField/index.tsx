@@ -1,59 +1,77 @@
-import { StyleSheet } from 'react-native';
+import Plus from 'lucide-react-native/icons/plus';
 import {
-  AMOUNT_MODES,
   convertAmountInput,
+  ENTRY_KINDS,
   type AmountInput,
-  type AmountTarget,
 } from '../../../domain/books/amountInput';
-import type { LocalDate } from '../../../domain/dates/localDate';
+import type { AmountTarget } from '../../../domain/books/amountTarget';
 import { useLocale } from '../../../i18n/LocaleContext';
-import { LIMITED_FONT_SCALE, textPresets } from '../../../theme';
+import { Button } from '../../atoms/Button';
 import { Chip } from '../../atoms/Chip';
+import { FieldError } from '../../atoms/FieldError';
 import { Stack } from '../../atoms/Stack';
 import { ChipGroup } from '../../molecules/ChipGroup';
-import { TextField, type TextFieldProps } from '../../molecules/TextField';
+import type { TextFieldProps } from '../../molecules/TextField';
 import { AmountOutcome } from './AmountOutcome';
+import { EntryRow } from './EntryRow';
 
 interface AmountFieldProps extends Pick<TextFieldProps, 'error' | 'ref'> {
   target: AmountTarget;
-  today: LocalDate;
   value: AmountInput;
   onChange(value: AmountInput): void;
 }
 
-/** The units studied, entered as a count or as the position reached. */
-export function AmountField({ target, today, value, error, onChange, ref }: AmountFieldProps) {
+/** A session's work in a book, entered as an amount, as the unit reached, or as ranges. */
+export function AmountField({ target, value, error, onChange, ref }: AmountFieldProps) {
   const { t } = useLocale();
   const { unitLabel } = target.progress.book;
+  const kindLabels = {
+    amount: t(`books.units.${unitLabel}.name`),
+    upTo: t(`books.units.${unitLabel}.upTo`),
+    range: t('books.amount.range'),
+  };
+  // Undefined for a record that was added to in several modes.
+  const selectedKind = ENTRY_KINDS.find(kind => value.every(input => input.kind === kind));
+  const fieldLabels = {
+    amount: t('books.amount.label'),
+    upTo: selectedKind ? t('books.amount.upToLabel') : kindLabels.upTo,
+    range: t('books.amount.to'),
+  };
 
   return (
     <Stack gap="sm">
       <ChipGroup>
-        {AMOUNT_MODES.map(mode => (
+        {ENTRY_KINDS.map(kind => (
           <Chip
-            key={mode}
-            label={t(`books.units.${unitLabel}.${mode === 'count' ? 'name' : 'upTo'}`)}
-            isSelected={mode === value.mode}
-            onPress={() => onChange(convertAmountInput(value, mode, target))}
+            key={kind}
+            label={kindLabels[kind]}
+            isSelected={kind === selectedKind}
+            onPress={() => onChange(convertAmountInput(value, kind, target))}
           />
         ))}
       </ChipGroup>
-      <TextField
-        ref={ref}
-        label={t('books.amount.label')}
-        value={value.text}
-        error={error}
-        onChangeText={text => onChange({ ...value, text })}
-        inputMode="numeric"
-        selectTextOnFocus
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={styles.input}
-      />
-      {!error && <AmountOutcome amount={value} target={target} today={today} />}
+      {value.map((input, index) => (
+        <EntryRow
+          key={index}
+          ref={index === 0 ? ref : undefined}
+          label={fieldLabels[input.kind]}
+          rowNumber={index + 1}
+          value={input}
+          onChange={edited => onChange(value.map(other => (other === input ? edited : other)))}
+          onRemove={
+            value.length > 1 ? () => onChange(value.filter(other => other !== input)) : undefined
+          }
+        />
+      ))}
+      {error ? <FieldError message={error} /> : <AmountOutcome amount={value} target={target} />}
+      {value.at(-1)?.kind === 'range' && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('books.amount.addRange')}
+          onPress={() => onChange([...value, { kind: 'range', startText: '', text: '' }])}
+        />
+      )}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { fontFamily: textPresets.title.fontFamily, fontSize: textPresets.title.fontSize },
-});

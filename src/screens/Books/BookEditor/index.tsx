@@ -5,15 +5,17 @@ import { FormTextField } from '../../../components/molecules/FormTextField';
 import { Notice } from '../../../components/molecules/Notice';
 import { SubjectPicker } from '../../../components/organisms/SubjectPicker';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
-import { useAppStore } from '../../../context/StoreContext';
+import { useAppData, useAppStore } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
 import { MAX_BOOK_TITLE_LENGTH } from '../../../domain/books/book';
 import { applyBookForm, type BookFormValues } from '../../../domain/books/bookForm';
+import { listPassDays } from '../../../domain/books/passReplay';
+import { includeSessionRecord } from '../../../domain/books/sessionRecord';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
-import { deleteBook, saveBook } from '../../../stores/bookActions';
+import { deleteBook, deletePass, saveBook } from '../../../stores/bookActions';
 import { saveNewSubject } from '../../../stores/subjectActions';
 import { CoverSection } from './components/CoverSection';
 import { QuotaSection } from './components/QuotaSection';
@@ -25,8 +27,17 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
   const { t } = useLocale();
   const store = useAppStore();
   const today = useToday();
-  const { form, draft } = useBookForm(params);
-  const { handleSave, handleClose, confirmDelete } = useEditor({ form, onSave: saveForm });
+  const { form, draft, isDeleted } = useBookForm(params);
+  const { handleSave, handleClose, confirmDelete } = useEditor({
+    form,
+    isDeleted,
+    onSave: saveForm,
+  });
+  const { book, pass } = draft;
+  const passNumber = book.passes.indexOf(pass) + 1;
+  const isPassRemovable = useAppData(
+    data => book.passes.length > 1 && listPassDays(pass, includeSessionRecord(data)).length === 0,
+  );
   const subjectField = useFieldProps(form.control, 'subject');
   const coverField = useFieldProps(form.control, 'coverFileName');
   const coverEditor = useCoverEditor(coverField.onChange);
@@ -35,14 +46,20 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
     const isCoverWritten = await coverEditor.writeCover();
     if (isCoverWritten) {
       saveNewSubject(store, values.subject);
-      saveBook(store, applyBookForm(draft, values, today));
+      saveBook(store, applyBookForm(store.getState().books, draft, values, today));
     }
     return isCoverWritten;
   }
 
   function handleDelete() {
     confirmDelete(t('books.editor.deleteDialog', { returnObjects: true }), () =>
-      deleteBook(store, draft.id),
+      deleteBook(store, book.id),
+    );
+  }
+
+  function handleRemovePass() {
+    confirmDelete(t('books.editor.removePassDialog', { returnObjects: true }), () =>
+      deletePass(store, book.id, pass.id),
     );
   }
 
@@ -50,7 +67,7 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
     <EditorScreen
       title={
         params?.startsNewPass
-          ? t('books.startPass', { number: draft.passes.length })
+          ? t('books.startPass', { number: passNumber })
           : t(params ? 'books.edit' : 'books.editor.newTitle')
       }
       onClose={handleClose}
@@ -58,7 +75,7 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
     >
       <FormProvider {...form}>
         {params?.startsNewPass ? (
-          <Notice tone="success" message={t('books.editor.newPassHint', { title: draft.title })} />
+          <Notice tone="success" message={t('books.editor.newPassHint', { title: book.title })} />
         ) : (
           <>
             <Card>
@@ -74,11 +91,22 @@ export function BookEditor({ route: { params } }: StackScreenProps<'BookEditor'>
             <CoverSection editor={coverEditor} />
           </>
         )}
-        <UnitsSection />
+        <UnitsSection
+          hasUnitPicker={!params?.startsNewPass}
+          passNumber={book.passes.length > 1 ? passNumber : undefined}
+        />
         <QuotaSection draft={draft} />
       </FormProvider>
       {params && !params.startsNewPass && (
-        <DeleteButton label={t('books.editor.delete')} onPress={handleDelete} />
+        <>
+          {isPassRemovable && (
+            <DeleteButton
+              label={t('books.editor.removePass', { number: passNumber })}
+              onPress={handleRemovePass}
+            />
+          )}
+          <DeleteButton label={t('books.editor.delete')} onPress={handleDelete} />
+        </>
       )}
     </EditorScreen>
   );

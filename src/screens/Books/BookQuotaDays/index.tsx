@@ -8,11 +8,11 @@ import { QuotaDayRow } from '../../../components/organisms/QuotaDayRow';
 import { ListScreen } from '../../../components/templates/ListScreen';
 import { useAppData } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
-import { getCurrentPass } from '../../../domain/books/book';
 import { calculateBookProgress } from '../../../domain/books/bookProgress';
 import { listQuotaHistory } from '../../../domain/books/quotaDays';
 import { findById } from '../../../domain/collections/entity';
 import type { LocalDate } from '../../../domain/dates/localDate';
+import { useBookRecords } from '../../../hooks/useBookRecords';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 
@@ -23,7 +23,7 @@ export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuota
   const today = useToday();
   const { bookId, passId } = route.params;
   const book = useAppData(data => findById(data.books, bookId));
-  const records = useAppData(data => data.records);
+  const records = useBookRecords();
   const [filter, setFilter] = useState<DayFilter>('all');
 
   const quotaDays = useMemo(
@@ -37,9 +37,8 @@ export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuota
     [book, passId, records, today],
   );
   const incompleteDays = quotaDays.filter(day => day.state === 'incomplete');
-  // Log Progress adds to the current pass only.
-  const canLog = book !== undefined && getCurrentPass(book).id === passId;
-  const handleLog = (date: LocalDate) => navigation.navigate('LogProgress', { bookId, date });
+  const handleLog = (date: LocalDate) =>
+    navigation.navigate('LogProgress', { bookId, passId, date });
 
   return (
     <ListScreen
@@ -49,9 +48,7 @@ export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuota
         data: filter === 'all' ? quotaDays : incompleteDays,
         initialNumToRender: 16,
         keyExtractor: day => day.date,
-        renderItem: ({ item }) => (
-          <QuotaDayRow quotaDay={item} today={today} onLog={canLog ? handleLog : undefined} />
-        ),
+        renderItem: ({ item }) => <QuotaDayRow quotaDay={item} today={today} onLog={handleLog} />,
         ItemSeparatorComponent: Divider,
         ListEmptyComponent: (
           <EmptyState
@@ -73,7 +70,7 @@ export function BookQuotaDays({ navigation, route }: StackScreenProps<'BookQuota
         value={filter}
         onChange={setFilter}
       />
-      {canLog && incompleteDays.length > 0 && (
+      {incompleteDays.length > 0 && (
         <Notice tone="neutral" message={t('books.quota.incompleteHint')} />
       )}
     </ListScreen>

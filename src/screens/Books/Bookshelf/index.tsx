@@ -21,6 +21,7 @@ import {
 } from '../../../domain/books/bookProgress';
 import { groupBy } from '../../../domain/collections/aggregate';
 import { findById } from '../../../domain/collections/entity';
+import { useBookRecords } from '../../../hooks/useBookRecords';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { ShelfRow } from './components/ShelfRow';
 import { useShelfLayout } from './hooks/useShelfLayout';
@@ -30,7 +31,7 @@ export function Bookshelf() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const books = useAppData(data => data.books);
-  const records = useAppData(data => data.records);
+  const records = useBookRecords();
   const subjects = useAppData(data => data.subjects);
   const [selectedStatus, setSelectedStatus] = useState<BookStatus>();
   const [selectedSubjectId, setSelectedSubjectId] = useState<string | null>(null);

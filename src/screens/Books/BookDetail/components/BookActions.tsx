@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Row } from '../../../../components/atoms/Row';
 import { ActionBar } from '../../../../components/molecules/ActionBar';
+import { useAppData } from '../../../../context/StoreContext';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
 import { useStartTimer } from '../../../../hooks/useStartTimer';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -15,11 +16,13 @@ export function BookActions({ progress }: { progress: BookProgress }) {
   const navigation = useNavigation();
   const startTimer = useStartTimer();
   const { id: bookId, subjectId } = progress.book;
+  // The session's record would go to a pass that started before it was saved.
+  const isTimed = useAppData(data => data.timerSession?.bookId === bookId);
 
   return (
     <ActionBar>
       <Row wrap>
-        {progress.finishedAt ? (
+        {progress.finishedAt && !isTimed ? (
           <Button
             size="large"
             icon={Repeat}

@@ -22,7 +22,7 @@ interface BookSummaryProps {
 
 export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
   const { t } = useLocale();
-  const { formatRatio, formatUnits } = useBookFormatters();
+  const { formatNumber, formatRatio, formatUnits } = useBookFormatters();
   const getSubject = useSubjectLookup();
   const { book, pass, unitsDone } = progress;
   const percent = getPercentDone(progress);
@@ -31,7 +31,7 @@ export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
     <>
       <Row gap="md">
         <ThemeContext value="light">
-          <BookCover book={book} width={78} />
+          <BookCover book={book} width={60} />
         </ThemeContext>
         <Stack fill>
           <Text role="heading" preset="heading" numberOfLines={4}>
@@ -47,7 +47,7 @@ export function BookSummary({ progress, onSelectPass }: BookSummaryProps) {
             align="baseline"
             style={styles.units}
           >
-            <Text preset="title">{unitsDone}</Text>
+            <Text preset="title">{formatNumber(unitsDone)}</Text>
             <Caption>
               {t('books.detail.ofTotal', { total: formatUnits(pass.totalUnits, book.unitLabel) })}
             </Caption>

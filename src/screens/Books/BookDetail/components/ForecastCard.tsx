@@ -5,50 +5,55 @@ import { Divider } from '../../../../components/atoms/Divider';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { useToday } from '../../../../context/TodayContext';
-import type { UnitLabel } from '../../../../domain/books/book';
 import {
-  getBookStatus,
   isCurrentPass,
+  isInProgress,
   type BookProgress,
 } from '../../../../domain/books/bookProgress';
 import { calculateForecast, calculateQuotaBalance } from '../../../../domain/books/forecast';
 import { countDaysBetween, type LocalDate } from '../../../../domain/dates/localDate';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
+import { CatchUpOffer } from './CatchUpOffer';
 import { PaceStats } from './PaceStats';
 import { ProgressChart } from './ProgressChart';
 
-function BalanceBadge({ balance, unitLabel }: { balance: number; unitLabel: UnitLabel }) {
+/** Shows a shortfall against the quota, else one against the finish-by date, else the lead. */
+function PaceBadge({ progress, lateDayCount }: { progress: BookProgress; lateDayCount: number }) {
   const { t } = useLocale();
   const { formatUnits } = useBookFormatters();
-  const count = Math.abs(balance);
-  const amount = { count, units: formatUnits(count, unitLabel) };
-  return balance < 0 ? (
-    <Badge tone="warning" label={t('books.detail.behind', amount)} />
-  ) : (
+  const balance = calculateQuotaBalance(progress, useToday());
+  const units = formatUnits(Math.abs(balance ?? 0), progress.book.unitLabel);
+
+  if (balance !== null && balance < 0) {
+    return <Badge tone="warning" label={t('books.detail.behind', { units })} />;
+  }
+  if (lateDayCount > 0) {
+    const days = t('common.dayCount', { count: lateDayCount });
+    return <Badge tone="warning" label={t('books.detail.late', { days })} />;
+  }
+  return balance === null ? null : (
     <Badge
       tone="success"
-      label={balance > 0 ? t('books.detail.ahead', amount) : t('books.detail.onTrack')}
+      label={balance > 0 ? t('books.detail.ahead', { units }) : t('books.detail.onTrack')}
     />
   );
 }
 
 function FinishByNote({
   finishByDate,
-  finishDate,
-}: Record<'finishByDate' | 'finishDate', LocalDate>) {
+  lateDayCount,
+}: {
+  finishByDate: LocalDate;
+  lateDayCount: number;
+}) {
   const { t } = useLocale();
   const { formatShortDate } = useBookFormatters();
   const date = formatShortDate(finishByDate, useToday());
-  const lateDayCount = countDaysBetween(finishByDate, finishDate);
+  const days = t('common.dayCount', { count: lateDayCount });
 
   return lateDayCount > 0 ? (
-    <Caption color="warning">
-      {t('books.detail.missesFinishBy', {
-        date,
-        days: t('common.dayCount', { count: lateDayCount }),
-      })}
-    </Caption>
+    <Caption>{t('books.detail.missesFinishBy', { date, days })}</Caption>
   ) : (
     <Caption color="success">{t('books.detail.meetsFinishBy', { date })}</Caption>
   );
@@ -58,10 +63,11 @@ export function ForecastCard({ progress }: { progress: BookProgress }) {
   const { t } = useLocale();
   const { formatShortDate } = useBookFormatters();
   const today = useToday();
-  const { pass, months, finishedAt } = progress;
+  const { pass, days, finishedAt } = progress;
   const forecast = calculateForecast(progress, today);
-  const balance = calculateQuotaBalance(progress, today);
-  const isInProgress = isCurrentPass(progress) && getBookStatus(progress) === 'inProgress';
+  const { finishByDate } = pass;
+  const lateDayCount =
+    forecast && finishByDate ? countDaysBetween(finishByDate, forecast.finishDate) : 0;
 
   function formatTitle(): string {
     if (finishedAt) {
@@ -74,7 +80,7 @@ export function ForecastCard({ progress }: { progress: BookProgress }) {
         date: formatShortDate(forecast.finishDate, today),
       });
     }
-    if (isInProgress) {
+    if (isInProgress(progress)) {
       return t('books.detail.noForecast');
     }
     return t(isCurrentPass(progress) ? 'books.statuses.paused' : 'books.detail.unfinished');
@@ -83,14 +89,15 @@ export function ForecastCard({ progress }: { progress: BookProgress }) {
   return (
     <Card isRaised>
       <CardHeader title={formatTitle()}>
-        {balance !== null && <BalanceBadge balance={balance} unitLabel={progress.book.unitLabel} />}
+        <PaceBadge progress={progress} lateDayCount={lateDayCount} />
       </CardHeader>
-      {months.length > 0 ? <ProgressChart progress={progress} /> : <EmptyChart />}
-      {isInProgress && !forecast && <Caption>{t('books.detail.forecastHint')}</Caption>}
-      {forecast && pass.finishByDate !== null && (
-        <FinishByNote finishByDate={pass.finishByDate} finishDate={forecast.finishDate} />
+      {days.length > 0 ? <ProgressChart progress={progress} /> : <EmptyChart />}
+      {isInProgress(progress) && !forecast && <Caption>{t('books.detail.forecastHint')}</Caption>}
+      {forecast && finishByDate !== null && (
+        <FinishByNote finishByDate={finishByDate} lateDayCount={lateDayCount} />
       )}
-      {months.length > 0 && (
+      <CatchUpOffer progress={progress} />
+      {days.length > 0 && (
         <>
           <Divider />
           <PaceStats progress={progress} forecast={forecast} />

@@ -1,7 +1,7 @@
 import { StatRow, type Stat } from '../../../../components/molecules/StatRow';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
-import { calculateTimeSpent, type Forecast } from '../../../../domain/books/forecast';
-import { SECONDS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
+import type { Forecast } from '../../../../domain/books/forecast';
+import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
 /** Below this value, a rate is shown with two significant digits instead of as a whole number. */
@@ -19,22 +19,22 @@ export function PaceStats({
   forecast: Forecast | null;
 }) {
   const { t, formatDuration } = useLocale();
-  const { minutes, minutesPerUnit } = calculateTimeSpent(progress);
+  const { minutes, workedUnits } = progress;
 
   function formatUnitTime(unitMinutes: number): string {
     if (unitMinutes < 1) {
       return t('books.detail.seconds', { seconds: roundRate(unitMinutes * SECONDS_PER_MINUTE) });
     }
-    return unitMinutes < WHOLE_RATE_MIN
-      ? t('common.duration.minutes', { minutes: roundRate(unitMinutes) })
+    return unitMinutes < MINUTES_PER_HOUR
+      ? t('books.detail.minutes', { minutes: roundRate(unitMinutes) })
       : formatDuration(unitMinutes);
   }
 
   const stats: Stat[] = [{ label: t('books.detail.timeSpent'), value: formatDuration(minutes) }];
-  if (minutesPerUnit !== null) {
+  if (minutes > 0 && workedUnits > 0) {
     stats.push({
       label: t(`books.units.${progress.book.unitLabel}.timePerUnit`),
-      value: formatUnitTime(minutesPerUnit),
+      value: formatUnitTime(minutes / workedUnits),
     });
   }
   if (forecast) {

@@ -16,19 +16,21 @@ import {
 import { addMonths, countDaysBetween, type LocalDate } from '../../../../domain/dates/localDate';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { useTheme } from '../../../../theme';
 
 const PLOT_HEIGHT = 120;
 
-function createUnitScale(totalUnits: number) {
+function createUnitScale(totalUnits: number, formatTick: (value: number) => string) {
   // A divisor of `totalUnits` keeps every axis value a whole number.
   const sectionCount = [2, 3, 5].find(count => totalUnits % count === 0) ?? 1;
-  return createScale({ max: totalUnits, height: PLOT_HEIGHT, sectionCount });
+  return createScale({ max: totalUnits, height: PLOT_HEIGHT, sectionCount, formatTick });
 }
 
 /** Cumulative units against the quota, with the forecast. Tapping a date shows its values. */
 export function ProgressChart({ progress }: { progress: BookProgress }) {
   const { t, formatDate, formatLabel, formatRelativeDate } = useLocale();
+  const { formatNumber } = useBookFormatters();
   const { colors } = useTheme();
   const today = useToday();
   const { color } = useSubjectLookup()(progress.book.subjectId);
@@ -67,7 +69,7 @@ export function ProgressChart({ progress }: { progress: BookProgress }) {
   return (
     <Stack gap="xs">
       <LinePlot
-        scale={createUnitScale(progress.pass.totalUnits)}
+        scale={createUnitScale(progress.pass.totalUnits, formatNumber)}
         axisLabels={[
           createAxisLabel(startDate, 'left'),
           ...(startDate < today && today < endDate ? [createAxisLabel(today, 'center')] : []),

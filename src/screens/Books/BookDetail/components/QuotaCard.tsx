@@ -7,11 +7,7 @@ import { DividedList } from '../../../../components/molecules/DividedList';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { QuotaDayRow } from '../../../../components/organisms/QuotaDayRow';
 import { useToday } from '../../../../context/TodayContext';
-import {
-  getPassEndDate,
-  isCurrentPass,
-  type BookProgress,
-} from '../../../../domain/books/bookProgress';
+import { getPassEndDate, type BookProgress } from '../../../../domain/books/bookProgress';
 import { countIncompleteDays, listQuotaHistory } from '../../../../domain/books/quotaDays';
 import { getLatestRule, hasAnyQuota } from '../../../../domain/books/quotaRules';
 import type { LocalDate } from '../../../../domain/dates/localDate';
@@ -47,7 +43,7 @@ export function QuotaCard({ progress }: { progress: BookProgress }) {
   const quotaDays = listQuotaHistory(progress, today, ROW_COUNT * DAYS_PER_WEEK);
   const incompleteDayCount = countIncompleteDays(progress, today);
   const handleLog = (date: LocalDate) =>
-    navigation.navigate('LogProgress', { bookId: book.id, date });
+    navigation.navigate('LogProgress', { bookId: book.id, passId: pass.id, date });
 
   return (
     <Card gap="xs" style={styles.listCard}>
@@ -57,15 +53,10 @@ export function QuotaCard({ progress }: { progress: BookProgress }) {
       />
       <DividedList>
         {quotaDays.slice(0, ROW_COUNT).map(quotaDay => (
-          <QuotaDayRow
-            key={quotaDay.date}
-            quotaDay={quotaDay}
-            today={today}
-            onLog={isCurrentPass(progress) ? handleLog : undefined}
-          />
+          <QuotaDayRow key={quotaDay.date} quotaDay={quotaDay} today={today} onLog={handleLog} />
         ))}
         <ListRow
-          label={t('books.quota.allDays')}
+          label={t('books.quota.history')}
           value={
             incompleteDayCount > 0
               ? t('books.quota.incompleteCount', { count: incompleteDayCount })

@@ -18,7 +18,7 @@ export function CoverSection({ editor }: { editor: CoverEditor }) {
     control,
     name: ['title', 'subject', 'coverFileName'],
   });
-  const { pickedUri, problem, pickCover, removeCover } = editor;
+  const { pickedUri, pickError, pickCover, removeCover } = editor;
 
   return (
     <Card>
@@ -26,7 +26,7 @@ export function CoverSection({ editor }: { editor: CoverEditor }) {
         <BookCover
           book={{ title, subjectId: subject.id, coverFileName }}
           pickedUri={pickedUri}
-          width={78}
+          width={88}
         />
         <Stack fill gap="sm">
           <Button
@@ -46,11 +46,11 @@ export function CoverSection({ editor }: { editor: CoverEditor }) {
           )}
         </Stack>
       </Row>
-      {problem && (
+      {pickError && (
         <Notice
-          message={t(`books.cover.problems.${problem}`)}
+          message={t(`books.cover.errors.${pickError}`)}
           action={
-            problem === 'cameraDenied'
+            pickError === 'cameraDenied'
               ? { label: t('books.cover.openLibrary'), onPress: () => pickCover('library') }
               : undefined
           }

@@ -1,6 +1,8 @@
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
+import { Chip } from '../../../../components/atoms/Chip';
+import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { FormTextField } from '../../../../components/molecules/FormTextField';
 import { Notice } from '../../../../components/molecules/Notice';
@@ -8,15 +10,25 @@ import { DateRow } from '../../../../components/organisms/DateRow';
 import { WeekdayPicker } from '../../../../components/organisms/WeekdayPicker';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
-import { getCurrentPass, type Book } from '../../../../domain/books/book';
-import { suggestFormQuota, type BookFormInput } from '../../../../domain/books/bookForm';
+import { getCurrentPass } from '../../../../domain/books/book';
+import type { BookDraft } from '../../../../domain/books/bookDraft';
+import {
+  getStartDateLimits,
+  suggestFormQuota,
+  type BookFormInput,
+} from '../../../../domain/books/bookForm';
 import { hasQuotaHistory } from '../../../../domain/books/quotaRules';
+import { addDays, type LocalDate } from '../../../../domain/dates/localDate';
 import { parseNumberInput } from '../../../../domain/input/numberInput';
+import { useCountdowns } from '../../../../hooks/useCountdowns';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
+import { formatDetails } from '../../../../i18n/formatters';
 
-function QuotaSuggestion({ draft }: { draft: Book }) {
+const MAX_EXAM_DATE_COUNT = 6;
+
+function QuotaSuggestion({ draft }: { draft: BookDraft }) {
   const { t } = useLocale();
   const { formatUnits, formatShortDate } = useBookFormatters();
   const today = useToday();
@@ -47,15 +59,58 @@ function QuotaSuggestion({ draft }: { draft: Book }) {
   );
 }
 
-export function QuotaSection({ draft }: { draft: Book }) {
+function ExamDateChips({
+  value,
+  onChange,
+}: {
+  value: LocalDate | null;
+  onChange(date: LocalDate): void;
+}) {
+  const { formatShortDate } = useBookFormatters();
+  const today = useToday();
+  const countdowns = useCountdowns()
+    .filter(({ date }) => date > today)
+    .slice(0, MAX_EXAM_DATE_COUNT);
+
+  return countdowns.length === 0 ? null : (
+    <ChipGroup isScrollable>
+      {countdowns.map(({ id, label, date }) => (
+        <Chip
+          key={id}
+          label={formatDetails([label, formatShortDate(date, today)])}
+          isSelected={date === value}
+          onPress={() => onChange(date)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+export function QuotaSection({ draft }: { draft: BookDraft }) {
   const { t } = useLocale();
   const today = useToday();
   const { control } = useFormContext<BookFormInput>();
+  const hasQuota = useWatch({ control, name: 'dailyQuota' }).trim() !== '';
   const weekdaysField = useFieldProps(control, 'weekdays');
-  const startField = useFieldProps(control, 'quotaStart');
+  const startField = useFieldProps(control, 'quotaStart', ['finishByDate']);
   const finishByField = useFieldProps(control, 'finishByDate');
-  const isStartFixed = hasQuotaHistory(getCurrentPass(draft), today);
+  const { book, pass } = draft;
+  const startRow = (
+    <DateRow label={t('books.editor.quotaStart')} {...getStartDateLimits(draft)} {...startField} />
+  );
+  const pastStartHint = hasQuota &&
+    startField.value < today &&
+    startField.value !== pass.quotaStart && <Caption>{t('books.editor.pastStartHint')}</Caption>;
 
+  // A quota change applies from today, which is after the end of an earlier pass.
+  if (pass !== getCurrentPass(book)) {
+    return (
+      <Card>
+        {startRow}
+        {pastStartHint}
+      </Card>
+    );
+  }
   return (
     <Card>
       <FormTextField
@@ -65,27 +120,34 @@ export function QuotaSection({ draft }: { draft: Book }) {
         placeholder={t('books.editor.optional')}
         inputMode="numeric"
       />
-      <WeekdayPicker
-        label={t('books.editor.weekdays')}
-
-        {...weekdaysField}
-      />
+      {(hasQuota || finishByField.value !== null || weekdaysField.value.length === 0) && (
+        <WeekdayPicker label={t('books.editor.weekdays')} {...weekdaysField} />
+      )}
+      {hasQuotaHistory(pass, today) && <Caption>{t('books.editor.changeHint')}</Caption>}
       <DividedList>
-        {!isStartFixed && <DateRow label={t('books.editor.quotaStart')} {...startField} />}
+        {startRow}
         <DateRow
           label={t('books.editor.finishBy')}
           minDate={today}
           onClear={() => finishByField.onChange(null)}
-
           {...finishByField}
         />
       </DividedList>
+      <ExamDateChips value={finishByField.value} onChange={finishByField.onChange} />
       <QuotaSuggestion draft={draft} />
-      {startField.value < today && (
-        <Caption>
-          {t(isStartFixed ? 'books.editor.changeHint' : 'books.editor.pastStartHint')}
-        </Caption>
-      )}
+      {hasQuota &&
+        pass.quotaStart === addDays(today, 1) &&
+        startField.value === pass.quotaStart && (
+          <Notice
+            tone="neutral"
+            message={t('books.editor.startsTomorrow')}
+            action={{
+              label: t('books.editor.startToday'),
+              onPress: () => startField.onChange(today),
+            }}
+          />
+        )}
+      {pastStartHint}
     </Card>
   );
 }

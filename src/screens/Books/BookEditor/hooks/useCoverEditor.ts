@@ -6,7 +6,7 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 import type { PhotoSource } from '../../../../services/PhotoPicker';
 import { logWarning } from '../../../../services/logger';
 
-type CoverProblem = `${PhotoSource}Denied` | 'pickFailed';
+type PickError = `${PhotoSource}Denied` | 'pickFailed';
 
 /** Holds a picked photo in memory until `writeCover`, so that an abandoned edit leaves no file. */
 export function useCoverEditor(onFileNameChange: (fileName: string | null) => void) {
@@ -14,10 +14,10 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
   const showToast = useToast();
   const { photoPicker, coverStorage } = useServices();
   const [pickedCover, setPickedCover] = useState<{ fileName: string; base64: string }>();
-  const [problem, setProblem] = useState<CoverProblem>();
+  const [pickError, setPickError] = useState<PickError>();
 
   async function pickCover(source: PhotoSource) {
-    setProblem(undefined);
+    setPickError(undefined);
     try {
       const result = await photoPicker.pickPhoto(source);
       if (result.status === 'picked') {
@@ -25,16 +25,16 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
         setPickedCover({ fileName, base64: result.base64 });
         onFileNameChange(fileName);
       } else if (result.status === 'denied') {
-        setProblem(`${source}Denied`);
+        setPickError(`${source}Denied`);
       }
     } catch (error) {
       logWarning(`pickPhoto failed for source ${source}`, error);
-      setProblem('pickFailed');
+      setPickError('pickFailed');
     }
   }
 
   function removeCover() {
-    setProblem(undefined);
+    setPickError(undefined);
     setPickedCover(undefined);
     onFileNameChange(null);
   }
@@ -48,13 +48,13 @@ export function useCoverEditor(onFileNameChange: (fileName: string | null) => vo
       return true;
     } catch (error) {
       logWarning('writeCover failed', error);
-      showToast({ message: t('books.cover.writeFailed') });
+      showToast({ message: t('books.cover.writeFailed'), isFailure: true });
       return false;
     }
   }
 
   const pickedUri = pickedCover && `data:image/jpeg;base64,${pickedCover.base64}`;
-  return { pickedUri, problem, pickCover, removeCover, writeCover };
+  return { pickedUri, pickError, pickCover, removeCover, writeCover };
 }
 
 export type CoverEditor = ReturnType<typeof useCoverEditor>;

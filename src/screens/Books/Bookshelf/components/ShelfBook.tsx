@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import type { Tone } from '../../../../components/atoms/tones';
 import { getQuotaTone } from '../../../../components/molecules/quotaTone';
 import { BookCover } from '../../../../components/organisms/BookCover';
 import { useToday } from '../../../../context/TodayContext';
@@ -16,7 +16,13 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
 
-type BadgeProps = ComponentProps<typeof Badge>;
+interface ShelfBadge {
+  /** Its part of the book's accessibility label. */
+  label: string;
+  /** The visible text, if it says more than `label`. */
+  text?: string;
+  tone: Tone;
+}
 
 export function ShelfBook({ progress, width }: { progress: BookProgress; width: number }) {
   const { t, formatLabel } = useLocale();
@@ -29,7 +35,7 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
   const percent = getPercentDone(progress);
   const { quotaDay, incompleteDayCount } = getTodayQuota(progress, today);
 
-  function getTodayBadge(): BadgeProps {
+  function getTodayBadge(): ShelfBadge {
     if (!quotaDay || progress.finishedAt) {
       return {
         label: formatNoQuotaReason(progress, today),
@@ -37,23 +43,29 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
       };
     }
     const { state, done, required } = quotaDay;
-    return {
-      label: state === 'done' ? t('books.quota.states.done') : formatRatio(done, required),
-      tone: getQuotaTone(quotaDay, today),
-    };
+    const tone = getQuotaTone(quotaDay, today);
+    return state === 'done'
+      ? { label: t('books.quota.states.done'), tone }
+      : {
+          label: formatRatio(done, required),
+          text: t('books.shelf.todayQuota', { ratio: formatRatio(done, required, book.unitLabel) }),
+          tone,
+        };
   }
 
-  const badges = [getTodayBadge()];
+  const todayBadge = getTodayBadge();
+  const badges = [todayBadge];
   if (incompleteDayCount && !progress.finishedAt) {
     badges.push({
       label: t('books.quota.incompleteCount', { count: incompleteDayCount }),
-      tone: 'danger',
+      tone: 'neutral',
     });
   }
 
   return (
     <Touchable
       aria-label={formatLabel([book.title, `${percent}%`, ...badges.map(badge => badge.label)])}
+      accessibilityHint={todayBadge.text}
       onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
       style={{ width }}
     >
@@ -72,8 +84,8 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
         </View>
       </View>
       <Row wrap gap="xs" style={styles.badges}>
-        {badges.map(badge => (
-          <Badge key={badge.label} {...badge} />
+        {badges.map(({ label, text = label, tone }) => (
+          <Badge key={label} label={text} tone={tone} />
         ))}
       </Row>
     </Touchable>

@@ -3,10 +3,14 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { AmountField } from '../../../../components/organisms/AmountField';
+import { BookPassRow } from '../../../../components/organisms/BookPassRow';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { useAppData } from '../../../../context/StoreContext';
-import { useToday } from '../../../../context/TodayContext';
-import { findAmountTarget, listRecordBooks } from '../../../../domain/books/recordBookInput';
+import {
+  findAmountTarget,
+  getDraftAmount,
+  listRecordBooks,
+} from '../../../../domain/books/recordBookInput';
 import type { RecordDraft } from '../../../../domain/records/newRecord';
 import { getRecordBookContext, type RecordFormInput } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
@@ -16,17 +20,18 @@ import { spacing } from '../../../../theme';
 /** Renders nothing if the selected subject has no book to pick. */
 export function BookSection({ draft }: { draft: RecordDraft }) {
   const { t } = useLocale();
-  const today = useToday();
   const data = useAppData(appData => appData);
   const { control } = useFormContext<RecordFormInput>();
   const [subject, date, startTime] = useWatch({ control, name: ['subject', 'date', 'startTime'] });
-  const { value: bookId, onChange: onBookChange } = useFieldProps(control, 'book.bookId');
+  const { value: bookId, onChange: onBookChange } = useFieldProps(control, 'book.bookId', [
+    'book.amount',
+  ]);
+  const passField = useFieldProps(control, 'book.passId', ['book.amount']);
   const amountField = useFieldProps(control, 'book.amount');
 
   const context = getRecordBookContext(draft, { subject, date, startTime }, data);
   const selectableBooks = listRecordBooks(context);
-  const target = findAmountTarget({ bookId, amount: amountField.value }, context);
-  const progress = target?.progress;
+  const target = findAmountTarget({ bookId, passId: passField.value }, context);
 
   if (selectableBooks.length === 0) {
     return null;
@@ -36,11 +41,6 @@ export function BookSection({ draft }: { draft: RecordDraft }) {
       <SelectRow
         icon={BookOpen}
         label={t('books.book')}
-        description={
-          progress && progress.book.passes.length > 1
-            ? t('books.pass', { number: progress.passNumber })
-            : undefined
-        }
         options={[
           { value: null, label: t('common.none') },
           ...selectableBooks.map(book => ({ value: book.id, label: book.title })),
@@ -48,9 +48,16 @@ export function BookSection({ draft }: { draft: RecordDraft }) {
         value={target ? bookId : null}
         onChange={onBookChange}
       />
+      {target && target.progress.book.passes.length > 1 && (
+        <BookPassRow progress={target.progress} onChange={passField.onChange} />
+      )}
       {target && (
         <View style={styles.amount}>
-          <AmountField target={target} today={today} {...amountField} />
+          <AmountField
+            target={target}
+            {...amountField}
+            value={amountField.value ?? getDraftAmount(draft, target)}
+          />
         </View>
       )}
     </RowGroup>

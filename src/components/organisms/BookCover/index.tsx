@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
-import type { Book } from '../../domain/books/book';
-import { useSubjectLookup } from '../../hooks/useSubjectLookup';
-import { useLocale } from '../../i18n/LocaleContext';
-import { applyOpacity, createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
-import { Text } from '../atoms/Text';
+import { useServices } from '../../../context/ServicesContext';
+import type { Book } from '../../../domain/books/book';
+import { useSubjectLookup } from '../../../hooks/useSubjectLookup';
+import { useLocale } from '../../../i18n/LocaleContext';
+import { applyOpacity, createThemedStyles, radii } from '../../../theme';
+import { CoverTitle } from './CoverTitle';
 
 const HEIGHT_RATIO = 1.4;
 const TINT_OPACITY = 0.18;
 const TITLE_MIN_WIDTH = 72;
-const LARGE_TITLE_MIN_WIDTH = 104;
+const SPINE_WIDTH = 6;
 
 interface BookCoverProps {
   book: Pick<Book, 'title' | 'subjectId' | 'coverFileName'>;
@@ -35,7 +35,6 @@ export function BookCover({
   const { coverStorage } = useServices();
   const { color } = useSubjectLookup()(subjectId);
   const uri = pickedUri ?? (coverFileName && coverStorage.getCoverUri(coverFileName));
-  const isLarge = width >= LARGE_TITLE_MIN_WIDTH;
 
   return (
     <View style={[styles.cover, { width, height: getCoverHeight(width) }]}>
@@ -52,16 +51,7 @@ export function BookCover({
         <>
           <View style={[styles.spine, { backgroundColor: color }]} />
           <View style={[styles.face, { backgroundColor: applyOpacity(color, TINT_OPACITY) }]}>
-            {width >= TITLE_MIN_WIDTH && (
-              <Text
-                preset={isLarge ? 'bodyStrong' : 'badge'}
-                numberOfLines={4}
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                style={[styles.title, isLarge && styles.largeTitle]}
-              >
-                {title}
-              </Text>
-            )}
+            {width >= TITLE_MIN_WIDTH && <CoverTitle title={title} width={width - SPINE_WIDTH} />}
           </View>
         </>
       )}
@@ -78,8 +68,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomRightRadius: radii.sm,
     backgroundColor: colors.card,
   },
-  spine: { width: 6 },
+  spine: { width: SPINE_WIDTH },
   face: { flex: 1 },
-  title: { paddingTop: spacing.sm, paddingLeft: spacing.xs, paddingRight: 2 },
-  largeTitle: { paddingLeft: spacing.sm },
 }));

@@ -1,0 +1,74 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+import type { EntryInput } from '../../../domain/books/amountInput';
+import { useLocale } from '../../../i18n/LocaleContext';
+import { LIMITED_FONT_SCALE, textPresets } from '../../../theme';
+import { IconButton } from '../../atoms/IconButton';
+import { Row } from '../../atoms/Row';
+import { Stack } from '../../atoms/Stack';
+import { TextField, type TextFieldProps } from '../../molecules/TextField';
+
+interface EntryRowProps extends Pick<TextFieldProps, 'label' | 'ref'> {
+  /** Starts at 1. */
+  rowNumber: number;
+  value: EntryInput;
+  onChange(value: EntryInput): void;
+  onRemove?(): void;
+}
+
+function UnitField({ label, rowNumber, ...props }: TextFieldProps & { rowNumber: number }) {
+  const { t } = useLocale();
+
+  return (
+    <Stack fill>
+      <TextField
+        label={label}
+        aria-label={
+          rowNumber > 1 ? t('books.amount.numberedLabel', { label, number: rowNumber }) : label
+        }
+        inputMode="numeric"
+        selectTextOnFocus
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.input}
+        {...props}
+      />
+    </Stack>
+  );
+}
+
+/** The fields of one progress entry. `label` and `ref` belong to the last of them. */
+export function EntryRow({ label, rowNumber, value, onChange, onRemove, ref }: EntryRowProps) {
+  const { t } = useLocale();
+
+  return (
+    <Row align="flex-end">
+      {value.kind === 'range' && (
+        <UnitField
+          label={t('books.amount.from')}
+          rowNumber={rowNumber}
+          value={value.startText}
+          onChangeText={startText => onChange({ ...value, startText })}
+        />
+      )}
+      <UnitField
+        ref={ref}
+        label={label}
+        rowNumber={rowNumber}
+        value={value.text}
+        onChangeText={text => onChange({ ...value, text })}
+      />
+      {onRemove && (
+        <IconButton
+          icon={X}
+          variant="plain"
+          label={t('books.amount.removeRow', { number: rowNumber })}
+          onPress={onRemove}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: textPresets.title.fontFamily, fontSize: textPresets.title.fontSize },
+});

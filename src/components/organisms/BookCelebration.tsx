@@ -1,0 +1,95 @@
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppStore } from '../../context/StoreContext';
+import type { BookProgress } from '../../domain/books/bookProgress';
+import { findNewlyFinishedPass } from '../../domain/books/passTransitions';
+import { useLocale } from '../../i18n/LocaleContext';
+import { useBookFormatters } from '../../i18n/bookFormatters';
+import { formatDetails } from '../../i18n/formatters';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { Caption } from '../atoms/Caption';
+import { Icon } from '../atoms/Icon';
+import { Row } from '../atoms/Row';
+import { Stack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+
+const VISIBLE_DURATION_MS = 5000;
+
+function CelebrationBanner({ progress }: { progress: BookProgress }) {
+  const { t, formatDuration } = useLocale();
+  const { formatUnits } = useBookFormatters();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { book, unitsDone, days, minutes } = progress;
+  const title = t('books.celebration.title', { title: book.title });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Row gap="md" style={[styles.banner, { marginTop: insets.top }]}>
+      <Icon source={PartyPopper} color="onAccent" size={32} />
+      <Stack fill>
+        <Text role="alert" preset="heading" color="onAccent" numberOfLines={3}>
+          {title}
+        </Text>
+        <Caption color="onAccent">
+          {formatDetails([
+            unitsDone > 0 && formatUnits(unitsDone, book.unitLabel),
+            days.length > 0 && t('common.dayCount', { count: days.length }),
+            minutes > 0 && formatDuration(minutes),
+          ])}
+        </Caption>
+      </Stack>
+    </Row>
+  );
+}
+
+/**
+ * Watches the store, so that it appears whichever action finishes a book. It is not a toast, which
+ * would replace that action's own toast and its Undo.
+ */
+export function BookCelebration() {
+  const store = useAppStore();
+  const [progress, setProgress] = useState<BookProgress>();
+
+  useEffect(
+    () =>
+      store.subscribe((next, previous) => {
+        const isEdit = next.books !== previous.books || next.records !== previous.records;
+        // Only a restore replaces the tests together with the books or the records.
+        if (isEdit && next.tests === previous.tests) {
+          setProgress(findNewlyFinishedPass(previous, next));
+        }
+      }),
+    [store],
+  );
+
+  useEffect(() => {
+    if (!progress) {
+      return;
+    }
+    const timeoutId = setTimeout(() => setProgress(undefined), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [progress]);
+
+  return progress ? <CelebrationBanner progress={progress} /> : null;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    position: 'absolute',
+    // Below the title bar, whose buttons stay visible.
+    top: 64,
+    left: spacing.lg,
+    right: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentSoft,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+}));

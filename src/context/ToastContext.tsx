@@ -1,10 +1,10 @@
 import { createContext, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, StyleSheet, useAnimatedValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Stack } from '../components/atoms/Stack';
 import { Toast, type ToastProps } from '../components/molecules/Toast';
-import { spacing } from '../theme';
+import { createTransition, spacing, TRANSITION_MS, useReducedMotion, useSideInset } from '../theme';
 import { useAppStore } from './StoreContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -21,8 +21,36 @@ type ShowToast = (toast: ToastRequest) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+/** Positions `children`. Each `request` fades in, and fades out at the end of its duration. */
+function ToastOverlay({ request, children }: { request: ToastRequest; children: ReactNode }) {
+  const bottom = useSafeAreaInsets().bottom + TOAST_BOTTOM_OFFSET;
+  const marginHorizontal = useSideInset();
+  const isMotionReduced = useReducedMotion();
+  const opacity = useAnimatedValue(isMotionReduced ? 1 : 0);
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] });
+
+  useEffect(() => {
+    if (isMotionReduced) {
+      return;
+    }
+    createTransition(opacity, 1).start();
+    const timeoutId = setTimeout(
+      () => createTransition(opacity, 0).start(),
+      TOAST_DURATION_MS - TRANSITION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [request, opacity, isMotionReduced]);
+
+  return (
+    <Animated.View
+      style={[styles.overlay, { bottom, marginHorizontal, opacity, transform: [{ translateY }] }]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastRequest | null>(null);
   const hasSaveFailed = useStore(useAppStore().persistence.status, status => status.hasSaveFailed);
 
@@ -45,12 +73,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <Stack fill>
       <ToastContext value={setToast}>{children}</ToastContext>
       {toast && (toast.isFailure || !hasSaveFailed) && (
-        <View style={[styles.overlay, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+        <ToastOverlay request={toast}>
           <Toast
             message={toast.message}
             action={toast.action && { label: toast.action.label, onPress: handleActionPress }}
           />
-        </View>
+        </ToastOverlay>
       )}
     </Stack>
   );

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useWindowDimensions, View } from 'react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/atoms/Icon';
 import { Text } from '../components/atoms/Text';
 import { Touchable } from '../components/atoms/Touchable';
@@ -12,23 +13,60 @@ import {
   radii,
   shadows,
   spacing,
+  useEntranceValue,
+  useSideInset,
 } from '../theme';
 import { RunningTimerBar } from './RunningTimerBar';
 import { TABS } from './tabs';
 
 /** Below this window width, the selected tab has room for its label but not for its icon. */
 const ICON_AND_LABEL_MIN_WIDTH = 350;
+const TAB_SIZE = 48;
+const SELECTED_TAB_WIDTH = 124;
+
+/** The content of the selected tab, whose background widens on mount. */
+function SelectedPill({ icon, label }: { icon: LucideIcon; label: string }) {
+  const styles = useStyles();
+  const hasIcon = useWindowDimensions().width >= ICON_AND_LABEL_MIN_WIDTH;
+  const scaleX = useEntranceValue(TAB_SIZE / SELECTED_TAB_WIDTH, 1);
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.pill, { transform: [{ scaleX }] }]} />
+      {hasIcon && <Icon source={icon} color="onAccent" />}
+      <Text
+        preset="captionStrong"
+        color="onAccent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </>
+  );
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useLocale();
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < ICON_AND_LABEL_MIN_WIDTH;
-  const session = useAppData(data => data.timerSession);
+  const paddingHorizontal = useSideInset() + spacing.md;
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
   const isTimerTab = TABS[state.index]?.name === 'Timer';
+  const session = useAppData(data => (isTimerTab ? null : data.timerSession));
+
+  function handleTabPress(name: string, index: number) {
+    // On this event, `useScrollToTop` scrolls the screen if it is already focused.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
 
   return (
-    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
-      {session && !isTimerTab && (
+    <View style={[styles.container, { paddingHorizontal, paddingBottom }]}>
+      {session && (
         <RunningTimerBar session={session} onPress={() => navigation.navigate('Timer')} />
       )}
       <View role="tablist" style={styles.bar}>
@@ -41,21 +79,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => handleTabPress(name, index)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              {!(isSelected && isNarrow) && (
-                <Icon source={icon} color={isSelected ? 'onAccent' : 'tabIcon'} />
-              )}
-              {isSelected && (
-                <Text
-                  preset="captionStrong"
-                  color="onAccent"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                >
-                  {label}
-                </Text>
+              {isSelected ? (
+                <SelectedPill icon={icon} label={label} />
+              ) : (
+                <Icon source={icon} color="tabIcon" />
               )}
             </Touchable>
           );
@@ -69,7 +99,6 @@ const useStyles = createThemedStyles(colors => ({
   container: {
     gap: spacing.sm,
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.md,
     backgroundColor: colors.page,
   },
   bar: {
@@ -85,11 +114,12 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    width: 48,
+    width: TAB_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    height: 48,
+    height: TAB_SIZE,
     borderRadius: radii.pill,
     backgroundColor: colors.tabItem,
   },
-  selectedTab: { width: 124, gap: 6, backgroundColor: colors.accent },
+  selectedTab: { width: SELECTED_TAB_WIDTH, gap: 6 },
+  pill: { borderRadius: radii.pill, backgroundColor: colors.accent },
 }));

@@ -30,6 +30,8 @@ export const lightColors = {
   tabIcon: '#B9BDD3',
   switchThumb: '#FFFFFF',
   backdrop: '#0D112B99',
+  /** A mid grey, which shows on light, dark and lime surfaces. */
+  ripple: '#858CA352',
 };
 
 export type Colors = typeof lightColors;

@@ -1,9 +1,10 @@
 export type { ColorRole } from './colors';
 export * from './fonts';
 export * from './heatLevels';
+export * from './layout';
+export * from './motion';
 export * from './opacity';
 export * from './radii';
 export * from './shadows';
 export * from './spacing';
 export * from './theme';
-export * from './useReducedMotion';

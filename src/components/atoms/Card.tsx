@@ -1,14 +1,16 @@
+import { View } from 'react-native';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
-import { Stack, type StackProps } from './Stack';
+import { getLayoutStyle, type StackProps } from './Stack';
 
 interface CardProps extends StackProps {
   /** Adds the shadow of the card that overlaps a navy header. */
   isRaised?: boolean;
 }
 
-export function Card({ isRaised, style, ...props }: CardProps) {
+export function Card({ gap = 'md', align, justify, fill, isRaised, style, ...props }: CardProps) {
   const styles = useStyles();
-  return <Stack gap="md" style={[styles.card, isRaised && styles.raised, style]} {...props} />;
+  const layoutStyle = getLayoutStyle({ gap, align, justify, fill });
+  return <View style={[styles.card, layoutStyle, isRaised && styles.raised, style]} {...props} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

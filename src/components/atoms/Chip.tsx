@@ -35,7 +35,7 @@ export function Chip({
       style={[styles.target, style]}
       {...props}
     >
-      <Row justify="center" style={[styles.pill, isSelected && styles.selectedPill]}>
+      <Row style={[styles.pill, isSelected && styles.selectedPill]}>
         {dotColor && <ColorDot color={dotColor} />}
         {icon && <Icon source={icon} color={foreground} size={14} />}
         <Text preset="bodyStrong" color={foreground} numberOfLines={1}>
@@ -48,9 +48,15 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', paddingVertical: spacing.xs },
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
   pill: {
     minHeight: 36,
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useTheme } from '../../theme';
+import { useReducedMotion, useTheme } from '../../theme';
 import { getProgressAccessibilityProps } from './progressAccessibility';
 
 const BAR_HEIGHT = 8;
@@ -15,25 +14,20 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, progress, color }: ProgressBarProps) {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
   return (
-    <View
-      style={[styles.track, { backgroundColor: colors.muted }]}
+    <Bar
+      progress={progress}
+      animated={!isMotionReduced}
+      useNativeDriver
+      width={null}
+      height={BAR_HEIGHT}
+      borderWidth={0}
+      borderRadius={BAR_HEIGHT / 2}
+      color={color ?? colors.accent}
+      unfilledColor={colors.muted}
       {...getProgressAccessibilityProps(label, progress)}
-    >
-      {/* A partly filled Bar has a square end, and a wrong length until it has measured its width. */}
-      <View style={{ width: `${Math.min(progress, 1) * 100}%` }}>
-        <Bar
-          progress={1}
-          animated={false}
-          width={null}
-          height={BAR_HEIGHT}
-          borderWidth={0}
-          borderRadius={BAR_HEIGHT / 2}
-          color={color ?? colors.accent}
-        />
-      </View>
-    </View>
+    />
   );
 }
-
-const styles = StyleSheet.create({ track: { overflow: 'hidden', borderRadius: BAR_HEIGHT / 2 } });

@@ -1,15 +1,17 @@
-import { StyleSheet } from 'react-native';
-import { Stack, type StackProps } from './Stack';
+import { StyleSheet, View } from 'react-native';
+import { getLayoutStyle, type StackProps } from './Stack';
 
 interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
 /** Lays out its children horizontally, centred on the cross axis. */
-export function Row({ wrap, style, ...props }: RowProps) {
-  return (
-    <Stack gap="sm" align="center" style={[styles.row, wrap && styles.wrap, style]} {...props} />
-  );
+export function Row({ gap = 'sm', align, justify, fill, wrap, style, ...props }: RowProps) {
+  const layoutStyle = getLayoutStyle({ gap, align, justify, fill });
+  return <View style={[styles.row, layoutStyle, wrap && styles.wrap, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,8 +1,8 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
+  createThemedStyles,
   LIMITED_FONT_SCALE,
   textPresets,
-  useTheme,
   type ColorRole,
   type TextPreset,
 } from '../../theme';
@@ -16,7 +16,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ preset = 'body', color = 'text', align, fill, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const isLarge = preset === 'figure' || preset === 'title';
 
   return (
@@ -24,7 +24,8 @@ export function Text({ preset = 'body', color = 'text', align, fill, style, ...p
       maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : undefined}
       style={[
         styles[preset],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && styles[align],
         fill ? styles.fill : styles.shrink,
         style,
       ]}
@@ -33,4 +34,14 @@ export function Text({ preset = 'body', color = 'text', align, fill, style, ...p
   );
 }
 
-const styles = StyleSheet.create({ ...textPresets, fill: { flex: 1 }, shrink: { flexShrink: 1 } });
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);
+
+const styles = StyleSheet.create({
+  ...textPresets,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

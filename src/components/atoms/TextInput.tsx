@@ -3,6 +3,7 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, fonts, MIN_TOUCH_SIZE, textPresets, useTheme } from '../../theme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -11,11 +12,16 @@ export interface TextInputProps extends NativeTextInputProps {
 
 /** Applies the theme to the text, the placeholder and the keyboard. It has no label or border. */
 export function TextInput({ style, ...props }: TextInputProps) {
+  const { t } = useLocale();
   const { colors, isDark } = useTheme();
+  const hasNumberPad = props.inputMode === 'numeric' || props.inputMode === 'decimal';
   return (
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // An iOS number pad has no return key. React Native adds one above it, in English by default.
+      returnKeyType={hasNumberPad ? 'done' : undefined}
+      inputAccessoryViewButtonLabel={hasNumberPad ? t('common.done') : undefined}
       style={[useStyles().input, style]}
       {...props}
     />

@@ -8,6 +8,7 @@ export function getProgressAccessibilityProps(label: string, progress: number) {
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': 100,
-    'aria-valuenow': Math.round(clampNumber(progress, 0, 1) * 100),
+    // Only a full ratio reads 100.
+    'aria-valuenow': clampNumber(Math.round(progress * 100), 0, progress < 1 ? 99 : 100),
   } as const;
 }

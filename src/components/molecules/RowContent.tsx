@@ -28,18 +28,24 @@ export function RowContent({
   value,
   children,
 }: RowLabelProps & { value?: string; children?: ReactNode }) {
+  const labels = (
+    <Stack fill>
+      <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+      {description ? <Caption>{description}</Caption> : null}
+    </Stack>
+  );
+
   return (
     <Row gap="md" style={styles.row}>
       {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       {dotColor && <ColorDot color={dotColor} size={12} />}
-      <Stack fill>
-        <SplitRow trailing={value ? <Text preset="bodyStrong">{value}</Text> : null}>
-          <Stack fill>
-            <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-            {description ? <Caption>{description}</Caption> : null}
-          </Stack>
-        </SplitRow>
-      </Stack>
+      {value ? (
+        <Stack fill>
+          <SplitRow trailing={<Text preset="bodyStrong">{value}</Text>}>{labels}</SplitRow>
+        </Stack>
+      ) : (
+        labels
+      )}
       {children}
     </Row>
   );

@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.muted,
   },
-  target: { flexGrow: 1, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, paddingVertical: spacing.xs, borderRadius: radii.pill },
   segment: {
     minHeight: 36,
     justifyContent: 'center',

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { createThemedStyles, radii } from '../../theme';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '../../theme';
 import { Touchable } from '../atoms/Touchable';
 import { RowContent, type RowLabelProps } from './RowContent';
 
@@ -8,9 +8,12 @@ interface SwitchRowProps extends RowLabelProps {
   onChange(value: boolean): void;
 }
 
-/** The whole row is one switch control, for touch and for screen readers. */
+/**
+ * The whole row is one switch control, for touch and for screen readers. The `Switch` takes no
+ * touches of its own, which would bypass the double-tap guard.
+ */
 export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
 
   return (
     <Touchable
@@ -21,16 +24,17 @@ export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps) {
       onPress={() => onChange(!value)}
     >
       <RowContent {...labelProps}>
-        <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={styles.thumb} />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={value}
+            thumbColor={colors.switchThumb}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+            ios_backgroundColor={colors.outline}
+          />
         </View>
       </RowContent>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
-  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.switchThumb },
-}));
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

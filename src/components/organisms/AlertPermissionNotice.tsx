@@ -8,10 +8,14 @@ interface AlertPermissionNoticeProps {
   /** Says what does not work while notifications are denied. */
   deniedMessage: string;
   tone?: Tone;
+  scrollsIntoView?: boolean;
 }
 
 /** Explains a missing permission, if there is one, and links to its system setting. */
-export function AlertPermissionNotice({ deniedMessage, tone }: AlertPermissionNoticeProps) {
+export function AlertPermissionNotice({
+  deniedMessage,
+  ...noticeProps
+}: AlertPermissionNoticeProps) {
   const { t } = useLocale();
   const { notifier } = useServices();
   const status = useNotifierStatus();
@@ -21,11 +25,11 @@ export function AlertPermissionNotice({ deniedMessage, tone }: AlertPermissionNo
       label: t('common.openSystemSettings'),
       onPress: notifier.openNotificationSettings,
     };
-    return <Notice tone={tone} message={deniedMessage} action={action} />;
+    return <Notice {...noticeProps} message={deniedMessage} action={action} />;
   }
   if (status?.canScheduleExactly === false) {
     const action = { label: t('timer.allowExactAlarms'), onPress: notifier.openExactAlarmSettings };
-    return <Notice tone={tone} message={t('timer.inexactAlarms')} action={action} />;
+    return <Notice {...noticeProps} message={t('timer.inexactAlarms')} action={action} />;
   }
   return null;
 }

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/LocaleContext';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useContentWidth } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { CardHeader } from '../molecules/CardHeader';
 import { ModalBackdrop } from './ModalBackdrop';
+import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
   title: string;
@@ -18,12 +19,16 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useLocale();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const width = useContentWidth();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const { translateY, dragHandlers } = useSheetMotion(onClose);
 
   return (
     <ModalBackdrop label={title} justify="flex-end" onClose={onClose}>
-      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-        <View style={styles.header}>
+      <Animated.View style={[styles.sheet, { width, paddingBottom, transform: [{ translateY }] }]}>
+        {/* Only the header drags, because the content scrolls and can hold picker wheels. */}
+        <View style={styles.header} {...dragHandlers}>
+          <View style={styles.dragHandle} />
           <CardHeader title={title}>
             <IconButton icon={X} label={t('common.cancel')} onPress={onClose} />
           </CardHeader>
@@ -31,20 +36,25 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-      </View>
+      </Animated.View>
     </ModalBackdrop>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   sheet: {
-    width: '100%',
-    maxWidth: 520,
     maxHeight: '88%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  header: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  dragHandle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

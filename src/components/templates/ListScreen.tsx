@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { Stack } from '../atoms/Stack';
 import { Hero } from './Screen/Hero';
@@ -10,9 +12,13 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
 
 /** A `Screen` whose content is a virtualised list; `children` scroll above its first row. */
 export function ListScreen<Item>({ list, children, ...frameProps }: ListScreenProps<Item>) {
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
+
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
+        ref={listRef}
         {...useScrollProps()}
         windowSize={7}
         ListHeaderComponent={

@@ -22,7 +22,6 @@ function AndroidTimeDialog({ initialTime, onConfirm, onCancel }: TimePickerProps
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: 'time',
-      is24Hour: true,
       value: toPickerDate(initialTime),
       onValueChange: (_event, date) => handleConfirm(toLocalTime(date.getTime())),
       onDismiss: () => handleCancel(),
@@ -48,8 +47,6 @@ function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerPro
         <DateTimePicker
           mode="time"
           display="spinner"
-          // iOS has no `is24Hour`. The wheels of a 24-hour locale show only digits.
-          locale="en-GB"
           themeVariant={isDark ? 'dark' : 'light'}
           value={toPickerDate(time)}
           onValueChange={(_event, date) => setTime(toLocalTime(date.getTime()))}
@@ -60,6 +57,7 @@ function IosTimeSheet({ title, initialTime, onConfirm, onCancel }: TimePickerPro
   );
 }
 
+/** Without `is24Hour` and `locale`, both pickers follow the phone's 12- or 24-hour setting. */
 export function DeviceTimePicker(props: TimePickerProps) {
   return Platform.OS === 'android' ? <AndroidTimeDialog {...props} /> : <IosTimeSheet {...props} />;
 }

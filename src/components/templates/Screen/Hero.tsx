@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, spacing, ThemeContext } from '../../../theme';
+import { createThemedStyles, spacing, ThemeContext, useSideInset } from '../../../theme';
 import { Stack } from '../../atoms/Stack';
 
 const CARD_OVERLAP = 44;
@@ -9,9 +9,10 @@ const OVERSCROLL_HEIGHT = 1000;
 /** The navy block at the top of the scrolling content. The element after it overlaps its lower edge. */
 export function Hero({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const pagePadding = useSideInset() + spacing.lg;
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { marginHorizontal: -pagePadding, paddingHorizontal: pagePadding }]}>
       <View style={styles.overscrollFill} />
       <ThemeContext value="navy">
         <Stack gap="sm">{children}</Stack>
@@ -23,9 +24,7 @@ export function Hero({ children }: { children: ReactNode }) {
 const useStyles = createThemedStyles(colors => ({
   hero: {
     marginTop: -spacing.md,
-    marginHorizontal: -spacing.lg,
     marginBottom: -CARD_OVERLAP,
-    paddingHorizontal: spacing.lg,
     paddingBottom: CARD_OVERLAP + spacing.xs,
     backgroundColor: colors.header,
   },

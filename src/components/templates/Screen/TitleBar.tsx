@@ -10,6 +10,7 @@ import {
   MIN_TOUCH_SIZE,
   spacing,
   ThemeContext,
+  useSideInset,
   useTheme,
 } from '../../../theme';
 import { IconButton } from '../../atoms/IconButton';
@@ -30,14 +31,14 @@ export function TitleBar({ title, actions, onBack, onClose }: TitleBarProps) {
   const { t } = useLocale();
   const { isDark } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insetStyle = { paddingTop: useSafeAreaInsets().top, paddingHorizontal: useSideInset() };
   const isFocused = useIsFocused();
   const isNavy = useContext(ThemeContext) === 'navy';
   const isCentered = Boolean(onBack ?? onClose);
   const sideStyle = isCentered && (onClose ? styles.editorSide : styles.side);
 
   return (
-    <View style={[isNavy ? styles.navyBar : styles.cardBar, { paddingTop: insets.top }]}>
+    <View style={[isNavy ? styles.navyBar : styles.cardBar, insetStyle]}>
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       {title !== undefined && (
         <Row style={styles.row}>

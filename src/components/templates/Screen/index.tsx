@@ -1,22 +1,30 @@
-import type { ComponentRef, Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Stack } from '../../atoms/Stack';
+import { ScrollIntoViewContext } from '../../molecules/Notice';
 import { Hero } from './Hero';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useScrollIntoView, type ScrollViewRef } from './useScrollIntoView';
 import { useScrollProps } from './useScrollProps';
 
 interface ScreenProps extends ScreenFrameProps {
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  scrollRef?: ScrollViewRef;
 }
 
 /** A scrolling screen. It owns the title bar, the status bar, the insets and keyboard avoidance. */
 export function Screen({ scrollRef, children, ...frameProps }: ScreenProps) {
+  const defaultRef: ScrollViewRef = useRef(null);
+  const ref = scrollRef ?? defaultRef;
+  const scrollIntoView = useScrollIntoView(ref);
+  useScrollToTop(ref);
+
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView ref={scrollRef} {...useScrollProps()}>
+      <ScrollView ref={ref} {...useScrollProps()}>
         <Stack gap="md" style={styles.content}>
           {frameProps.hero && <Hero>{frameProps.hero}</Hero>}
-          {children}
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </Stack>
       </ScrollView>
     </ScreenFrame>

@@ -2,23 +2,23 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../../theme';
+import { spacing, useSideInset } from '../../../theme';
 
 /** Returns the padding and keyboard behaviour of a screen's scrolling content. */
 export function useScrollProps() {
   const insets = useSafeAreaInsets();
+  const sideInset = useSideInset();
   // In a tab, the tab bar already covers the bottom inset.
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
 
   return {
     automaticallyAdjustKeyboardInsets: true,
     keyboardShouldPersistTaps: 'handled',
-    // The iOS number pad has no key that dismisses it.
     keyboardDismissMode: Platform.OS === 'ios' ? 'interactive' : 'none',
     contentContainerStyle: {
       flexGrow: 1,
       paddingTop: spacing.md,
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: sideInset + spacing.lg,
       paddingBottom: spacing.lg + (isInTab ? 0 : insets.bottom),
     },
   } as const;

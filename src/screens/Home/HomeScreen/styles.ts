@@ -5,7 +5,7 @@ import { shadows, spacing } from '../../../theme';
 export const styles = StyleSheet.create({
   recordButton: {
     position: 'absolute',
-    right: spacing.lg,
+    alignSelf: 'center',
     bottom: spacing.md,
     paddingHorizontal: spacing.xl,
     boxShadow: shadows.floating,
@@ -15,8 +15,6 @@ export const styles = StyleSheet.create({
   // The slot overlays the content and its offset is constant, so a collapsed ad moves nothing.
   adSlot: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     bottom: 0,
     maxHeight: AD_BANNER_HEIGHT,
     overflow: 'hidden',

@@ -4,12 +4,14 @@ import { Button } from '../../../../components/atoms/Button';
 import { ErrorBoundary } from '../../../../components/organisms/ErrorBoundary';
 import { useServices } from '../../../../context/ServicesContext';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { useSideInset } from '../../../../theme';
 import { styles } from '../styles';
 
 export function HomeFooter({ hasAdSlot }: { hasAdSlot: boolean }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { adSlot } = useServices();
+  const sideInset = useSideInset();
 
   return (
     <>
@@ -20,7 +22,7 @@ export function HomeFooter({ hasAdSlot }: { hasAdSlot: boolean }) {
         style={[styles.recordButton, hasAdSlot && styles.adSlotOffset]}
       />
       {hasAdSlot && (
-        <View testID="ad-slot" style={styles.adSlot}>
+        <View testID="ad-slot" style={[styles.adSlot, { left: sideInset, right: sideInset }]}>
           <ErrorBoundary>
             <adSlot.Banner onOpenPurchase={() => navigation.navigate('Purchase')} />
           </ErrorBoundary>

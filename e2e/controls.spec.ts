@@ -1,0 +1,48 @@
+import { expect, test } from '@playwright/test';
+import { clickButtons, doubleTap, getControl, openPreview, openTab } from './preview';
+
+test('a double tap toggles a switch once', async ({ page }) => {
+  await openPreview(page, { data: 'sample' });
+  await clickButtons(page, 'Goals', /^Edit English/);
+  await doubleTap(getControl(page, 'switch', 'Pause goal'));
+
+  await expect(getControl(page, 'switch', 'Pause goal')).toBeChecked();
+});
+
+test('a sheet closes when its header is dragged down', async ({ page }) => {
+  await openPreview(page);
+  await clickButtons(page, 'Settings', /^Appearance,/);
+  const title = getControl(page, 'heading', 'Appearance');
+  await title.hover();
+  const { x, y } = await title.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y + 120, { steps: 4 });
+  await page.mouse.up();
+
+  await expect(title).toBeHidden();
+});
+
+test('a tap on the active tab scrolls to the top', async ({ page }) => {
+  await openPreview(page, { data: 'sample' });
+  await page.getByTestId('home-spacer').scrollIntoViewIfNeeded();
+  await expect(getControl(page, 'button', 'Settings')).not.toBeInViewport();
+  await openTab(page, 'Home');
+
+  await expect(getControl(page, 'button', 'Settings')).toBeInViewport();
+});
+
+test('a wide window centres content of the maximum width', async ({ page }) => {
+  await openPreview(page);
+  await page.setViewportSize({ width: 1000, height: 700 });
+
+  await expect
+    .poll(() => page.getByRole('tablist').boundingBox())
+    .toMatchObject({ x: 212, width: 576 });
+});
+
+test('the record button is centred', async ({ page }) => {
+  await openPreview(page);
+  const { x, width } = await getControl(page, 'button', '+ Record').boundingBox();
+
+  expect(x + width / 2).toBeCloseTo(page.viewportSize().width / 2, 0);
+});

@@ -15,13 +15,14 @@ export function TextInput({ style, ...props }: TextInputProps) {
   const { t } = useLocale();
   const { colors, isDark } = useTheme();
   const hasNumberPad = props.inputMode === 'numeric' || props.inputMode === 'decimal';
+  const returnKey = props.enterKeyHint === 'next' ? 'next' : 'done';
   return (
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       // An iOS number pad has no return key. React Native adds one above it, in English by default.
-      returnKeyType={hasNumberPad ? 'done' : undefined}
-      inputAccessoryViewButtonLabel={hasNumberPad ? t('common.done') : undefined}
+      returnKeyType={hasNumberPad ? returnKey : undefined}
+      inputAccessoryViewButtonLabel={hasNumberPad ? t(`common.${returnKey}`) : undefined}
       style={[useStyles().input, style]}
       {...props}
     />

@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   back: 'Back',
   done: 'Done',
+  next: 'Next',
   ok: 'OK',
   edit: 'Edit',
   retry: 'Retry',

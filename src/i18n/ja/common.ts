@@ -7,6 +7,7 @@ export const common: Translation<typeof en.common> = {
   close: '閉じる',
   back: '戻る',
   done: '完了',
+  next: '次へ',
   ok: 'OK',
   edit: '編集',
   retry: '再試行',

@@ -1,9 +1,12 @@
-import { removeById, upsertById } from '../domain/collections/entity';
+import { removeById } from '../domain/collections/entity';
+import type { LocalDate } from '../domain/dates/localDate';
 import type { Goal } from '../domain/goals/goal';
+import { applyGoalForm } from '../domain/goals/goalEditing';
+import type { GoalFormValues } from '../domain/goals/goalForm';
 import type { AppStore } from './appStore';
 
-export function saveGoal(store: AppStore, goal: Goal): void {
-  store.setState(({ goals }) => ({ goals: upsertById(goals, goal) }));
+export function saveGoalForm(store: AppStore, storedGoal: Goal | undefined, values: GoalFormValues, today: LocalDate): void {
+  store.setState(({ goals }) => ({ goals: applyGoalForm(goals, storedGoal, values, today) }));
 }
 
 export function deleteGoal(store: AppStore, goalId: string): void {

@@ -1,10 +1,15 @@
-import { upsertById } from '../domain/collections/entity';
+import { removeById, upsertById } from '../domain/collections/entity';
 import { createSubject, reorderSubject, type Subject } from '../domain/subjects/subject';
 import type { SubjectChoice } from '../domain/subjects/subjectForm';
+import { isSubjectReferenced } from '../domain/subjects/subjectUsage';
 import type { AppStore } from './appStore';
 
 export function saveSubject(store: AppStore, subject: Subject): void {
   store.setState(({ subjects }) => ({ subjects: upsertById(subjects, subject) }));
+}
+
+export function updateSubject(store: AppStore, subjectId: string, changes: Partial<Subject>): void {
+  store.setState(({ subjects }) => ({ subjects: subjects.map(subject => subject.id === subjectId ? { ...subject, ...changes } : subject) }));
 }
 
 export function addSubject(store: AppStore, name: string, color?: string): Subject {
@@ -17,6 +22,13 @@ export function addSubject(store: AppStore, name: string, color?: string): Subje
 export function saveNewSubject(store: AppStore, { newSubject }: SubjectChoice): void {
   if (newSubject) {
     saveSubject(store, newSubject);
+  }
+}
+
+/** Does nothing if any entity references `subjectId`. */
+export function deleteSubject(store: AppStore, subjectId: string): void {
+  if (!isSubjectReferenced(store.getState(), subjectId)) {
+    store.setState(({ subjects }) => ({ subjects: removeById(subjects, subjectId) }));
   }
 }
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH, MATH } from '../builders';
+import { buildMinutesGoal } from '../builders/goals';
+import { buildPlanSeries } from '../builders/plans';
 import { doublePressButton, enterText, pressButton, selectOption } from '../interactions';
 import { renderApp } from '../renderApp';
 
@@ -79,6 +81,52 @@ it('archives a subject', async () => {
   expect(screen.getByRole('button', { name: 'Restore Math' })).toBeOnTheScreen();
 });
 
+describe('archiving a subject with a goal and a reminder', () => {
+  async function requestArchive() {
+    const app = await openSubjects({
+      subjects: [MATH],
+      goals: [buildMinutesGoal({ subjectId: MATH.id })],
+      planSeries: [buildPlanSeries({ title: 'Drills', startTime: '19:00', reminderOffsetMin: 10, untilDate: null })],
+    });
+    await pressButton('Edit Math');
+    await pressButton('Archive subject');
+    return app;
+  }
+
+  it('names both first', async () => {
+    await requestArchive();
+
+    expect(screen.getByText('These stop until you restore it. Goal: 1h a day Reminders: Drills')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [true, 'Archive'],
+    [false, 'Cancel'],
+  ])('stores archived as %s after %s', async (archived, buttonName) => {
+    const app = await requestArchive();
+    await pressButton(buttonName);
+
+    expect((await app.readStoredData()).subjects).toEqual([{ ...MATH, archived }]);
+  });
+});
+
+it('deletes an unreferenced subject after confirmation', async () => {
+  const app = await openSubjects();
+  await pressButton('Edit Math');
+  await pressButton('Delete subject');
+  await pressButton('Delete');
+
+  expect((await app.readStoredData()).subjects).toEqual([ENGLISH]);
+  expect(screen.getByRole('heading', { name: 'Subjects' })).toBeOnTheScreen();
+});
+
+it('offers no Delete for a subject that has a record', async () => {
+  await openSubjects({ subjects: [MATH], records: [buildStudyRecord()] });
+  await pressButton('Edit Math');
+
+  expect(screen.queryByRole('button', { name: 'Delete subject' })).toBeNull();
+});
+
 describe('an archived subject', () => {
   const data = { subjects: [{ ...MATH, archived: true }, ENGLISH], records: [buildStudyRecord()] };
 
@@ -94,6 +142,15 @@ describe('an archived subject', () => {
     await renderApp({ data });
 
     expect(screen.getByRole('button', { name: 'Today: 30m, Math 30m' })).toBeOnTheScreen();
+  });
+
+  it('is restored instead of a new subject with its name', async () => {
+    await openSubjects(data);
+    await pressButton('Add subject');
+    await enterText('Subject name', 'math');
+    await pressButton('Restore Math');
+
+    expect(screen.getByRole('button', { name: 'Edit Math' })).toBeOnTheScreen();
   });
 
   it('can be restored', async () => {

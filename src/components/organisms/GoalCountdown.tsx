@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
+import { useToday } from '../../context/TodayContext';
 import { countDaysBetween, type LocalDate } from '../../domain/dates/localDate';
-import type { DatedGoal } from '../../domain/goals/goal';
 import { useLocale } from '../../i18n/LocaleContext';
 import { createThemedStyles, radii } from '../../theme';
 import { Caption } from '../atoms/Caption';
@@ -9,10 +9,10 @@ import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 
-export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDate }) {
+export function GoalCountdown({ label, date }: { label: string; date: LocalDate }) {
   const { t, formatDate } = useLocale();
   const styles = useStyles();
-  const dayCount = countDaysBetween(today, goal.targetDate);
+  const dayCount = countDaysBetween(useToday(), date);
   const hasPassed = dayCount < 0;
   const status =
     dayCount > 0
@@ -26,12 +26,12 @@ export function GoalCountdown({ goal, today }: { goal: DatedGoal; today: LocalDa
       </Stack>
       <Stack fill>
         <Row wrap gap="none">
-          <Text preset="bodyStrong">{`${goal.label} · `}</Text>
+          <Text preset="bodyStrong">{`${label} · `}</Text>
           <Text preset="bodyStrong" color={hasPassed ? 'textSecondary' : 'accentText'}>
             {status}
           </Text>
         </Row>
-        <Caption>{formatDate(goal.targetDate, 'weekdayMonthDayYear')}</Caption>
+        <Caption>{formatDate(date, 'weekdayMonthDayYear')}</Caption>
       </Stack>
     </Row>
   );

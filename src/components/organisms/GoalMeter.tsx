@@ -1,47 +1,53 @@
 import type { MinutesGoal } from '../../domain/goals/goal';
-import type { GoalProgress } from '../../domain/goals/goalProgress';
+import { calculateGoalProgress, type GoalProgress } from '../../domain/goals/goalProgress';
+import { useGoalContext } from '../../hooks/useGoalContext';
 import { useSubjectLookup } from '../../hooks/useSubjectLookup';
 import { useLocale } from '../../i18n/LocaleContext';
+import { formatDetails } from '../../i18n/formatters';
 import { Caption } from '../atoms/Caption';
 import { Stack } from '../atoms/Stack';
 import { MeterRow } from '../molecules/MeterRow';
 
-interface GoalMeterProps {
-  goal: MinutesGoal;
-  progress: GoalProgress;
+function GoalStatus({ progress }: { progress: GoalProgress }) {
+  const { t, formatDuration } = useLocale();
+  if (progress.targetMinutes === 0) {
+    return <Caption>{t('goals.noTargetToday')}</Caption>;
+  }
+  if (progress.remainingMinutes === 0) {
+    return (
+      <Caption preset="captionStrong" color="success">
+        {t('goals.reached')}
+      </Caption>
+    );
+  }
+  const duration = formatDuration(progress.remainingMinutes);
+  return (
+    <Caption>
+      {progress.remainingDayCount > 1
+        ? t('goals.remainingPerDay', { duration, dailyDuration: formatDuration(progress.requiredDailyMinutes) })
+        : t('goals.remainingToday', { duration })}
+    </Caption>
+  );
 }
 
 /** The progress bar of a daily or weekly goal, and what is still needed. */
-export function GoalMeter({ goal, progress }: GoalMeterProps) {
+export function GoalMeter({ goal }: { goal: MinutesGoal }) {
   const { t, formatDuration } = useLocale();
   const getSubject = useSubjectLookup();
+  const progress = calculateGoalProgress(goal, useGoalContext());
+  const { doneMinutes, targetMinutes, ratio } = progress;
   const subject = goal.subjectId === null ? undefined : getSubject(goal.subjectId);
-  const periodName = t(`goals.currentPeriod.${goal.kind}`);
-  const duration = formatDuration(progress.remainingMinutes);
 
   return (
     <Stack gap="xs">
       <MeterRow
-        label={subject ? `${subject.name} · ${periodName}` : periodName}
+        label={formatDetails([subject?.name, t(`goals.currentPeriod.${goal.kind}`)])}
         color={subject?.color}
-        value={formatDuration(progress.doneMinutes)}
-        detail={t('goals.ofTarget', { duration: formatDuration(progress.targetMinutes) })}
-        progress={progress.ratio}
+        value={formatDuration(doneMinutes)}
+        detail={targetMinutes > 0 ? t('goals.ofTarget', { duration: formatDuration(targetMinutes) }) : undefined}
+        progress={ratio}
       />
-      {progress.remainingMinutes === 0 ? (
-        <Caption preset="captionStrong" color="success">
-          {t('goals.reached')}
-        </Caption>
-      ) : (
-        <Caption>
-          {progress.remainingDayCount > 1
-            ? t('goals.remainingPerDay', {
-                duration,
-                dailyDuration: formatDuration(progress.requiredDailyMinutes),
-              })
-            : t('goals.remainingToday', { duration })}
-        </Caption>
-      )}
+      <GoalStatus progress={progress} />
     </Stack>
   );
 }

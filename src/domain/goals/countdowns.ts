@@ -1,6 +1,7 @@
 import type { AppData } from '../appData';
 import { compareByDate } from '../collections/compare';
 import type { LocalDate } from '../dates/localDate';
+import { normalizeText } from '../input/textInput';
 
 /** A date that the student works toward. `id` is that of the dated goal or of the test. */
 export interface Countdown {
@@ -27,4 +28,18 @@ export function listCountdowns({
     .filter(test => !scoredTestIds.has(test.id))
     .map(({ id, name, date }): Countdown => ({ kind: 'test', id, label: name, date }));
   return [...goalCountdowns, ...testCountdowns].sort(compareByDate);
+}
+
+/**
+ * Returns the `countdowns` of the first date from `today` on. A goal and a test with the same
+ * label are one exam, and are listed once.
+ */
+export function listNearestCountdowns(countdowns: readonly Countdown[], today: LocalDate): Countdown[] {
+  const nearestDate = countdowns.find(({ date }) => date >= today)?.date;
+  const countdownsByLabel = new Map(
+    countdowns
+      .filter(({ date }) => date === nearestDate)
+      .map(countdown => [normalizeText(countdown.label), countdown]),
+  );
+  return [...countdownsByLabel.values()];
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { compareStrings } from '../collections/compare';
 import { idSchema } from '../collections/entity';
-import { getWeekday, localDateSchema, weekdaySchema, type LocalDate } from '../dates/localDate';
+import { getWeekday, listWeekdays, localDateSchema, weekdaySchema, type LocalDate, type Weekday } from '../dates/localDate';
 
 export const MAX_GOAL_LABEL_LENGTH = 40;
 export const GOAL_KINDS = ['dailyMinutes', 'weeklyMinutes', 'dated'] as const;
@@ -41,16 +40,6 @@ export type Goal = z.infer<typeof goalSchema>;
 export type MinutesGoal = z.infer<typeof minutesGoalSchema>;
 export type DatedGoal = z.infer<typeof datedGoalSchema>;
 
-export interface GoalGroups {
-  /** Daily before weekly, and overall before per subject. */
-  minutesGoals: MinutesGoal[];
-  /** Dated today or later, nearest first. */
-  upcomingGoals: DatedGoal[];
-  /** Most recent first. */
-  passedGoals: DatedGoal[];
-  /** The goals that are not `active`; they are in no other group. */
-  pausedGoals: Goal[];
-}
 
 export function getLatestGoalRule({ rules }: MinutesGoal): GoalRule {
   return rules.at(-1) ?? rules[0];
@@ -60,14 +49,14 @@ export function isGoalActive(goal: Goal): boolean {
   return goal.kind === 'dated' ? goal.active : !getLatestGoalRule(goal).paused;
 }
 
+export function getWeekdayTarget(rule: GoalRule, weekday: Weekday): number {
+  return (rule.weekdayTargets.find(target => target.weekday === weekday) ?? rule).targetMinutes;
+}
+
 /** Returns the target in effect on `date`; 0 before the first rule, while paused and on a rest day. */
 export function getTargetMinutes(goal: MinutesGoal, date: LocalDate): number {
   const rule = goal.rules.filter(({ effectiveDate }) => effectiveDate <= date).at(-1);
-  if (!rule || rule.paused) {
-    return 0;
-  }
-  return (rule.weekdayTargets.find(({ weekday }) => weekday === getWeekday(date)) ?? rule)
-    .targetMinutes;
+  return !rule || rule.paused ? 0 : getWeekdayTarget(rule, getWeekday(date));
 }
 
 /** Returns the target on `date` of the goal of `kind` for `subjectId` (null: all subjects), or 0. */
@@ -82,22 +71,26 @@ export function findTargetMinutes(
   return Math.max(0, ...targets);
 }
 
-export function groupGoals(goals: readonly Goal[], today: LocalDate): GoalGroups {
-  const activeGoals = goals.filter(isGoalActive);
-  const datedGoals = activeGoals
-    .filter(goal => goal.kind === 'dated')
-    .sort((first, second) => compareStrings(first.targetDate, second.targetDate));
 
-  return {
-    minutesGoals: activeGoals
-      .filter(goal => goal.kind !== 'dated')
-      .sort(
-        (first, second) =>
-          GOAL_KINDS.indexOf(first.kind) - GOAL_KINDS.indexOf(second.kind) ||
-          Number(first.subjectId !== null) - Number(second.subjectId !== null),
-      ),
-    upcomingGoals: datedGoals.filter(goal => goal.targetDate >= today),
-    passedGoals: datedGoals.filter(goal => goal.targetDate < today).reverse(),
-    pausedGoals: goals.filter(goal => !isGoalActive(goal)),
-  };
+export function hasTargetBefore(goal: Goal, date: LocalDate): boolean {
+  return goal.kind !== 'dated' && goal.rules.some(rule => rule.effectiveDate < date && !rule.paused);
+}
+
+function hasSameTargets(first: GoalRule, second: GoalRule): boolean {
+  return (
+    first.paused === second.paused &&
+    first.targetMinutes === second.targetMinutes &&
+    listWeekdays(0).every(weekday => getWeekdayTarget(first, weekday) === getWeekdayTarget(second, weekday))
+  );
+}
+
+/** Applies `changes` to the latest rule from `effectiveDate`. Earlier dates keep their rules. */
+export function changeGoalRule(goal: MinutesGoal, changes: Partial<GoalRule>, effectiveDate: LocalDate): MinutesGoal {
+  const latestRule = getLatestGoalRule(goal);
+  const rule = { ...latestRule, ...changes, effectiveDate };
+  if (hasSameTargets(rule, latestRule)) {
+    return goal;
+  }
+  const [firstRule, ...laterRules] = goal.rules.filter(stored => stored.effectiveDate < effectiveDate);
+  return { ...goal, rules: firstRule ? [firstRule, ...laterRules, rule] : [rule] };
 }

@@ -11,7 +11,9 @@ function parseForm(input, context = {}) {
 }
 
 it.each([
-  [{ targetMinutes: '' }, 'dailyMinutes'],
+  [{ targetMinutes: '' }, 'targetRequired'],
+[{ targetMinutes: '0' }, 'dailyMinutes'],
+[{ targetMinutes: '60', hasWeekdayTargets: true, weekdayTargets: ['1441'] }, 'weekdayMinutes'],
   [{ targetMinutes: '1441' }, 'dailyMinutes'],
   [{ kind: 'weeklyMinutes', targetMinutes: '10081' }, 'weeklyMinutes'],
   [{ kind: 'dated', label: ' ', targetDate: TODAY }, 'labelLength'],
@@ -26,7 +28,7 @@ it.each(['１２００', ' 1,200 '])('parses the weekly target %j as 1200', targ
   expect(parseForm({ kind: 'weeklyMinutes', targetMinutes }).data.targetMinutes).toBe(1200);
 });
 
-it('clears the fields that belong to another kind', () => {
+it('omits the fields that belong to another kind', () => {
   const input = {
     kind: 'dated',
     label: 'Exam',
@@ -35,7 +37,17 @@ it('clears the fields that belong to another kind', () => {
     subjectId: 'math',
   };
 
-  expect(parseForm(input).data).toMatchObject({ targetMinutes: null, subjectId: null });
+  expect(parseForm(input).data).toEqual({ kind: 'dated', label: 'Exam', targetDate: TODAY, paused: false });
+});
+
+it('parses a target for each weekday that is not blank', () => {
+  const input = { targetMinutes: '60', hasWeekdayTargets: true, weekdayTargets: ['0', '', ' ', '', '', '', '３００'] };
+
+  expect(parseForm(input).data.weekdayTargets).toEqual([{ weekday: 0, targetMinutes: 0 }, { weekday: 6, targetMinutes: 300 }]);
+});
+
+it.each([{ hasWeekdayTargets: false }, { hasWeekdayTargets: true, kind: 'weeklyMinutes' }])('ignores the weekday targets with %j', input => {
+  expect(parseForm({ targetMinutes: '60', weekdayTargets: ['x', '30'], ...input }).data.weekdayTargets).toEqual([]);
 });
 
 it('accepts the unedited date of a passed goal', () => {

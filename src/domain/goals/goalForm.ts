@@ -1,18 +1,30 @@
 import { z } from 'zod';
-import { createId } from '../collections/entity';
-import { localDateSchema, type LocalDate } from '../dates/localDate';
+import { listWeekdays, type LocalDate } from '../dates/localDate';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../dates/timeUnits';
-import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
+import { createNumberInputSchema, createOptionalNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
-import { getLatestGoalRule, isGoalActive, MAX_GOAL_LABEL_LENGTH, type Goal } from './goal';
+import { getLatestGoalRule, isGoalActive, MAX_GOAL_LABEL_LENGTH, type Goal, type GoalRule } from './goal';
 
 export const MAX_TARGET_MINUTES = {
   dailyMinutes: MINUTES_PER_DAY,
   weeklyMinutes: MINUTES_PER_DAY * DAYS_PER_WEEK,
 };
 
+/** Holds the fields of every kind, so that a change of `kind` keeps what was typed. */
+export interface GoalFormInput {
+  kind: Goal['kind'];
+  subjectId: string | null;
+  targetMinutes: string;
+  hasWeekdayTargets: boolean;
+  /** Indexed by `Weekday`. Blank text means `targetMinutes`. */
+  weekdayTargets: string[];
+  label: string;
+  targetDate: LocalDate | null;
+  paused: boolean;
+}
+
 type GoalFormMessages = Record<
-  'dailyMinutes' | 'weeklyMinutes' | 'duplicate' | 'labelLength' | 'targetDate',
+  'targetRequired' | 'dailyMinutes' | 'weeklyMinutes' | 'weekdayMinutes' | 'duplicate' | 'labelLength' | 'targetDate',
   string
 >;
 
@@ -24,105 +36,74 @@ interface GoalFormContext {
   messages: GoalFormMessages;
 }
 
-/** Parses to a goal without its `id`. The fields of other kinds are ignored, whatever they hold. */
-export function createGoalFormSchema({ storedGoal, goals, today, messages }: GoalFormContext) {
-  const storedDate = storedGoal?.kind === 'dated' ? storedGoal.targetDate : null;
-  const otherActiveGoals = goals.filter(goal => isGoalActive(goal) && goal.id !== storedGoal?.id);
-
-  const createMinutesSchema = <Kind extends keyof typeof MAX_TARGET_MINUTES>(kind: Kind) =>
-    z.object({
-      kind: z.literal(kind),
-      subjectId: z.string().nullable(),
-      targetMinutes: createNumberInputSchema(
-        z.int().min(1).max(MAX_TARGET_MINUTES[kind]),
-        messages[kind],
-      ),
-      label: z.string().transform(() => ''),
-      targetDate: z
-        .string()
-        .nullable()
-        .transform(() => null),
-      active: z.boolean(),
-    });
-
-  const datedSchema = z.object({
-    kind: z.literal('dated'),
-    subjectId: z
-      .string()
-      .nullable()
-      .transform(() => null),
-    targetMinutes: z.string().transform(() => null),
-    label: createTextInputSchema(
-      z.string().min(1).max(MAX_GOAL_LABEL_LENGTH),
-      messages.labelLength,
-    ),
-    targetDate: localDateSchema
-      .nullable()
-      // A goal that has passed keeps its date when its other fields are edited.
-      .pipe(
-        z
-          .string(messages.targetDate)
-          .refine(date => date >= today || date === storedDate, messages.targetDate),
-      ),
-    active: z.boolean(),
-  });
+function createMinutesSchema(kind: keyof typeof MAX_TARGET_MINUTES, { storedGoal, goals, messages }: GoalFormContext) {
+  const otherGoals = goals.filter(goal => goal.kind === kind && isGoalActive(goal) && goal.id !== storedGoal?.id);
 
   return z
-    .discriminatedUnion('kind', [
-      createMinutesSchema('dailyMinutes'),
-      createMinutesSchema('weeklyMinutes'),
-      datedSchema,
-    ])
-    .refine(
-      ({ kind, subjectId, active }) =>
-        kind === 'dated' ||
-        !active ||
-        !otherActiveGoals.some(goal => goal.kind === kind && goal.subjectId === subjectId),
-      { path: ['subjectId'], message: messages.duplicate },
-    );
+    .object({
+      kind: z.literal(kind),
+      subjectId: z.string().nullable(),
+      targetMinutes: z.string().trim().min(1, messages.targetRequired)
+        .pipe(createNumberInputSchema(z.int().min(1).max(MAX_TARGET_MINUTES[kind]), messages[kind])),
+      weekdayTargets: z
+        .array(createOptionalNumberInputSchema(z.int().min(0).max(MINUTES_PER_DAY), messages.weekdayMinutes))
+        .transform(targets =>
+          targets.flatMap((targetMinutes, weekday) => (targetMinutes === null ? [] : { weekday, targetMinutes })),
+        ),
+      paused: z.boolean(),
+    })
+    .refine(({ subjectId, paused }) => paused || !otherGoals.some(goal => goal.subjectId === subjectId), {
+      path: ['subjectId'],
+      message: messages.duplicate,
+    });
 }
 
-export type GoalFormInput = z.input<ReturnType<typeof createGoalFormSchema>>;
+function createDatedSchema({ storedGoal, today, messages }: GoalFormContext) {
+  const storedDate = storedGoal?.kind === 'dated' ? storedGoal.targetDate : null;
+
+  return z.object({
+    kind: z.literal('dated'),
+    label: createTextInputSchema(z.string().min(1).max(MAX_GOAL_LABEL_LENGTH), messages.labelLength),
+    // A goal that has passed keeps its date when its other fields are edited.
+    targetDate: z.string(messages.targetDate).refine(date => date >= today || date === storedDate, messages.targetDate),
+    paused: z.boolean(),
+  });
+}
+
+/** Fields that the form does not show are ignored, whatever they hold. */
+export function createGoalFormSchema(context: GoalFormContext) {
+  return z.preprocess(
+    (input: GoalFormInput) =>
+      input.kind === 'dailyMinutes' && input.hasWeekdayTargets ? input : { ...input, weekdayTargets: [] },
+    z.discriminatedUnion('kind', [
+      createMinutesSchema('dailyMinutes', context),
+      createMinutesSchema('weeklyMinutes', context),
+      createDatedSchema(context),
+    ]),
+  );
+}
+
 export type GoalFormValues = z.output<ReturnType<typeof createGoalFormSchema>>;
 
-export function toGoalFormInput(goal?: Goal): GoalFormInput {
-  const input = {
-    kind: 'dailyMinutes',
-    subjectId: null,
-    targetMinutes: '',
-    label: '',
-    targetDate: null,
-    active: true,
-  } as const;
-  if (!goal) {
-    return input;
-  }
-  const commonFields = {
-    ...input,
-    kind: goal.kind,
-    subjectId: goal.subjectId,
-    active: isGoalActive(goal),
-  };
-  return goal.kind === 'dated'
-    ? { ...commonFields, label: goal.label, targetDate: goal.targetDate }
-    : { ...commonFields, targetMinutes: toNumberInput(getLatestGoalRule(goal).targetMinutes) };
+function toWeekdayInputs(targets: GoalRule['weekdayTargets']): string[] {
+  return listWeekdays(0).map(weekday =>
+    toNumberInput(targets.find(target => target.weekday === weekday)?.targetMinutes),
+  );
 }
 
-/** A target applies from `today`; earlier dates keep their rules. */
-export function applyGoalForm(
-  storedGoal: Goal | undefined,
-  values: GoalFormValues,
-  today: LocalDate,
-): Goal {
-  const id = storedGoal?.id ?? createId();
-  const { kind, subjectId, label, targetDate, targetMinutes, active } = values;
-  if (kind === 'dated') {
-    return { id, kind, subjectId, label, targetDate, active };
-  }
-  const rule = { effectiveDate: today, targetMinutes, weekdayTargets: [], paused: !active };
-  const storedRules = storedGoal?.kind === kind ? storedGoal.rules : [];
-  const [firstRule, ...laterRules] = storedRules.filter(
-    ({ effectiveDate }) => effectiveDate < today,
-  );
-  return { id, kind, subjectId, rules: firstRule ? [firstRule, ...laterRules, rule] : [rule] };
+export function toGoalFormInput(goal?: Goal): GoalFormInput {
+  const datedGoal = goal?.kind === 'dated' ? goal : undefined;
+  const rule = goal && goal.kind !== 'dated' ? getLatestGoalRule(goal) : undefined;
+  const weekdayTargets = rule?.weekdayTargets ?? [];
+
+  return {
+    kind: goal?.kind ?? 'dailyMinutes',
+    subjectId: goal?.subjectId ?? null,
+    targetMinutes: toNumberInput(rule?.targetMinutes),
+    hasWeekdayTargets: weekdayTargets.length > 0,
+    weekdayTargets: toWeekdayInputs(weekdayTargets),
+    label: datedGoal?.label ?? '',
+    targetDate: datedGoal?.targetDate ?? null,
+    paused: goal !== undefined && !isGoalActive(goal),
+  };
 }

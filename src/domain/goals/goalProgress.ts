@@ -21,8 +21,9 @@ export interface GoalContext {
 export interface GoalResult {
   range: DateRange;
   doneMinutes: number;
+  /** The target on the last date of `range`; 0 if there is none. */
   targetMinutes: number;
-  /** `doneMinutes / targetMinutes`; 1 or more means that the goal is met. */
+  /** `doneMinutes / targetMinutes`, or 0 without a target; 1 or more means that the goal is met. */
   ratio: number;
 }
 

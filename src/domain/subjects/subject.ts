@@ -36,6 +36,10 @@ export function sortSubjects(subjects: readonly Subject[]): Subject[] {
   return [...subjects].sort((first, second) => first.order - second.order);
 }
 
+export function isSubjectArchived(subjects: readonly Subject[], subjectId: string | null): boolean {
+  return findById(subjects, subjectId)?.archived ?? false;
+}
+
 /** Returns the active subjects in order, plus the subject `selectedId` even if it is archived. */
 export function listSelectableSubjects(
   subjects: readonly Subject[],

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
+import { Notice } from '../../../components/molecules/Notice';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { SwitchRow } from '../../../components/molecules/SwitchRow';
@@ -10,9 +11,9 @@ import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
 import { useToday } from '../../../context/TodayContext';
 import { findById } from '../../../domain/collections/entity';
-import { GOAL_KINDS, type Goal } from '../../../domain/goals/goal';
+import { GOAL_KINDS, hasTargetBefore, type Goal } from '../../../domain/goals/goal';
+import { isReplacement } from '../../../domain/goals/goalEditing';
 import {
-  applyGoalForm,
   createGoalFormSchema,
   toGoalFormInput,
   type GoalFormInput,
@@ -22,7 +23,7 @@ import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
-import { deleteGoal, saveGoal } from '../../../stores/goalActions';
+import { deleteGoal, saveGoalForm } from '../../../stores/goalActions';
 import { DatedFields } from './components/DatedFields';
 import { MinutesFields } from './components/MinutesFields';
 
@@ -41,10 +42,14 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
   });
   const { handleSave, handleClose, confirmDelete } = useEditor({
     form,
-    onSave: values => saveGoal(store, applyGoalForm(storedGoal, values, today)),
+    onSave: values => saveGoalForm(store, storedGoal, values, today),
+ isDeleted: storedGoal && !findById(goals, storedGoal.id),
   });
   const kindField = useFieldProps(form.control, 'kind');
-  const activeField = useFieldProps(form.control, 'active');
+  const pausedField = useFieldProps(form.control, 'paused');
+  const subjectId = useWatch({ control: form.control, name: 'subjectId' });
+ const hasPast = storedGoal && hasTargetBefore(storedGoal, today);
+ const startsNewGoal = hasPast && isReplacement(storedGoal, { kind: kindField.value, subjectId });
 
   function handleKindChange(kind: Goal['kind']) {
     kindField.onChange(kind);
@@ -68,6 +73,7 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
       ) : (
         <MinutesFields control={form.control} kind={kindField.value} />
       )}
+      {hasPast && <Notice tone="neutral" message={t(startsNewGoal ? 'goals.replacementHint' : 'goals.changeHint')} />}
       {storedGoal && (
         <>
           <RowGroup>
@@ -75,8 +81,8 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
               icon={Pause}
               label={t('goals.pause')}
               description={t('goals.pauseHint')}
-              value={!activeField.value}
-              onChange={isPaused => activeField.onChange(!isPaused)}
+              value={pausedField.value}
+              onChange={pausedField.onChange}
             />
           </RowGroup>
           <DeleteButton

@@ -3,6 +3,9 @@ import { AD_BANNER_HEIGHT } from '../../../services/AdSlot';
 import { shadows, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
+  header: { paddingTop: spacing.lg },
+  headerStatuses: { columnGap: spacing.lg, rowGap: spacing.xs },
+  headerStatus: { maxWidth: '100%' },
   recordButton: {
     position: 'absolute',
     alignSelf: 'center',

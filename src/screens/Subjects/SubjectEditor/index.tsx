@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Archive from 'lucide-react-native/icons/archive';
-import { useForm } from 'react-hook-form';
+import { useCallback, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/atoms/Button';
 import { Caption } from '../../../components/atoms/Caption';
 import { Card } from '../../../components/atoms/Card';
+import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
+import { ArchivedNameNotice } from '../../../components/organisms/ArchivedNameNotice';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
-import { findById } from '../../../domain/collections/entity';
+import { findById, getChangedFields } from '../../../domain/collections/entity';
 import {
   getNextSubjectColor,
   MAX_SUBJECT_NAME_LENGTH,
@@ -17,19 +20,27 @@ import {
   createSubjectFormSchema,
   type SubjectFormValues,
 } from '../../../domain/subjects/subjectForm';
+import { isSubjectReferenced } from '../../../domain/subjects/subjectUsage';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
-import { addSubject, saveSubject } from '../../../stores/subjectActions';
+import { addSubject, deleteSubject, updateSubject } from '../../../stores/subjectActions';
 import { ColorPicker } from './components/ColorPicker';
+import { useArchiveConfirmation } from './hooks/useArchiveConfirmation';
 
 export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
   const { t } = useLocale();
   const store = useAppStore();
   const subjects = useAppData(data => data.subjects);
-  const subject = findById(subjects, route.params?.subjectId);
-  const otherSubjects = subjects.filter(other => other !== subject);
+  const currentSubject = findById(subjects, route.params?.subjectId);
+  // Read once: the screen keeps rendering during its exit transition after a delete.
+  const [subject] = useState(currentSubject);
+  const isDeletable = useAppData(
+    useCallback(data => subject !== undefined && !isSubjectReferenced(data, subject.id), [subject]),
+  );
+  const otherSubjects = subjects.filter(other => other !== currentSubject);
+  const confirmArchive = useArchiveConfirmation();
 
   const form = useForm({
     resolver: zodResolver(
@@ -40,24 +51,29 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
       color: subject?.color ?? getNextSubjectColor(subjects),
     },
   });
+  const name = useWatch({ control: form.control, name: 'name' });
   const colorField = useFieldProps(form.control, 'color');
-  const { handleSave, handleClose, finishEditing } = useEditor({ form, onSave: saveForm });
+  const { handleSave, handleClose, confirmDelete, finishEditing } = useEditor({
+    form,
+    onSave: saveForm,
+    isDeleted: subject && !currentSubject,
+  });
 
-  function saveForm(values: SubjectFormValues) {
+  function saveForm(values: SubjectFormValues & Partial<Subject>) {
     if (subject) {
-      saveSubject(store, { ...subject, ...values });
+      updateSubject(store, subject.id, getChangedFields(subject, { ...subject, ...values }));
     } else {
       addSubject(store, values.name, values.color);
     }
   }
 
   /** Also saves the form's edits, so that archiving does not discard them. */
-  function archiveSubject(storedSubject: Subject) {
-    form.handleSubmit(values => {
-      saveSubject(store, { ...storedSubject, ...values, archived: true });
+  const handleArchive = form.handleSubmit(async values => {
+    if (subject && (await confirmArchive({ ...subject, ...values }))) {
+      saveForm({ ...values, archived: true });
       finishEditing();
-    })();
-  }
+    }
+  });
 
   return (
     <EditorScreen
@@ -74,6 +90,8 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
           characterLimit={MAX_SUBJECT_NAME_LENGTH}
           autoFocus={!subject}
         />
+{/* The restored subject replaces a new one. For a renamed one, the name is now a duplicate. */}
+{!currentSubject?.archived && <ArchivedNameNotice name={name} onRestored={subject ? () => form.trigger('name') : finishEditing} />}
         <ColorPicker {...colorField} />
       </Card>
       {subject && (
@@ -83,10 +101,11 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
             variant="secondary"
             icon={Archive}
             label={t('subjects.archive')}
-            onPress={() => archiveSubject(subject)}
+            onPress={() => handleArchive()}
           />
         </Card>
       )}
+{subject && isDeletable && (<DeleteButton label={t('subjects.delete')} onPress={() => confirmDelete(t('subjects.deleteDialog', { returnObjects: true }), () => deleteSubject(store, subject.id))} />)}
     </EditorScreen>
   );
 }

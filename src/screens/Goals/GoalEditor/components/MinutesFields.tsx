@@ -17,6 +17,7 @@ import {
 import { listSelectableSubjects } from '../../../../domain/subjects/subject';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { WeekdayTargetFields } from './WeekdayTargetFields';
 
 const DURATION_OPTIONS = {
   dailyMinutes: { stepMinutes: 15, presets: [30, 60, 120, 180, 240, 360] },
@@ -47,6 +48,7 @@ export function MinutesFields({ control, kind }: MinutesFieldsProps) {
           {...minutesField}
         />
       </Card>
+{kind === 'dailyMinutes' && <WeekdayTargetFields control={control} defaultMinutes={minutesField.value} />}
       <Card gap="xs">
         <Caption>{t('subjects.subject')}</Caption>
         <ChipGroup>

@@ -1,23 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
+import { Stack } from '../../../../components/atoms/Stack';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { GoalMeter } from '../../../../components/organisms/GoalMeter';
-import type { MinutesGoal } from '../../../../domain/goals/goal';
-import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
-import { useGoalContext } from '../../../../hooks/useGoalContext';
+import { groupBy } from '../../../../domain/collections/aggregate';
+import { listWeekdays } from '../../../../domain/dates/localDate';
+import { getLatestGoalRule, getWeekdayTarget, type GoalRule, type MinutesGoal } from '../../../../domain/goals/goal';
+import { useGoalFormatter } from '../../../../hooks/useGoalFormatter';
+import { useWeekStart } from '../../../../hooks/useWeekStart';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { useGoalFormatter } from '../hooks/useGoalFormatter';
+import { formatDetails } from '../../../../i18n/formatters';
 import { RecentResults } from './RecentResults';
 
-export function MinutesGoalCard({ goal }: { goal: MinutesGoal }) {
+/** Names the weekdays that have a target of their own: `Wed: Rest day · Sat, Sun: 5h`. */
+function WeekdayTargetSummary({ rule }: { rule: GoalRule }) {
+  const { t, formatDuration, formatLabel, formatWeekday } = useLocale();
+  const weekdaysByTarget = groupBy(listWeekdays(useWeekStart()), weekday => getWeekdayTarget(rule, weekday));
+  weekdaysByTarget.delete(rule.targetMinutes);
+  const parts = Array.from(weekdaysByTarget, ([minutes, weekdays]) =>
+    t('goals.weekdayTargets.summary', {
+      weekdays: formatLabel(weekdays.map(weekday => formatWeekday(weekday))),
+      target: minutes > 0 ? formatDuration(minutes) : t('goals.restDay'),
+    }),
+  );
+
+  return parts.length > 0 && <Caption>{formatDetails(parts)}</Caption>;
+}
+
+export const MinutesGoalCard = memo(function MinutesGoalCardContent({ goal }: { goal: MinutesGoal }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const goalContext = useGoalContext();
   const formatGoal = useGoalFormatter();
 
   return (
     <Card>
+      <Stack>
       <CardHeader
         title={formatGoal({ ...goal, subjectId: null })}
         detail={t('common.edit')}
@@ -26,9 +46,11 @@ export function MinutesGoalCard({ goal }: { goal: MinutesGoal }) {
           onPress: () => navigation.navigate('GoalEditor', { goalId: goal.id }),
         }}
       />
-      <GoalMeter goal={goal} progress={calculateGoalProgress(goal, goalContext)} />
+      <WeekdayTargetSummary rule={getLatestGoalRule(goal)} />
+      </Stack>
+      <GoalMeter goal={goal} />
       <Divider />
       <RecentResults goal={goal} />
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import { Icon } from '../../../../components/atoms/Icon';
 import { ProgressRing } from '../../../../components/atoms/ProgressRing';
 import { Row } from '../../../../components/atoms/Row';
@@ -18,32 +19,31 @@ const LAYOUTS = {
   weeklyMinutes: { resultCount: 4, dateFormat: 'monthDay' },
 } as const;
 
-/** A progress ring for each of the last days or weeks of `goal`. */
+/** A progress ring for each of the last days or weeks of `goal`; a dash marks one with no target. */
 export function RecentResults({ goal }: { goal: MinutesGoal }) {
-  const { t, formatDate, formatDuration } = useLocale();
+  const { t, formatDate, formatDuration, formatLabel } = useLocale();
   const formatRange = useRangeFormatter();
   const goalContext = useGoalContext();
   const getSubject = useSubjectLookup();
   const { resultCount, dateFormat } = LAYOUTS[goal.kind];
+  const results = listRecentResults(goal, goalContext, resultCount);
   const color = goal.subjectId === null ? undefined : getSubject(goal.subjectId).color;
 
   return (
     <Row gap="none" align="flex-start">
-      {listRecentResults(goal, goalContext, resultCount).map(({ range, doneMinutes, ratio }) => {
+      {results.map(({ range, doneMinutes, targetMinutes, ratio }) => {
         const isCurrent = isInRange(goalContext.today, range);
         return (
           <Stack key={range.startDate} fill gap="xs" align="center">
             <ProgressRing
-              label={t('common.labelledValue', {
-                label: formatRange(range),
-                value: formatDuration(doneMinutes),
-              })}
+              label={formatLabel([formatRange(range), formatDuration(doneMinutes), targetMinutes === 0 && t('goals.noTarget')])}
               progress={ratio}
               size={32}
               thickness={4}
               color={color}
             >
               {ratio >= 1 && <Icon source={Check} size={14} />}
+{targetMinutes === 0 && <Icon source={Minus} color="outline" size={14} />}
             </ProgressRing>
             <Text
               aria-hidden

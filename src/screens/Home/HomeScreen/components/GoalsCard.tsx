@@ -4,25 +4,27 @@ import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { ListRow } from '../../../../components/molecules/ListRow';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { GoalCountdown } from '../../../../components/organisms/GoalCountdown';
 import { GoalMeter } from '../../../../components/organisms/GoalMeter';
-import { useAppData } from '../../../../context/StoreContext';
-import { groupGoals } from '../../../../domain/goals/goal';
-import { calculateGoalProgress } from '../../../../domain/goals/goalProgress';
-import { useGoalContext } from '../../../../hooks/useGoalContext';
+import { useToday } from '../../../../context/TodayContext';
+import { listNearestCountdowns } from '../../../../domain/goals/countdowns';
+import { useCountdowns } from '../../../../hooks/useCountdowns';
+import { useGoalGroups } from '../../../../hooks/useGoalGroups';
 import { useLocale } from '../../../../i18n/LocaleContext';
+
+/** More exams than one school day holds. */
+const INITIAL_COUNTDOWN_COUNT = 10;
 
 export function GoalsCard() {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const goals = useAppData(data => data.goals);
-  const goalContext = useGoalContext();
-  const { minutesGoals, upcomingGoals } = groupGoals(goals, goalContext.today);
-  const [nearestGoal] = upcomingGoals;
+  const { minutesGoals } = useGoalGroups();
+  const countdowns = listNearestCountdowns(useCountdowns(), useToday());
   const handleOpen = () => navigation.navigate('Goals');
 
-  if (minutesGoals.length === 0 && !nearestGoal) {
+  if (minutesGoals.length === 0 && countdowns.length === 0) {
     return (
       <RowGroup>
         <ListRow
@@ -40,11 +42,11 @@ export function GoalsCard() {
         title={t('goals.title')}
         link={{ label: t('goals.title'), onPress: handleOpen }}
       />
-      {minutesGoals.map(goal => (
-        <GoalMeter key={goal.id} goal={goal} progress={calculateGoalProgress(goal, goalContext)} />
-      ))}
-      {nearestGoal && minutesGoals.length > 0 && <Divider />}
-      {nearestGoal && <GoalCountdown goal={nearestGoal} today={goalContext.today} />}
+      <PagedList items={minutesGoals}>{goals => goals.map(goal => <GoalMeter key={goal.id} goal={goal} />)}</PagedList>
+      {minutesGoals.length > 0 && countdowns.length > 0 && <Divider />}
+      <PagedList items={countdowns} initialCount={INITIAL_COUNTDOWN_COUNT}>
+        {items => items.map(({ id, label, date }) => <GoalCountdown key={id} label={label} date={date} />)}
+      </PagedList>
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flame from 'lucide-react-native/icons/flame';
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import { StyleSheet } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { DurationFigure } from '../../../../components/atoms/DurationFigure';
 import { Icon } from '../../../../components/atoms/Icon';
@@ -15,7 +14,8 @@ import { useGoalContext } from '../../../../hooks/useGoalContext';
 import { useGoalTarget } from '../../../../hooks/useGoalTarget';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDetails } from '../../../../i18n/formatters';
-import { spacing } from '../../../../theme';
+import { styles } from '../styles';
+import { NearestCountdown } from './NearestCountdown';
 
 export function TodaySummary() {
   const { t, formatDate, formatDuration } = useLocale();
@@ -39,7 +39,7 @@ export function TodaySummary() {
   }
 
   return (
-    <Stack style={styles.container}>
+    <Stack style={styles.header}>
       <Row>
         <Stack fill>
           <Caption>{formatDate(today, 'long')}</Caption>
@@ -60,12 +60,10 @@ export function TodaySummary() {
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>
-      <Row gap="xs">
+<Row wrap style={styles.headerStatuses}><Row gap="xs" style={styles.headerStatus}>
         <Icon source={Flame} color="accent" size={16} />
         <Caption>{formatDetails(statuses)}</Caption>
-      </Row>
+      </Row><NearestCountdown /></Row>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ container: { paddingTop: spacing.lg } });

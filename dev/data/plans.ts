@@ -73,7 +73,7 @@ function generateSinglePlans({ range, today, random }: GeneratorContext): Plan[]
     }));
 }
 
-/** Ticks most past plans, and links each record to a plan of its date and subject. */
+/** Marks most past plans done, and links each record to a plan of its date and subject. */
 export function addPlans(data: AppData, context: GeneratorContext): AppData {
   const { range, today, random } = context;
   const seriesList = generateSeries(context);

@@ -8,12 +8,37 @@ async function openFromCalendar(page, ...buttonNames) {
   await clickButtons(page, ...buttonNames);
 }
 
+async function openWeek(page, ...buttonNames) {
+  await openTab(page, 'Calendar');
+  await getControl(page, 'radio', 'Week').click();
+  await clickButtons(page, ...buttonNames);
+}
+
 export const planScreens = [
   { name: 'calendar', navigate: page => openFromCalendar(page) },
   {
     name: 'calendar-previous-month',
     dataSets: ['small'],
     navigate: page => openFromCalendar(page, 'Previous month'),
+  },
+  {
+    name: 'calendar-countdown',
+    dataSets: ['sample'],
+    navigate: page => openFromCalendar(page, 'Next month'),
+  },
+  { name: 'week', navigate: page => openWeek(page) },
+  {
+    name: 'week-countdown',
+    dataSets: ['sample'],
+    navigate: page => openWeek(page, ...Array(6).fill('Next week')),
+  },
+  {
+    name: 'week-quick-add',
+    dataSets: ['sample'],
+    async navigate(page) {
+      await openWeek(page, 'Add plan, Saturday, January 9');
+      await getControl(page, 'checkbox', /^Mechanics review,/).click();
+    },
   },
   { name: 'day-review', navigate: page => openFromCalendar(page, /^Friday, January 8/) },
   {
@@ -43,7 +68,11 @@ export const planScreens = [
   {
     name: 'plan-edit-dialog',
     ...PLUS_SAMPLE,
-    navigate: page => clickButtons(page, SERIES_ROW, 'Save'),
+    async navigate(page) {
+      await clickButtons(page, SERIES_ROW);
+      await getControl(page, 'checkbox', 'Monday').click();
+      await clickButtons(page, 'Save');
+    },
   },
   {
     name: 'plan-delete-dialog',

@@ -1,47 +1,56 @@
 import fc from 'fast-check';
 import { createStore } from 'zustand/vanilla';
 import { buildAppData, buildStudyRecord } from '../../test/builders';
-import { buildPlan, buildPlanFormValues, buildPlanSeries } from '../../test/builders/plans';
+import { buildPlan, buildPlanSeries } from '../../test/builders/plans';
 import { findItem, listAllItems } from '../domain/collections/monthlyLists';
 import { listDates } from '../domain/dates/dateRange';
-import { addDays } from '../domain/dates/localDate';
-import { listPlans } from '../domain/plans/planStatus';
-import { deletePlan, savePlanEdit, updatePlan } from './planActions';
+import { listEditScopes } from '../domain/plans/planChanges';
+import { getLinkedMinutes, listPlans } from '../domain/plans/planStatus';
+import { deletePlan, savePlanChanges, updatePlan } from './planActions';
 import { saveRecord } from './recordActions';
 
 /** Short, so that operations collide, and across a month boundary. */
 const RANGE = { startDate: '2027-01-28', endDate: '2027-02-04' };
 
-const operationArbitrary = fc.record({
-  kind: fc.constantFrom('tick', 'link', 'link', 'edit', 'edit', 'edit', 'delete'),
-  planIndex: fc.nat(20),
-  changes: fc.record(
-    { date: fc.constantFrom(...listDates(RANGE)), subjectId: fc.constantFrom('math', 'english') },
-    { requiredKeys: [] },
-  ),
-  appliesChanges: fc.boolean(),
-  editScope: fc.constantFrom('single', 'future'),
-  deleteScope: fc.constantFrom('single', 'future', 'series'),
-  rule: fc.constantFrom('daily', 'weekly', null),
+const templateChanges = {
+  subjectId: fc.constantFrom('math', 'english'),
+  plannedMinutes: fc.constantFrom(45, 90),
+};
+const recurrenceArbitrary = fc.record({
+  rule: fc.constantFrom('daily', 'weekly'),
   weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
-  untilDayCount: fc.option(fc.nat(7)),
+  untilDate: fc.option(fc.constantFrom(...listDates(RANGE))),
 });
 
-function applyOperation(store, plan, operation) {
-  const { kind, rule, weekdays, untilDayCount } = operation;
-  const editedPlan = operation.appliesChanges ? { ...plan, ...operation.changes } : plan;
-  const { date, subjectId } = editedPlan;
+const operationArbitrary = fc.record({
+  kind: fc.constantFrom('markDone', 'link', 'link', 'edit', 'edit', 'edit', 'delete'),
+  planIndex: fc.nat(20),
+  // The form rejects a new date together with a new rule.
+  changes: fc.oneof(
+    fc.record(
+      { ...templateChanges, date: fc.constantFrom(...listDates(RANGE)) },
+      { requiredKeys: [] },
+    ),
+    fc.record(
+      { ...templateChanges, recurrence: fc.option(recurrenceArbitrary) },
+      { requiredKeys: [] },
+    ),
+  ),
+  scopeIndex: fc.constantFrom(0, -1),
+  deleteScope: fc.constantFrom('single', 'future', 'series'),
+});
 
-  if (kind === 'tick') {
+function applyOperation(store, plan, { kind, changes, scopeIndex, deleteScope }) {
+  const { date, subjectId } = plan;
+
+  if (kind === 'markDone') {
     updatePlan(store, plan, { done: !plan.done });
   } else if (kind === 'link') {
     saveRecord(store, buildStudyRecord({ date, subjectId, planId: plan.id }));
   } else if (kind === 'delete') {
-    deletePlan(store, plan, operation.deleteScope);
+    deletePlan(store, plan, deleteScope);
   } else {
-    const untilDate = untilDayCount === null ? null : addDays(date, untilDayCount);
-    const values = buildPlanFormValues(editedPlan, rule && { rule, weekdays, untilDate });
-    savePlanEdit(store, plan, values, operation.editScope);
+    savePlanChanges(store, plan, changes, listEditScopes(changes).at(scopeIndex));
   }
 }
 
@@ -58,12 +67,14 @@ function assertAfterEachOperation(assertInvariant) {
       for (const operation of operations) {
         const plans = listPlans(store.getState(), RANGE);
         if (plans.length > 0) {
-          applyOperation(store, plans[operation.planIndex % plans.length], operation);
-          assertInvariant(store.getState());
+          const previousData = store.getState();
+          const plan = plans[operation.planIndex % plans.length];
+          applyOperation(store, plan, operation);
+          assertInvariant(store.getState(), { previousData, plan, kind: operation.kind });
         }
       }
     }),
-    { numRuns: 300 },
+    { numRuns: 200 },
   );
 }
 
@@ -93,6 +104,41 @@ describe('after any sequence of edits and deletes', () => {
       expect(listAllItems(data.plans).filter(plan => !seriesIds.includes(plan.seriesId))).toEqual(
         [],
       );
+    });
+  });
+});
+
+describe('no edit', () => {
+  /** Asserts that each edit keeps the other plans that satisfy `isSelected`, in or out of a series. */
+  function assertUnchanged(isSelected) {
+    assertAfterEachOperation((editedData, { previousData, plan, kind }) => {
+      const indexSelectedPlans = data =>
+        Object.fromEntries(
+          listPlans(data, RANGE)
+            .filter(other => other.id !== plan.id && isSelected(other, plan, data))
+            .map(other => [other.id, { ...other, seriesId: null }]),
+        );
+
+      if (kind === 'edit' && plan.seriesId !== null) {
+        expect(indexSelectedPlans(editedData)).toEqual(indexSelectedPlans(previousData));
+      }
+    });
+  }
+
+  it('changes another, earlier occurrence', () => {
+    assertUnchanged((other, plan) => other.date < plan.date);
+  });
+
+  it('removes or changes another plan that is done or linked', () => {
+    assertUnchanged((other, _plan, data) => other.done || getLinkedMinutes(data, other) > 0);
+  });
+
+  it('removes the edited occurrence if it is done or linked', () => {
+    assertAfterEachOperation((data, { previousData, plan, kind }) => {
+      const hasProgress = plan.done || getLinkedMinutes(previousData, plan) > 0;
+      const isRemoved = kind === 'edit' && plan.seriesId !== null && !findItem(data.plans, plan.id);
+
+      expect(hasProgress && isRemoved).toBe(false);
     });
   });
 });

@@ -1,27 +1,29 @@
 import { findById } from '../domain/collections/entity';
 import { upsertItem } from '../domain/collections/monthlyLists';
-import type { Plan } from '../domain/plans/plan';
+import type { LocalDate } from '../domain/dates/localDate';
+import type { Plan, Recurrence } from '../domain/plans/plan';
+import { applyPlanChanges, type EditScope, type PlanChanges } from '../domain/plans/planChanges';
 import { editPlan, removePlan } from '../domain/plans/planEdits';
-import type { EditScope, PlanFormValues } from '../domain/plans/planForm';
-import {
-  convertToSeries,
-  createSeries,
-  editFutureOccurrences,
-  removeOccurrences,
-} from '../domain/plans/seriesEdits';
+import { applyReminderFallbacks } from '../domain/plans/planReminders';
+import { createSeries } from '../domain/plans/planSeries';
+import type { PlanData } from '../domain/plans/planStatus';
+import { postponePlan, revertPostponement } from '../domain/plans/postponement';
+import { removeOccurrences } from '../domain/plans/seriesEdits';
 import type { AppStore } from './appStore';
 
-export function addPlan(
-  store: AppStore,
-  draft: Plan,
-  { planFields, recurrence }: PlanFormValues,
-): void {
-  const plan = { ...draft, ...planFields };
-  store.setState(({ plans, planSeries }) =>
-    recurrence
-      ? { planSeries: [...planSeries, createSeries(plan, recurrence)] }
-      : { plans: upsertItem(plans, plan) },
-  );
+/** For each edit that can give a plan a new reminder time. */
+function updateSchedule(store: AppStore, applyEdit: (data: PlanData) => Partial<PlanData>): void {
+  store.setState(data => applyReminderFallbacks(data, { ...data, ...applyEdit(data) }, Date.now()));
+}
+
+export function addPlans(store: AppStore, newPlans: readonly Plan[]): void {
+  updateSchedule(store, ({ plans }) => ({ plans: newPlans.reduce(upsertItem, plans) }));
+}
+
+export function addSeries(store: AppStore, plan: Plan, recurrence: Recurrence): void {
+  updateSchedule(store, ({ planSeries }) => ({
+    planSeries: [...planSeries, createSeries(plan, recurrence)],
+  }));
 }
 
 /** Applies `changes` to `plan` alone, whether it is stored or a generated occurrence. */
@@ -29,39 +31,27 @@ export function updatePlan(store: AppStore, plan: Plan, changes: Partial<Plan>):
   store.setState(data => editPlan(data, plan, changes));
 }
 
-/**
- * `scope` applies only if `plan` belongs to a series. A null `recurrence` with the scope `future`
- * ends the series and leaves `plan` as a single plan.
- */
-export function savePlanEdit(
+export function savePlanChanges(
   store: AppStore,
   plan: Plan,
-  { planFields, recurrence }: PlanFormValues,
+  changes: PlanChanges,
   scope: EditScope,
 ): void {
-  const editedPlan = { ...plan, ...planFields };
-  store.setState(data => {
-    const series = findById(data.planSeries, plan.seriesId);
-    if (!series) {
-      const editedData = editPlan(data, plan, planFields);
-      return recurrence ? convertToSeries(editedData, editedPlan, recurrence) : editedData;
-    }
-    if (scope === 'single') {
-      return editPlan(data, plan, planFields);
-    }
-    if (recurrence) {
-      return editFutureOccurrences(data, plan, editedPlan, recurrence);
-    }
-    const detachedData = editPlan(data, plan, { ...planFields, seriesId: null });
-    return removeOccurrences(detachedData, series.id, plan.date);
-  });
+  updateSchedule(store, data => applyPlanChanges(data, plan, changes, scope));
+}
+
+/** Moves what is left of the single `plan` to `date`. Returns a function that undoes it. */
+export function movePlan(store: AppStore, plan: Plan, date: LocalDate): () => void {
+  updateSchedule(store, data => postponePlan(data, plan.id, date));
+  return () => store.setState(data => revertPostponement(data, plan));
 }
 
 /** `scope` applies only if `plan` belongs to a series. */
 export function deletePlan(store: AppStore, plan: Plan, scope: EditScope | 'series'): void {
-  store.setState(data =>
-    plan.seriesId === null || scope === 'single'
+  store.setState(data => {
+    const series = findById(data.planSeries, plan.seriesId);
+    return !series || scope === 'single'
       ? removePlan(data, plan)
-      : removeOccurrences(data, plan.seriesId, scope === 'future' ? plan.date : undefined),
-  );
+      : removeOccurrences(data, series, scope === 'future' ? plan.date : undefined);
+  });
 }

@@ -106,14 +106,14 @@ describe('two linked 30-minute records', () => {
     expect(getPlanCheckbox('Integrals')).not.toBeChecked();
   });
 
-  it('are named as the reason that the plan cannot be unticked', async () => {
+  it('are named as the reason that the plan cannot be reopened', async () => {
     await pressControl('checkbox', 'Integrals');
 
     expect(screen.getByText('Your records already complete this plan.')).toBeOnTheScreen();
   });
 });
 
-describe("ticking Monday's occurrence", () => {
+describe("marking Monday's occurrence done", () => {
   let app;
 
   beforeEach(async () => {
@@ -158,7 +158,7 @@ describe('an "all future" edit on Wednesday', () => {
     expect(screen.getByRole('button', { name: 'Drills, Math, 1h 30m, repeats' })).toBeOnTheScreen();
   });
 
-  it("keeps Tuesday's minutes, tick and record link", async () => {
+  it("keeps Tuesday's minutes, done state and record link", async () => {
     await stepDays(-1);
 
     expect(screen.getByRole('button', { name: /^Drills, Math, 30m of 1h,/ })).toBeOnTheScreen();

@@ -126,7 +126,7 @@ describe('plan reminders', () => {
     ]);
   });
 
-  it('are cancelled when the plan is ticked', async () => {
+  it('are cancelled when the plan is marked done', async () => {
     const { services } = await renderWithPlans({ plans: [buildPlan(PLAN_REMINDER)] });
     await pressControl('checkbox', 'Integrals');
 
@@ -151,6 +151,83 @@ describe('plan reminders', () => {
   });
 });
 
+describe('a plan reminder whose time has passed', () => {
+  const listFireTimes = ({ services }) =>
+    services.notifier
+      .listPending()
+      .map(({ fireAtMs }) => fireAtMs)
+      .sort();
+
+  async function enterImminentPlan() {
+    const app = await renderWithPlans({});
+    await pressButton('Plan today');
+    await selectRowTime('Start time', '12:05');
+    await pressControl('switch', 'Reminder');
+    return app;
+  }
+
+  it('says so in the editor', async () => {
+    await enterImminentPlan();
+
+    expect(
+      screen.getByText("That reminder time has passed, so you'll be reminded at the start, 12:05."),
+    ).toBeOnTheScreen();
+  });
+
+  it("fires at the plan's start", async () => {
+    const app = await enterImminentPlan();
+    await pressButton('Save');
+
+    expect(listFireTimes(app)).toEqual([toTimestamp(`${TODAY}T12:05`)]);
+  });
+
+  it('keeps its offset on the later days of a series', async () => {
+    const app = await enterImminentPlan();
+    await pressControl('switch', 'Repeat');
+    await pressButton('Save');
+
+    expect(listFireTimes(app).slice(0, 2)).toEqual([
+      toTimestamp(`${TODAY}T12:05`),
+      toTimestamp('2027-01-09T11:55'),
+    ]);
+  });
+
+  it('does not fire again after an edit of another field', async () => {
+    const app = await renderWithPlans({
+      plans: [buildPlan({ ...PLAN_REMINDER, startTime: '12:05' })],
+    });
+    await pressButton(/^Integrals,/);
+    await pressControl('radio', '90 minutes');
+    await pressButton('Save');
+
+    expect(listFireTimes(app)).toEqual([]);
+  });
+});
+
+describe("a day start that moves a 05:30 plan's reminder", () => {
+  const MESSAGE = 'Reminders for plans at 05:30 will come a day later.';
+
+  beforeEach(async () => {
+    await renderWithPlans({
+      plans: [buildPlan({ ...PLAN_REMINDER, date: '2027-01-09', startTime: '05:30' })],
+    });
+    await pressButton('Settings');
+    await pressButton(/^Day starts at,/);
+  });
+
+  it('says so before it is selected', () => {
+    expect(screen.getByRole('radio', { name: '06:00' })).toHaveTextContent(MESSAGE, {
+      exact: false,
+    });
+  });
+
+  it('says so after it is selected', async () => {
+    await pressControl('radio', '06:00');
+
+    expect(screen.getByRole('alert', { name: MESSAGE })).toBeOnTheScreen();
+  });
+});
+
 describe('a press on a notification', () => {
   it.each([
     ['timer', 'Timer'],
@@ -168,7 +245,7 @@ describe('a press on a notification', () => {
     const app = await renderWithPlans({ plans: [plan] });
     await pressNotification(app, app.services.notifier.listPending()[0].topic);
 
-    expect(screen.getByRole('heading', { name: 'Day review' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Day plan' })).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Integrals' })).toBeOnTheScreen();
   });
 

@@ -1,5 +1,4 @@
 import { createId } from '../../src/domain/collections/entity';
-import { getPlanTemplate } from '../../src/domain/plans/plan';
 import { MATH, TODAY } from '.';
 
 const PLAN_TEMPLATE = {
@@ -37,9 +36,4 @@ export function buildPlanSeries(overrides = {}) {
     earlierVersions: [],
     ...overrides,
   };
-}
-
-/** Returns the values that Plan Editor submits for `plan`. */
-export function buildPlanFormValues(plan, recurrence) {
-  return { planFields: { ...getPlanTemplate(plan), date: plan.date }, recurrence };
 }

@@ -1,9 +1,20 @@
 import type { SubjectComparison } from '../../domain/plans/planComparison';
 import { useLocale } from '../../i18n/LocaleContext';
 import { MeterRow } from '../molecules/MeterRow';
+import { PagedList } from '../molecules/PagedList';
 
-/** A subject's actual minutes against its planned minutes. Unplanned study fills the bar. */
-export function ComparisonMeter({ subject, plannedMinutes, actualMinutes }: SubjectComparison) {
+interface ComparisonMeterProps extends SubjectComparison {
+  /** The minutes of a full bar if nothing is planned. Defaults to `actualMinutes`. */
+  scaleMinutes?: number;
+}
+
+/** A subject's actual minutes against its planned minutes. */
+export function ComparisonMeter({
+  subject,
+  plannedMinutes,
+  actualMinutes,
+  scaleMinutes = actualMinutes,
+}: ComparisonMeterProps) {
   const { t, formatDuration } = useLocale();
   const isPlanned = plannedMinutes > 0;
 
@@ -17,7 +28,30 @@ export function ComparisonMeter({ subject, plannedMinutes, actualMinutes }: Subj
           ? t('plans.ofPlanned', { planned: formatDuration(plannedMinutes) })
           : t('plans.notPlanned')
       }
-      progress={isPlanned ? actualMinutes / plannedMinutes : 1}
+      progress={actualMinutes / (isPlanned ? plannedMinutes : scaleMinutes)}
     />
+  );
+}
+
+/** The bars of unplanned study are scaled to the longest study among `comparisons`. */
+export function ComparisonMeterList({
+  comparisons,
+}: {
+  comparisons: readonly SubjectComparison[];
+}) {
+  const scaleMinutes = Math.max(...comparisons.map(({ actualMinutes }) => actualMinutes));
+
+  return (
+    <PagedList items={comparisons} initialCount={8}>
+      {visibleComparisons =>
+        visibleComparisons.map(comparison => (
+          <ComparisonMeter
+            key={comparison.subject.id}
+            scaleMinutes={scaleMinutes}
+            {...comparison}
+          />
+        ))
+      }
+    </PagedList>
   );
 }

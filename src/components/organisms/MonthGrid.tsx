@@ -1,39 +1,28 @@
-import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
-import { PanResponder, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
-import { listWeekdays, type LocalDate, type LocalMonth } from '../../domain/dates/localDate';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { PanResponder, StyleSheet, View } from 'react-native';
+import {
+  getMonthRange,
+  getWeekRange,
+  listDates,
+  listUnitRanges,
+} from '../../domain/dates/dateRange';
+import {
+  getMonth,
+  listWeekdays,
+  type LocalDate,
+  type LocalMonth,
+} from '../../domain/dates/localDate';
+import { isWeekend } from '../../domain/dates/weekend';
 import { useWeekStart } from '../../hooks/useWeekStart';
 import { useLocale } from '../../i18n/LocaleContext';
-import { LIMITED_FONT_SCALE, spacing } from '../../theme';
+import { createThemedStyles, LIMITED_FONT_SCALE, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Row } from '../atoms/Row';
-
-type DayRenderer = (date: LocalDate) => ReactNode;
 
 /** Horizontal distances in points: to take the gesture from a day, and to change the month. */
 const SWIPE_START_DISTANCE = 12;
 const SWIPE_END_DISTANCE = 48;
 
-// Calendar captures its theme at mount, so the theme holds no colour that can change.
-const CALENDAR_THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 1,
-  'stylesheet.calendar.main': { container: { paddingTop: spacing.sm } },
-};
-
-// Calendar compares `dayComponent` by identity and memoises each day; a context bypasses both.
-const DayRendererContext = createContext<DayRenderer>(() => null);
-
-function Day({ date }: { date?: DateData }) {
-  const renderDay = useContext(DayRendererContext);
-  return date ? renderDay(date.dateString) : null;
-}
-
-function EmptyHeader() {
-  return null;
-}
-
-/** Calendar's `enableSwipeMonths` has no effect with a custom header, and also claims vertical drags. */
 function useSwipeHandlers(onStep: MonthGridProps['onStep']) {
   // A responder holds the state of the current gesture, so it must outlive a render.
   const onStepRef = useRef(onStep);
@@ -56,7 +45,7 @@ function useSwipeHandlers(onStep: MonthGridProps['onStep']) {
 
 interface MonthGridProps {
   month: LocalMonth;
-  renderDay: DayRenderer;
+  renderDay(date: LocalDate): ReactNode;
   /** Called for a swipe to the previous (-1) or next (1) month. */
   onStep(offset: -1 | 1): void;
 }
@@ -64,29 +53,47 @@ interface MonthGridProps {
 export function MonthGrid({ month, renderDay, onStep }: MonthGridProps) {
   const { formatWeekday } = useLocale();
   const weekStartsOn = useWeekStart();
+  const styles = useStyles();
   const swipeHandlers = useSwipeHandlers(onStep);
+  const weekdays = listWeekdays(weekStartsOn);
+  const weeks = listUnitRanges(getMonthRange(month), date => getWeekRange(date, weekStartsOn));
 
   return (
     <View {...swipeHandlers}>
-      <Row gap="none" aria-hidden>
-        {listWeekdays(weekStartsOn).map(weekday => (
-          <Caption key={weekday} align="center" fill maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+      <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
+        {weekdays.map(weekday => (
+          <View key={weekday} style={[styles.column, isWeekend(weekday) && styles.weekendColumn]} />
+        ))}
+      </Row>
+      <Row gap="none" aria-hidden style={styles.header}>
+        {weekdays.map(weekday => (
+          <Caption
+            key={weekday}
+            preset={isWeekend(weekday) ? 'captionStrong' : 'caption'}
+            align="center"
+            fill
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {formatWeekday(weekday)}
           </Caption>
         ))}
       </Row>
-      <DayRendererContext value={renderDay}>
-        <Calendar
-          // Calendar reads `current` only at mount.
-          key={month}
-          current={`${month}-01`}
-          firstDay={weekStartsOn}
-          hideExtraDays
-          theme={CALENDAR_THEME}
-          customHeader={EmptyHeader}
-          dayComponent={Day}
-        />
-      </DayRendererContext>
+      {weeks.map(week => (
+        <Row key={week.startDate} gap="none" align="stretch">
+          {listDates(week).map(date => (
+            <View key={date} style={styles.cell}>
+              {getMonth(date) === month && renderDay(date)}
+            </View>
+          ))}
+        </Row>
+      ))}
     </View>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  column: { flex: 1, marginHorizontal: 1, borderRadius: radii.md },
+  weekendColumn: { backgroundColor: colors.muted },
+  header: { paddingVertical: spacing.sm },
+  cell: { flex: 1, paddingVertical: 1 },
+}));

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStore } from '../../context/StoreContext';
 import { useToast } from '../../context/ToastContext';
@@ -28,11 +29,23 @@ const CHECKBOX_SIZE = 24;
 
 interface PlanRowProps {
   status: PlanStatus;
+  /** For a narrow column: omits the subject's name and the timer button. */
+  isCompact?: boolean;
   /** Further actions, under the title. */
   children?: ReactNode;
 }
 
-export function PlanRow({ status, children }: PlanRowProps) {
+/** Compares `status` by value, because statuses and occurrences are derived anew on each read. */
+function arePropsEqual(previous: PlanRowProps, next: PlanRowProps): boolean {
+  const flattenProps = ({ status: { plan, ...status }, ...props }: PlanRowProps) => ({
+    ...plan,
+    ...status,
+    ...props,
+  });
+  return shallow(flattenProps(previous), flattenProps(next));
+}
+
+export const PlanRow = memo(function PlanRowContent({ status, isCompact, children }: PlanRowProps) {
   const { t, formatDuration, formatLabel, formatTime } = useLocale();
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -46,14 +59,14 @@ export function PlanRow({ status, children }: PlanRowProps) {
   const title = usePlanTitle()(plan);
 
   const planned = formatDuration(plan.plannedMinutes);
+  const subjectName = title !== subject.name && subject.name;
   const details = [
-    subject.name,
     plan.startTime && formatTime(plan.startTime),
     linkedMinutes > 0
       ? t('plans.progress', { actual: formatDuration(linkedMinutes), planned })
       : planned,
   ];
-  const label = formatLabel([title, ...details, plan.seriesId && t('plans.repeats')]);
+  const label = formatLabel([title, subjectName, ...details, plan.seriesId && t('plans.repeats')]);
 
   function handleToggle() {
     if (linkedMinutes >= plan.plannedMinutes) {
@@ -89,17 +102,17 @@ export function PlanRow({ status, children }: PlanRowProps) {
         <Touchable
           aria-label={label}
           onPress={() => navigation.navigate('PlanEditor', { date, planId })}
-          style={styles.content}
+          style={[styles.content, isCompact && styles.compactContent]}
         >
           <Text preset="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
             {title}
           </Text>
           <Row gap="xs">
             {plan.seriesId !== null && <Icon source={Repeat} color="textSecondary" size={13} />}
-            <Caption>{formatDetails(details)}</Caption>
+            <Caption>{formatDetails([!isCompact && subjectName, ...details])}</Caption>
           </Row>
         </Touchable>
-        {date === today && !isDone && (
+        {date === today && !isDone && !isCompact && (
           <IconButton
             icon={Play}
             variant="soft"
@@ -111,7 +124,7 @@ export function PlanRow({ status, children }: PlanRowProps) {
       {children ? <Row style={styles.actions}>{children}</Row> : null}
     </View>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   // The negative margin aligns the circle, not its touch target, with the card's content.
@@ -127,5 +140,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   content: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
+  compactContent: { paddingVertical: spacing.xs, paddingRight: 0 },
   actions: { marginLeft: (CHECKBOX_SIZE + MIN_TOUCH_SIZE) / 2, marginBottom: spacing.xs },
 });

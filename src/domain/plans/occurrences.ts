@@ -6,15 +6,9 @@ import {
   listDates,
   type DateRange,
 } from '../dates/dateRange';
-import { getWeekday, listWeekdays, type LocalDate, type Weekday } from '../dates/localDate';
-import {
-  getPlanTemplate,
-  type Plan,
-  type PlanSeries,
-  type Recurrence,
-  type SeriesVersion,
-} from './plan';
-import { listVersions } from './planSeries';
+import { getWeekday, listWeekdays, type LocalDate } from '../dates/localDate';
+import { getPlanTemplate, type Plan, type PlanSeries, type SeriesVersion } from './plan';
+import { includesWeekday, listVersions } from './planSeries';
 
 /** One dated instance of a series. It is generated on read, and keeps its `id` once it is stored. */
 type PlanOccurrence = Plan & { seriesId: string };
@@ -35,10 +29,6 @@ export function getOccurrenceId(seriesId: string, date: LocalDate): string {
 /** The result has no dates if `version` does not overlap `range`. */
 function clampRange(range: DateRange, { startDate, untilDate }: SeriesVersion): DateRange {
   return intersectRanges(range, { startDate, endDate: untilDate ?? range.endDate });
-}
-
-export function includesWeekday({ rule, weekdays }: Recurrence, weekday: Weekday): boolean {
-  return rule === 'daily' || weekdays.includes(weekday);
 }
 
 export function listOccurrences(series: PlanSeries, range: DateRange): PlanOccurrence[] {

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import type { Book } from '../books/book';
-import { findById, idSchema } from '../collections/entity';
-import { localDateSchema, weekdaySchema } from '../dates/localDate';
+import { createId, findById, idSchema } from '../collections/entity';
+import { localDateSchema, weekdaySchema, type LocalDate } from '../dates/localDate';
 import { durationMinutesSchema, localTimeSchema } from '../dates/localTime';
 import { MINUTES_PER_DAY } from '../dates/timeUnits';
 
 export const MAX_PLAN_TITLE_LENGTH = 60;
+export const DEFAULT_PLANNED_MINUTES = 60;
 
 const planTemplateSchema = z.object({
   /** May be empty; see `getPlanTitle`. */
@@ -60,6 +61,28 @@ export type PlanSeries = z.infer<typeof planSeriesSchema>;
 export function getPlanTemplate(source: PlanTemplate): PlanTemplate {
   const { title, subjectId, bookId, startTime, plannedMinutes, reminderOffsetMin } = source;
   return { title, subjectId, bookId, startTime, plannedMinutes, reminderOffsetMin };
+}
+
+export function createDefaultTemplate(subjectId: string): PlanTemplate {
+  return {
+    title: '',
+    subjectId,
+    bookId: null,
+    startTime: null,
+    plannedMinutes: DEFAULT_PLANNED_MINUTES,
+    reminderOffsetMin: null,
+  };
+}
+
+export function createPlan(template: PlanTemplate, date: LocalDate): Plan {
+  return {
+    ...getPlanTemplate(template),
+    id: createId(),
+    date,
+    seriesId: null,
+    done: false,
+    remainderPlanId: null,
+  };
 }
 
 /** Returns the plan's own title, or else the title of its book, or else `subjectName`. */

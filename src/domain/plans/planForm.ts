@@ -1,46 +1,98 @@
 import { z } from 'zod';
-import { createId } from '../collections/entity';
-import { getWeekday, type LocalDate } from '../dates/localDate';
+import type { Book } from '../books/book';
+import { findById, getChangedFields } from '../collections/entity';
+import { countWeekdaysInRange } from '../dates/dateRange';
+import type { LocalDate } from '../dates/localDate';
 import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
 import { toSubjectInput, type SubjectInputSchema } from '../subjects/subjectForm';
-import { includesWeekday } from './occurrences';
-import { getPlanTemplate, planSchema, recurrenceSchema, type Plan, type Recurrence } from './plan';
-
-const DEFAULT_PLANNED_MINUTES = 60;
-
-/** The occurrences of a series that an edit applies to. */
-export type EditScope = 'single' | 'future';
+import {
+  planSchema,
+  recurrenceSchema,
+  type Plan,
+  type PlanTemplate,
+  type Recurrence,
+} from './plan';
+import type { PlanChanges } from './planChanges';
+import { endsBefore, normalizeRecurrence } from './planSeries';
 
 type PlanFormMessages = Record<
-  'titleLength' | 'minutesRange' | 'weekdayRequired' | 'untilBeforeStart' | 'startTimeRequired',
+  | 'titleLength'
+  | 'minutesRange'
+  | 'weekdayRequired'
+  | 'untilBeforeStart'
+  | 'noOccurrence'
+  | 'dateWithRepeat'
+  | 'startTimeRequired',
   string
 >;
 
-/** Compares by value, ignoring the `weekdays` of a daily rule. */
-function isSameRecurrence(first: Recurrence | null, second: Recurrence | null): boolean {
-  return (
-    first?.rule === second?.rule &&
-    first?.untilDate === second?.untilDate &&
-    (first?.rule !== 'weekly' || first.weekdays.join() === second?.weekdays.join())
-  );
+/** What the form opened with. `recurrence` is null unless `plan` is an occurrence. */
+export interface PlanDraft {
+  plan: Plan;
+  recurrence: Recurrence | null;
 }
 
-function endsBefore({ untilDate }: Recurrence, date: LocalDate): boolean {
-  return untilDate !== null && untilDate < date;
+interface PlanFormContext {
+  draft: PlanDraft;
+  books: readonly Book[];
+  subjectSchema: SubjectInputSchema;
+  messages: PlanFormMessages;
 }
 
-/** `storedRecurrence` is null unless the form edits an occurrence. */
-export function createPlanFormSchema(
-  storedRecurrence: Recurrence | null,
-  subjectSchema: SubjectInputSchema,
-  messages: PlanFormMessages,
-) {
+type RepeatInput = Recurrence & { isRepeating: boolean; date: LocalDate };
+
+/** The fields whose error depends on the date and on all of the repeat fields. */
+export const REPEAT_ERROR_FIELDS: (keyof RepeatInput)[] = ['date', 'weekdays', 'untilDate'];
+
+function toRecurrence(input: RepeatInput): Recurrence | null {
+  return input.isRepeating ? normalizeRecurrence(input) : null;
+}
+
+function findRepeatError(
+  draft: PlanDraft,
+  input: RepeatInput,
+): { field: keyof RepeatInput; name: keyof PlanFormMessages } | null {
+  const { date } = input;
+  const { recurrence } = getChangedFields(draft, { ...draft, recurrence: toRecurrence(input) });
+  if (draft.recurrence && recurrence !== undefined && date !== draft.plan.date) {
+    return { field: 'date', name: 'dateWithRepeat' };
+  }
+  // An unchanged rule is not checked, because one occurrence may move past the end of its series.
+  if (!recurrence) {
+    return null;
+  }
+  const { rule, weekdays, untilDate } = recurrence;
+  if (rule === 'weekly' && weekdays.length === 0) {
+    return { field: 'weekdays', name: 'weekdayRequired' };
+  }
+  if (endsBefore(recurrence, date)) {
+    return { field: 'untilDate', name: 'untilBeforeStart' };
+  }
+  const hasOccurrence =
+    rule === 'daily' ||
+    untilDate === null ||
+    countWeekdaysInRange({ startDate: date, endDate: untilDate }, weekdays) > 0;
+  return hasOccurrence ? null : { field: 'untilDate', name: 'noOccurrence' };
+}
+
+/** Returns the book `bookId` if it is a book of `subjectId`. */
+export function findSubjectBook(
+  books: readonly Book[],
+  bookId: string | null,
+  subjectId: string,
+): Book | undefined {
+  const book = findById(books, bookId);
+  return book?.subjectId === subjectId ? book : undefined;
+}
+
+export function createPlanFormSchema({ draft, books, subjectSchema, messages }: PlanFormContext) {
   const fields = planSchema.shape;
   return recurrenceSchema
     .extend({
-      title: createTextInputSchema(fields.title.min(1), messages.titleLength),
+      title: createTextInputSchema(fields.title, messages.titleLength),
       subject: subjectSchema,
+      bookId: fields.bookId,
       date: fields.date,
       startTime: fields.startTime,
       plannedMinutes: createNumberInputSchema(fields.plannedMinutes, messages.minutesRange),
@@ -49,76 +101,61 @@ export function createPlanFormSchema(
     })
     .refine(
       ({ reminderOffsetMin, startTime }) => reminderOffsetMin === null || startTime !== null,
-      {
-        path: ['startTime'],
-        message: messages.startTimeRequired,
-      },
+      { path: ['startTime'], message: messages.startTimeRequired },
     )
-    .refine(
-      ({ isRepeating, rule, weekdays }) => !isRepeating || rule === 'daily' || weekdays.length > 0,
-      {
-        path: ['weekdays'],
-        message: messages.weekdayRequired,
-      },
-    )
-    .refine(
-      // One occurrence may move past the end of its series.
-      values =>
-        !values.isRepeating ||
-        !endsBefore(values, values.date) ||
-        isSameRecurrence(values, storedRecurrence),
-      { path: ['untilDate'], message: messages.untilBeforeStart },
-    )
-    .transform(({ isRepeating, rule, weekdays, untilDate, subject, ...planFields }) => ({
-      subject,
-      planFields: { ...planFields, subjectId: subject.id },
-      recurrence: isRepeating ? { rule, weekdays, untilDate } : null,
-    }));
+    .superRefine((input, context) => {
+      const error = findRepeatError(draft, input);
+      if (error) {
+        context.addIssue({ code: 'custom', path: [error.field], message: messages[error.name] });
+      }
+    })
+    .transform(input => {
+      const { title, subject, date, startTime, plannedMinutes, reminderOffsetMin } = input;
+      const subjectId = subject.id;
+      const bookId = findSubjectBook(books, input.bookId, subjectId)?.id ?? null;
+      return {
+        subject,
+        planFields: {
+          title,
+          subjectId,
+          bookId,
+          date,
+          startTime,
+          plannedMinutes,
+          reminderOffsetMin,
+        },
+        recurrence: toRecurrence(input),
+      };
+    });
 }
 
 export type PlanFormInput = z.input<ReturnType<typeof createPlanFormSchema>>;
 export type PlanFormValues = z.output<ReturnType<typeof createPlanFormSchema>>;
 
-export function createPlanDraft(date: LocalDate, subjectId: string): Plan {
+export function toTemplateInput(template: PlanTemplate) {
+  const { title, bookId, startTime, reminderOffsetMin } = template;
   return {
-    id: createId(),
-    title: '',
-    subjectId,
-    bookId: null,
-    date,
-    startTime: null,
-    plannedMinutes: DEFAULT_PLANNED_MINUTES,
-    reminderOffsetMin: null,
-    seriesId: null,
-    done: false,
-    remainderPlanId: null,
+    title,
+    subject: toSubjectInput(template.subjectId),
+    bookId,
+    startTime,
+    plannedMinutes: toNumberInput(template.plannedMinutes),
+    reminderOffsetMin,
   };
 }
 
-export function toPlanFormInput(plan: Plan, recurrence: Recurrence | null): PlanFormInput {
+export function toPlanFormInput({ plan, recurrence }: PlanDraft): PlanFormInput {
   return {
-    ...getPlanTemplate(plan),
-    subject: toSubjectInput(plan.subjectId),
+    ...toTemplateInput(plan),
     date: plan.date,
-    plannedMinutes: toNumberInput(plan.plannedMinutes),
     isRepeating: recurrence !== null,
     ...(recurrence ?? { rule: 'daily', weekdays: [], untilDate: null }),
   };
 }
 
-/**
- * Returns the scopes in which `values` can be saved: a new rule cannot apply to one occurrence,
- * and a date outside the rule cannot apply to the later ones.
- */
-export function listEditScopes(
-  storedRecurrence: Recurrence,
-  { planFields, recurrence }: PlanFormValues,
-): EditScope[] {
-  if (!isSameRecurrence(storedRecurrence, recurrence)) {
-    return ['future'];
-  }
-  const isCoveredByRule =
-    includesWeekday(storedRecurrence, getWeekday(planFields.date)) &&
-    !endsBefore(storedRecurrence, planFields.date);
-  return isCoveredByRule ? ['single', 'future'] : ['single'];
+export function getPlanChanges(draft: PlanDraft, values: PlanFormValues): PlanChanges {
+  return getChangedFields<PlanChanges>(
+    { ...draft.plan, recurrence: draft.recurrence },
+    { ...values.planFields, recurrence: values.recurrence },
+  );
 }

@@ -1,6 +1,6 @@
-import { buildAppData, buildStudyRecord, TODAY } from '../../../test/builders';
+import { buildAppData, buildStudyRecord, buildSubject, TODAY } from '../../../test/builders';
 import { buildPlan, buildPlanSeries } from '../../../test/builders/plans';
-import { listPlanReminders } from './planReminders';
+import { listPlanReminders, listShiftedStartTimes } from './planReminders';
 
 const NOW = new Date(`${TODAY}T12:00`);
 const PLUS_SETTINGS = { entitlement: 'plusMonthly', lastEntitlementCheck: NOW.toISOString() };
@@ -55,7 +55,7 @@ describe('listPlanReminders', () => {
       'a reminder time that has passed',
       { plans: [buildPlan({ ...REMINDER, startTime: '12:10' })] },
     ],
-    ['a ticked plan', { plans: [buildPlan({ ...REMINDER, done: true })] }],
+    ['a done plan', { plans: [buildPlan({ ...REMINDER, done: true })] }],
     [
       'a plan that its records complete',
       {
@@ -67,8 +67,36 @@ describe('listPlanReminders', () => {
       'a deleted occurrence',
       { planSeries: [buildPlanSeries({ ...REMINDER, untilDate: TODAY, exceptions: [TODAY] })] },
     ],
+    [
+      'an archived subject',
+      {
+        subjects: [buildSubject({ archived: true })],
+        plans: [buildPlan(REMINDER)],
+        planSeries: [buildPlanSeries(REMINDER)],
+      },
+    ],
     ['the free tier', { plans: [buildPlan(REMINDER)], settings: {} }],
   ])('returns none for %s', (_description, data) => {
     expect(listFireTimes(data)).toEqual([]);
+  });
+});
+
+describe('listShiftedStartTimes', () => {
+  const plans = [
+    buildPlan({ ...REMINDER, date: '2027-01-09', startTime: '05:30' }),
+    buildPlan({ ...REMINDER, date: '2027-01-07', startTime: '05:00' }),
+    buildPlan({ date: '2027-01-09', startTime: '05:15' }),
+  ];
+  const planSeries = [buildPlanSeries({ ...REMINDER, startTime: '01:00' })];
+
+  it.each([
+    [0, 1, []],
+    [0, 5, ['01:00']],
+    [0, 6, ['01:00', '05:30']],
+    [6, 4, ['05:30']],
+  ])('from hour %i to hour %i returns %j', (dayStartHour, newHour, expected) => {
+    const data = buildAppData({ plans, planSeries, settings: { ...PLUS_SETTINGS, dayStartHour } });
+
+    expect(listShiftedStartTimes(data, newHour, NOW.getTime())).toEqual(expected);
   });
 });

@@ -1,8 +1,9 @@
 import type { AppData } from '../appData';
 import { addToTotal } from '../collections/aggregate';
 import { compareByDate, compareStrings } from '../collections/compare';
+import { findById } from '../collections/entity';
 import { memoizeByIdentity } from '../collections/memoize';
-import { listItemsInRange } from '../collections/monthlyLists';
+import { findItem, listItemsInRange } from '../collections/monthlyLists';
 import type { DateRange } from '../dates/dateRange';
 import { getMonth } from '../dates/localDate';
 import { MINUTES_PER_DAY } from '../dates/timeUnits';
@@ -41,6 +42,13 @@ export function listPlans({ plans, planSeries }: PlanData, range: DateRange): Pl
     ...listItemsInRange(plans, range),
     ...planSeries.flatMap(series => listOccurrences(series, range)),
   ];
+}
+
+/** Returns `plan` as it is now, on whichever date, or undefined if it was deleted. */
+export function findCurrentPlan(data: PlanData, { id, date }: Plan): Plan | undefined {
+  return (
+    findById(listPlans(data, { startDate: date, endDate: date }), id) ?? findItem(data.plans, id)
+  );
 }
 
 /**

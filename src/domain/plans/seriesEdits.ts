@@ -1,10 +1,10 @@
 // Edits of several occurrences at once. Each keeps the link invariant of `PlanData`.
-import { createId, findById, removeById, upsertById } from '../collections/entity';
-import { listAllItems, removeItem, updateItems } from '../collections/monthlyLists';
+import { getChangedFields, removeById, upsertById } from '../collections/entity';
+import { listAllItems, removeItem, updateItems, upsertItem } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
-import type { LocalDate } from '../dates/localDate';
+import { addDays, type LocalDate } from '../dates/localDate';
 import { getOccurrenceId } from './occurrences';
-import { getPlanTemplate, type Plan, type PlanSeries, type Recurrence } from './plan';
+import type { Plan, PlanSeries, PlanTemplate, Recurrence } from './plan';
 import {
   editPlan,
   listLinkedRecords,
@@ -12,15 +12,19 @@ import {
   removePlan,
   upsertLinkedRecord,
 } from './planEdits';
-import { addException, createVersion, endSeriesBefore, listVersionsBefore } from './planSeries';
+import {
+  addException,
+  createSeries,
+  editVersionsFrom,
+  endsBefore,
+  endSeriesBefore,
+  getRecurrence,
+  includesDate,
+} from './planSeries';
 import { getLinkedMinutes, type PlanData } from './planStatus';
 
 function hasLinkedRecords(data: PlanData, plan: Plan): boolean {
   return getLinkedMinutes(data, plan) > 0;
-}
-
-function hasProgress(data: PlanData, plan: Plan): boolean {
-  return plan.done || hasLinkedRecords(data, plan);
 }
 
 /** True for an occurrence whose date differs from the one on which it was generated. */
@@ -28,22 +32,48 @@ function isMoved({ id, seriesId, date }: Plan): boolean {
   return seriesId !== null && id !== getOccurrenceId(seriesId, date);
 }
 
-export function createSeries(plan: Plan, recurrence: Recurrence): PlanSeries {
+/** True for an occurrence that an edit of another occurrence neither changes nor removes. */
+export function isProtected(data: PlanData, plan: Plan): boolean {
+  return plan.done || hasLinkedRecords(data, plan) || isMoved(plan);
+}
+
+/** Returns the stored occurrences of `series` from `startDate` on (default: all of them). */
+export function listStoredOccurrences(data: PlanData, series: PlanSeries, startDate = ''): Plan[] {
+  return listAllItems(data.plans).filter(
+    ({ seriesId, date }) => seriesId === series.id && date >= startDate,
+  );
+}
+
+/**
+ * Stores `editedSeries`, or removes `series` if that is null. The stored occurrences that a new end
+ * date excludes, from `startDate` on, become single plans.
+ */
+function replaceSeries(
+  data: PlanData,
+  series: PlanSeries,
+  editedSeries: PlanSeries | null,
+  startDate = '',
+): PlanData {
+  const isExcluded = (date: LocalDate) =>
+    !editedSeries ||
+    (editedSeries.untilDate !== series.untilDate &&
+      date >= startDate &&
+      endsBefore(editedSeries, date));
   return {
-    ...createVersion(plan, recurrence),
-    id: createId(),
-    exceptions: [],
-    earlierVersions: [],
+    records: data.records,
+    plans: updateItems(data.plans, plan => plan.seriesId === series.id && isExcluded(plan.date), {
+      seriesId: null,
+    }),
+    planSeries: editedSeries
+      ? upsertById(data.planSeries, editedSeries)
+      : removeById(data.planSeries, series.id),
   };
 }
 
-/** Replaces the single `plan` by a series. Its tick and links pass to the occurrence on its date. */
+/** Makes the single `plan` the first occurrence of a series, even if `recurrence` skips its date. */
 export function convertToSeries(data: PlanData, plan: Plan, recurrence: Recurrence): PlanData {
   const series = createSeries(plan, recurrence);
   const convertedData = { ...removePlan(data, plan), planSeries: [...data.planSeries, series] };
-  if (!hasProgress(data, plan)) {
-    return convertedData;
-  }
   const occurrence = { ...plan, id: getOccurrenceId(series.id, plan.date), seriesId: series.id };
   return listLinkedRecords(data, plan)
     .map(record => ({ ...record, planId: occurrence.id }))
@@ -51,64 +81,97 @@ export function convertToSeries(data: PlanData, plan: Plan, recurrence: Recurren
 }
 
 /**
- * Removes the occurrences of `seriesId` from `startDate` on (default: all of them). Those with
+ * Removes the occurrences of `series` from `startDate` on (default: all of them). Those with
  * linked records remain, as single plans.
  */
 export function removeOccurrences(
   data: PlanData,
-  seriesId: string,
+  series: PlanSeries,
   startDate?: LocalDate,
 ): PlanData {
-  const series = findById(data.planSeries, seriesId);
-  const endedSeries = series && startDate ? endSeriesBefore(series, startDate) : null;
-  const isRemoved = (plan: Plan) =>
-    plan.seriesId === seriesId && (!startDate || plan.date >= startDate);
-  const remainingPlans = listAllItems(data.plans)
-    .filter(plan => isRemoved(plan) && !hasLinkedRecords(data, plan))
+  const plans = listStoredOccurrences(data, series, startDate)
+    .filter(plan => !hasLinkedRecords(data, plan))
     .reduce(removeItem, data.plans);
-  const isDetached = endedSeries ? isRemoved : (plan: Plan) => plan.seriesId === seriesId;
-  return {
-    records: data.records,
-    plans: updateItems(remainingPlans, isDetached, { seriesId: null }),
-    planSeries: endedSeries
-      ? upsertById(data.planSeries, endedSeries)
-      : removeById(data.planSeries, seriesId),
-  };
+  const endedSeries = startDate ? endSeriesBefore(series, startDate) : null;
+  return replaceSeries({ ...data, plans }, series, endedSeries, startDate);
+}
+
+/** Applies to `target` the `changes` that were made to `plan`. A book stays with its subject. */
+function copyChanges<T extends PlanTemplate>(
+  target: T,
+  plan: Plan,
+  changes: Partial<PlanTemplate>,
+): T {
+  const { subjectId, bookId } = { ...plan, ...changes };
+  const copiesBook = target.subjectId === subjectId ? 'bookId' in changes : 'subjectId' in changes;
+  return { ...target, ...changes, bookId: copiesBook ? bookId : target.bookId };
 }
 
 /**
- * Replaces the occurrence `plan` and the later ones by repeats of `editedPlan` from its date.
- * Occurrences that were deleted, moved, ticked or linked are not generated again.
+ * Applies `changes` to the occurrence `plan` and to the unprotected ones from its date on, together
+ * with whichever of the repeat days and the end date differs in `recurrence`.
  */
 export function editFutureOccurrences(
   data: PlanData,
+  series: PlanSeries,
   plan: Plan,
-  editedPlan: Plan,
-  recurrence: Recurrence,
+  changes: Partial<PlanTemplate>,
+  { untilDate, ...repeatDays }: Recurrence = getRecurrence(series, plan.date),
 ): PlanData {
-  const editedData = editPlan(data, plan, isMoved(plan) ? editedPlan : getPlanTemplate(editedPlan));
-  const series = findById(editedData.planSeries, plan.seriesId);
-  if (!series) {
-    return editedData;
-  }
-  const splitDate = getEarlierDate(editedPlan.date, plan.date);
-  const replacedPlans = listAllItems(editedData.plans)
-    .filter(({ seriesId, date }) => seriesId === series.id && date >= splitDate)
-    .filter(storedPlan => !isMoved(storedPlan) && !hasProgress(editedData, storedPlan));
-  const replacedDates = new Set(replacedPlans.map(({ date }) => date));
-  const editedSeries = {
-    ...createVersion(editedPlan, recurrence),
-    id: series.id,
-    exceptions: series.exceptions.filter(date => !replacedDates.has(date)),
-    earlierVersions: listVersionsBefore(series, splitDate),
-  };
-  return {
-    records: editedData.records,
-    plans: replacedPlans.reduce(removeItem, editedData.plans),
-    planSeries: upsertById(
-      editedData.planSeries,
-      // A moved `plan` stays stored, as the first occurrence of the new version.
-      isMoved(plan) ? addException(editedSeries, editedPlan.date) : editedSeries,
-    ),
-  };
+  const dayChanges = getChangedFields<typeof repeatDays>(
+    getRecurrence(series, plan.date),
+    repeatDays,
+  );
+  const editedSeries = editVersionsFrom(series, plan.date, untilDate, version => ({
+    ...copyChanges(version, plan, changes),
+    ...(Object.keys(dayChanges).length > 0 && repeatDays),
+  }));
+  const wasIncluded = ({ date }: Plan) => includesDate(series, date);
+  const isIncluded = ({ date }: Plan) => editedSeries !== null && includesDate(editedSeries, date);
+
+  const storedPlans = listStoredOccurrences(data, series, plan.date);
+  const editablePlans = storedPlans.filter(stored => !isProtected(data, stored));
+  const removedPlans = editablePlans.filter(stored => wasIncluded(stored) && !isIncluded(stored));
+  const editedData = isProtected(data, plan) ? editPlan(data, plan, changes) : data;
+  const editedPlans = editablePlans
+    .map(stored => copyChanges(stored, plan, changes))
+    .reduce(upsertItem, editedData.plans);
+
+  const removedDates = new Set(removedPlans.map(({ date }) => date));
+  const exceptions = series.exceptions.filter(date => !removedDates.has(date));
+  // A plan that was moved to a date which the rule now includes is the occurrence of that date.
+  const occupiedDates = storedPlans
+    .filter(stored => !wasIncluded(stored) && isIncluded(stored))
+    .map(({ date }) => date);
+
+  return replaceSeries(
+    { ...editedData, plans: removedPlans.reduce(removeItem, editedPlans) },
+    series,
+    editedSeries && occupiedDates.reduce(addException, { ...editedSeries, exceptions }),
+    plan.date,
+  );
+}
+
+/** Makes `plan` a single plan with `changes`, and removes the unprotected occurrences after it. */
+export function stopRepeating(
+  data: PlanData,
+  series: PlanSeries,
+  plan: Plan,
+  changes: Partial<PlanTemplate>,
+): PlanData {
+  // The date of a moved `plan` may have an occurrence of its own, which stays.
+  const [endDate, detachedSeries] = isMoved(plan)
+    ? [plan.date, series]
+    : [addDays(plan.date, -1), addException(series, plan.date)];
+  const detachedPlan = { ...plan, ...changes, seriesId: null };
+  return editFutureOccurrences(
+    editPlan(data, plan, detachedPlan),
+    detachedSeries,
+    detachedPlan,
+    {},
+    {
+      ...getRecurrence(series, plan.date),
+      untilDate: getEarlierDate(endDate, series.untilDate),
+    },
+  );
 }

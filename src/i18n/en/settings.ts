@@ -11,5 +11,7 @@ export const settings = {
   dayStartsAt: 'Day starts at',
   dayStartsAtHint:
     'Study before this time counts toward the day before. Records you already saved stay where they are.',
+  remindersLater: 'Reminders for plans at {{times}} will come a day later.',
+  remindersEarlier: 'Reminders for plans at {{times}} will come a day earlier.',
   midnight: 'Midnight',
 };

@@ -2,38 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/atoms/Button';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
+import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { Screen } from '../../../components/templates/Screen';
-import { useToday } from '../../../context/TodayContext';
-import { getMonthRange } from '../../../domain/dates/dateRange';
-import { addMonths, getMonth } from '../../../domain/dates/localDate';
+import { getMonth } from '../../../domain/dates/localDate';
+import { useSettingProps } from '../../../hooks/useSettingProps';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { MonthCard } from './components/MonthCard';
 import { TodayComparisonCard } from './components/TodayComparisonCard';
+import { WeekDaysCard } from './components/WeekDaysCard';
+import { WeekTotalCard } from './components/WeekTotalCard';
+import { useVisiblePeriod } from './hooks/useVisiblePeriod';
 
-/** The window width at which the longest month name fits beside the title bar's buttons. */
-const FULL_TITLE_MIN_WIDTH = 375;
+const VIEWS = ['month', 'week'] as const;
 
 export function CalendarScreen() {
-  const { t, formatDate } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const { t } = useLocale();
   const navigation = useNavigation();
-  const today = useToday();
-  const [monthOffset, setMonthOffset] = useState(0);
-  const month = getMonth(addMonths(today, monthOffset));
-  const date = monthOffset === 0 ? today : getMonthRange(month).startDate;
-
-  const title =
-    width / fontScale >= FULL_TITLE_MIN_WIDTH
-      ? formatDate(date, 'monthYear')
-      : t('plans.calendar.shortTitle', {
-          month: formatDate(date, 'month'),
-          year: formatDate(date, 'year'),
-        });
-  const stepMonth = (offset: -1 | 1) => setMonthOffset(current => current + offset);
+  const viewProps = useSettingProps('calendarView');
+  const view = viewProps.value;
+  const { range, title, includesToday, newPlanDate, stepPeriod, showToday } =
+    useVisiblePeriod(view);
+  const todayButton = !includesToday && (
+    <Button variant="secondary" label={t('plans.calendar.backToToday')} onPress={showToday} />
+  );
 
   return (
     <Screen
@@ -44,27 +38,43 @@ export function CalendarScreen() {
             isRepeatable
             icon={ChevronLeft}
             variant="plain"
-            label={t('common.previousMonth')}
-            onPress={() => stepMonth(-1)}
+            label={t(`plans.calendar.previous.${view}`)}
+            onPress={() => stepPeriod(-1)}
           />
           <IconButton
             isRepeatable
             icon={ChevronRight}
             variant="plain"
-            label={t('common.nextMonth')}
-            onPress={() => stepMonth(1)}
+            label={t(`plans.calendar.next.${view}`)}
+            onPress={() => stepPeriod(1)}
           />
           <IconButton
             icon={Plus}
             variant="primary"
             label={t('plans.add')}
-            onPress={() => navigation.navigate('PlanEditor', { date })}
+            onPress={() => navigation.navigate('PlanEditor', { date: newPlanDate })}
           />
         </Row>
       }
     >
-      <MonthCard month={month} onStep={stepMonth} onReturnToToday={() => setMonthOffset(0)} />
-      <TodayComparisonCard />
+      <SegmentedControl
+        label={t('plans.calendar.view')}
+        options={VIEWS.map(value => ({ value, label: t(`plans.calendar.views.${value}`) }))}
+        {...viewProps}
+      />
+      {view === 'month' ? (
+        <>
+          <MonthCard month={getMonth(range.startDate)} onStep={stepPeriod} />
+          {todayButton}
+          <TodayComparisonCard />
+        </>
+      ) : (
+        <>
+          <WeekTotalCard week={range} />
+          <WeekDaysCard week={range} />
+          {todayButton}
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { Screen } from '../../../components/templates/Screen';
 import { useToday } from '../../../context/TodayContext';
 import { addDays } from '../../../domain/dates/localDate';
+import { usePlanStatuses } from '../../../hooks/usePlanStatuses';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { DayComparisonCard } from './components/DayComparisonCard';
@@ -13,10 +14,14 @@ export function DayReview({ route, navigation }: StackScreenProps<'DayReview'>) 
   const { t } = useLocale();
   const today = useToday();
   const { date } = route.params;
+  const statuses = usePlanStatuses(date);
+  const isFuture = date > today;
+  const plansCard = <DayPlansCard key={`plans-${date}`} date={date} statuses={statuses} />;
+  const recordsCard = !isFuture && <DayRecordsCard key={`records-${date}`} date={date} />;
 
   return (
     <Screen
-      title={t('plans.review.title')}
+      title={t(isFuture ? 'plans.review.futureTitle' : 'plans.review.title')}
       onBack={navigation.goBack}
       hero={
         <DayStepper
@@ -26,8 +31,7 @@ export function DayReview({ route, navigation }: StackScreenProps<'DayReview'>) 
       }
     >
       <DayComparisonCard date={date} />
-      <DayPlansCard date={date} />
-      {date <= today && <DayRecordsCard date={date} />}
+      {statuses.length > 0 ? [plansCard, recordsCard] : [recordsCard, plansCard]}
       <DayQuotasCard date={date} />
     </Screen>
   );

@@ -5,13 +5,14 @@ import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { DetailsSection } from './components/DetailsSection';
+import { RecentPlanChips } from './components/RecentPlanChips';
 import { ReminderSection } from './components/ReminderSection';
 import { RepeatSection } from './components/RepeatSection';
 import { usePlanEditor } from './hooks/usePlanEditor';
 
 export function PlanEditor({ route, navigation }: StackScreenProps<'PlanEditor'>) {
   const { t } = useLocale();
-  const { form, isNew, isLocked, handleSave, handleClose, handleDelete } = usePlanEditor(
+  const { form, draft, isNew, isLocked, handleSave, handleClose, handleDelete } = usePlanEditor(
     route.params,
   );
 
@@ -28,8 +29,9 @@ export function PlanEditor({ route, navigation }: StackScreenProps<'PlanEditor'>
         />
       )}
       <FormProvider {...form}>
+        {isNew && <RecentPlanChips date={draft.plan.date} />}
         <DetailsSection />
-        <ReminderSection />
+        <ReminderSection plan={draft.plan} />
         <RepeatSection />
       </FormProvider>
       {!isNew && <DeleteButton label={t('plans.editor.delete')} onPress={handleDelete} />}

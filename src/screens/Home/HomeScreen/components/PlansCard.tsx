@@ -4,6 +4,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { ListRow } from '../../../../components/molecules/ListRow';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { PlanRow } from '../../../../components/organisms/PlanRow';
 import { useToday } from '../../../../context/TodayContext';
@@ -39,11 +40,15 @@ export function PlansCard() {
           onPress: () => navigation.navigate('DayReview', { date: today }),
         }}
       />
-      <DividedList>
-        {statuses.map(status => (
-          <PlanRow key={status.plan.id} status={status} />
-        ))}
-      </DividedList>
+      <PagedList items={statuses}>
+        {visibleStatuses => (
+          <DividedList>
+            {visibleStatuses.map(status => (
+              <PlanRow key={status.plan.id} status={status} />
+            ))}
+          </DividedList>
+        )}
+      </PagedList>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/atoms/Icon';
@@ -24,10 +25,18 @@ interface DayCellProps {
   studiedMinutes: number;
   /** The subject colour of each plan. */
   planColors: readonly string[];
+  countdownLabels: readonly string[];
   onPress(): void;
 }
 
-export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: DayCellProps) {
+export function DayCell({
+  date,
+  isToday,
+  studiedMinutes,
+  planColors,
+  countdownLabels,
+  onPress,
+}: DayCellProps) {
   const { t, formatDate, formatDuration, formatLabel } = useLocale();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -35,6 +44,7 @@ export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: 
   const label = formatLabel([
     formatDate(date, 'long'),
     isToday && t('common.today'),
+    ...countdownLabels,
     studiedMinutes > 0 && t('plans.calendar.studied', { duration: formatDuration(studiedMinutes) }),
     planColors.length > 0 && t('plans.calendar.planCount', { count: planColors.length }),
   ]);
@@ -46,9 +56,12 @@ export function DayCell({ date, isToday, studiedMinutes, planColors, onPress }: 
       style={[styles.cell, heatColor && { backgroundColor: colors[heatColor] }]}
     >
       {isToday && <View style={styles.todayOutline} />}
-      <Text preset="bodyStrong" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-        {formatDate(date, 'day')}
-      </Text>
+      <Row gap="none">
+        <Text preset="bodyStrong" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {formatDate(date, 'day')}
+        </Text>
+        {countdownLabels.length > 0 && <Icon source={Flag} size={12} />}
+      </Row>
       {studiedMinutes > 0 && (
         <Text
           preset="axis"

@@ -4,7 +4,7 @@ import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
-import { ComparisonMeter } from '../../../../components/organisms/ComparisonMeter';
+import { ComparisonMeterList } from '../../../../components/organisms/ComparisonMeter';
 import { useToday } from '../../../../context/TodayContext';
 import { useDayComparisons } from '../../../../hooks/useDayComparisons';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -24,9 +24,7 @@ export function TodayComparisonCard() {
           onPress: () => navigation.navigate('DayReview', { date }),
         }}
       />
-      {comparisons.map(comparison => (
-        <ComparisonMeter key={comparison.subject.id} {...comparison} />
-      ))}
+      <ComparisonMeterList comparisons={comparisons} />
       {comparisons.length === 0 && (
         <EmptyState icon={CalendarPlus} message={t('plans.calendar.todayEmpty')}>
           <Button

@@ -4,10 +4,13 @@ import { Card } from '../../../../components/atoms/Card';
 import { DurationFigure } from '../../../../components/atoms/DurationFigure';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
-import { ComparisonMeter } from '../../../../components/organisms/ComparisonMeter';
+import { ComparisonMeterList } from '../../../../components/organisms/ComparisonMeter';
+import { CountdownLink } from '../../../../components/organisms/CountdownLink';
+import { PlannedTimeBar } from '../../../../components/organisms/PlannedTimeBar';
 import { useToday } from '../../../../context/TodayContext';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { sumComparisons } from '../../../../domain/plans/planComparison';
+import { useCountdowns } from '../../../../hooks/useCountdowns';
 import { useDayComparisons } from '../../../../hooks/useDayComparisons';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
@@ -15,6 +18,7 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 export function DayComparisonCard({ date }: { date: LocalDate }) {
   const { t, formatDuration } = useLocale();
   const isFuture = date > useToday();
+  const countdowns = useCountdowns().filter(countdown => countdown.date === date);
   const comparisons = useDayComparisons(date);
   const { plannedMinutes, actualMinutes } = sumComparisons(comparisons);
 
@@ -29,8 +33,13 @@ export function DayComparisonCard({ date }: { date: LocalDate }) {
           )}
         </Row>
       </Stack>
-      {comparisons.map(comparison => (
-        <ComparisonMeter key={comparison.subject.id} {...comparison} />
+      {isFuture ? (
+        <PlannedTimeBar comparisons={comparisons} />
+      ) : (
+        <ComparisonMeterList comparisons={comparisons} />
+      )}
+      {countdowns.map(countdown => (
+        <CountdownLink key={countdown.id} countdown={countdown} />
       ))}
     </Card>
   );

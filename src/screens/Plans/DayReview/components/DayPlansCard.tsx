@@ -1,44 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
-import { Chip } from '../../../../components/atoms/Chip';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { PlanRow } from '../../../../components/organisms/PlanRow';
-import { useAppStore } from '../../../../context/StoreContext';
-import { useToast } from '../../../../context/ToastContext';
 import { useToday } from '../../../../context/TodayContext';
-import { addDays, type LocalDate } from '../../../../domain/dates/localDate';
-import type { Plan } from '../../../../domain/plans/plan';
-import { countPlans } from '../../../../domain/plans/planStatus';
-import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
+import type { LocalDate } from '../../../../domain/dates/localDate';
+import { countPlans, type PlanStatus } from '../../../../domain/plans/planStatus';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { updatePlan } from '../../../../stores/planActions';
+import { MovePlanChip } from './MovePlanChip';
 
-export function DayPlansCard({ date }: { date: LocalDate }) {
+interface DayPlansCardProps {
+  date: LocalDate;
+  statuses: readonly PlanStatus[];
+}
+
+export function DayPlansCard({ date, statuses }: DayPlansCardProps) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const store = useAppStore();
-  const showToast = useToast();
   const today = useToday();
-  const statuses = usePlanStatuses(date);
   const hasPlans = statuses.length > 0;
-
-  function moveToTomorrow(plan: Plan) {
-    const tomorrow = addDays(today, 1);
-    updatePlan(store, plan, { date: tomorrow });
-    showToast({
-      message: t('plans.review.moved'),
-      action: {
-        label: t('plans.review.view'),
-        onPress: () => navigation.navigate('DayReview', { date: tomorrow }),
-      },
-    });
-  }
 
   return (
     <Card gap="sm">
@@ -47,20 +32,19 @@ export function DayPlansCard({ date }: { date: LocalDate }) {
         detail={hasPlans ? t('plans.doneCount', countPlans(statuses)) : undefined}
       />
       {hasPlans ? (
-        <DividedList>
-          {statuses.map(status => (
-            <PlanRow key={status.plan.id} status={status}>
-              {date <= today && !status.isDone && status.plan.seriesId === null && (
-                <Chip
-                  icon={CornerUpRight}
-                  label={t('plans.review.moveToTomorrow')}
-                  aria-label={t('plans.review.movePlanToTomorrow', { title: status.plan.title })}
-                  onPress={() => moveToTomorrow(status.plan)}
-                />
-              )}
-            </PlanRow>
-          ))}
-        </DividedList>
+        <PagedList items={statuses} initialCount={8}>
+          {visibleStatuses => (
+            <DividedList>
+              {visibleStatuses.map(status => (
+                <PlanRow key={status.plan.id} status={status}>
+                  {date <= today && !status.isDone && status.plan.seriesId === null && (
+                    <MovePlanChip status={status} />
+                  )}
+                </PlanRow>
+              ))}
+            </DividedList>
+          )}
+        </PagedList>
       ) : (
         <EmptyState icon={CalendarPlus} message={t('plans.review.noPlans')} />
       )}

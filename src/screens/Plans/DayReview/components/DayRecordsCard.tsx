@@ -6,6 +6,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { RecordRow } from '../../../../components/organisms/RecordRow';
 import { useAppData } from '../../../../context/StoreContext';
 import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
@@ -25,11 +26,15 @@ export function DayRecordsCard({ date }: { date: LocalDate }) {
       <CardHeader title={t('plans.review.timeline')} />
       <DayTimeline date={date} records={dayRecords} />
       {dayRecords.length > 0 ? (
-        <DividedList>
-          {dayRecords.map(record => (
-            <RecordRow key={record.id} record={record} />
-          ))}
-        </DividedList>
+        <PagedList items={dayRecords} initialCount={12}>
+          {visibleRecords => (
+            <DividedList>
+              {visibleRecords.map(record => (
+                <RecordRow key={record.id} record={record} />
+              ))}
+            </DividedList>
+          )}
+        </PagedList>
       ) : (
         <EmptyState icon={NotebookPen} message={t('plans.review.noRecords')} />
       )}

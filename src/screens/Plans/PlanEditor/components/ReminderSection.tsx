@@ -5,17 +5,20 @@ import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
 import { AlertPermissionNotice } from '../../../../components/organisms/AlertPermissionNotice';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
+import type { Plan } from '../../../../domain/plans/plan';
 import type { PlanFormInput } from '../../../../domain/plans/planForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { useReminderSwitch } from '../../../../hooks/useReminderSwitch';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { useRequestPlus } from '../hooks/useRequestPlus';
+import { PassedReminderNotice } from './PassedReminderNotice';
 
 const OFFSETS_MINUTES = [0, 5, 10, 15, 30, 60, 120];
 const DEFAULT_OFFSET_MINUTES = 10;
 
-export function ReminderSection() {
+/** `plan` is the plan that the form opened with. */
+export function ReminderSection({ plan }: { plan: Plan }) {
   const { t, formatDuration } = useLocale();
   const requestPlus = useRequestPlus();
   const isPlus = useIsPlusActive();
@@ -60,6 +63,7 @@ export function ReminderSection() {
           />
         )}
       </RowGroup>
+      {isPlus && <PassedReminderNotice plan={plan} />}
       {isPlus && needsPermission && (
         <AlertPermissionNotice deniedMessage={t('reminders.permissionDenied')} />
       )}

@@ -1,5 +1,4 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Stack } from '../../../../components/atoms/Stack';
@@ -10,7 +9,7 @@ import { DateRow } from '../../../../components/organisms/DateRow';
 import { WeekdayPicker } from '../../../../components/organisms/WeekdayPicker';
 import { getWeekday } from '../../../../domain/dates/localDate';
 import { recurrenceSchema, type Recurrence } from '../../../../domain/plans/plan';
-import type { PlanFormInput } from '../../../../domain/plans/planForm';
+import { REPEAT_ERROR_FIELDS, type PlanFormInput } from '../../../../domain/plans/planForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -21,15 +20,12 @@ export function RepeatSection() {
   const { t } = useLocale();
   const requestPlus = useRequestPlus();
   const isPlus = useIsPlusActive();
-  const { control, clearErrors } = useFormContext<PlanFormInput>();
+  const { control } = useFormContext<PlanFormInput>();
   const date = useWatch({ control, name: 'date' });
-  const repeatField = useFieldProps(control, 'isRepeating');
-  const ruleField = useFieldProps(control, 'rule');
-  const weekdaysField = useFieldProps(control, 'weekdays');
-  const untilField = useFieldProps(control, 'untilDate');
-
-  // The form revalidates only the edited field, and this error also depends on `date`.
-  useEffect(() => clearErrors('untilDate'), [date, clearErrors]);
+  const repeatField = useFieldProps(control, 'isRepeating', REPEAT_ERROR_FIELDS);
+  const ruleField = useFieldProps(control, 'rule', REPEAT_ERROR_FIELDS);
+  const weekdaysField = useFieldProps(control, 'weekdays', REPEAT_ERROR_FIELDS);
+  const untilField = useFieldProps(control, 'untilDate', REPEAT_ERROR_FIELDS);
 
   async function handleRepeatChange(isRepeating: boolean) {
     repeatField.onChange(isRepeating && (await requestPlus()));
@@ -63,20 +59,16 @@ export function RepeatSection() {
             onChange={handleRuleChange}
           />
           {ruleField.value === 'weekly' && (
-            <WeekdayPicker
-              label={t('plans.editor.weekdays')}
-
-              {...weekdaysField}
-            />
+            <WeekdayPicker label={t('plans.editor.weekdays')} {...weekdaysField} />
           )}
         </Stack>
       )}
       {repeatField.value && (
         <DateRow
           label={t('plans.editor.until')}
+          initialDate={date}
           minDate={date}
           onClear={() => untilField.onChange(null)}
-
           {...untilField}
         />
       )}

@@ -3,39 +3,39 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDialogs } from '../../../../context/DialogContext';
-import { useAppStore } from '../../../../context/StoreContext';
+import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import type { AppData } from '../../../../domain/appData';
 import { findById } from '../../../../domain/collections/entity';
+import { createDefaultTemplate, createPlan } from '../../../../domain/plans/plan';
 import {
-  createPlanDraft,
   createPlanFormSchema,
-  listEditScopes,
+  getPlanChanges,
   toPlanFormInput,
-  type EditScope,
   type PlanFormValues,
 } from '../../../../domain/plans/planForm';
 import { getRecurrence } from '../../../../domain/plans/planSeries';
-import { listPlans } from '../../../../domain/plans/planStatus';
+import { findCurrentPlan, listPlans } from '../../../../domain/plans/planStatus';
 import { getDefaultSubjectId } from '../../../../domain/records/recentSubjects';
 import { useEditor } from '../../../../hooks/useEditor';
 import { useIsPlusActive } from '../../../../hooks/useIsPlusActive';
 import { useSubjectInputSchema } from '../../../../hooks/useSubjectInputSchema';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import type { StackParamList } from '../../../../navigation/types';
-import { addPlan, deletePlan, savePlanEdit } from '../../../../stores/planActions';
+import { addPlans, addSeries, deletePlan, savePlanChanges } from '../../../../stores/planActions';
 import { saveNewSubject } from '../../../../stores/subjectActions';
+import { useRequestEditScope } from './useRequestEditScope';
 
 const DELETE_SCOPES = ['single', 'future', 'series'] as const;
 
 /** Returns the plan `planId` with its series' rule, or a new plan on `date`. */
-function loadPlan(data: AppData, { date, planId }: StackParamList['PlanEditor']) {
+function loadDraft(data: AppData, { date, planId }: StackParamList['PlanEditor']) {
   const existingPlan = findById(listPlans(data, { startDate: date, endDate: date }), planId);
   const series = findById(data.planSeries, existingPlan?.seriesId);
-  return {
-    isNew: !existingPlan,
-    plan: existingPlan ?? createPlanDraft(date, getDefaultSubjectId(data)),
+  const draft = {
+    plan: existingPlan ?? createPlan(createDefaultTemplate(getDefaultSubjectId(data)), date),
     recurrence: series ? getRecurrence(series, date) : null,
   };
+  return { isNew: !existingPlan, draft };
 }
 
 export function usePlanEditor(params: StackParamList['PlanEditor']) {
@@ -43,59 +43,66 @@ export function usePlanEditor(params: StackParamList['PlanEditor']) {
   const navigation = useNavigation();
   const store = useAppStore();
   const { requestChoice } = useDialogs();
+  const requestEditScope = useRequestEditScope();
+  const subjectSchema = useSubjectInputSchema();
   const isPlus = useIsPlusActive();
+  const books = useAppData(data => data.books);
   // Read once: the screen keeps rendering during its exit transition after a delete.
-  const [{ isNew, plan, recurrence }] = useState(() => loadPlan(store.getState(), params));
+  const [{ isNew, draft }] = useState(() => loadDraft(store.getState(), params));
+  const isDeleted = useAppData(data => !isNew && !findCurrentPlan(data, draft.plan));
+  const getCurrentPlan = () => findCurrentPlan(store.getState(), draft.plan) ?? draft.plan;
 
   const messages = {
     ...t('records.errors', { returnObjects: true }),
     ...t('plans.errors', { returnObjects: true }),
   };
   const form = useForm({
-    resolver: zodResolver(createPlanFormSchema(recurrence, useSubjectInputSchema(), messages)),
-    defaultValues: toPlanFormInput(plan, recurrence),
+    resolver: zodResolver(createPlanFormSchema({ draft, books, subjectSchema, messages })),
+    defaultValues: toPlanFormInput(draft),
   });
 
-  async function requestEditScope(values: PlanFormValues): Promise<EditScope | null> {
-    if (!recurrence) {
-      return 'single';
+  function saveNewPlan({ subject, planFields, recurrence }: PlanFormValues) {
+    const plan = { ...draft.plan, ...planFields };
+    saveNewSubject(store, subject);
+    if (recurrence) {
+      addSeries(store, plan, recurrence);
+    } else {
+      addPlans(store, [plan]);
     }
-    return requestChoice({
-      ...t('plans.editSeriesDialog', { returnObjects: true }),
-      choices: listEditScopes(recurrence, values).map(value => ({
-        value,
-        label: t(`plans.scopes.${value}`),
-      })),
-    });
   }
 
-  async function saveForm(values: PlanFormValues): Promise<boolean> {
-    if (!isPlus && (recurrence || values.recurrence)) {
+  async function saveChanges(values: PlanFormValues): Promise<boolean> {
+    const changes = getPlanChanges(draft, values);
+    if (Object.keys(changes).length === 0) {
+      return true;
+    }
+    const scope = await requestEditScope(getCurrentPlan(), changes);
+    if (scope) {
+      saveNewSubject(store, values.subject);
+      savePlanChanges(store, getCurrentPlan(), changes, scope);
+    }
+    return scope !== null;
+  }
+
+  function saveForm(values: PlanFormValues) {
+    if (!isPlus && (draft.recurrence || values.recurrence)) {
       navigation.navigate('Purchase');
       return false;
     }
-    if (isNew) {
-      saveNewSubject(store, values.subject);
-      addPlan(store, plan, values);
-      return true;
-    }
-    const scope = await requestEditScope(values);
-    if (scope) {
-      saveNewSubject(store, values.subject);
-      savePlanEdit(store, plan, values, scope);
-    }
-    return scope !== null;
+    return isNew ? saveNewPlan(values) : saveChanges(values);
   }
 
   const { handleSave, handleClose, confirmDelete, finishEditing } = useEditor({
     form,
     onSave: saveForm,
+    // A save can itself replace the plan, and then closes the editor.
+    isDeleted: isDeleted && !form.formState.isSubmitting,
   });
 
   async function handleDelete() {
-    if (!recurrence) {
+    if (!draft.recurrence) {
       return confirmDelete(t('plans.deleteDialog', { returnObjects: true }), () =>
-        deletePlan(store, plan, 'single'),
+        deletePlan(store, getCurrentPlan(), 'single'),
       );
     }
     const scope = await requestChoice({
@@ -107,15 +114,16 @@ export function usePlanEditor(params: StackParamList['PlanEditor']) {
       })),
     });
     if (scope) {
-      deletePlan(store, plan, scope);
+      deletePlan(store, getCurrentPlan(), scope);
       finishEditing();
     }
   }
 
   return {
     form,
+    draft,
     isNew,
-    isLocked: recurrence !== null && !isPlus,
+    isLocked: draft.recurrence !== null && !isPlus,
     handleSave,
     handleClose,
     handleDelete,

@@ -41,6 +41,7 @@ body,
 }
 #root input[dir],
 #root textarea {
+  min-width: 0;
   outline: none;
 }
 
@@ -114,4 +115,9 @@ body,
   background: #f0f1f6;
   color: #1a2151;
   font: 24px BricolageGrotesque-Bold;
+}
+
+/* A switch's row is its control. The browser's checkbox inside it would be a second tab stop. */
+[role='switch'] input {
+  display: none;
 }

@@ -5,6 +5,7 @@ import { SCREEN_STATES } from './screens';
 /** Messages that libraries cause on react-native-web, and that a phone does not log. */
 const LIBRARY_MESSAGES = [
   /props\.pointerEvents is deprecated/,
+  /`useNativeDriver` is not supported/,
   // react-native-progress wraps its SVG arc in an Animated component.
   /non-boolean attribute[\s\S]*collapsable/,
 ];
@@ -22,21 +23,21 @@ for (const { title, openScreen } of SCREEN_STATES) {
   test(`${title} renders without a serious axe violation or a console warning`, async ({
     page,
   }) => {
-    const problems = [];
-    page.on('pageerror', error => problems.push(error.message));
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.message));
     page.on('console', message => {
       const isWarning = ['warning', 'error'].includes(message.type());
       if (isWarning && !LIBRARY_MESSAGES.some(pattern => pattern.test(message.text()))) {
-        problems.push(message.text());
+        errors.push(message.text());
       }
     });
 
     await openScreen(page);
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
-      problems.push(...(await listSeriousViolations(page)));
+      errors.push(...(await listSeriousViolations(page)));
     }
 
-    expect(problems).toEqual([]);
+    expect(errors).toEqual([]);
   });
 }

@@ -18,5 +18,9 @@ export function useReminderSwitch(isEnabled: boolean, setIsEnabled: (isEnabled: 
     setHasRequestedPermission(shouldEnable);
   }
 
-  return { handleToggle, needsPermission: isEnabled || hasRequestedPermission };
+  return {
+    handleToggle,
+    hasRequestedPermission,
+    needsPermission: isEnabled || hasRequestedPermission,
+  };
 }

@@ -15,21 +15,12 @@ import { WeekCard } from './components/WeekCard';
 import { WelcomeCard } from './components/WelcomeCard';
 import { styles } from './styles';
 
-export function HomeScreen() {
+/** Memoised, because starting the timer re-renders the screen around it. */
+const HomeCards = memo(function HomeCardsContent() {
   const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
-  const isTiming = useAppData(data => data.timerSession !== null);
-  const hasAdSlot = !useIsPlusActive() && !isTiming;
-
   return (
-    <Screen
-      hero={
-        <>
-          <TodaySummary />
-          <TimerChips />
-        </>
-      }
-      footer={<HomeFooter hasAdSlot={hasAdSlot} />}
-    >
+    <>
+      {' '}
       <ErrorBoundary Fallback={CrashCard}>
         {hasRecords ? <WeekCard /> : <WelcomeCard />}
       </ErrorBoundary>
@@ -43,6 +34,25 @@ export function HomeScreen() {
         <GoalsCard />
       </ErrorBoundary>
       <ErrorBoundary Fallback={CrashCard}>{hasRecords && <TodayRecordsCard />}</ErrorBoundary>
+    </>
+  );
+});
+
+export function HomeScreen() {
+  const isTiming = useAppData(data => data.timerSession !== null);
+  const hasAdSlot = !useIsPlusActive() && !isTiming;
+
+  return (
+    <Screen
+      hero={
+        <>
+          <TodaySummary />
+          <TimerChips />
+        </>
+      }
+      footer={<HomeFooter hasAdSlot={hasAdSlot} />}
+    >
+      <HomeCards />
       <View
         testID="home-spacer"
         style={[styles.recordButtonSpacer, hasAdSlot && styles.adSlotOffset]}

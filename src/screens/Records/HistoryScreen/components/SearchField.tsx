@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(colors => ({
   field: { paddingLeft: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.muted },
   input: {
     flex: 1,
-    minWidth: 0,
+
     paddingHorizontal: spacing.sm,
   },
 }));

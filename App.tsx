@@ -1,3 +1,4 @@
+import { BookCelebration } from './src/components/organisms/BookCelebration';
 import { CrashedApp, ErrorBoundary } from './src/components/organisms/ErrorBoundary';
 import { AppearanceProvider } from './src/context/AppearanceProvider';
 import { DialogProvider } from './src/context/DialogContext';
@@ -25,6 +26,7 @@ export function App({ services }: { services: Services }) {
                   <DialogProvider>
                     <ToastProvider>
                       <RootNavigator />
+                      <BookCelebration />
                     </ToastProvider>
                     <StorageAlerts />
                   </DialogProvider>

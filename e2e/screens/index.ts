@@ -3,6 +3,7 @@ import { analysisScreens } from './analysis';
 import { bookScreens } from './books';
 import { importScreens } from './csvImport';
 import { dataScreens } from './data';
+import { goalScreens } from './goals';
 import { planScreens } from './plans';
 import { plusScreens } from './plus';
 import { recordScreens } from './records';
@@ -21,6 +22,7 @@ const SCREENS = [
   ...plusScreens,
   ...planScreens,
   ...scoreScreens,
+  ...goalScreens,
   ...dataScreens,
   ...importScreens,
 ];

@@ -87,5 +87,5 @@ it('clears the book and its pages when the subject changes', () => {
 it('keeps the reference to a book that failed to load', () => {
   const record = buildBookRecord();
 
-  expect(submitForm(record, {}, { books: [] }).record).toEqual(record);
+  expect(submitForm(record, {}, { books: [], records: [record] }).record).toEqual(record);
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CrashCard, ErrorBoundary } from '../../../components/organisms/ErrorBoundary';
 import { Screen } from '../../../components/templates/Screen';

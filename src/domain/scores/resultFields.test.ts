@@ -17,3 +17,7 @@ it('adds a field that holds a value', () => {
     'rank',
   ]);
 });
+
+it('keeps the score of a future test whose rank requires one', () => {
+  expect(listVisibleFields('regular', true, { rank: '12' })).toContain('score');
+});

@@ -26,14 +26,20 @@ const FIELDS_BY_TYPE: Record<TestType, readonly ResultField[]> = {
   pastPaper: ['score', 'maxScore', 'targetScore'],
 };
 
-/** Returns the fields that apply to a test of `type`, and any other that has text in `values`. */
+/**
+ * Returns the fields that apply to a test of `type`, and any other that has text in `values`. A
+ * future test with no result has only the template fields.
+ */
 export function listVisibleFields(
   type: TestType,
   isFutureTest: boolean,
   values: Partial<Record<ResultField, string>>,
 ): ResultField[] {
-  const applicableFields = FIELDS_BY_TYPE[type].filter(
-    field => !isFutureTest || TEMPLATE_FIELDS.includes(field),
-  );
-  return RESULT_FIELDS.filter(field => applicableFields.includes(field) || values[field]);
+  const filledFields = RESULT_FIELDS.filter(field => values[field]);
+  const isTemplateField = (field: ResultField) => TEMPLATE_FIELDS.includes(field);
+  const applicableFields =
+    isFutureTest && filledFields.every(isTemplateField)
+      ? FIELDS_BY_TYPE[type].filter(isTemplateField)
+      : FIELDS_BY_TYPE[type];
+  return RESULT_FIELDS.filter(field => [...applicableFields, ...filledFields].includes(field));
 }

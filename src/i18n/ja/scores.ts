@@ -12,7 +12,8 @@ export const scores: Translation<typeof en.scores> = {
   groups: { regular: '定期テスト', mock: '模試', pastPaper: '過去問' },
   testCount_other: '{{count}}件',
   examYearValue: '{{year}}年度',
-  attempt: '{{attemptNumber}}回目',
+  // U+2060 prevents a line break.
+  attempt: '{{attemptNumber}}\u2060回\u2060目',
   total: '合計',
   percentage: '得点率',
   noScore: '得点未入力',

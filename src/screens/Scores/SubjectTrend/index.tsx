@@ -66,7 +66,7 @@ export function SubjectTrend({ navigation, route }: StackScreenProps<'SubjectTre
       <TrendCard
         key={`${testType}/${testName}`}
         points={points}
-        color={subject?.color ?? colors.accent}
+        color={subject?.color ?? colors.outline}
         onAdd={handleAdd}
       />
     </ListScreen>

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
@@ -31,6 +31,9 @@ export function TestsScreen() {
     setSelectedType(testType && test.type);
     setSavedTest(test);
   });
+
+  // A hidden list measures no items, so scrolling to a test ends on blur.
+  useFocusEffect(useCallback(() => () => setSavedTest(undefined), []));
 
   function handleTypeChange(type: TestType | null) {
     setSelectedType(type);

@@ -49,6 +49,9 @@ export function ResultListItem({
         <Row>
           <Stack fill>
             <ResultValues point={point}>
+              {subjectId === null && point.test.passMark !== null && (
+                <Caption>{t('scores.papers.passMark', { passMark: point.test.passMark })}</Caption>
+              )}
               {previousPoint && (
                 <StudyTimeCaption
                   previousTest={previousPoint.test}

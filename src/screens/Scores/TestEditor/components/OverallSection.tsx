@@ -10,8 +10,8 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 import { useVisibleFields } from '../hooks/useVisibleFields';
 
 const OVERALL_FIELDS = [
-  { name: 'deviation', inputMode: 'decimal' },
-  { name: 'rank', inputMode: 'text' },
+  { name: 'deviation', inputMode: 'decimal', flex: 2 },
+  { name: 'rank', inputMode: 'text', flex: 3 },
 ] as const;
 
 /** The values of the result sheet that belong to no subject. */
@@ -29,8 +29,8 @@ export function OverallSection() {
             {t('scores.editor.overall')}
           </Text>
           <Row align="flex-start">
-            {overallFields.map(({ name, inputMode }) => (
-              <Stack key={name} fill>
+            {overallFields.map(({ name, inputMode, flex }) => (
+              <Stack key={name} style={{ flex }}>
                 <FormTextField
                   control={control}
                   name={name}

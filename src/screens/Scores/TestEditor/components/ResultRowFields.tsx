@@ -86,6 +86,7 @@ export function ResultRowFields({ onRemove, ...rowProps }: ResultRowFieldsProps)
           style={styles.removeButton}
         />
       </Row>
+      {subject && <FieldError message={nameProps.error} />}
       {splitIntoLines(visibleFields).map((fieldNames, lineIndex) => (
         <Stack key={lineIndex} gap="xs">
           <Row wrap gap="xs" align="flex-end">

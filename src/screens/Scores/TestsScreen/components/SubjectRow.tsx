@@ -1,9 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { ColorDot } from '../../../../components/atoms/ColorDot';
 import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import type { Subject } from '../../../../domain/subjects/subject';
+import { textPresets } from '../../../../theme';
+
+const { lineHeight } = textPresets.body;
 
 interface SubjectRowProps {
   subject: Subject;
@@ -12,33 +16,29 @@ interface SubjectRowProps {
   value?: string;
 }
 
-/** A subject's line on a test's card. */
+/** A subject's line on a test's card. `detail` moves under the name if both do not fit. */
 export function SubjectRow({ subject, detail, value }: SubjectRowProps) {
-  const values = (
-    <Row wrap justify="flex-end" style={styles.values}>
-      {detail ? <Caption>{detail}</Caption> : null}
-      {value === undefined ? null : (
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Row align="flex-start">
+      <Stack justify="center" style={{ height: lineHeight * fontScale }}>
+        <ColorDot color={subject.color} />
+      </Stack>
+      <Row fill wrap justify="space-between" style={styles.nameAndDetail}>
+        <Text>{subject.name}</Text>
+        {detail ? <Caption>{detail}</Caption> : null}
+      </Row>
+      {value !== undefined && (
         <Text preset="captionStrong" align="right" style={styles.value}>
           {value}
         </Text>
       )}
     </Row>
   );
-
-  return (
-    <Row wrap style={styles.row}>
-      <Row style={styles.name}>
-        <ColorDot color={subject.color} />
-        <Text>{subject.name}</Text>
-      </Row>
-      {values}
-    </Row>
-  );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
-  name: { flexShrink: 1 },
-  values: { flexShrink: 1, marginLeft: 'auto', rowGap: 0 },
-  value: { minWidth: 64 },
+  nameAndDetail: { rowGap: 0 },
+  value: { minWidth: 64, lineHeight },
 });

@@ -13,7 +13,7 @@ import {
   formatScore,
   useScoreFormatters,
 } from '../../../../../i18n/scoreFormatters';
-import { createThemedStyles, radii, spacing } from '../../../../../theme';
+import { createThemedStyles, radii } from '../../../../../theme';
 
 interface CellProps {
   size: { width: number; height: number };
@@ -92,7 +92,7 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: 2,
     borderRadius: radii.md,
   },
   filledCell: { backgroundColor: colors.muted },

@@ -100,7 +100,7 @@ for (const [minutes, expectedTicks] of [
 ]) {
   test(`one record of ${minutes} minutes gets a round axis`, async ({ page }) => {
     await openAnalysis(page, { subjects: [MATH], records: [buildStudyRecord({ minutes })] });
-    const plot = getControl(page, 'button', /^Tomorrow:/).locator('../..');
+    const plot = page.getByTestId('plot').filter({ has: getControl(page, 'button', /^Tomorrow:/) });
 
     await expect(plot.getByText(/^\d+[hm]$/)).toHaveText(expectedTicks);
   });

@@ -9,15 +9,20 @@ import { useLocale } from '../i18n/LocaleContext';
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 31;
 
-/** Returns a function that formats `Dec 28 – Jan 3`, with years unless the range is short and ends this year. */
-export function useRangeFormatter(): (range: DateRange) => string {
+/**
+ * Returns a function that formats `Dec 28 – Jan 3`. Without `includesYear`, it omits the years of a
+ * short range that ends this year.
+ */
+export function useRangeFormatter() {
   const { t, formatDate } = useLocale();
   const today = useToday();
 
-  return range => {
+  return (range: DateRange, { includesYear = false } = {}): string => {
     const endYear = getYearRange(range.endDate);
     const needsYear =
-      !isInRange(today, endYear) || countDaysInRange(range) > MAX_DAY_COUNT_WITHOUT_YEAR;
+      includesYear ||
+      !isInRange(today, endYear) ||
+      countDaysInRange(range) > MAX_DAY_COUNT_WITHOUT_YEAR;
     if (range.startDate === range.endDate) {
       return formatDate(range.startDate, needsYear ? 'monthDayYear' : 'monthDay');
     }

@@ -1,58 +1,80 @@
 import type { StudyBar } from '../components/charts/BarPlot';
 import { useToday } from '../context/TodayContext';
-import { listBuckets, type BucketUnit } from '../domain/analysis/periodTotals';
-import type { MonthlyLists } from '../domain/collections/monthlyLists';
-import { isInRange, type DateRange } from '../domain/dates/dateRange';
-import type { LocalDate } from '../domain/dates/localDate';
+import { getBucketUnit, listBuckets } from '../domain/analysis/buckets';
+import { getPeriodRange, type Period } from '../domain/analysis/period';
+import type { AnalysisScope } from '../domain/analysis/scope';
+import { countDaysInRange, isInRange, type DateRange } from '../domain/dates/dateRange';
+import { getYear } from '../domain/dates/localDate';
 import { DAYS_PER_WEEK } from '../domain/dates/timeUnits';
-import type { StudyRecord } from '../domain/records/studyRecord';
 import { listSubjectMinutes } from '../domain/records/studyTotals';
 import { useLocale } from '../i18n/LocaleContext';
+import type { DateFormat } from '../i18n/formatters';
+import { useGoalTarget } from './useGoalTarget';
+import { useRangeFormatter } from './useRangeFormatter';
 import { useSubjectLookup } from './useSubjectLookup';
+import { useWeekStart } from './useWeekStart';
 
 export interface DatedStudyBar extends StudyBar {
   range: DateRange;
 }
 
-/** Returns one bar, stacked by subject, for each `unit` of `range`. */
-export function useStudyBars(
-  records: MonthlyLists<StudyRecord>,
-  range: DateRange,
-  unit: BucketUnit,
-): DatedStudyBar[] {
-  const { formatDate, formatRelativeDate } = useLocale();
-  const today = useToday();
-  const getSubject = useSubjectLookup();
-  const buckets = listBuckets(records, range, unit);
+/** Returns the formats of an axis label's text and, if that alone is ambiguous, of its group. */
+function getAxisFormats(period: Period): [DateFormat, DateFormat?] {
+  const { kind, range } = period;
+  const yearFormat = getYear(range.startDate) === getYear(range.endDate) ? undefined : 'year';
+  switch (getBucketUnit(period)) {
+    case 'day':
+      return countDaysInRange(range) <= DAYS_PER_WEEK
+        ? ['weekday']
+        : ['day', kind === 'custom' ? 'month' : undefined];
+    case 'week':
+      return ['monthDayShort', yearFormat];
+    case 'month':
+      return ['month', yearFormat];
+    case 'year':
+      return ['year'];
+  }
+}
 
-  function formatLabels(date: LocalDate, isEmphasized: boolean) {
-    switch (unit) {
-      case 'day':
-        return {
-          title: formatRelativeDate(date, today),
-          axisLabel: {
-            text: formatDate(date, buckets.length > DAYS_PER_WEEK ? 'day' : 'weekday'),
-            isEmphasized,
-          },
-        };
-      case 'month':
-        return {
-          title: formatDate(date, 'monthYear'),
-          axisLabel: { text: formatDate(date, 'month'), isEmphasized },
-        };
-      case 'year':
-        return {
-          title: formatDate(date, 'year'),
-          axisLabel: { text: formatDate(date, 'year'), isEmphasized },
-        };
+/** Returns the bars of `period`, stacked by subject. A day's bar has the daily goal of `subjectId`. */
+export function useStudyBars({
+  records,
+  period,
+  subjectId,
+}: Pick<AnalysisScope, 'records' | 'period' | 'subjectId'>): DatedStudyBar[] {
+  const { formatDate, formatRelativeDate } = useLocale();
+  const formatRange = useRangeFormatter();
+  const today = useToday();
+  const weekStartsOn = useWeekStart();
+  const getSubject = useSubjectLookup();
+  const getGoalTarget = useGoalTarget('dailyMinutes', subjectId);
+  const unit = getBucketUnit(period);
+  const [textFormat, groupFormat] = getAxisFormats(period);
+
+  function formatTitle(range: DateRange): string {
+    if (unit === 'day') {
+      return formatRelativeDate(range.startDate, today);
     }
+    const isPartial =
+      period.kind === 'custom' &&
+      countDaysInRange(range) <
+        countDaysInRange(getPeriodRange(unit, range.startDate, weekStartsOn));
+    return unit === 'week' || isPartial
+      ? formatRange(range)
+      : formatDate(range.startDate, unit === 'month' ? 'monthYear' : 'year');
   }
 
-  return buckets.map(bucket => ({
-    key: `${unit}/${bucket.range.startDate}`,
-    ...formatLabels(bucket.range.startDate, isInRange(today, bucket.range)),
-    range: bucket.range,
-    totalMinutes: bucket.totalMinutes,
-    segments: listSubjectMinutes(bucket, getSubject),
+  return listBuckets(records, period, weekStartsOn).map(({ range, ...total }) => ({
+    key: `${unit}/${range.startDate}`,
+    title: formatTitle(range),
+    axisLabel: {
+      text: formatDate(range.startDate, textFormat),
+      group: groupFormat && formatDate(range.startDate, groupFormat),
+      isEmphasized: isInRange(today, range),
+    },
+    range,
+    totalMinutes: total.totalMinutes,
+    segments: listSubjectMinutes(total, getSubject),
+    goalMinutes: unit === 'day' ? getGoalTarget(range.startDate) : 0,
   }));
 }

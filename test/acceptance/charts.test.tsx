@@ -1,16 +1,20 @@
-import { buildStudyRecord, ENGLISH, MATH, YESTERDAY } from '../builders';
+import { screen } from '@testing-library/react-native';
+import { ENGLISH, YESTERDAY } from '../builders';
 import { buildGoalRule, buildMinutesGoal } from '../builders/goals';
 import { buildTestSeries } from '../builders/scores';
+import { openAnalysis, openHome } from '../flows/analysis';
 import { openBookDetail } from '../flows/books';
-import { listBarMinutes, listLineValues, listYAxisLabels, readTrend } from '../flows/charts';
+import {
+  listBarMinutes,
+  listLineValues,
+  listGridVertices,
+  listXAxisLabels,
+  listYAxisLabels,
+  readHeatmap,
+  readTrend,
+} from '../flows/charts';
 import { openTestsTab } from '../flows/scores';
-import { pressButton } from '../interactions';
-import { renderApp } from '../renderApp';
-
-function openHome(overridesList, otherData = {}) {
-  const records = overridesList.map(overrides => buildStudyRecord(overrides));
-  return renderApp({ data: { subjects: [MATH, ENGLISH], records, ...otherData } });
-}
+import { pressButton, selectOption } from '../interactions';
 
 describe('the study bars', () => {
   it('are as high as the minutes of all subjects', async () => {
@@ -33,6 +37,22 @@ describe('the study bars', () => {
     expect(listLineValues('goal')).toEqual([120, 120, 120, 120, 300, 300]);
   });
 
+  it('have gridlines that span the plot with one bar', async () => {
+    await openAnalysis([{ minutes: 60 }]);
+    await selectOption('All');
+
+    expect(listBarMinutes()).toEqual([60]);
+    // The window is 750 points wide, less 66 for the card and 29.5 for the value axis.
+    expect(new Set(listGridVertices().map(({ x }) => x))).toEqual(new Set([0, 654.5]));
+  });
+
+  it('name the years on an axis that covers several', async () => {
+    await openAnalysis([{ date: '2026-11-10' }]);
+    await selectOption('All');
+
+    expect(listXAxisLabels()).toEqual(['Nov\n2026', 'Dec', 'Jan\n2027']);
+  });
+
   it.each([
     [45, ['0分', '15分', '30分', '45分']],
     [150, ['0時間', '1時間', '2時間', '3時間']],
@@ -41,6 +61,52 @@ describe('the study bars', () => {
 
     expect(listYAxisLabels()).toEqual(expectedLabels);
   });
+});
+
+describe('the running total', () => {
+  beforeEach(async () => {
+    await openAnalysis([
+      { date: '2026-12-29', minutes: 20 },
+      { date: '2027-01-03', minutes: 100 },
+      { date: '2027-01-04', minutes: 30 },
+      { date: YESTERDAY, minutes: 45 },
+    ]);
+    await selectOption('Running total');
+  });
+
+  it('draws the week so far against the whole prior week', () => {
+    expect(listLineValues('total')).toEqual([30, 30, 30, 75, 75]);
+    expect(listLineValues('prior')).toEqual([0, 20, 20, 20, 20, 20, 120]);
+  });
+
+  it('shows the values of a tapped day', async () => {
+    await pressButton('Yesterday: Running total 1h 15m, Prior week 20m');
+
+    expect(screen.getByText('Prior week').parent).toHaveTextContent('Prior week20m');
+  });
+});
+
+describe('the heatmap', () => {
+  it('shades each day by its minutes', async () => {
+    await openAnalysis([
+      { date: '2027-01-04', minutes: 30 },
+      { date: '2027-01-06', minutes: 400 },
+    ]);
+
+    expect(readHeatmap().colors.slice(-7, -4)).toEqual(['#E6F4C4', '#F0F1F6', '#6FA224']);
+  });
+
+  it.each([
+    [1, ['Mon', 'Wed', 'Fri', 'Sun']],
+    [0, ['Sun', 'Tue', 'Thu', 'Sat']],
+  ])(
+    'labels the weekdays of a week that starts on day %i',
+    async (weekStartsOn, expectedLabels) => {
+      await openAnalysis([{}], { settings: { weekStartsOn } });
+
+      expect(readHeatmap().weekdayLabels).toEqual(expectedLabels);
+    },
+  );
 });
 
 it('draws the progress, the quota and the forecast of a book', async () => {

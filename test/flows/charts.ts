@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-const listParts = testId =>
-  within(screen.getAllByTestId('plot')[0]).queryAllByTestId(testId, INCLUDE_HIDDEN);
+const listParts = (testId, chart = screen.getAllByTestId('plot')[0]) =>
+  within(chart).queryAllByTestId(testId, INCLUDE_HIDDEN);
 const listShapes = (testId, type) =>
   listParts(testId).flatMap(part => part.queryAll(element => element.type === type));
 const listTexts = part =>
@@ -79,5 +79,47 @@ export function readTrend() {
       .filter(path => path.props.strokeDasharray)
       .map(listValues)
       .filter(values => values.length > 1),
+  };
+}
+
+/** Returns the boxes in the paths `testId` of `chart`. */
+function listBoxes(testId, chart) {
+  return listParts(testId, chart).flatMap(({ props }) =>
+    Array.from(props.d.matchAll(/M(.+?),(.+?) a(.+?),.+? H(.+?) /g), match => {
+      const [left, cornerY, radius, cornerX] = match.slice(1).map(Number);
+      const color = `#${props.fill.payload.toString(16).slice(2).toUpperCase()}`;
+      return { left, right: cornerX + radius, top: Math.round(cornerY - radius), color };
+    }),
+  );
+}
+
+/** Reads the timeline of the topmost screen, whose tracks run from `firstHour` to `lastHour`. */
+export function readTimeline(firstHour, lastHour) {
+  const chart = screen.getAllByTestId('timeline', INCLUDE_HIDDEN).at(-1);
+  const tracks = listBoxes('timeline-tracks', chart);
+  const readHour = x =>
+    Number((firstHour + ((lastHour - firstHour) * x) / tracks[0].right).toFixed(2));
+
+  return {
+    blocks: listBoxes('timeline-blocks', chart).map(({ left, right, top, color }) => ({
+      rowIndex: tracks.findIndex(track => track.top === top),
+      startHour: readHour(left),
+      endHour: readHour(right),
+      color,
+    })),
+    hasArrow: listParts('timeline-arrows', chart).length > 0,
+    axisLabels: listParts('x-axis', chart).flatMap(listTexts),
+  };
+}
+
+/** Returns the first heatmap grid's weekday labels, and its cell colours in date order. */
+export function readHeatmap() {
+  const [chart] = screen.getAllByTestId('heatmap');
+
+  return {
+    weekdayLabels: listParts('y-axis', chart).flatMap(listTexts),
+    colors: listBoxes('heatmap-cells', chart)
+      .sort((first, second) => first.left - second.left || first.top - second.top)
+      .map(cell => cell.color),
   };
 }

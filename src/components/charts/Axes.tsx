@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LIMITED_FONT_SCALE, spacing } from '../../theme';
-import { Caption } from '../atoms/Caption';
+import { Text, type TextProps } from '../atoms/Text';
 import { calculateLabelBounds, estimateLabelWidth, type AxisLabel } from './axisLabels';
 import { calculateY, PLOT_TOP, type ValueScale } from './plotGeometry';
 
@@ -17,19 +17,29 @@ export function calculateXAxisHeight(hasGroups: boolean): number {
   return spacing.sm + LINE_HEIGHT * (hasGroups ? 2 : 1);
 }
 
+export function AxisText({ isEmphasized, ...props }: TextProps & { isEmphasized?: boolean }) {
+  return (
+    <Text
+      preset={isEmphasized ? 'badge' : 'axis'}
+      color={isEmphasized ? 'text' : 'textSecondary'}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      {...props}
+    />
+  );
+}
+
 export function YAxis({ scale, align }: { scale: ValueScale; align?: 'right' }) {
   return (
     <View aria-hidden testID="y-axis" style={{ width: calculateYAxisWidth(scale) }}>
       {scale.ticks.map(({ value, label }) => (
-        <Caption
+        <AxisText
           key={value}
-          preset="axis"
+
           align={align}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={[styles.tick, { top: calculateY(value, scale) - PLOT_TOP }]}
         >
           {label}
-        </Caption>
+        </AxisText>
       ))}
     </View>
   );
@@ -44,11 +54,9 @@ export function XAxis({ labels, width }: { labels: readonly AxisLabel[]; width: 
       style={[styles.xAxis, { height: calculateXAxisHeight(labels.some(label => label.group)) }]}
     >
       {labels.map(label => (
-        <Caption
+        <AxisText
           key={label.position}
-          preset={label.isEmphasized ? 'badge' : 'axis'}
-          color={label.isEmphasized ? 'text' : 'textSecondary'}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          isEmphasized={label.isEmphasized}
           style={[
             styles.label,
             calculateLabelBounds(label, width, LABEL_EXTRA_WIDTH),
@@ -56,7 +64,7 @@ export function XAxis({ labels, width }: { labels: readonly AxisLabel[]; width: 
           ]}
         >
           {label.group ? `${label.text}\n${label.group}` : label.text}
-        </Caption>
+        </AxisText>
       ))}
     </View>
   );

@@ -7,6 +7,9 @@ import { Row } from '../atoms/Row';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
+import { PagedList } from '../molecules/PagedList';
+
+const INITIAL_ROW_COUNT = 8;
 
 export interface ChartLink {
   label: string;
@@ -33,15 +36,19 @@ export function ChartDetails({ title, totalMinutes, rows, links = [] }: ChartDet
         </Text>
         <Text preset="bodyStrong">{formatDuration(totalMinutes)}</Text>
       </Row>
-      {rows.map(({ key, label, color, minutes }) => (
-        <Row key={key}>
-          <ColorDot color={color} />
-          <Text preset="caption" fill>
-            {label}
-          </Text>
-          <Text preset="captionStrong">{formatDuration(minutes)}</Text>
-        </Row>
-      ))}
+      <PagedList items={rows} initialCount={INITIAL_ROW_COUNT}>
+        {visibleRows =>
+          visibleRows.map(({ key, label, color, minutes }) => (
+            <Row key={key}>
+              <ColorDot color={color} />
+              <Text preset="caption" fill>
+                {label}
+              </Text>
+              <Text preset="captionStrong">{formatDuration(minutes)}</Text>
+            </Row>
+          ))
+        }
+      </PagedList>
       {links.length > 0 && (
         <Row wrap gap="lg" justify="flex-end" style={styles.links}>
           {links.map(({ label, onPress }) => (

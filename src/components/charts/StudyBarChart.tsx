@@ -1,6 +1,5 @@
 import { useLocale } from '../../i18n/LocaleContext';
 import { Stack } from '../atoms/Stack';
-import { EmptyChart } from '../molecules/EmptyChart';
 import { BarPlot, type BarPlotProps, type StudyBar } from './BarPlot';
 import { ChartDetails, type ChartLink } from './ChartDetails';
 import { TouchColumns, useColumnSelection } from './TouchColumns';
@@ -28,9 +27,6 @@ export function StudyBarChart<Bar extends StudyBar>({
     ]),
   }));
 
-  if (bars.every(bar => bar.totalMinutes === 0)) {
-    return <EmptyChart />;
-  }
   return (
     <Stack gap="sm">
       <BarPlot {...plotProps} bars={bars} selectedKey={selectedBar?.key}>

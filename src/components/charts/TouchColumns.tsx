@@ -26,15 +26,17 @@ export function useColumnSelection(): ColumnSelection {
   };
 }
 
-/** Covers its parent with one full-height touch target per column. */
-export function TouchColumns({
-  columns,
-  selection,
-}: {
+interface TouchColumnsProps {
   columns: readonly TouchColumn[];
   selection: ColumnSelection;
-}) {
+  /** Outlines the selected column, for a drawing whose shades a tint would alter. */
+  hasOutline?: boolean;
+}
+
+/** Covers its parent with one full-height touch target per column. */
+export function TouchColumns({ columns, selection, hasOutline }: TouchColumnsProps) {
   const styles = useStyles();
+  const selectedStyle = hasOutline ? styles.outline : styles.tint;
 
   return (
     <View style={styles.row}>
@@ -44,7 +46,7 @@ export function TouchColumns({
           aria-label={label}
           aria-expanded={key === selection.selectedKey}
           onPress={() => selection.toggleColumn(key)}
-          style={[{ flex }, key === selection.selectedKey && styles.selectedColumn]}
+          style={[{ flex }, key === selection.selectedKey && selectedStyle]}
         />
       ))}
     </View>
@@ -53,6 +55,12 @@ export function TouchColumns({
 
 const useStyles = createThemedStyles(colors => ({
   row: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  outline: {
+    borderRadius: 3,
+    outlineWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineColor: colors.selected,
+  },
   // Translucent, because a column lies over the drawing.
-  selectedColumn: { borderRadius: radii.sm, backgroundColor: applyOpacity(colors.text, 0.08) },
+  tint: { borderRadius: radii.sm, backgroundColor: applyOpacity(colors.text, 0.08) },
 }));

@@ -58,7 +58,8 @@ export function selectAxisLabels(labels: readonly AxisLabel[], plotWidth: number
     0,
     labels.findIndex(label => label.isEmphasized),
   );
-  for (let stride = 1; ; stride++) {
+  // A stride of 5 divides neither the hours of a day nor the months of a year.
+  for (let stride = 1; ; stride += stride === 4 ? 2 : 1) {
     const selected = omitRepeatedGroups(
       labels.filter((_, index) => (index - anchorIndex) % stride === 0),
     );

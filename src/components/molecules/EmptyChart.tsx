@@ -4,18 +4,29 @@ import { createThemedStyles, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
 import { Row } from '../atoms/Row';
+import { Stack } from '../atoms/Stack';
 
-export function EmptyChart() {
+/** `reason` says why the chart is empty, or what would fill it. */
+export function EmptyChart({ reason }: { reason?: string }) {
   const { t } = useLocale();
+  const styles = useStyles();
 
   return (
-    <Row justify="center" style={useStyles().container}>
-      <Icon source={ChartColumn} color="textSecondary" size={18} />
-      <Caption>{t('common.noData')}</Caption>
-    </Row>
+    <Stack gap="xs" style={styles.container}>
+      <Row justify="center">
+        <Icon source={ChartColumn} color="textSecondary" size={18} />
+        <Caption preset="captionStrong">{t('common.noData')}</Caption>
+      </Row>
+      {reason !== undefined && <Caption align="center">{reason}</Caption>}
+    </Stack>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { padding: spacing.xl, borderRadius: radii.md, backgroundColor: colors.muted },
+  container: {
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.muted,
+  },
 }));

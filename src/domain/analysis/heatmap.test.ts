@@ -9,7 +9,7 @@ it.each([
 ])('covers %s for All', (_description, firstRecordDate, expectedStartDate) => {
   const range = { startDate: firstRecordDate, endDate: TODAY };
 
-  expect(getHeatmapRange({ kind: 'all', range }, range, 1)).toEqual({
+  expect(getHeatmapRange({ kind: 'all', range }, TODAY, 1)).toEqual({
     startDate: expectedStartDate,
     endDate: '2027-01-10',
   });

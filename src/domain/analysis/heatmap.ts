@@ -1,5 +1,6 @@
 import { sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
+import { getEarlierDate } from '../dates/dateOrder';
 import {
   countDaysInRange,
   getTrailingRange,
@@ -8,7 +9,7 @@ import {
   listUnitRanges,
   type DateRange,
 } from '../dates/dateRange';
-import { countDaysBetween, type Weekday } from '../dates/localDate';
+import { countDaysBetween, type LocalDate, type Weekday } from '../dates/localDate';
 import { DAYS_PER_WEEK } from '../dates/timeUnits';
 import { clampNumber } from '../input/numberInput';
 import type { StudyRecord } from '../records/studyRecord';
@@ -30,13 +31,13 @@ export interface HeatmapWeek {
 /** Returns the calendar year for a year, and otherwise whole weeks up to the end of `period`. */
 export function getHeatmapRange(
   { kind, range }: Period,
-  historyRange: DateRange,
+  today: LocalDate,
   weekStartsOn: Weekday,
 ): DateRange {
   if (kind === 'year') {
     return range;
   }
-  const { endDate } = getWeekRange(intersectRanges(range, historyRange).endDate, weekStartsOn);
+  const { endDate } = getWeekRange(getEarlierDate(range.endDate, today), weekStartsOn);
   const weekCount = Math.ceil(countDaysInRange({ ...range, endDate }) / DAYS_PER_WEEK);
   return getTrailingRange(
     endDate,

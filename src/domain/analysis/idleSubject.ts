@@ -1,29 +1,14 @@
-import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import type { MonthlyLists } from '../collections/monthlyLists';
 import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import { DAYS_PER_WEEK } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
-import { getMonthDayTotals } from '../records/studyTotals';
+import { findLastStudyDate } from '../records/studyTotals';
 import { listSelectableSubjects, type Subject } from '../subjects/subject';
 
 export interface IdleSubject {
   subject: Subject;
   /** The number of days since the subject's last record. */
   idleDayCount: number;
-}
-
-function findLastStudyDate(
-  records: MonthlyLists<StudyRecord>,
-  subjectId: string,
-): LocalDate | undefined {
-  for (const monthRecords of getMonthLists(records).reverse()) {
-    const dates = [...getMonthDayTotals(monthRecords).values()]
-      .filter(day => day.minutesBySubjectId.has(subjectId))
-      .map(day => day.date);
-    if (dates.length > 0) {
-      return dates.sort().pop();
-    }
-  }
-  return undefined;
 }
 
 /**
@@ -38,7 +23,7 @@ export function findIdleSubject(
   return listSelectableSubjects(subjects)
     .map(subject => ({
       subject,
-      idleDayCount: countDaysBetween(findLastStudyDate(records, subject.id) ?? today, today),
+      idleDayCount: countDaysBetween(findLastStudyDate(records, today, subject.id) ?? today, today),
     }))
     .sort((first, second) => second.idleDayCount - first.idleDayCount)
     .find(({ idleDayCount }) => idleDayCount >= DAYS_PER_WEEK);

@@ -9,13 +9,13 @@ it.each([
 ])('compares the %s in progress on %s with %s to %s', (kind, today, startDate, endDate) => {
   const range = getPeriodRange(kind, today, 1);
 
-  expect(getComparisonRange(kind, range, today)).toEqual({ startDate, endDate });
+  expect(getComparisonRange({ kind, range }, today)).toEqual({ startDate, endDate });
 });
 
 it('compares a finished February with the whole of January', () => {
   const range = getPeriodRange('month', '2027-02-10', 1);
 
-  expect(getComparisonRange('month', range, '2027-03-01')).toEqual({
+  expect(getComparisonRange({ kind: 'month', range }, '2027-03-01')).toEqual({
     startDate: '2027-01-01',
     endDate: '2027-01-31',
   });

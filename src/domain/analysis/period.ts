@@ -1,4 +1,5 @@
 import {
+  countDaysInRange,
   getMonthRange,
   getWeekRange,
   getYearRange,
@@ -6,32 +7,32 @@ import {
   type DateRange,
 } from '../dates/dateRange';
 import { addDays, addMonths, getMonth, type LocalDate, type Weekday } from '../dates/localDate';
-import { DAYS_PER_WEEK } from '../dates/timeUnits';
 
 export const PERIOD_KINDS = ['week', 'month', 'year', 'all'] as const;
 
 export type PeriodKind = (typeof PERIOD_KINDS)[number];
+
 /** The kinds that have a previous and a next period. */
 export type CalendarPeriodKind = Exclude<PeriodKind, 'all'>;
 
 export interface Period {
-  kind: PeriodKind;
+  kind: PeriodKind | 'custom';
   range: DateRange;
 }
 
-const SUBTRACT_PERIOD: Record<CalendarPeriodKind, (date: LocalDate) => LocalDate> = {
-  week: date => addDays(date, -DAYS_PER_WEEK),
-  month: date => addMonths(date, -1),
-  year: date => addMonths(date, -12),
-};
+export function isCalendarKind(kind: Period['kind']): kind is CalendarPeriodKind {
+  return kind !== 'all' && kind !== 'custom';
+}
 
-/** Returns the week, month or year that contains `date`. */
+/** Returns the day, week, month or year that contains `date`. */
 export function getPeriodRange(
-  kind: CalendarPeriodKind,
+  unit: CalendarPeriodKind | 'day',
   date: LocalDate,
   weekStartsOn: Weekday,
 ): DateRange {
-  switch (kind) {
+  switch (unit) {
+    case 'day':
+      return { startDate: date, endDate: date };
     case 'week':
       return getWeekRange(date, weekStartsOn);
     case 'month':
@@ -41,15 +42,18 @@ export function getPeriodRange(
   }
 }
 
-/** Returns the period before `range`, cut to the same elapsed part if `range` contains `today`. */
-export function getComparisonRange(
-  kind: CalendarPeriodKind,
-  range: DateRange,
-  today: LocalDate,
-): DateRange {
-  const subtractPeriod = SUBTRACT_PERIOD[kind];
+function subtractPeriod(date: LocalDate, { kind, range }: Period): LocalDate {
+  if (kind === 'month' || kind === 'year') {
+    return addMonths(date, kind === 'month' ? -1 : -12);
+  }
+  return addDays(date, -countDaysInRange(range));
+}
+
+/** Returns the period before `period`, cut to the same elapsed part if `period` contains `date`. */
+export function getComparisonRange(period: Period, date: LocalDate): DateRange {
+  const { range } = period;
   return {
-    startDate: subtractPeriod(range.startDate),
-    endDate: isInRange(today, range) ? subtractPeriod(today) : addDays(range.startDate, -1),
+    startDate: subtractPeriod(range.startDate, period),
+    endDate: isInRange(date, range) ? subtractPeriod(date, period) : addDays(range.startDate, -1),
   };
 }

@@ -1,36 +1,21 @@
-import { groupBy } from '../collections/aggregate';
+import { sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
-import {
-  countDaysInRange,
-  getElapsedRange,
-  getMonthRange,
-  getYearRange,
-  listUnitRanges,
-  type DateRange,
-} from '../dates/dateRange';
-import { getMonth, type LocalDate } from '../dates/localDate';
+import { countDaysInRange, type DateRange } from '../dates/dateRange';
+import type { LocalDate } from '../dates/localDate';
 import { getHistoryRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
-import {
-  calculateRangeTotal,
-  listStudyDays,
-  sumDayTotals,
-  type StudyTotal,
-} from '../records/studyTotals';
-import { getComparisonRange, type Period } from './period';
-
-/** The length of time that one bar covers. */
-export type BucketUnit = 'day' | 'month' | 'year';
-
-export interface Bucket extends StudyTotal {
-  range: DateRange;
-}
+import { calculateRangeTotal, listStudyDays } from '../records/studyTotals';
+import { getComparisonRange } from './period';
+import type { AnalysisScope } from './scope';
 
 export interface PeriodSummary {
   totalMinutes: number;
-  /** Over the days of the period up to today. */
+  /** The length of the scope's `countedRange`. */
+  dayCount: number;
+  studyDayCount: number;
   dailyAverageMinutes: number;
-  /** Against `getComparisonRange`. Null if no record is older than the period. */
+  bestDayMinutes: number;
+  /** Against `calculatePriorMinutes` for today; null if that is. */
   changeMinutes: number | null;
 }
 
@@ -41,64 +26,29 @@ export interface SubjectShare {
   ratio: number;
 }
 
-const MAX_DAY_COUNT_FOR_MONTH_UNIT = 731;
-
-/** The dates of one unit share their first `prefixLength` characters. */
-const UNITS: Record<BucketUnit, { prefixLength: number; getRange(date: LocalDate): DateRange }> = {
-  day: {
-    prefixLength: 'YYYY-MM-DD'.length,
-    getRange: date => ({ startDate: date, endDate: date }),
-  },
-  month: { prefixLength: 'YYYY-MM'.length, getRange: date => getMonthRange(getMonth(date)) },
-  year: { prefixLength: 'YYYY'.length, getRange: getYearRange },
-};
-
-export function getBucketUnit({ kind, range }: Period): BucketUnit {
-  if (kind === 'week' || kind === 'month') {
-    return 'day';
-  }
-  return countDaysInRange(range) <= MAX_DAY_COUNT_FOR_MONTH_UNIT ? 'month' : 'year';
+/** A period has a prior one to compare with only if a record is older than it. */
+export function hasPriorPeriod({ records, period, today }: AnalysisScope): boolean {
+  return getHistoryRange(records, today).startDate < period.range.startDate;
 }
 
-/** Returns one total for each `unit` that overlaps `range`, including those with no record. */
-export function listBuckets(
-  records: MonthlyLists<StudyRecord>,
-  range: DateRange,
-  unit: BucketUnit,
-): Bucket[] {
-  const { prefixLength, getRange } = UNITS[unit];
-  const getKey = (date: LocalDate) => date.slice(0, prefixLength);
-  const daysByKey = groupBy(listStudyDays(records, range), day => getKey(day.date));
-  return listUnitRanges(range, getRange).map(unitRange => ({
-    range: unitRange,
-    ...sumDayTotals(daysByKey.get(getKey(unitRange.startDate)) ?? []),
-  }));
+/** Returns the total of the prior period, up to its counterpart of `date`. */
+export function calculatePriorMinutes({ records, period }: AnalysisScope, date: LocalDate): number {
+  return calculateRangeTotal(records, getComparisonRange(period, date)).totalMinutes;
 }
 
-function calculatePriorMinutes(
-  records: MonthlyLists<StudyRecord>,
-  { kind, range }: Period,
-  today: LocalDate,
-): number | null {
-  if (kind === 'all' || getHistoryRange(records, today).startDate >= range.startDate) {
-    return null;
-  }
-  return calculateRangeTotal(records, getComparisonRange(kind, range, today)).totalMinutes;
-}
-
-export function summarizePeriod(
-  records: MonthlyLists<StudyRecord>,
-  period: Period,
-  today: LocalDate,
-): PeriodSummary {
-  const { totalMinutes } = calculateRangeTotal(records, period.range);
-  const elapsedDayCount = countDaysInRange(getElapsedRange(period.range, today));
-  const priorMinutes = calculatePriorMinutes(records, period, today);
-
+export function summarizePeriod(scope: AnalysisScope): PeriodSummary {
+  const dayMinutes = listStudyDays(scope.records, scope.countedRange).map(day => day.totalMinutes);
+  const totalMinutes = sumBy(dayMinutes, minutes => minutes);
+  const dayCount = countDaysInRange(scope.countedRange);
   return {
     totalMinutes,
-    dailyAverageMinutes: totalMinutes / Math.max(1, elapsedDayCount),
-    changeMinutes: priorMinutes === null ? null : totalMinutes - priorMinutes,
+    dayCount,
+    studyDayCount: dayMinutes.length,
+    dailyAverageMinutes: totalMinutes / Math.max(1, dayCount),
+    bestDayMinutes: Math.max(0, ...dayMinutes),
+    changeMinutes: hasPriorPeriod(scope)
+      ? totalMinutes - calculatePriorMinutes(scope, scope.today)
+      : null,
   };
 }
 

@@ -1,9 +1,10 @@
-import { addToTotal, groupBy } from '../collections/aggregate';
+import { addToTotal } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
-import { isInRange, type DateRange } from '../dates/dateRange';
+import type { DateRange } from '../dates/dateRange';
 import { getHour, getMinute, getTime } from '../dates/localTime';
 import { MINUTES_PER_HOUR, HOURS_PER_DAY } from '../dates/timeUnits';
+import { selectRecordsInRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
 
 export interface TimeOfDayTotals {
@@ -34,12 +35,7 @@ function distributeOverHours(records: readonly StudyRecord[]): TimeOfDayTotals {
   return totals;
 }
 
-const listMonthDays = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
-  Array.from(
-    groupBy(monthRecords, record => record.date),
-    ([date, dayRecords]) => ({ date, ...distributeOverHours(dayRecords) }),
-  ),
-);
+const distributeMonth = memoizeByIdentity(distributeOverHours);
 
 /** Distributes each record in `range` over the hours that it covers, wrapping at midnight. */
 export function calculateTimeOfDay(
@@ -47,12 +43,9 @@ export function calculateTimeOfDay(
   range: DateRange,
 ): TimeOfDayTotals {
   const totals = distributeOverHours([]);
-  const days = getMonthLists(records, range)
-    .flatMap(listMonthDays)
-    .filter(day => isInRange(day.date, range));
-  for (const day of days) {
-    totals.untimedRecordCount += day.untimedRecordCount;
-    day.minutesByHour.forEach((minutes, hour) => addToTotal(totals.minutesByHour, hour, minutes));
+  for (const month of getMonthLists(selectRecordsInRange(records, range)).map(distributeMonth)) {
+    totals.untimedRecordCount += month.untimedRecordCount;
+    month.minutesByHour.forEach((minutes, hour) => addToTotal(totals.minutesByHour, hour, minutes));
   }
   return totals;
 }

@@ -1,42 +1,31 @@
-import { groupBy, sumBy } from '../collections/aggregate';
-import type { MonthlyLists } from '../collections/monthlyLists';
-import {
-  countDaysInRange,
-  countWeekdaysInRange,
-  getTrailingRange,
-  intersectRanges,
-  type DateRange,
-} from '../dates/dateRange';
+import { addToTotal, sumBy } from '../collections/aggregate';
+import { memoizeByIdentity } from '../collections/memoize';
+import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import { countDaysInRange, countWeekdaysInRange, type DateRange } from '../dates/dateRange';
 import { getWeekday, listWeekdays, type Weekday } from '../dates/localDate';
-import { DAYS_PER_WEEK } from '../dates/timeUnits';
+import { selectRecordsInRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
-import { listStudyDays } from '../records/studyTotals';
-import type { Period } from './period';
+import { getMonthDayTotals } from '../records/studyTotals';
 
-const MIN_WEEK_COUNT = 4;
-
-/**
- * Returns the dates of `period` that are in `historyRange`. A single week has nothing to average,
- * so it is extended by the weeks before it.
- */
-export function getAveragingRange({ kind, range }: Period, historyRange: DateRange): DateRange {
-  return intersectRanges(
-    kind === 'week' ? getTrailingRange(range.endDate, MIN_WEEK_COUNT * DAYS_PER_WEEK) : range,
-    historyRange,
+const sumMonthByWeekday = memoizeByIdentity((monthRecords: readonly StudyRecord[]) => {
+  const minutesByWeekday = new Map<Weekday, number>();
+  getMonthDayTotals(monthRecords).forEach(day =>
+    addToTotal(minutesByWeekday, getWeekday(day.date), day.totalMinutes),
   );
-}
+  return minutesByWeekday;
+});
 
 /** Returns the mean minutes of each weekday in `range`. A date with no record counts as 0. */
 export function calculateWeekdayAverages(
   records: MonthlyLists<StudyRecord>,
   range: DateRange,
 ): Map<Weekday, number> {
-  const daysByWeekday = groupBy(listStudyDays(records, range), day => getWeekday(day.date));
+  const months = getMonthLists(selectRecordsInRange(records, range)).map(sumMonthByWeekday);
   const weekdays = listWeekdays(getWeekday(range.startDate)).slice(0, countDaysInRange(range));
   return new Map(
-    weekdays.map(weekday => {
-      const totalMinutes = sumBy(daysByWeekday.get(weekday) ?? [], day => day.totalMinutes);
-      return [weekday, totalMinutes / countWeekdaysInRange(range, [weekday])];
-    }),
+    weekdays.map(weekday => [
+      weekday,
+      sumBy(months, month => month.get(weekday) ?? 0) / countWeekdaysInRange(range, [weekday]),
+    ]),
   );
 }

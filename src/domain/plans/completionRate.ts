@@ -22,7 +22,7 @@ export function calculateCompletionRate(
 
   const storedPlans = listItemsInRange(data.plans, elapsedRange).filter(isSelected);
   const doneCount = storedPlans.filter(plan => isPlanDone(data, plan)).length;
-  // A generated occurrence is never done, because a tick or a link stores it.
+  // A generated occurrence is never done, because marking it done or linking it stores it.
   const occurrenceCount = sumBy(data.planSeries, series =>
     sumBy(listVersions(series).filter(isSelected), version =>
       countOccurrences(version, series.exceptions, elapsedRange),

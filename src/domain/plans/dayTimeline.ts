@@ -5,10 +5,11 @@ import type { Plan } from './plan';
 
 /** A span within one study date. */
 export interface TimelineBlock {
-  id: string;
   subjectId: string;
   offsetMinutes: number;
   minutes: number;
+  /** True if the item continues past the end of the study date, where `minutes` stops. */
+  isTruncated: boolean;
 }
 
 /** Returns the minutes from the start of the study date to `time`. */
@@ -32,6 +33,11 @@ export function listTimelineBlocks(
     }
     const offsetMinutes = getDayOffsetMinutes(startTime, dayStartHour);
     const minutes = Math.min(totalMinutes, MINUTES_PER_DAY - offsetMinutes);
-    return { id: item.id, subjectId: item.subjectId, offsetMinutes, minutes };
+    return {
+      subjectId: item.subjectId,
+      offsetMinutes,
+      minutes,
+      isTruncated: minutes < totalMinutes,
+    };
   });
 }

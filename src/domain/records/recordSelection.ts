@@ -1,10 +1,12 @@
 import { groupBy } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
-import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
-import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
-import type { DateRange } from '../dates/dateRange';
-import type { LocalDate } from '../dates/localDate';
+import { getMonthLists, listItemsInRange, type MonthlyLists } from '../collections/monthlyLists';
+import { getEarlierDate } from '../dates/dateOrder';
+import { isInRange, type DateRange } from '../dates/dateRange';
+import { addDays, getMonth, getYear, type LocalDate } from '../dates/localDate';
 import type { StudyRecord } from './studyRecord';
+
+const MAX_HISTORY_YEAR_COUNT = 30;
 
 const groupMonthBySubject = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
   groupBy(monthRecords, record => record.subjectId),
@@ -29,15 +31,53 @@ export function selectSubjectRecords(
   );
 }
 
+/** Returns the records dated in `range`. A month that loses none keeps its identity. */
+export function selectRecordsInRange(
+  records: MonthlyLists<StudyRecord>,
+  range: DateRange,
+): MonthlyLists<StudyRecord> {
+  const [firstMonth, lastMonth] = [getMonth(range.startDate), getMonth(range.endDate)];
+  return Object.fromEntries(
+    Object.entries(records)
+      .filter(([month]) => month >= firstMonth && month <= lastMonth)
+      .map(([month, monthRecords]) => {
+        const selected =
+          month === firstMonth || month === lastMonth
+            ? monthRecords.filter(record => isInRange(record.date, range))
+            : monthRecords;
+        return [month, selected.length < monthRecords.length ? selected : monthRecords];
+      }),
+  );
+}
+
 /**
- * Returns the smallest range that contains `today` and every record. A record can be dated after
- * `today` following a change of time zone or of the day start.
+ * Returns the dates that Analysis can cover. A record outside them comes from a wrong clock or, if
+ * it is dated after `today`, from a change of time zone or of the day start.
  */
+export function getPlausibleRange(today: LocalDate): DateRange {
+  return { startDate: `${Number(getYear(today)) - MAX_HISTORY_YEAR_COUNT}-01-01`, endDate: today };
+}
+
+/** Returns the range from the first plausible record, if there is one, to `today`. */
 export function getHistoryRange(records: MonthlyLists<StudyRecord>, today: LocalDate): DateRange {
-  const monthLists = getMonthLists(records);
-  const outerRecords = [...monthLists.slice(0, 1), ...monthLists.slice(-1)].flat();
+  const [firstMonthRecords = []] = getMonthLists(records, getPlausibleRange(today));
   return {
-    startDate: outerRecords.reduce((min, { date }) => getEarlierDate(min, date), today),
-    endDate: outerRecords.reduce((max, { date }) => getLaterDate(max, date), today),
+    startDate: firstMonthRecords.reduce((min, { date }) => getEarlierDate(min, date), today),
+    endDate: today,
   };
+}
+
+/** Returns the date of each record outside `getPlausibleRange`, in ascending order. */
+export function listImplausibleDates(
+  records: MonthlyLists<StudyRecord>,
+  today: LocalDate,
+): LocalDate[] {
+  const { startDate } = getPlausibleRange(today);
+  return [
+    { startDate: '0000-01-01', endDate: addDays(startDate, -1) },
+    { startDate: addDays(today, 1), endDate: '9999-12-31' },
+  ]
+    .flatMap(range => listItemsInRange(records, range))
+    .map(record => record.date)
+    .sort();
 }

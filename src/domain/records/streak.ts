@@ -1,6 +1,8 @@
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import type { DateRange } from '../dates/dateRange';
 import { toEpochDay, type LocalDate } from '../dates/localDate';
+import { getPlausibleRange } from './recordSelection';
 import type { StudyRecord } from './studyRecord';
 
 export interface Streaks {
@@ -33,21 +35,33 @@ const listMonthIntervals = memoizeByIdentity((monthRecords: readonly StudyRecord
   return mergeIntervals(epochDays.map(epochDay => ({ startDay: epochDay, endDay: epochDay })));
 });
 
+/** Returns the runs of consecutive dates with a record, cut to `range`, oldest first. */
+function listIntervals(records: MonthlyLists<StudyRecord>, range: DateRange): DayInterval[] {
+  const [firstDay, lastDay] = [toEpochDay(range.startDate), toEpochDay(range.endDate)];
+  return mergeIntervals(getMonthLists(records, range).flatMap(listMonthIntervals))
+    .map(({ startDay, endDay }) => ({
+      startDay: Math.max(startDay, firstDay),
+      endDay: Math.min(endDay, lastDay),
+    }))
+    .filter(({ startDay, endDay }) => startDay <= endDay);
+}
+
 /**
- * Counts consecutive dates with a record, up to `today`. The current streak ends on `today`, or on
- * the previous date if `today` has no record.
+ * Counts consecutive dates with a record, from `startDate` to `endDate`. The current streak ends on
+ * `endDate`, or on the previous date if `endDate` has no record.
  */
-export function calculateStreaks(records: MonthlyLists<StudyRecord>, today: LocalDate): Streaks {
-  const todayEpochDay = toEpochDay(today);
-  const intervals = mergeIntervals(getMonthLists(records).flatMap(listMonthIntervals));
-  const currentInterval = intervals.find(
-    ({ startDay, endDay }) => startDay <= todayEpochDay && endDay >= todayEpochDay - 1,
-  );
-  const countDays = ({ startDay, endDay }: DayInterval) =>
-    Math.min(endDay, todayEpochDay) - startDay + 1;
+export function calculateStreaks(
+  records: MonthlyLists<StudyRecord>,
+  endDate: LocalDate,
+  startDate = getPlausibleRange(endDate).startDate,
+): Streaks {
+  const intervals = listIntervals(records, { startDate, endDate });
+  const lastInterval = intervals.at(-1);
+  const countDays = ({ startDay, endDay }: DayInterval) => endDay - startDay + 1;
 
   return {
-    currentDayCount: currentInterval ? countDays(currentInterval) : 0,
+    currentDayCount:
+      lastInterval && lastInterval.endDay >= toEpochDay(endDate) - 1 ? countDays(lastInterval) : 0,
     longestDayCount: Math.max(0, ...intervals.map(countDays)),
   };
 }

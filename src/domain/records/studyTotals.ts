@@ -59,21 +59,52 @@ export function listStudyDays(records: MonthlyLists<StudyRecord>, range: DateRan
     .filter(day => isInRange(day.date, range));
 }
 
-export function sumDayTotals(days: readonly DayTotal[]): StudyTotal {
+function sumStudyTotals(totals: readonly StudyTotal[]): StudyTotal {
   const minutesBySubjectId = new Map<string, number>();
-  for (const day of days) {
-    day.minutesBySubjectId.forEach((minutes, subjectId) =>
+  for (const total of totals) {
+    total.minutesBySubjectId.forEach((minutes, subjectId) =>
       addToTotal(minutesBySubjectId, subjectId, minutes),
     );
   }
-  return { totalMinutes: sumBy(days, day => day.totalMinutes), minutesBySubjectId };
+  return { totalMinutes: sumBy(totals, total => total.totalMinutes), minutesBySubjectId };
 }
+
+const getMonthTotal = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
+  sumStudyTotals([...getMonthDayTotals(monthRecords).values()]),
+);
 
 export function calculateRangeTotal(
   records: MonthlyLists<StudyRecord>,
   range: DateRange,
 ): StudyTotal {
-  return sumDayTotals(listStudyDays(records, range));
+  return sumStudyTotals(
+    getMonthLists(records, range).flatMap(monthRecords => {
+      const monthDays = getMonthDayTotals(monthRecords);
+      const days = [...monthDays.values()].filter(day => isInRange(day.date, range));
+      return days.length === monthDays.size ? getMonthTotal(monthRecords) : days;
+    }),
+  );
+}
+
+/** Returns the last date up to `today` with a record of `subjectId` (default: any subject). */
+export function findLastStudyDate(
+  records: MonthlyLists<StudyRecord>,
+  today: LocalDate,
+  subjectId?: string,
+): LocalDate | undefined {
+  const hasSubject = (total: StudyTotal) =>
+    subjectId === undefined || total.minutesBySubjectId.has(subjectId);
+
+  for (const monthRecords of getMonthLists(records).reverse()) {
+    const days = hasSubject(getMonthTotal(monthRecords))
+      ? [...getMonthDayTotals(monthRecords).values()]
+      : [];
+    const dates = days.filter(day => day.date <= today && hasSubject(day)).map(day => day.date);
+    if (dates.length > 0) {
+      return dates.sort().at(-1);
+    }
+  }
+  return undefined;
 }
 
 /** Returns the subjects of `total` in subject order. */

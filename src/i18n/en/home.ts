@@ -6,6 +6,7 @@ export const home = {
   goalReached: "Today's goal reached",
   addRecord: '+ Record',
   lastSevenDays: 'Last 7 days',
+  lastStudied: 'You last studied on {{date}}.',
   openAnalysis: '{{duration}} in the last 7 days. Open Analysis',
   noGoals: 'Set a target, or count down to an exam',
   todayRecords: "Today's records",

@@ -9,6 +9,7 @@ export const home: Translation<typeof en.home> = {
   goalReached: '今日の目標達成',
   addRecord: '＋ 記録',
   lastSevenDays: '直近7日間',
+  lastStudied: '最後の勉強は{{date}}',
   openAnalysis: '直近7日間で{{duration}}。分析を開く',
   noGoals: '勉強時間の目標や試験日を決めよう',
   todayRecords: '今日の記録',

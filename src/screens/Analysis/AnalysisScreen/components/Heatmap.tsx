@@ -1,66 +1,67 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { WidthMeasurer } from '../../../../components/atoms/WidthMeasurer';
 import { ChartDetails } from '../../../../components/charts/ChartDetails';
-import { useToday } from '../../../../context/TodayContext';
-import type { HeatmapWeek } from '../../../../domain/analysis/heatmap';
-import { isInRange } from '../../../../domain/dates/dateRange';
-import { getMonth } from '../../../../domain/dates/localDate';
+import { useColumnSelection } from '../../../../components/charts/TouchColumns';
+import { EmptyChart } from '../../../../components/molecules/EmptyChart';
+import { getHeatmapRange, listHeatmapWeeks } from '../../../../domain/analysis/heatmap';
+import type { AnalysisScope } from '../../../../domain/analysis/scope';
+import { getElapsedRange } from '../../../../domain/dates/dateRange';
+import { getYear } from '../../../../domain/dates/localDate';
+import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
+import { useWeekStart } from '../../../../hooks/useWeekStart';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { HEAT_LEVELS } from '../../../../theme';
-import type { AnalysisScope } from '../hooks/useAnalysisScope';
 import { useHeatmapColor } from '../hooks/useHeatmapColor';
-import { HeatmapColumn } from './HeatmapColumn';
+import { useHistoryLink } from '../hooks/useHistoryLink';
+import { HeatmapGrid } from './HeatmapGrid';
 
-/** More weeks are split into two rows, which keeps the cells legible. */
-const MAX_COLUMN_COUNT = 31;
+/** More weeks are split into two grids, which keeps the cells legible. */
+const MAX_COLUMN_COUNT = 27;
 
-/** Returns whether `week` contains the 7th, which makes it the first whole week of its month. */
-function isFirstWeekOfMonth({ range }: HeatmapWeek): boolean {
-  return isInRange(`${getMonth(range.startDate)}-07`, range);
-}
-
-/** A column of days for each of `weeks`. Tapping a column shows its values. */
-export function Heatmap({ weeks, scope }: { weeks: readonly HeatmapWeek[]; scope: AnalysisScope }) {
+/** The days up to the end of the period, shaded by study time. Tapping a week shows its values. */
+export function Heatmap({ scope }: { scope: AnalysisScope }) {
   const { t, formatDate, formatDuration, formatRelativeDate } = useLocale();
-  const getColor = useHeatmapColor();
+  const { formatEmptyReason } = usePeriodFormatters(scope);
   const formatRange = useRangeFormatter();
-  const navigation = useNavigation();
-  const today = useToday();
-  const [selectedDate, setSelectedDate] = useState<string>();
-  const selectedWeek = weeks.find(week => week.range.startDate === selectedDate);
+  const getColor = useHeatmapColor();
+  const getHistoryLink = useHistoryLink(scope.subjectId);
+  const weekStartsOn = useWeekStart();
+  const selection = useColumnSelection();
+  const { period, today } = scope;
+  const range = getHeatmapRange(period, today, weekStartsOn);
+  const weeks = listHeatmapWeeks(scope.records, range, weekStartsOn);
+  const selectedWeek = weeks.find(week => week.range.startDate === selection.selectedKey);
+  const gridIndexes = weeks.length > MAX_COLUMN_COUNT ? [0, 1] : [0];
+  const columnCount = Math.ceil(weeks.length / gridIndexes.length);
 
-  const columnCount = weeks.length > MAX_COLUMN_COUNT ? Math.ceil(weeks.length / 2) : weeks.length;
-
+  if (weeks.every(week => week.totalMinutes === 0)) {
+    return <EmptyChart reason={formatEmptyReason()} />;
+  }
   return (
     <Stack gap="sm">
+      {period.kind !== 'year' && (
+        <Caption>
+          {t('analysis.heatmapRange', {
+            weekCount: weeks.length,
+            date: formatDate(range.endDate, 'monthDay'),
+          })}
+        </Caption>
+      )}
       <WidthMeasurer>
         {width =>
-          [weeks.slice(0, columnCount), weeks.slice(columnCount)].map((rowWeeks, rowIndex) => (
-            <Row key={rowIndex} gap="none" align="flex-start">
-              {rowWeeks.map(week => (
-                <HeatmapColumn
-                  key={week.range.startDate}
-                  week={week}
-                  title={formatRange(week.range)}
-                  axisLabel={
-                    isFirstWeekOfMonth(week) ? formatDate(week.range.startDate, 'month') : undefined
-                  }
-                  width={width / columnCount}
-                  lastDate={scope.historyRange.endDate}
-                  isSelected={week === selectedWeek}
-
-                  onPress={() =>
-                    setSelectedDate(week === selectedWeek ? undefined : week.range.startDate)
-                  }
-                />
-              ))}
-            </Row>
+          gridIndexes.map(index => (
+            <HeatmapGrid
+              key={index}
+              weeks={weeks.slice(index * columnCount, (index + 1) * columnCount)}
+              columnCount={columnCount}
+              width={width}
+              hasYearLabels={getYear(range.startDate) !== getYear(range.endDate)}
+              selection={selection}
+            />
           ))
         }
       </WidthMeasurer>
@@ -84,16 +85,11 @@ export function Heatmap({ weeks, scope }: { weeks: readonly HeatmapWeek[]; scope
             color: getColor(totalMinutes),
             minutes: totalMinutes,
           }))}
-          links={[
-            {
-              label: t('analysis.seeRecords'),
-              onPress: () =>
-                navigation.navigate('History', {
-                  range: selectedWeek.range,
-                  subjectId: scope.subjectId ?? undefined,
-                }),
-            },
-          ]}
+          links={
+            selectedWeek.totalMinutes > 0
+              ? [getHistoryLink(getElapsedRange(selectedWeek.range, today))]
+              : []
+          }
         />
       )}
     </Stack>

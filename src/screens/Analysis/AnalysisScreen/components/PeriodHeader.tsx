@@ -1,46 +1,61 @@
-import { StyleSheet } from 'react-native';
-import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
-import { PeriodStepper } from '../../../../components/molecules/PeriodStepper';
-import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../../../components/atoms/Row';
+import { PeriodStepper, PeriodTitle } from '../../../../components/molecules/PeriodStepper';
+import { isCalendarKind } from '../../../../domain/analysis/period';
+import { addDays } from '../../../../domain/dates/localDate';
+import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { MIN_TOUCH_SIZE, spacing } from '../../../../theme';
-import type { AnalysisScope } from '../hooks/useAnalysisScope';
+import { spacing } from '../../../../theme';
+import type { PeriodControlProps } from '../hooks/useAnalysisScope';
+import { PeriodSheet } from './PeriodSheet';
 
-interface PeriodHeaderProps {
-  scope: AnalysisScope;
-  onStep(offset: -1 | 1): void;
-}
-
-export function PeriodHeader({ scope, onStep }: PeriodHeaderProps) {
-  const { t, formatDate } = useLocale();
-  const formatRange = useRangeFormatter();
+export function PeriodHeader({ scope, onSelectPeriod }: PeriodControlProps) {
+  const { t } = useLocale();
+  const { formatTitle } = usePeriodFormatters(scope);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { kind, range } = scope.period;
+  const titleProps = {
+    title: formatTitle(),
+    titleAction: { label: t('analysis.choosePeriod'), onPress: () => setIsSheetOpen(true) },
+  };
 
   return (
-    <Stack justify="center" style={styles.container}>
-      {kind === 'all' ? (
-        <Text preset="bodyStrong" align="center">
-          {formatRange(range)}
-        </Text>
-      ) : (
+    <View style={styles.container}>
+      {isCalendarKind(kind) ? (
         <PeriodStepper
-          title={
-            kind === 'week'
-              ? formatRange(range)
-              : formatDate(range.startDate, kind === 'month' ? 'monthYear' : 'year')
-          }
+          {...titleProps}
           previousLabel={t(`analysis.previous.${kind}`)}
           nextLabel={t(`analysis.next.${kind}`)}
-          hasNext={range.endDate < scope.historyRange.endDate}
-          onStep={onStep}
+          hasPrevious={range.startDate > scope.historyRange.startDate}
+          hasNext={range.endDate < scope.today}
+          onStep={offset =>
+            onSelectPeriod({
+              kind,
+              date: addDays(offset === 1 ? range.endDate : range.startDate, offset),
+            })
+          }
+        />
+      ) : (
+        <Row>
+          <PeriodTitle {...titleProps} />
+        </Row>
+      )}
+      {isSheetOpen && (
+        <PeriodSheet
+          scope={scope}
+          onSelectPeriod={selection => {
+            setIsSheetOpen(false);
+            onSelectPeriod(selection);
+          }}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The negative margins align the chevrons, not their touch targets, with the card's content.
-  container: { minHeight: MIN_TOUCH_SIZE, margin: -spacing.md, marginTop: -spacing.sm },
+  container: { margin: -spacing.md, marginTop: -spacing.sm },
 });

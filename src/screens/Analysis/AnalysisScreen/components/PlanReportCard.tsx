@@ -8,6 +8,7 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { ComparisonMeter } from '../../../../components/organisms/ComparisonMeter';
 import { useToday } from '../../../../context/TodayContext';
 import type { DateRange } from '../../../../domain/dates/dateRange';
@@ -44,16 +45,20 @@ function PlanReport({ range, subjectId }: PlanReportProps) {
   }
   return (
     <Stack gap="lg">
-      {reports.map(({ days, ...total }) => (
-        <Stack key={total.subject.id} gap="sm">
-          <ComparisonMeter {...total} />
-          <Row gap="none" align="stretch">
-            {days.map(day => (
-              <PlanReportCell key={day.date} subject={total.subject} day={day} today={today} />
-            ))}
-          </Row>
-        </Stack>
-      ))}
+      <PagedList items={reports}>
+        {visibleReports =>
+          visibleReports.map(({ days, ...total }) => (
+            <Stack key={total.subject.id} gap="sm">
+              <ComparisonMeter {...total} />
+              <Row gap="none" align="stretch">
+                {days.map(day => (
+                  <PlanReportCell key={day.date} subject={total.subject} day={day} today={today} />
+                ))}
+              </Row>
+            </Stack>
+          ))
+        }
+      </PagedList>
       <Caption>{t('plans.report.legend')}</Caption>
     </Stack>
   );

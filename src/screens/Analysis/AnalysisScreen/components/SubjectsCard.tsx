@@ -3,43 +3,49 @@ import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { MeterRow } from '../../../../components/molecules/MeterRow';
 import { Notice } from '../../../../components/molecules/Notice';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { useAppData } from '../../../../context/StoreContext';
-import { useToday } from '../../../../context/TodayContext';
 import { findIdleSubject } from '../../../../domain/analysis/idleSubject';
 import { listSubjectShares } from '../../../../domain/analysis/periodTotals';
+import type { AnalysisScope } from '../../../../domain/analysis/scope';
+import { isInRange } from '../../../../domain/dates/dateRange';
+import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import type { AnalysisScope } from '../hooks/useAnalysisScope';
+import { formatRatio } from '../formatRatio';
 
-function formatPercentage(ratio: number): string {
-  return ratio < 0.01 ? '<1%' : `${Math.round(ratio * 100)}%`;
-}
+const INITIAL_ROW_COUNT = 8;
 
 export function SubjectsCard({ scope }: { scope: AnalysisScope }) {
   const { t, formatDuration } = useLocale();
-  const today = useToday();
+  const { formatEmptyReason } = usePeriodFormatters(scope);
   const subjects = useAppData(data => data.subjects);
   const getSubject = useSubjectLookup();
-  const shares = listSubjectShares(scope.records, scope.period.range);
-  const idleSubject = findIdleSubject(subjects, scope.records, today);
+  const { records, countedRange, today } = scope;
+  const shares = listSubjectShares(records, countedRange);
+  const idleSubject = isInRange(today, countedRange) && findIdleSubject(subjects, records, today);
 
   return (
     <Card>
       <CardHeader title={t('analysis.bySubject')} />
-      {shares.length === 0 && <EmptyChart />}
-      {shares.map(({ subjectId, minutes, ratio }) => {
-        const { name, color } = getSubject(subjectId);
-        return (
-          <MeterRow
-            key={subjectId}
-            label={name}
-            color={color}
-            value={formatDuration(minutes)}
-            detail={formatPercentage(ratio)}
-            progress={ratio}
-          />
-        );
-      })}
+      {shares.length === 0 && <EmptyChart reason={formatEmptyReason()} />}
+      <PagedList items={shares} initialCount={INITIAL_ROW_COUNT}>
+        {visibleShares =>
+          visibleShares.map(({ subjectId, minutes, ratio }) => {
+            const { name, color } = getSubject(subjectId);
+            return (
+              <MeterRow
+                key={subjectId}
+                label={name}
+                color={color}
+                value={formatDuration(minutes)}
+                detail={formatRatio(ratio)}
+                progress={ratio}
+              />
+            );
+          })
+        }
+      </PagedList>
       {idleSubject && (
         <Notice
           message={t('analysis.idleSubject', {

@@ -1,60 +1,85 @@
+import { useState } from 'react';
+import { Badge } from '../../../../components/atoms/Badge';
+import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { DurationFigure } from '../../../../components/atoms/DurationFigure';
 import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { StatRow } from '../../../../components/molecules/StatRow';
-import { useToday } from '../../../../context/TodayContext';
 import { summarizePeriod } from '../../../../domain/analysis/periodTotals';
+import type { AnalysisScope } from '../../../../domain/analysis/scope';
 import { isInRange } from '../../../../domain/dates/dateRange';
 import { calculateStreaks } from '../../../../domain/records/streak';
+import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import type { AnalysisScope } from '../hooks/useAnalysisScope';
+import type { PeriodControlProps } from '../hooks/useAnalysisScope';
 import { usePlanCompletionStat } from '../hooks/usePlanCompletionStat';
-import { PeriodChange } from './PeriodChange';
+import { ChartViewToggle, type ChartView } from './ChartViewToggle';
 import { PeriodChart } from './PeriodChart';
 import { PeriodHeader } from './PeriodHeader';
+import { RunningTotalChart } from './RunningTotalChart';
 
-interface SummaryCardProps {
-  scope: AnalysisScope;
-  onStep(offset: -1 | 1): void;
+const CHART_HEIGHT = 140;
+
+function PeriodChange({ scope, changeMinutes }: { scope: AnalysisScope; changeMinutes: number }) {
+  const [change, comparison] = usePeriodFormatters(scope).formatChange(changeMinutes);
+
+  return (
+    <Row accessible role="group" aria-label={`${change} ${comparison}`}>
+      <Badge label={change} tone={changeMinutes > 0 ? 'success' : 'neutral'} />
+      <Caption>{comparison}</Caption>
+    </Row>
+  );
 }
 
-export function SummaryCard({ scope, onStep }: SummaryCardProps) {
+export function SummaryCard(props: PeriodControlProps) {
+  const { scope } = props;
   const { t, formatDuration } = useLocale();
-  const today = useToday();
-  const { period, records, subjectId } = scope;
-  const { totalMinutes, dailyAverageMinutes, changeMinutes } = summarizePeriod(
-    records,
-    period,
-    today,
-  );
-  const { currentDayCount } = calculateStreaks(records, today);
-  const planCompletionStat = usePlanCompletionStat(period.range, subjectId);
+  const { formatEmptyReason } = usePeriodFormatters(scope);
+  const [chartView, setChartView] = useState<ChartView>('bars');
+  const { totalMinutes, dailyAverageMinutes, changeMinutes, studyDayCount, dayCount } =
+    summarizePeriod(scope);
+  const planCompletionStat = usePlanCompletionStat(scope);
+  const daysStat = isInRange(scope.today, scope.period.range)
+    ? {
+        label: t('analysis.streak'),
+        value: t('common.dayCount', {
+          count: calculateStreaks(scope.records, scope.today).currentDayCount,
+        }),
+      }
+    : {
+        label: t('analysis.daysStudied'),
+        value: t('analysis.studyDayRatio', { studyDayCount, dayCount }),
+      };
+  const Chart = chartView === 'bars' ? PeriodChart : RunningTotalChart;
 
   return (
     <Card isRaised>
-      <PeriodHeader scope={scope} onStep={onStep} />
-      <Row wrap gap="xs" justify="space-between">
-        <DurationFigure
-          role="heading"
-          aria-label={t('analysis.total', { duration: formatDuration(totalMinutes) })}
-          minutes={totalMinutes}
-        />
-        {period.kind !== 'all' && changeMinutes !== null && (
-          <PeriodChange
-            kind={period.kind}
-            changeMinutes={changeMinutes}
-            isInProgress={isInRange(today, period.range)}
+      <PeriodHeader {...props} />
+      <Stack>
+        <Row wrap gap="xs">
+          <DurationFigure
+            role="heading"
+            aria-label={t('analysis.total', { duration: formatDuration(totalMinutes) })}
+            minutes={totalMinutes}
           />
-        )}
-      </Row>
-      <PeriodChart scope={scope} />
+          {totalMinutes > 0 && <ChartViewToggle value={chartView} onChange={setChartView} />}
+        </Row>
+        {changeMinutes !== null && <PeriodChange scope={scope} changeMinutes={changeMinutes} />}
+      </Stack>
+      {totalMinutes > 0 ? (
+        <Chart {...props} height={CHART_HEIGHT} />
+      ) : (
+        <EmptyChart reason={formatEmptyReason()} />
+      )}
       <Divider />
       <StatRow
         stats={[
           { label: t('analysis.dailyAverage'), value: formatDuration(dailyAverageMinutes) },
           ...(planCompletionStat ? [planCompletionStat] : []),
-          { label: t('analysis.streak'), value: t('common.dayCount', { count: currentDayCount }) },
+          daysStat,
         ]}
       />
     </Card>

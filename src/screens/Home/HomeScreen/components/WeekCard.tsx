@@ -2,25 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../../components/atoms/Card';
 import { StudyBarChart } from '../../../../components/charts/StudyBarChart';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { sumBy } from '../../../../domain/collections/aggregate';
 import { getTrailingRange } from '../../../../domain/dates/dateRange';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
-import { useGoalTarget } from '../../../../hooks/useGoalTarget';
+import { findLastStudyDate } from '../../../../domain/records/studyTotals';
 import { useStudyBars } from '../../../../hooks/useStudyBars';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
 const CHART_HEIGHT = 96;
 
 export function WeekCard() {
-  const { t, formatDuration } = useLocale();
+  const { t, formatDuration, formatRelativeDate } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.records);
-  const getGoalTarget = useGoalTarget('dailyMinutes', null);
-  const bars = useStudyBars(records, getTrailingRange(today, DAYS_PER_WEEK), 'day');
-  const duration = formatDuration(sumBy(bars, bar => bar.totalMinutes));
+  const range = getTrailingRange(today, DAYS_PER_WEEK);
+  const bars = useStudyBars({ records, period: { kind: 'custom', range }, subjectId: null });
+  const totalMinutes = sumBy(bars, bar => bar.totalMinutes);
+  const duration = formatDuration(totalMinutes);
+
+  function formatEmptyReason(): string {
+    const lastStudyDate = findLastStudyDate(records, today);
+    return lastStudyDate
+      ? t('home.lastStudied', { date: formatRelativeDate(lastStudyDate, today) })
+      : t('analysis.emptyReasons.noRecords');
+  }
 
   return (
     <Card isRaised gap="sm">
@@ -32,17 +41,21 @@ export function WeekCard() {
           onPress: () => navigation.navigate('Analysis'),
         }}
       />
-      <StudyBarChart
-        bars={bars.map(bar => ({ ...bar, goalMinutes: getGoalTarget(bar.range.startDate) }))}
-        height={CHART_HEIGHT}
+      {totalMinutes === 0 ? (
+        <EmptyChart reason={formatEmptyReason()} />
+      ) : (
+        <StudyBarChart
+          bars={bars}
+          height={CHART_HEIGHT}
 
-        getLinks={({ range }) => [
-          {
-            label: t('analysis.reviewDay'),
-            onPress: () => navigation.navigate('DayReview', { date: range.startDate }),
-          },
-        ]}
-      />
+          getLinks={bar => [
+            {
+              label: t('analysis.reviewDay'),
+              onPress: () => navigation.navigate('DayReview', { date: bar.range.startDate }),
+            },
+          ]}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { clickButtons, getControl, openPreview, openTab, waitUntilStored } from './preview';
+import {
+  clickButtons,
+  doubleTap,
+  getControl,
+  openPreview,
+  openTab,
+  waitUntilStored,
+} from './preview';
 
 test('a timed session survives a reload and is saved as a record', async ({ page }) => {
   await openPreview(page);
@@ -25,4 +32,16 @@ test("the timer's buttons need no scrolling on a small phone", async ({ page }) 
   await clickButtons(page, 'Start timer for Math');
 
   await expect(getControl(page, 'button', 'Stop')).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap on a suggestion starts it, and does not switch to the next one', async ({
+  page,
+}) => {
+  await openPreview(page, { data: 'sample' });
+  await openTab(page, 'Timer');
+
+  await doubleTap(getControl(page, 'button', /^Start timer for /).first());
+
+  await expect(getControl(page, 'button', 'Pause')).toBeVisible();
+  await expect(getControl(page, 'button', 'Undo')).toBeHidden();
 });

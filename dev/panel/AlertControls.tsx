@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { alertLog } from '../services/alertLog';
 import { PanelSection, PanelToggle, type PanelProps } from './controls';
 
-export function AlertControls({ services: { notifier } }: PanelProps) {
+export function AlertControls({ services: { notifier, haptics } }: PanelProps) {
   const { entries } = useStore(alertLog);
 
   return (
@@ -18,6 +18,13 @@ export function AlertControls({ services: { notifier } }: PanelProps) {
         label="Deny exact alarms"
         initialValue={false}
         onChange={isDenied => notifier.updateStatus({ canScheduleExactly: !isDenied })}
+      />
+      <PanelToggle
+        label="Mute the ringer"
+        initialValue={false}
+        onChange={isMuted => {
+          haptics.isMuted = isMuted;
+        }}
       />
       {entries.length === 0 && <small>Notifications and vibrations appear here.</small>}
       {entries.map(({ id, text, onPress }) => (

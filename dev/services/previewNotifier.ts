@@ -3,6 +3,9 @@ import type { Notifier, NotifierStatus } from '../../src/services/Notifier';
 import { createEmitter } from '../../src/services/emitter';
 import { logAlert } from './alertLog';
 
+/** `setTimeout` stores its delay in 32 bits, and fires at once for a longer one (24.8 days). */
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+
 interface PreviewNotifier extends Notifier {
   /** Stands in for a change in the system settings. */
   updateStatus(changes: Partial<NotifierStatus>): void;
@@ -11,7 +14,7 @@ interface PreviewNotifier extends Notifier {
 /** Delivers to the control panel's log while the page is open. A daily repeat is delivered once. */
 export function createPreviewNotifier(): PreviewNotifier {
   const timeoutIds = new Map<string, ReturnType<typeof setTimeout>>();
-  const permissionAnswers = createEmitter();
+  const permissionResults = createEmitter();
   const presses = createEmitter<NotificationTopic>();
   let status: NotifierStatus = { permission: 'granted', canScheduleExactly: true };
 
@@ -20,29 +23,31 @@ export function createPreviewNotifier(): PreviewNotifier {
     timeoutIds.delete(id);
   }
 
+  function scheduleTimeout(id: string, fireAtMs: number, callback: () => void) {
+    const delayMs = fireAtMs - Date.now();
+    const handleTimeout =
+      delayMs > MAX_TIMEOUT_MS ? () => scheduleTimeout(id, fireAtMs, callback) : callback;
+    cancelTimeout(id);
+    timeoutIds.set(id, setTimeout(handleTimeout, Math.min(delayMs, MAX_TIMEOUT_MS)));
+  }
+
   const notifier: PreviewNotifier = {
     supportsVibrationPatterns: false,
+    supportsOngoingNotification: false,
 
     updateStatus(changes) {
       status = { ...status, ...changes };
-      permissionAnswers.emitEvent();
+      permissionResults.emitEvent();
     },
     getStatus: async () => status,
     requestPermission: async () => status.permission,
-    subscribeToPermissionAnswer: permissionAnswers.addListener,
+    subscribeToPermissionResult: permissionResults.addListener,
     openNotificationSettings: async () => logAlert('System settings: notifications'),
     openExactAlarmSettings: async () => logAlert('System settings: exact alarms'),
 
     async scheduleNotification(notification, options) {
       const { id, fireAtMs } = notification;
-      cancelTimeout(id);
-      timeoutIds.set(
-        id,
-        setTimeout(
-          () => notifier.displayNotification(notification, options),
-          fireAtMs - Date.now(),
-        ),
-      );
+      scheduleTimeout(id, fireAtMs, () => notifier.displayNotification(notification, options));
     },
     async displayNotification({ id, title, body, topic }, { isVibrationOnly }) {
       cancelTimeout(id);
@@ -50,6 +55,7 @@ export function createPreviewNotifier(): PreviewNotifier {
         presses.emitEvent(topic),
       );
     },
+    setOngoingNotification: async () => {},
     getPendingIds: async () => [...timeoutIds.keys()],
     cancelNotification: async id => cancelTimeout(id),
     cancelAllNotifications: async () => [...timeoutIds.keys()].forEach(cancelTimeout),

@@ -25,11 +25,25 @@ function denyNotifications(page) {
 
 const SAMPLE_STATES = {
   'timer-pomodoro': openPomodoro,
-  'timer-focus': async page => {
-    await runPomodoro(page, '36:56');
-    await clickButtons(page, 'Subject, Math');
-    await getControl(page, 'radio', 'Calculus Drills').click();
-    await clickButtons(page, 'Done');
+  'timer-stopwatch': page => runStopwatch(page, '50:00'),
+  'timer-focus': page => runPomodoro(page, '36:56'),
+  'timer-switched': async page => {
+    await runStopwatch(page, '50:00');
+    await clickButtons(page, /^Switch to /);
+  },
+  'timer-correction-sheet': async page => {
+    await runStopwatch(page, '50:00');
+    await clickButtons(page, /^Subject,/);
+  },
+  'timer-muted': async page => {
+    await page.evaluate(() => {
+      window.previewServices.haptics.isMuted = true;
+    });
+    await runPomodoro(page, '05:00');
+  },
+  'timer-result': async page => {
+    await runStopwatch(page, '40:00');
+    await clickButtons(page, 'Stop');
   },
   'timer-break': page => runPomodoro(page, '27:00'),
   'timer-subject-sheet': async page => {

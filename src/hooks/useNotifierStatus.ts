@@ -16,7 +16,7 @@ export function useNotifierStatus(): NotifierStatus | null {
 
     refreshStatus();
     return combineSubscriptions([
-      notifier.subscribeToPermissionAnswer(refreshStatus),
+      notifier.subscribeToPermissionResult(refreshStatus),
       lifecycle.subscribeToResume(refreshStatus),
     ]);
   }, [notifier, lifecycle]);

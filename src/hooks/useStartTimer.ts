@@ -1,27 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useServices } from '../context/ServicesContext';
 import { useAppStore } from '../context/StoreContext';
 import { useToast } from '../context/ToastContext';
-import { getDefaultPomodoro } from '../domain/settings/settings';
-import type { PomodoroConfig } from '../domain/timer/pomodoro';
 import type { TimerTarget } from '../domain/timer/timerSession';
+import { getTargetKey } from '../domain/timer/timerTarget';
 import { useLocale } from '../i18n/LocaleContext';
 import { logWarning } from '../services/logger';
 import { startTimer } from '../stores/timerActions';
+import { useSwitchTimer } from './useSwitchTimer';
 
 /**
- * Returns a function that starts the timer for `target` in the last-used mode and opens the Timer
- * tab. `pomodoro` replaces the default lengths. If a session exists, it says so and starts nothing.
+ * Returns a function that starts the timer for `target` and opens the Timer tab. If a session
+ * exists, it says so and offers to switch.
  */
-export function useStartTimer(): (target: TimerTarget, pomodoro?: PomodoroConfig) => void {
+export function useStartTimer(): (target: TimerTarget) => void {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { notifier } = useServices();
+  const route = useRoute();
+  const { notifier, haptics } = useServices();
   const store = useAppStore();
   const showToast = useToast();
+  const switchTimer = useSwitchTimer();
 
-  return (target, pomodoro) => {
-    const { timerSession, settings } = store.getState();
+  return target => {
+    const { timerSession } = store.getState();
     if (timerSession?.status === 'stopped') {
       // Opening the tab would close the Record Editor that holds the result.
       showToast({ message: t('timer.unsavedResult') });
@@ -29,13 +31,17 @@ export function useStartTimer(): (target: TimerTarget, pomodoro?: PomodoroConfig
     }
 
     if (timerSession) {
-      showToast({ message: t('timer.alreadyStarted') });
-    } else if (settings.timerMode === 'stopwatch') {
-      startTimer(store, target, null);
+      const isSameTarget = getTargetKey(timerSession) === getTargetKey(target);
+      const action = { label: t('timer.switch'), onPress: () => switchTimer(target) };
+      showToast({ message: t('timer.alreadyStarted'), action: isSameTarget ? undefined : action });
     } else {
-      startTimer(store, target, pomodoro ?? getDefaultPomodoro(settings));
+      haptics.playImpact();
+      startTimer(store, target);
       notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
     }
-    navigation.navigate('Tabs', { screen: 'Timer' }, { pop: true });
+    // Navigating to the current tab would re-render both navigators.
+    if (route.name !== 'Timer') {
+      navigation.navigate('Tabs', { screen: 'Timer' }, { pop: true });
+    }
   };
 }

@@ -2,8 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { MS_PER_SECOND } from '../domain/dates/timeUnits';
+import type { PomodoroConfig } from '../domain/timer/pomodoro';
 import { getTimerProgress, type TimerProgress } from '../domain/timer/timerProgress';
-import { getRunningMs, type TimerSession } from '../domain/timer/timerSession';
+import {
+  getDisplayedRunningMs,
+  getRunningMs,
+  type TimerSession,
+} from '../domain/timer/timerSession';
 import type { Unsubscribe } from '../services/AppLifecycle';
 import { combineSubscriptions } from '../stores/subscriptions';
 
@@ -21,22 +26,36 @@ function subscribeToSeconds(session: TimerSession, listener: () => void): Unsubs
   return () => clearTimeout(timeoutId);
 }
 
-/** Re-renders the caller each second while `session` runs and the caller's screen is focused. */
-export function useTimerProgress(session: TimerSession): TimerProgress {
+/**
+ * Evaluates `selector` each second while `session` runs and the caller's screen is focused, and
+ * re-renders the caller when its result, which must be a primitive, changes.
+ */
+export function useTimerSelector<T>(
+  session: TimerSession | null,
+  selector: (nowMs: number) => T,
+): T {
   const { lifecycle } = useServices();
-  const isTicking = useIsFocused() && session.status === 'running';
+  const isFocused = useIsFocused();
   const subscribeToClock = useCallback(
     (listener: () => void) =>
       combineSubscriptions(
-        isTicking
+        isFocused && session?.status === 'running'
           ? [subscribeToSeconds(session, listener), lifecycle.subscribeToResume(listener)]
           : [],
       ),
-    [session, isTicking, lifecycle],
-  );
-  const runningSeconds = useSyncExternalStore(subscribeToClock, () =>
-    Math.floor(getRunningMs(session, Date.now()) / MS_PER_SECOND),
+    [session, isFocused, lifecycle],
   );
 
-  return getTimerProgress(session.pomodoro, runningSeconds * MS_PER_SECOND);
+  return useSyncExternalStore(subscribeToClock, () => selector(Date.now()));
+}
+
+/** Re-renders the caller each second. Without a session, returns the start of `idlePomodoro`. */
+export function useTimerProgress(
+  session: TimerSession | null,
+  idlePomodoro: PomodoroConfig | null = null,
+): TimerProgress {
+  const runningMs = useTimerSelector(session, nowMs =>
+    session ? getDisplayedRunningMs(session, nowMs) : 0,
+  );
+  return getTimerProgress(session ?? { pomodoro: idlePomodoro, phaseAdjustments: [] }, runningMs);
 }

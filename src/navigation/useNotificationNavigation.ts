@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useHasOpenModal } from '../context/ModalCountContext';
 import { useServices } from '../context/ServicesContext';
 import { useAppStore } from '../context/StoreContext';
 import type { NotificationTopic } from '../domain/reminders/notificationTopic';
@@ -9,14 +10,15 @@ export function useNotificationNavigation(): void {
   const navigation = useNavigation();
   const { notifier } = useServices();
   const store = useAppStore();
+  const hasOpenModal = useHasOpenModal();
 
   const openTopic = useEffectEvent((topic: NotificationTopic) => {
     if (topic.kind === 'planReminder') {
       navigation.navigate('DayReview', { date: topic.date });
       return;
     }
-    // Opening a tab would close the Record Editor that holds a stopped session's result.
-    if (store.getState().timerSession?.status !== 'stopped') {
+    // Opening a tab would close an open editor, or the one that a stopped session is about to open.
+    if (!hasOpenModal && store.getState().timerSession?.status !== 'stopped') {
       const screen = topic.kind === 'timer' ? 'Timer' : 'Home';
       navigation.navigate('Tabs', { screen }, { pop: true });
     }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 import { useHasOpenModal } from '../context/ModalCountContext';
-import { useAppData, useAppStore } from '../context/StoreContext';
+import { useAppStore } from '../context/StoreContext';
 import { toRecordPrefill } from '../domain/timer/timerResult';
 
 /** Opens the unsaved result of a stopped timer as soon as no editor, sheet or dialog is open. */
@@ -9,7 +10,9 @@ export function useTimerResultNavigation(): void {
   const navigation = useNavigation();
   const store = useAppStore();
   const hasOpenModal = useHasOpenModal();
-  const shouldOpen = useAppData(data => data.timerSession?.status === 'stopped') && !hasOpenModal;
+  // `useAppData` would not update while another screen covers the tabs.
+  const shouldOpen =
+    useStore(store, data => data.timerSession?.status === 'stopped') && !hasOpenModal;
 
   const openUnsavedResult = useEffectEvent(() => {
     const { timerSession, settings } = store.getState();

@@ -1,4 +1,5 @@
 import type { NotificationTopic } from '../domain/reminders/notificationTopic';
+import type { Chronometer } from '../domain/reminders/timerStatus';
 import type { VibrationPattern } from '../domain/timer/vibrationPattern';
 import type { Unsubscribe } from './AppLifecycle';
 
@@ -18,6 +19,11 @@ export interface LocalNotification {
   title: string;
   body: string;
   topic: NotificationTopic;
+  /**
+   * Makes it a status that has no sound or vibration, and stays after a press. One that counts down
+   * is removed at zero, plus any delay in its delivery.
+   */
+  ongoing?: { chronometer: Chronometer | null };
 }
 
 export interface AlertOptions {
@@ -32,12 +38,14 @@ export interface Notifier {
    * foreground, where the app plays the pattern through `Haptics`.
    */
   supportsVibrationPatterns: boolean;
+  /** False on iOS, where no notification may have `ongoing`. */
+  supportsOngoingNotification: boolean;
 
   getStatus(): Promise<NotifierStatus>;
   /** Shows the system prompt if the student has not answered it yet. */
   requestPermission(): Promise<NotificationPermission>;
-  /** Calls `listener` when `requestPermission` has the answer for a permission that was denied. */
-  subscribeToPermissionAnswer(listener: () => void): Unsubscribe;
+  /** Calls `listener` when `requestPermission` has the result for a permission that was denied. */
+  subscribeToPermissionResult(listener: () => void): Unsubscribe;
   openNotificationSettings(): Promise<void>;
   openExactAlarmSettings(): Promise<void>;
 
@@ -45,6 +53,8 @@ export interface Notifier {
   scheduleNotification(notification: LocalNotification, options: AlertOptions): Promise<void>;
   /** Delivers `notification` now, instead of the pending one with the same id. */
   displayNotification(notification: LocalNotification, options: AlertOptions): Promise<void>;
+  /** Shows `notification` now, if there is one, and removes every other ongoing notification. */
+  setOngoingNotification(notification: LocalNotification | null): Promise<void>;
   getPendingIds(): Promise<string[]>;
   cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;

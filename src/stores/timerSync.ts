@@ -1,69 +1,68 @@
-import { listTimerAlerts, type PendingAlert } from '../domain/reminders/pendingAlerts';
 import { isPomodoroFinished } from '../domain/timer/timerResult';
+import { listPhaseChanges } from '../domain/timer/timerSession';
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/AppLifecycle';
-import { logWarning } from '../services/logger';
 import type { AppStore } from './appStore';
-import { toNotificationRequest } from './notificationContent';
 import { combineSubscriptions } from './subscriptions';
-import { stopTimer } from './timerActions';
+import { saveTimerCheckpoint, stopTimer } from './timerActions';
 
-/** A timeout that is later than this was suspended in the background, where the notification alerted. */
-const MAX_ALERT_DELAY_MS = 2000;
+const CLOCK_CHECK_INTERVAL_MS = 1000;
 
-/** Signals phase changes in the foreground, stops a finished Pomodoro, and owns keep-awake. */
-export function startTimerSync(
-  store: AppStore,
-  { notifier, haptics, keepAwake, lifecycle }: Services,
-): Unsubscribe {
+/** Calls `listener` with the clock's previous reading when it is set back while the app is open. */
+function subscribeToClockRollback(listener: (previousMs: number) => void): Unsubscribe {
+  let lastReadingMs = Date.now();
+  const intervalId = setInterval(() => {
+    const previousMs = lastReadingMs;
+    lastReadingMs = Date.now();
+    if (lastReadingMs < previousMs) {
+      listener(previousMs);
+    }
+  }, CLOCK_CHECK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+/** Stores the session's checkpoints, stops a finished Pomodoro, and owns keep-awake. */
+export function startTimerSync(store: AppStore, { keepAwake, lifecycle }: Services): Unsubscribe {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribeFromClock: Unsubscribe | undefined;
 
-  /** Adds only what the scheduled notification does not give, so that `alert` is signalled once. */
-  async function signalPhaseChange(alert: PendingAlert) {
-    const { notification, options } = toNotificationRequest(alert, store.getState());
-    const { permission, canScheduleExactly } = await notifier.getStatus();
-
-    if (
-      permission === 'denied' ||
-      (options.isVibrationOnly && !notifier.supportsVibrationPatterns)
-    ) {
-      haptics.playPattern(options.vibrationPattern);
-    } else if (!canScheduleExactly) {
-      await notifier.displayNotification(notification, options);
-    }
-  }
-
-  function handleTimeout(alert: PendingAlert) {
+  function syncTimer() {
     const nowMs = Date.now();
-    // Negative if the clock was set backwards; `syncTimer` then waits for the same alert again.
-    const delayMs = nowMs - alert.fireAtMs;
-    if (delayMs >= 0 && delayMs <= MAX_ALERT_DELAY_MS && lifecycle.isInForeground()) {
-      signalPhaseChange(alert).catch(error => logWarning('signalPhaseChange failed', error));
-    }
-    syncTimer(nowMs);
-  }
-
-  function syncTimer(nowMs: number) {
     const { timerSession: session, settings } = store.getState();
-    keepAwake.setKeepAwake(settings.silentMode && session?.status === 'running');
+    const isRunning = session?.status === 'running';
+    keepAwake.setKeepAwake(settings.silentMode && isRunning);
+
+    unsubscribeFromClock?.();
+    unsubscribeFromClock = isRunning
+      ? subscribeToClockRollback(previousMs => saveTimerCheckpoint(store, previousMs))
+      : undefined;
 
     clearTimeout(timeoutId);
-    const [nextAlert] = listTimerAlerts(session, nowMs);
-    if (nextAlert) {
-      timeoutId = setTimeout(() => handleTimeout(nextAlert), nextAlert.fireAtMs - nowMs);
+    const lastChange = session && listPhaseChanges(session, nowMs).at(-1);
+    if (lastChange) {
+      timeoutId = setTimeout(syncTimer, lastChange.occursAtMs - nowMs);
     } else if (session && isPomodoroFinished(session, nowMs)) {
       stopTimer(store);
     }
   }
 
-  syncTimer(Date.now());
-  return combineSubscriptions([
+  function handleForeground() {
+    saveTimerCheckpoint(store);
+    syncTimer();
+  }
+
+  const unsubscribe = combineSubscriptions([
     store.subscribe((state, previous) => {
       if (state.timerSession !== previous.timerSession || state.settings !== previous.settings) {
-        syncTimer(Date.now());
+        syncTimer();
       }
     }),
-    lifecycle.subscribeToResume(() => syncTimer(Date.now())),
+    lifecycle.subscribeToResume(handleForeground),
+    lifecycle.subscribeToBackground(() => saveTimerCheckpoint(store)),
     () => clearTimeout(timeoutId),
+    () => unsubscribeFromClock?.(),
   ]);
+  // After subscribing, so that stopping a Pomodoro that ended before the launch releases keep-awake.
+  handleForeground();
+  return unsubscribe;
 }

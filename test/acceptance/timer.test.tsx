@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH } from '../builders';
-import { buildBook } from '../builders/books';
+import { buildBook, buildBookRecord } from '../builders/books';
 import { buildPlan } from '../builders/plans';
 import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
 import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
 import {
   advanceClock,
+  doublePressButton,
   enterText,
   openTab,
   pressButton,
@@ -93,12 +94,38 @@ describe('a running timer', () => {
     expect(services.storage.writes).toHaveLength(writeCount);
   });
 
-  it('does not re-render the buttons on a tick', async () => {
-    await startPomodoro();
-    const { props } = screen.getByRole('button', { name: 'Pause' });
-    await advanceClock(3000);
+  it.each(['Pause', 'Started at 12:00', 'Add 5 minutes', 'Switch to English'])(
+    'does not re-render "%s" on a tick',
+    async name => {
+      await startPomodoro();
+      const { props } = screen.getByRole('button', { name });
+      await advanceClock(3000);
 
-    expect(screen.getByRole('button', { name: 'Pause' }).props.style).toBe(props.style);
+      expect(screen.getByRole('button', { name }).props.style).toBe(props.style);
+    },
+  );
+
+  it("counts toward today's total", async () => {
+    const app = await startStopwatch({ records: [buildStudyRecord({ minutes: 225 })] });
+    await app.resumeApp(getMinuteTimestamp(50));
+
+    expect(screen.getByText('4h 35m today')).toBeOnTheScreen();
+  });
+
+  it('is not paused by a double tap on Start', async () => {
+    const app = await renderTimerApp();
+    await openTab('Timer');
+    await doublePressButton('Start', 'Pause');
+
+    expect((await app.readStoredData()).timerSession.status).toBe('running');
+  });
+
+  it('gives one haptic on Start and one on Stop', async () => {
+    const { services } = await startStopwatch();
+    expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
+
+    await pressButton('Stop');
+    expect(services.haptics.playImpact).toHaveBeenCalledTimes(2);
   });
 
   it('stays paused across a restart', async () => {
@@ -189,6 +216,22 @@ describe('setting up a session', () => {
 
     expect(screen.getByText('Math · Calculus Drills')).toBeOnTheScreen();
     expect((await app.readStoredData()).timerSession.bookId).toBe('calculus');
+  });
+
+  it("starts from Home with the subject's last book", async () => {
+    await startStopwatch({ books: [buildBook()], records: [buildBookRecord()] });
+
+    expect(screen.getByText('Math · Calculus Drills')).toBeOnTheScreen();
+  });
+
+  it('starts from Home with the lengths that the Timer tab shows', async () => {
+    await renderTimerApp();
+    await openTab('Timer');
+    await selectSheetOption('Focus', '80');
+    await openTab('Home');
+    await pressButton('Start timer for Math');
+
+    expect(getDigits()).toHaveTextContent('1:20:00');
   });
 
   it('reaches a length between the presets in steps of one minute', async () => {

@@ -1,20 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
+import { getMinuteTimestamp } from '../builders/timer';
 import { captureWarnings } from '../captureWarnings';
-import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
+import {
+  listPendingMinutes,
+  renderTimerApp,
+  runThroughMinutes,
+  startPomodoro,
+  startStopwatch,
+} from '../flows/timer';
 import { advanceClock, pressButton, pressControl, selectOption } from '../interactions';
 
 const SILENT = { silentMode: true };
 const ANDROID = { supportsVibrationPatterns: true };
 const ANDROID_INEXACT = { ...ANDROID, canScheduleExactly: false };
+const MUTED_ANDROID = { notifier: ANDROID, haptics: { isMuted: true } };
+const MUTED_BANNER = /Alerts in the background need Vibrate mode/;
 const DENIED = { permission: 'denied' };
 const DENIED_BANNER = /can only alert you while Kotsulog is open/;
-
-function listPendingMinutes({ services }) {
-  return services.notifier
-    .listPending()
-    .map(({ fireAtMs }) => (fireAtMs - getMinuteTimestamp(0)) / MINUTE_MS);
-}
 
 function countSignals({ services: { notifier, haptics } }) {
   return {
@@ -60,6 +62,21 @@ describe('scheduling', () => {
     expect(listPendingMinutes(app)).toEqual([32, 37, 62]);
   });
 
+  it.each([false, true])(
+    'asks "Still studying?" after 3 hours on the stopwatch, with silentMode %s',
+    async silentMode => {
+      const { services } = await startStopwatch({ settings: { silentMode } });
+
+      expect(services.notifier.listPending()).toMatchObject([
+        {
+          title: 'Still studying?',
+          fireAtMs: getMinuteTimestamp(180),
+          isVibrationOnly: silentMode,
+        },
+      ]);
+    },
+  );
+
   it('logs a failure and keeps the timer running', async () => {
     const warn = captureWarnings();
     await startPomodoro({ notifier: { shouldFailScheduling: true } });
@@ -87,6 +104,29 @@ describe('each phase change alerts once', () => {
 
   it('by vibration when permission is denied', async () => {
     const app = await startPomodoro({ notifier: DENIED });
+    await runThroughMinutes(app, 25, 30, 55);
+
+    expect(countSignals(app)).toEqual({ notificationCount: 0, hapticCount: 3 });
+  });
+
+  it('by vibration on a muted Android phone, where the notification is silent', async () => {
+    const app = await startPomodoro(MUTED_ANDROID);
+    await runThroughMinutes(app, 25, 30, 55);
+
+    expect(countSignals(app)).toEqual({ notificationCount: 3, hapticCount: 3 });
+  });
+
+  it('by an immediate notification when scheduling fails', async () => {
+    captureWarnings();
+    const app = await startPomodoro({ notifier: { ...ANDROID, shouldFailScheduling: true } });
+    await runThroughMinutes(app, 25, 30, 55);
+
+    expect(countSignals(app)).toEqual({ notificationCount: 3, hapticCount: 0 });
+  });
+
+  it('by vibration when getStatus never settles', async () => {
+    captureWarnings();
+    const app = await startPomodoro({ notifier: { getStatus: () => new Promise(() => {}) } });
     await runThroughMinutes(app, 25, 30, 55);
 
     expect(countSignals(app)).toEqual({ notificationCount: 0, hapticCount: 3 });
@@ -199,5 +239,21 @@ describe('a missing permission', () => {
     await app.resumeApp();
 
     expect(screen.queryByText(DENIED_BANNER)).not.toBeOnTheScreen();
+  });
+});
+
+describe('a muted ringer', () => {
+  it('is explained by a banner', async () => {
+    await startPomodoro(MUTED_ANDROID);
+
+    expect(screen.getByText(MUTED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('has no banner after the volume keys change it', async () => {
+    const { services } = await startPomodoro(MUTED_ANDROID);
+    services.haptics.isMuted = false;
+    await advanceClock(3000);
+
+    expect(screen.queryByText(MUTED_BANNER)).not.toBeOnTheScreen();
   });
 });

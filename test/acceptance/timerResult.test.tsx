@@ -1,17 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
-import { TODAY } from '../builders';
+import { buildStudyRecord, TODAY } from '../builders';
 import { buildBook } from '../builders/books';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
 import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
-import { renderTimerApp, runThroughMinutes, startPomodoro, startStopwatch } from '../flows/timer';
+import {
+  pressAtMinute,
+  renderTimerApp,
+  runThroughMinutes,
+  startPomodoro,
+  startStopwatch,
+} from '../flows/timer';
 import { advanceClock, enterText, openTab, pressButton, selectRowOption } from '../interactions';
 
 const getDurationField = () => screen.getByLabelText('Duration in minutes');
 
-async function stopAtMinute(app, minute) {
-  await app.resumeApp(getMinuteTimestamp(minute));
-  await pressButton('Stop');
-}
+const stopAtMinute = (app, minute) => pressAtMinute(app, minute, 'Stop');
 
 async function openStopwatchResult(minutes, options) {
   const app = await startStopwatch(options);
@@ -136,6 +139,14 @@ describe('the links of a session', () => {
     expect(records).toMatchObject([{ bookId: 'calculus', bookPassId: 'calculus-1' }]);
   });
 
+  it('puts the book and its amount before the subject', async () => {
+    const timerSession = buildTimerSession({ bookId: 'calculus' });
+    await renderTimerApp({ timerSession, now: `${TODAY}T13:00`, books: [buildBook()] });
+
+    const [firstButton] = screen.getAllByRole('button', { name: /^(Book,|New subject)/ });
+    expect(firstButton).toHaveAccessibleName('Book, Calculus Drills');
+  });
+
   it('stores the plan occurrence that it was started from', async () => {
     const { records, plans } = await saveSession(
       { planId: `drills@${TODAY}` },
@@ -186,6 +197,15 @@ describe('an unsaved result', () => {
     expect(screen.getByText('Save or discard your last timed session first.')).toBeOnTheScreen();
   });
 
+  it('opens over a screen that is not an editor', async () => {
+    const app = await startPomodoro();
+    await openTab('Home');
+    await pressButton('Settings');
+    await runThroughMinutes(app, 55);
+
+    expect(getDurationField()).toHaveDisplayValue('50');
+  });
+
   it('waits until the record that was being edited is saved', async () => {
     const app = await startPomodoro();
     await openTab('Home');
@@ -198,3 +218,42 @@ describe('an unsaved result', () => {
     expect(getDurationField()).toHaveDisplayValue('50');
   });
 });
+
+describe('a Pomodoro that ends while "Delete this record?" is open', () => {
+  async function finishUnderDialog() {
+    const app = await startPomodoro({ records: [buildStudyRecord({ note: 'Limits' })] });
+    await openTab('Home');
+    await pressButton(/Limits/);
+    await pressButton('Delete record');
+    await runThroughMinutes(app, 55);
+    return app;
+  }
+
+  it('waits for the dialog and its editor', async () => {
+    await finishUnderDialog();
+    await pressButton('Cancel');
+
+    expect(getDurationField()).toHaveDisplayValue('30');
+  });
+
+  it('offers its 50 minutes after Delete has closed only that editor', async () => {
+    const app = await finishUnderDialog();
+    await pressButton('Delete');
+    await pressButton('Save');
+
+    expect((await app.readStoredData()).records).toMatchObject([{ minutes: 50, source: 'timer' }]);
+  });
+});
+
+it.each(['timer', 'dailyReminder'])(
+  'keeps unsaved input when a %s notification is pressed',
+  async kind => {
+    const { services } = await startStopwatch();
+    await openTab('Home');
+    await pressButton('+ Record');
+    await enterText('Duration in minutes', '12');
+    await act(async () => services.notifier.pressNotification({ kind }));
+
+    expect(getDurationField()).toHaveDisplayValue('12');
+  },
+);

@@ -2,9 +2,12 @@ export function createFakeHaptics() {
   /** `{ pattern, playedAtMs }` for each call, oldest first. */
   const vibrations = [];
 
-  return {
+  const haptics = {
     vibrations,
+    isMuted: false,
+    isRingerMuted: async () => haptics.isMuted,
     playImpact: jest.fn(),
     playPattern: pattern => vibrations.push({ pattern, playedAtMs: Date.now() }),
   };
+  return haptics;
 }

@@ -12,14 +12,35 @@ const INEXACT_DELAY_MS = 10 * 60_000;
 export function createFakeNotifier() {
   const pendingById = new Map();
   const delivered = [];
-  const permissionAnswers = createEmitter();
+  const ongoingById = new Map();
+  const permissionResults = createEmitter();
   const presses = createEmitter();
+
+  /** As on Android, the timeout runs from the delivery, so a delay postpones the removal. */
+  function showOngoingNotification(notification, delayMs) {
+    const { chronometer } = notification.ongoing;
+    const removeAtMs =
+      chronometer?.direction === 'down' ? chronometer.zeroAtMs + delayMs : Infinity;
+    ongoingById.set(notification.id, { notification, removeAtMs });
+  }
+
+  function assertSupported(notification) {
+    if (notification?.ongoing && !notifier.supportsOngoingNotification) {
+      throw new Error(
+        `Notification ${notification.id} is ongoing, but supportsOngoingNotification is false`,
+      );
+    }
+  }
 
   function deliverDueNotifications() {
     for (const [id, { notification, deliverAtMs }] of pendingById) {
       if (deliverAtMs <= Date.now() && !notification.repeatsDaily) {
         pendingById.delete(id);
-        delivered.push(notification);
+        if (notification.ongoing) {
+          showOngoingNotification(notification, deliverAtMs - notification.fireAtMs);
+        } else {
+          delivered.push(notification);
+        }
       }
     }
   }
@@ -30,6 +51,7 @@ export function createFakeNotifier() {
     promptAnswer: null,
     canScheduleExactly: true,
     supportsVibrationPatterns: false,
+    supportsOngoingNotification: false,
     shouldFailScheduling: false,
     /** The topic of the press that launches the app. */
     launchTopic: null,
@@ -44,6 +66,12 @@ export function createFakeNotifier() {
       deliverDueNotifications();
       return delivered;
     },
+    listOngoing() {
+      deliverDueNotifications();
+      return [...ongoingById.values()]
+        .filter(({ removeAtMs }) => removeAtMs > Date.now())
+        .map(({ notification }) => notification);
+    },
     pressNotification: presses.emitEvent,
 
     getStatus: async () => ({
@@ -51,21 +79,22 @@ export function createFakeNotifier() {
       canScheduleExactly: notifier.canScheduleExactly,
     }),
     async requestPermission() {
-      // The answer arrives after the reconciliation that the same tap started.
+      // The result arrives after the reconciliation that the same tap started.
       if (notifier.promptAnswer) {
         await new Promise(resolve => setTimeout(resolve));
         notifier.permission = notifier.promptAnswer;
         notifier.promptAnswer = null;
-        permissionAnswers.emitEvent();
+        permissionResults.emitEvent();
       }
       return notifier.permission;
     },
-    subscribeToPermissionAnswer: permissionAnswers.addListener,
+    subscribeToPermissionResult: permissionResults.addListener,
     openNotificationSettings: jest.fn(async () => {}),
     openExactAlarmSettings: jest.fn(async () => {}),
 
     async scheduleNotification(notification, options) {
       const { id, fireAtMs } = notification;
+      assertSupported(notification);
       if (notifier.shouldFailScheduling) {
         throw new Error('The call was rejected because shouldFailScheduling is true');
       }
@@ -83,6 +112,14 @@ export function createFakeNotifier() {
     async displayNotification(notification, options) {
       await notifier.cancelNotification(notification.id);
       delivered.push({ ...notification, ...options });
+    },
+    async setOngoingNotification(notification) {
+      assertSupported(notification);
+      deliverDueNotifications();
+      ongoingById.clear();
+      if (notification) {
+        showOngoingNotification(notification, 0);
+      }
     },
     getPendingIds: async () => notifier.listPending().map(({ id }) => id),
     async cancelNotification(id) {

@@ -1,13 +1,14 @@
 import { ENGLISH, MATH } from '../builders';
-import { getMinuteTimestamp } from '../builders/timer';
+import { getMinuteTimestamp, MINUTE_MS } from '../builders/timer';
 import { createFakeServices } from '../fakes';
 import { advanceClock, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 
-/** Launches the app in Pomodoro mode with 25/5 × 2. `notifier` overrides fields of the fake. */
-export function renderTimerApp({ settings, notifier, now, ...data } = {}) {
+/** Launches the app in Pomodoro mode with 25/5 × 2. `notifier` and `haptics` override fields of the fakes. */
+export function renderTimerApp({ settings, notifier, haptics, now, ...data } = {}) {
   const services = createFakeServices();
   Object.assign(services.notifier, notifier);
+  Object.assign(services.haptics, haptics);
   return renderApp({
     services,
     now,
@@ -36,4 +37,16 @@ export async function runThroughMinutes(app, ...minutes) {
     await app.resumeApp(getMinuteTimestamp(minute) - 1000);
     await advanceClock(2000);
   }
+}
+
+export async function pressAtMinute(app, minute, buttonName) {
+  await app.resumeApp(getMinuteTimestamp(minute));
+  await pressButton(buttonName);
+}
+
+/** Returns when each pending notification is due, in minutes after noon. */
+export function listPendingMinutes({ services }) {
+  return services.notifier
+    .listPending()
+    .map(({ fireAtMs }) => (fireAtMs - getMinuteTimestamp(0)) / MINUTE_MS);
 }

@@ -32,12 +32,41 @@ it('has no reminder for a done plan', () => {
   ]);
 });
 
-it('returns 50 distinct ids for the longest Pomodoro with a daily series', () => {
-  const data = buildAppData({
-    timerSession: buildTimerSession({ pomodoro: buildPomodoro({ cycleCount: 12 }) }),
-    planSeries: [buildPlanSeries(PLAN_REMINDER)],
-    settings: { ...PLUS, reminderEnabled: true },
+it.each([false, true])(
+  'returns 50 distinct ids for the longest Pomodoro with a daily series if hasPhaseStatuses is %s',
+  hasPhaseStatuses => {
+    const data = buildAppData({
+      timerSession: buildTimerSession({ pomodoro: buildPomodoro({ cycleCount: 12 }) }),
+      planSeries: [buildPlanSeries(PLAN_REMINDER)],
+      settings: { ...PLUS, reminderEnabled: true },
+    });
+
+    expect(
+      new Set(listPendingAlerts(data, NOW_MS, hasPhaseStatuses).map(({ id }) => id)).size,
+    ).toBe(50);
+  },
+);
+
+describe('the check of a stopwatch', () => {
+  const listAlerts = (overrides, minute) =>
+    listPendingAlerts(
+      buildAppData({ timerSession: buildTimerSession({ pomodoro: null, ...overrides }) }),
+      getMinuteTimestamp(minute),
+    );
+
+  it('is due after 3 hours of running time, without pauses', () => {
+    const resumedAtMinute90 = { accumulatedMs: 3_600_000, checkpointAtMs: getMinuteTimestamp(90) };
+
+    expect(listAlerts(resumedAtMinute90, 90)).toMatchObject([
+      { fireAtMs: getMinuteTimestamp(210) },
+    ]);
   });
 
-  expect(new Set(listPendingAlerts(data, NOW_MS).map(({ id }) => id)).size).toBe(50);
+  it('is not pending during a pause', () => {
+    expect(listAlerts({ status: 'paused' }, 10)).toEqual([]);
+  });
+
+  it('does not repeat', () => {
+    expect(listAlerts({}, 180)).toEqual([]);
+  });
 });

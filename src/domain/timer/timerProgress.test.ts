@@ -1,4 +1,4 @@
-import { buildPomodoro, MINUTE_MS } from '../../../test/builders/timer';
+import { buildPomodoro, buildTimerSession, MINUTE_MS } from '../../../test/builders/timer';
 import { formatTimerDigits, getTimerProgress } from './timerProgress';
 
 describe('getTimerProgress', () => {
@@ -11,7 +11,7 @@ describe('getTimerProgress', () => {
   ])(
     'puts minute %i of 25/5 × 2 in %s %i with %i minutes left',
     (minute, kind, cycleNumber, remainingMinutes) => {
-      expect(getTimerProgress(buildPomodoro(), minute * MINUTE_MS)).toMatchObject({
+      expect(getTimerProgress(buildTimerSession(), minute * MINUTE_MS)).toMatchObject({
         phase: { kind, cycleNumber },
         displayMs: remainingMinutes * MINUTE_MS,
       });
@@ -22,15 +22,19 @@ describe('getTimerProgress', () => {
     [1, 25],
     [2, 55],
   ])('has no break after the last of %i cycles', (cycleCount, endMinute) => {
-    expect(getTimerProgress(buildPomodoro({ cycleCount }), endMinute * MINUTE_MS).phase).toBeNull();
+    const session = buildTimerSession({ pomodoro: buildPomodoro({ cycleCount }) });
+
+    expect(getTimerProgress(session, endMinute * MINUTE_MS).phase).toBeNull();
   });
 
   it('returns the remaining part of the phase as the ratio', () => {
-    expect(getTimerProgress(buildPomodoro(), 5 * MINUTE_MS).ratio).toBe(0.8);
+    expect(getTimerProgress(buildTimerSession(), 5 * MINUTE_MS).ratio).toBe(0.8);
   });
 
   it('restarts the ratio of a stopwatch each hour', () => {
-    expect(getTimerProgress(null, 75 * MINUTE_MS).ratio).toBe(0.25);
+    expect(getTimerProgress(buildTimerSession({ pomodoro: null }), 75 * MINUTE_MS).ratio).toBe(
+      0.25,
+    );
   });
 });
 

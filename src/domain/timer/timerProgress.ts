@@ -1,7 +1,7 @@
 import { sumBy } from '../collections/aggregate';
 import { MS_PER_SECOND, MS_PER_MINUTE, MS_PER_HOUR } from '../dates/timeUnits';
 import { clampNumber } from '../input/numberInput';
-import { listPhases, type PomodoroConfig, type PomodoroPhase } from './pomodoro';
+import { listPhases, type PomodoroPhase, type TimerSchedule } from './pomodoro';
 
 export interface TimerProgress {
   /** Null for a stopwatch, and after the last focus of a Pomodoro. */
@@ -13,16 +13,12 @@ export interface TimerProgress {
   focusMs: number;
 }
 
-/** A null `pomodoro` is a stopwatch. */
-export function getTimerProgress(
-  pomodoro: PomodoroConfig | null,
-  runningMs: number,
-): TimerProgress {
-  if (!pomodoro) {
+export function getTimerProgress(schedule: TimerSchedule, runningMs: number): TimerProgress {
+  if (!schedule.pomodoro) {
     const ratio = (runningMs % MS_PER_HOUR) / MS_PER_HOUR;
     return { phase: null, displayMs: runningMs, ratio, focusMs: runningMs };
   }
-  const phases = listPhases(pomodoro);
+  const phases = listPhases(schedule);
   const focusMs = sumBy(
     phases.filter(({ kind }) => kind === 'focus'),
     ({ startMs, endMs }) => clampNumber(runningMs, startMs, endMs) - startMs,
@@ -33,6 +29,11 @@ export function getTimerProgress(
   }
   const displayMs = phase.endMs - runningMs;
   return { phase, displayMs, ratio: displayMs / (phase.endMs - phase.startMs), focusMs };
+}
+
+/** Rounds down, so that a record never exceeds the measured time. */
+export function getFocusMinutes({ focusMs }: TimerProgress): number {
+  return Math.floor(focusMs / MS_PER_MINUTE);
 }
 
 /** Formats `durationMs` as `18:04`, or as `1:18:04` from one hour. */

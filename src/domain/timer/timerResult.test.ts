@@ -1,5 +1,7 @@
+import { buildAppData, MATH } from '../../../test/builders';
+import { buildPlan } from '../../../test/builders/plans';
 import { buildPomodoro, buildTimerSession, MINUTE_MS } from '../../../test/builders/timer';
-import { needsDurationCheck, toRecordPrefill } from './timerResult';
+import { createSessionRecord, needsDurationCheck, toRecordPrefill } from './timerResult';
 
 /** By default, a stopwatch. */
 function buildStoppedSession(runningMinutes, overrides = {}) {
@@ -10,6 +12,15 @@ function buildStoppedSession(runningMinutes, overrides = {}) {
 describe('toRecordPrefill', () => {
   it('drops an incomplete minute', () => {
     expect(toRecordPrefill(buildStoppedSession(19.75), 0).minutes).toBe(19);
+  });
+
+  it('keeps the date and the time of the zone where the session started', () => {
+    const start = { startedAtMs: Date.parse('2027-06-10T10:00+09:00'), utcOffsetMinutes: 540 };
+
+    expect(toRecordPrefill(buildStoppedSession(60, start), 0)).toMatchObject({
+      date: '2027-06-10',
+      startAt: '2027-06-10T10:00',
+    });
   });
 
   it('limits the minutes to 1,440', () => {
@@ -39,5 +50,25 @@ describe('needsDurationCheck', () => {
     const pomodoro = buildPomodoro({ focusMinutes: 180, cycleCount: 3 });
 
     expect(needsDurationCheck(buildStoppedSession(550, { pomodoro }))).toBe(false);
+  });
+});
+
+describe('createSessionRecord', () => {
+  const data = buildAppData({ subjects: [MATH], plans: [buildPlan({ id: 'integrals' })] });
+
+  it("links the day's open plan", () => {
+    expect(createSessionRecord(data, buildStoppedSession(360))).toMatchObject({
+      minutes: 360,
+      planId: 'integrals',
+    });
+  });
+
+  it.each([
+    ['has no subject', 50, { subjectId: null }],
+    ['has a deleted subject', 50, { subjectId: 'deleted' }],
+    ['is over six hours', 361, {}],
+    ['is under one minute', 0.5, {}],
+  ])('is null if the session %s', (_, minutes, overrides) => {
+    expect(createSessionRecord(data, buildStoppedSession(minutes, overrides))).toBeNull();
   });
 });

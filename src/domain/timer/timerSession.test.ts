@@ -4,7 +4,6 @@ import { sumBy } from '../collections/aggregate';
 import { getTimerProgress } from './timerProgress';
 import {
   changeSessionStatus,
-  changeTargetSubject,
   getRunningMs,
   listPhaseChanges,
   timerSessionSchema,
@@ -24,22 +23,6 @@ describe('listPhaseChanges', () => {
       expect(listPhaseChanges(buildTimerSession(overrides), getMinuteTimestamp(1))).toEqual([]);
     },
   );
-});
-
-describe('changeTargetSubject', () => {
-  const target = { subjectId: 'math', bookId: 'calculus', planId: 'integrals' };
-
-  it('clears the book and the plan for a different subject', () => {
-    expect(changeTargetSubject(target, 'english')).toEqual({
-      subjectId: 'english',
-      bookId: null,
-      planId: null,
-    });
-  });
-
-  it('keeps the book and the plan for the same subject', () => {
-    expect(changeTargetSubject(target, 'math')).toEqual(target);
-  });
 });
 
 describe('after any sequence of pauses and restarts', () => {
@@ -67,7 +50,7 @@ describe('after any sequence of pauses and restarts', () => {
       session = timerSessionSchema.parse(JSON.parse(storedText));
       nowMs += durationMs;
     }
-    return getTimerProgress(pomodoro, getRunningMs(session, nowMs));
+    return getTimerProgress(session, getRunningMs(session, nowMs));
   }
 
   const sumRunningMs = steps =>

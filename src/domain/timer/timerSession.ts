@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { progressEntrySchema } from '../books/progressEntry';
 import { idSchema } from '../collections/entity';
-import { getUtcOffsetMinutes } from '../dates/localTime';
+import { getUtcOffsetMinutes, type LocalDateTime } from '../dates/localTime';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../dates/timeUnits';
 import {
   listPhases,
+  phaseAdjustmentSchema,
   pomodoroConfigSchema,
   type PomodoroConfig,
   type PomodoroPhase,
 } from './pomodoro';
+import { getTimerProgress, type TimerProgress } from './timerProgress';
 
 /** What a timed session is recorded against. Without a subject, Record Editor asks for one. */
 const timerTargetSchema = z.object({
@@ -16,12 +19,11 @@ const timerTargetSchema = z.object({
   planId: idSchema.nullable(),
 });
 
-/** Changes only on a user action or at the end. The phase and the time derive from it and the clock. */
+/** A tick does not change it: the phase and the time derive from it and the clock. */
 export const timerSessionSchema = timerTargetSchema.extend({
   /** Null for a stopwatch. */
   pomodoro: pomodoroConfigSchema.nullable(),
-  /** Changes to the length of single Pomodoro phases. `phaseIndex` counts focuses and breaks from 0. */
-  phaseAdjustments: z.array(z.object({ phaseIndex: z.int().min(0), deltaMs: z.int() })),
+  phaseAdjustments: z.array(phaseAdjustmentSchema),
   /** Work in the session's book that was logged while it ran. */
   progressEntries: z.array(progressEntrySchema),
   startedAtMs: z.int(),
@@ -68,6 +70,26 @@ export function getRunningMs(session: TimerSession, nowMs: number): number {
   return session.accumulatedMs + Math.max(0, currentRunMs);
 }
 
+export function getSessionProgress(session: TimerSession, nowMs: number): TimerProgress {
+  return getTimerProgress(session, getRunningMs(session, nowMs));
+}
+
+/** Rounds the running time down to a whole second, so that every display shows the same digits. */
+export function getDisplayedRunningMs(session: TimerSession, nowMs: number): number {
+  return Math.floor(getRunningMs(session, nowMs) / MS_PER_SECOND) * MS_PER_SECOND;
+}
+
+/** Returns the instant at which `runningSession` would have started if it had never paused. */
+export function getOriginMs(runningSession: TimerSession): number {
+  return runningSession.checkpointAtMs - runningSession.accumulatedMs;
+}
+
+/** Returns the wall-clock start in the zone where the session started, wherever the device is now. */
+export function getSessionStartAt({ startedAtMs, utcOffsetMinutes }: TimerSession): LocalDateTime {
+  return new Date(startedAtMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 16);
+}
+
+/** Also sets the checkpoint, so that a clock that is set back cannot undo the time before `nowMs`. */
 export function changeSessionStatus(
   session: TimerSession,
   status: TimerSession['status'],
@@ -77,21 +99,15 @@ export function changeSessionStatus(
   return { ...session, status, checkpointAtMs: nowMs, accumulatedMs };
 }
 
-/** The book and the plan belong to the previous subject, so a different `subjectId` clears them. */
-export function changeTargetSubject(target: TimerTarget, subjectId: string): TimerTarget {
-  return subjectId === target.subjectId ? target : { subjectId, bookId: null, planId: null };
-}
-
 /** Returns the phase changes after `nowMs`, earliest first. Only a running Pomodoro has any. */
 export function listPhaseChanges(session: TimerSession, nowMs: number): PhaseChange[] {
-  if (!session.pomodoro || session.status !== 'running') {
+  if (session.status !== 'running') {
     return [];
   }
-  const originMs = session.checkpointAtMs - session.accumulatedMs;
-  return listPhases(session.pomodoro)
+  return listPhases(session)
     .filter(({ endMs }) => endMs > getRunningMs(session, nowMs))
     .map(({ endMs }, index, phases) => ({
-      occursAtMs: originMs + endMs,
+      occursAtMs: getOriginMs(session) + endMs,
       nextPhase: phases[index + 1] ?? null,
     }));
 }

@@ -11,6 +11,21 @@ export const timer = {
   targetTitle: 'What are you studying?',
   chooseSubject: 'Choose a subject',
   noBook: 'No book',
+  correctionTitle: 'Correct this session',
+  correctionHint:
+    'All the time so far goes to what you choose here. To move on to something else, use “Switch to”.',
+  progressRemoval: 'This removes the progress that you logged in {{title}} during this session.',
+
+  suggestions: {
+    idleTitle: 'Up next',
+    switchTitle: 'Switch to',
+    switchHint: 'Saves this session',
+    switchTo: 'Switch to {{name}}',
+    unitsToGo: '{{units}} to go',
+    plannedAt: 'Planned for {{time}}',
+    plannedDuration: '{{duration}} planned',
+  },
+  switch: 'Switch',
 
   progress: 'Timer progress',
   phases: {
@@ -23,7 +38,14 @@ export const timer = {
   focused: '{{duration}} focused',
   plannedFocus: '{{duration}} of focus',
   ready: 'Ready when you are',
+  todayTotal: '{{duration}} today',
   startedAt: 'Started at {{time}}',
+  startHint: 'Changes the start time',
+  startTooLate: 'Choose a start time of {{time}} or earlier.',
+  startOverlap: 'This session now overlaps your {{name}} record.',
+  editRecord: 'Edit it',
+  extendFocus: 'Add {{minutes}} minutes',
+  skipBreak: 'Skip break',
 
   pomodoro: {
     focusMinutes: 'Focus',
@@ -32,7 +54,7 @@ export const timer = {
     valueWithUnit: '{{value}} {{unit}}',
     decrease: 'One less',
     increase: 'One more',
-    sessionHint: 'For this session only. Set your defaults in Settings.',
+    sessionHint: 'For your next session only. Set your defaults in Settings.',
     defaultsHint:
       "Each Pomodoro starts with these. There's no break after the last cycle, so one cycle is a countdown for a past paper.",
   },
@@ -45,9 +67,16 @@ export const timer = {
 
   saved: 'Logged {{duration}} of {{name}}',
   tooShort: 'That was under a minute, so nothing was recorded.',
-  alreadyStarted: 'A timer is already going. Stop it to start another.',
+  alreadyStarted: 'A timer is already going.',
   unsavedResult: 'Save or discard your last timed session first.',
   longSession: 'The stopwatch ran for {{duration}}. Check the duration before you save.',
+  resumeSession: 'Resume timer',
+  resumeDialog: {
+    title: 'Resume the timer?',
+    message: "Your time is kept, but what you changed here won't be saved.",
+    confirmLabel: 'Resume',
+    cancelLabel: 'Keep editing',
+  },
   discardDialog: {
     title: 'Discard this session?',
     message: "The time you just measured won't be recorded.",
@@ -59,6 +88,8 @@ export const timer = {
     'Notifications are off, so the timer can only alert you while Kotsulog is open. Your time still counts.',
   inexactAlarms: 'Alerts can come late while Kotsulog is closed or the screen is off.',
   allowExactAlarms: 'Allow alarms',
+  ringerMuted:
+    'Your phone is muted, so it vibrates only while Kotsulog is open. Alerts in the background need Vibrate mode.',
 
   alerts: {
     breakTitle: 'Time for a break',
@@ -67,7 +98,14 @@ export const timer = {
     focusBody: 'Focus {{cycleNumber}} of {{cycleCount}} starts now: {{duration}}.',
     finishedTitle: "Time's up",
     finishedBody: 'You focused for {{duration}}. Open Kotsulog to save it.',
+    checkTitle: 'Still studying?',
+    checkBody: 'The stopwatch has been running for {{duration}}.',
   },
+  statusUntil: '{{name}} until {{time}}',
   /** Names in Android's notification settings. */
-  channels: { sound: 'Timer ({{pattern}})', silent: 'Silent timer ({{pattern}})' },
+  channels: {
+    sound: 'Timer ({{pattern}})',
+    silent: 'Silent timer ({{pattern}})',
+    status: 'Running timer',
+  },
 };

@@ -1,7 +1,10 @@
-import { triggerPattern } from 'react-native-haptic-feedback';
+import { getSystemHapticStatus, triggerPattern } from 'react-native-haptic-feedback';
 import { createDeviceHaptics } from './deviceHaptics';
 
-jest.mock('react-native-haptic-feedback', () => ({ triggerPattern: jest.fn() }));
+jest.mock('react-native-haptic-feedback', () => ({
+  getSystemHapticStatus: jest.fn(),
+  triggerPattern: jest.fn(),
+}));
 
 function playDoublePattern() {
   createDeviceHaptics().playPattern('double');
@@ -18,4 +21,14 @@ it('plays continuous events at full intensity', () => {
 
 it('plays while the Android ringer is muted', () => {
   expect(playDoublePattern().options.ignoreAndroidSystemSettings).toBe(true);
+});
+
+it.each([
+  ['silent', true],
+  ['vibrate', false],
+  [null, false],
+])('maps ringerMode %s to isRingerMuted %s', async (ringerMode, expected) => {
+  getSystemHapticStatus.mockResolvedValue({ ringerMode });
+
+  await expect(createDeviceHaptics().isRingerMuted()).resolves.toBe(expected);
 });

@@ -1,4 +1,9 @@
-import { trigger, triggerPattern, type HapticEvent } from 'react-native-haptic-feedback';
+import {
+  getSystemHapticStatus,
+  trigger,
+  triggerPattern,
+  type HapticEvent,
+} from 'react-native-haptic-feedback';
 import { VIBRATION_TIMINGS, type VibrationPattern } from '../../domain/timer/vibrationPattern';
 import type { Haptics } from '../Haptics';
 
@@ -15,6 +20,7 @@ function toHapticEvents(pattern: VibrationPattern): HapticEvent[] {
 
 export function createDeviceHaptics(): Haptics {
   return {
+    isRingerMuted: async () => (await getSystemHapticStatus()).ringerMode === 'silent',
     playImpact: () => trigger('impactLight'),
     playPattern: pattern =>
       triggerPattern(toHapticEvents(pattern), {

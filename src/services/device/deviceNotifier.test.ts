@@ -25,6 +25,7 @@ function loadNotifier(platform, { authorizationStatus = 1, alarm = 1 } = {}) {
     createChannel: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
     displayNotification: jest.fn(async () => {}),
+    getDisplayedNotifications: jest.fn(async () => []),
     cancelAllNotificationsWithIds: jest.fn(async () => {}),
   };
   Platform.OS = platform;
@@ -130,7 +131,93 @@ describe('on Android', () => {
   });
 });
 
+describe('an ongoing notification', () => {
+  async function displayOngoingNotification(chronometer) {
+    const { notifier, native } = loadNotifier('android');
+    await notifier.setOngoingNotification(
+      buildNotification({ fireAtMs: Date.now() - 600_000, ongoing: { chronometer } }),
+    );
+    return {
+      android: native.displayNotification.mock.lastCall[0].android,
+      channel: native.createChannel.mock.lastCall[0],
+    };
+  }
+
+  it('stays after a press, which opens the app', async () => {
+    const { android } = await displayOngoingNotification(null);
+
+    expect(android).toMatchObject({
+      ongoing: true,
+      autoCancel: false,
+      pressAction: { launchActivity: 'default' },
+    });
+  });
+
+  it('has a channel with no sound or vibration', async () => {
+    const { android, channel } = await displayOngoingNotification(null);
+
+    expect(channel).toMatchObject({ id: android.channelId, vibration: false });
+    expect(channel).not.toHaveProperty('sound');
+  });
+
+  it('counts up with no timeout', async () => {
+    const { android } = await displayOngoingNotification({
+      direction: 'up',
+      zeroAtMs: 1_799_000_000_000,
+    });
+
+    expect(android).toMatchObject({
+      showChronometer: true,
+      chronometerDirection: 'up',
+      timestamp: 1_799_000_000_000,
+    });
+    expect(android).not.toHaveProperty('timeoutAfter');
+  });
+
+  it('times out after the rest of a countdown that has begun', async () => {
+    const { android } = await displayOngoingNotification({
+      direction: 'down',
+      zeroAtMs: Date.now() + 900_000,
+    });
+
+    expect(Math.ceil(android.timeoutAfter / 60_000)).toBe(15);
+  });
+
+  it('times out after the whole of a countdown that is scheduled', async () => {
+    const fireAtMs = Date.now() + 600_000;
+    const ongoing = { chronometer: { direction: 'down', zeroAtMs: fireAtMs + 300_000 } };
+    const { notification } = await scheduleNotification(loadNotifier('android'), SOUND, {
+      fireAtMs,
+      ongoing,
+    });
+
+    expect(notification.android.timeoutAfter).toBe(300_000);
+  });
+
+  it('is removed without the alerts that are on display', async () => {
+    const { notifier, native } = loadNotifier('android');
+    native.getDisplayedNotifications.mockResolvedValue([
+      { id: 'status', notification: { android: { channelId: 'timer-status' } } },
+      { id: 'alert', notification: { android: { channelId: 'timer-sound-double' } } },
+    ]);
+    await notifier.setOngoingNotification(null);
+
+    expect(native.cancelAllNotificationsWithIds.mock.calls.map(([ids]) => ids)).toEqual([
+      ['status'],
+    ]);
+  });
+});
+
 describe('on iOS', () => {
+  it.each([
+    ['timeSensitive', { kind: 'timer' }],
+    ['active', PLAN_TOPIC],
+  ])('uses the interruption level %s for %j', async (expectedLevel, topic) => {
+    const { notification } = await scheduleNotification(loadNotifier('ios'), SOUND, { topic });
+
+    expect(notification.ios.interruptionLevel).toBe(expectedLevel);
+  });
+
   it.each([
     ['the default sound', SOUND, 'default', true],
     ['the silent sound, only in the background', SILENT, 'silent.wav', false],

@@ -7,7 +7,14 @@ import { Linking, Platform } from 'react-native';
 import type { AlertOptions, LocalNotification, Notifier, NotifierStatus } from '../Notifier';
 import { createEmitter } from '../emitter';
 import { createDeviceLifecycle } from './deviceLifecycle';
-import { buildChannel, buildNotification, buildTrigger } from './notifeePayloads';
+import {
+  buildChannel,
+  buildNotification,
+  buildOngoingChannel,
+  buildOngoingNotification,
+  buildTrigger,
+  ONGOING_CHANNEL_ID,
+} from './notifeePayloads';
 import { createAndroidPressSubscriber, createIosPressSubscriber } from './notifeePresses';
 
 function toStatus({ authorizationStatus, android }: NotificationSettings): NotifierStatus {
@@ -22,19 +29,40 @@ async function getStatus(): Promise<NotifierStatus> {
   return toStatus(await notifee.getNotificationSettings());
 }
 
+async function prepareOngoingNotification(notification: LocalNotification) {
+  await notifee.createChannel(buildOngoingChannel());
+  return buildOngoingNotification(notification);
+}
+
 /** Creates or renames the Android channel of `notification`, and returns its Notifee payload. */
 async function prepareNotification(notification: LocalNotification, options: AlertOptions) {
+  if (notification.ongoing) {
+    return prepareOngoingNotification(notification);
+  }
   const channel = buildChannel(notification, options);
   await notifee.createChannel(channel);
   return buildNotification(notification, options, channel.id);
 }
 
+async function setOngoingNotification(notification: LocalNotification | null) {
+  // A trigger can have displayed one while JavaScript was not running.
+  for (const { id, notification: displayed } of await notifee.getDisplayedNotifications()) {
+    if (id && id !== notification?.id && displayed.android?.channelId === ONGOING_CHANNEL_ID) {
+      await notifee.cancelDisplayedNotification(id);
+    }
+  }
+  if (notification) {
+    await notifee.displayNotification(await prepareOngoingNotification(notification));
+  }
+}
+
 export function createDeviceNotifier(): Notifier {
   const isAndroid = Platform.OS === 'android';
-  const permissionAnswers = createEmitter();
+  const permissionResults = createEmitter();
 
   return {
     supportsVibrationPatterns: isAndroid,
+    supportsOngoingNotification: isAndroid,
 
     getStatus,
     async requestPermission() {
@@ -42,10 +70,10 @@ export function createDeviceNotifier(): Notifier {
         return 'granted';
       }
       const { permission } = toStatus(await notifee.requestPermission());
-      permissionAnswers.emitEvent();
+      permissionResults.emitEvent();
       return permission;
     },
-    subscribeToPermissionAnswer: permissionAnswers.addListener,
+    subscribeToPermissionResult: permissionResults.addListener,
     // Notifee's method does nothing on iOS.
     openNotificationSettings: () =>
       isAndroid ? notifee.openNotificationSettings() : Linking.openSettings(),
@@ -62,6 +90,7 @@ export function createDeviceNotifier(): Notifier {
       await notifee.cancelTriggerNotification(notification.id);
       await notifee.displayNotification(await prepareNotification(notification, options));
     },
+    setOngoingNotification,
     getPendingIds: () => notifee.getTriggerNotificationIds(),
     cancelNotification: id => notifee.cancelTriggerNotification(id),
     cancelAllNotifications: () => notifee.cancelTriggerNotifications(),

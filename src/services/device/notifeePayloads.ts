@@ -2,10 +2,12 @@ import {
   AlarmType,
   AndroidCategory,
   AndroidImportance,
+  AndroidVisibility,
   RepeatFrequency,
   TriggerType,
   type AndroidChannel,
   type Notification,
+  type NotificationAndroid,
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
@@ -13,6 +15,8 @@ import { MS_PER_HOUR } from '../../domain/dates/timeUnits';
 import { VIBRATION_TIMINGS } from '../../domain/timer/vibrationPattern';
 import { getLocale } from '../../i18n';
 import type { AlertOptions, LocalNotification } from '../Notifier';
+
+export const ONGOING_CHANNEL_ID = 'timer-status';
 
 /** A drawable in the Android project. */
 const SMALL_ICON = 'ic_notification';
@@ -51,38 +55,80 @@ export function buildChannel(
   };
 }
 
+export function buildOngoingChannel(): AndroidChannel {
+  return {
+    id: ONGOING_CHANNEL_ID,
+    name: getLocale().t('timer.channels.status'),
+    // The lock screen can hide a lower importance. Without a `sound`, the channel is still silent.
+    importance: AndroidImportance.DEFAULT,
+    vibration: false,
+    lights: false,
+    badge: false,
+  };
+}
+
 /** On Android, Notifee parses the title and the body as HTML. */
 function escapeText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
-export function buildNotification(
+function buildPayload(
   { id, title, body, topic }: LocalNotification,
-  { isVibrationOnly }: AlertOptions,
-  channelId: string,
+  android: NotificationAndroid,
 ): Notification {
-  const isTimerAlert = topic.kind === 'timer';
   return {
     id,
     title: escapeText(title),
     body: escapeText(body),
     data: topic,
-    android: {
+    // Without a press action, a press does not open the app.
+    android: { smallIcon: SMALL_ICON, pressAction: { id: 'default' }, ...android },
+  };
+}
+
+export function buildNotification(
+  notification: LocalNotification,
+  { isVibrationOnly }: AlertOptions,
+  channelId: string,
+): Notification {
+  const isTimerAlert = notification.topic.kind === 'timer';
+  return {
+    ...buildPayload(notification, {
       channelId,
-      smallIcon: SMALL_ICON,
       category: isTimerAlert ? AndroidCategory.ALARM : AndroidCategory.REMINDER,
-      // Without a press action, a press does not open the app.
-      pressAction: { id: 'default' },
       // `displayNotification` can coincide with the delivery of the alert that it replaces.
       onlyAlertOnce: isTimerAlert,
       timeoutAfter: isTimerAlert ? TIMER_ALERT_TIMEOUT_MS : undefined,
-    },
+    }),
     ios: {
       sound: isVibrationOnly ? SILENT_SOUND : 'default',
+      // A Focus suppresses the `active` level. `timeSensitive` needs the app's entitlement.
+      interruptionLevel: isTimerAlert ? 'timeSensitive' : 'active',
       // See `Notifier.supportsVibrationPatterns`.
       foregroundPresentationOptions: { sound: !(isTimerAlert && isVibrationOnly) },
     },
   };
+}
+
+/** The system draws the time and applies the timeout, so neither needs the app's process. */
+export function buildOngoingNotification(notification: LocalNotification): Notification {
+  const chronometer = notification.ongoing?.chronometer;
+  const displayAtMs = Math.max(notification.fireAtMs, Date.now());
+  return buildPayload(notification, {
+    channelId: ONGOING_CHANNEL_ID,
+    visibility: AndroidVisibility.PUBLIC,
+    ongoing: true,
+    autoCancel: false,
+    ...(chronometer && {
+      showChronometer: true,
+      chronometerDirection: chronometer.direction,
+      timestamp: chronometer.zeroAtMs,
+    }),
+    // Notifee rejects a `timeoutAfter` below 1.
+    ...(chronometer?.direction === 'down' && {
+      timeoutAfter: Math.max(1, chronometer.zeroAtMs - displayAtMs),
+    }),
+  });
 }
 
 export function buildTrigger(

@@ -1,4 +1,6 @@
+import Play from 'lucide-react-native/icons/play';
 import { FormProvider } from 'react-hook-form';
+import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
@@ -22,7 +24,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
   const store = useAppStore();
   const { form, draft, storedRecord, isDeleted, saveForm } = useRecordForm(route.params);
   const timerResult = useTimerResult(route.params?.prefill);
-  const { handleSave, handleClose, confirmDelete } = useEditor({
+  const { handleSave, handleClose, confirmDelete, finishEditing } = useEditor({
     form,
     isDeleted,
     onSave(values) {
@@ -33,6 +35,17 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
     discardGuard: timerResult?.discardGuard,
   });
   const subjectField = useFieldProps(form.control, 'subject');
+  // The timer has filled in everything except the amount.
+  const isAmountFirst = timerResult !== null && draft.bookId !== null;
+
+  function handleResume(resumeSession: () => void) {
+    if (form.formState.isDirty) {
+      confirmDelete(t('timer.resumeDialog', { returnObjects: true }), resumeSession);
+    } else {
+      resumeSession();
+      finishEditing();
+    }
+  }
 
   return (
     <EditorScreen
@@ -40,13 +53,22 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
       onClose={handleClose}
       onSave={handleSave}
     >
+      {timerResult?.canResume && (
+        <Button
+          variant="secondary"
+          icon={Play}
+          label={t('timer.resumeSession')}
+          onPress={() => handleResume(timerResult.resumeSession)}
+        />
+      )}
       {timerResult?.durationWarning && <Notice message={timerResult.durationWarning} />}
-      <Card>
-        <SubjectPicker {...subjectField} />
-      </Card>
       <FormProvider {...form}>
+        {isAmountFirst && <BookSection draft={draft} />}
+        <Card>
+          <SubjectPicker {...subjectField} />
+        </Card>
         <TimeSection draft={draft} isNewRecord={!storedRecord} />
-        <BookSection draft={draft} />
+        {!isAmountFirst && <BookSection draft={draft} />}
       </FormProvider>
       <Card>
         <FormTextField

@@ -1,8 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { Chip } from '../../../../components/atoms/Chip';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
-import { useAppData } from '../../../../context/StoreContext';
+import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import { listRecentSubjects } from '../../../../domain/records/recentSubjects';
+import { getSubjectTarget } from '../../../../domain/timer/timerTarget';
 import { useStartTimer } from '../../../../hooks/useStartTimer';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
@@ -11,6 +12,7 @@ const MAX_CHIP_COUNT = 6;
 /** Starts the timer for a recent subject. During a session, the bar above the tabs replaces it. */
 export function TimerChips() {
   const { t } = useLocale();
+  const store = useAppStore();
   const startTimer = useStartTimer();
   const subjects = useAppData(data => data.subjects);
   const records = useAppData(data => data.records);
@@ -29,7 +31,7 @@ export function TimerChips() {
           aria-label={t('timer.startSubject', { name })}
           dotColor={color}
           trailingIcon={Play}
-          onPress={() => startTimer({ subjectId: id, bookId: null, planId: null })}
+          onPress={() => startTimer(getSubjectTarget(store.getState(), id))}
         />
       ))}
     </ChipGroup>

@@ -4,9 +4,13 @@ import { useToast } from '../../../../context/ToastContext';
 import { findById } from '../../../../domain/collections/entity';
 import type { RecordPrefill } from '../../../../domain/records/newRecord';
 import type { RecordFormValues } from '../../../../domain/records/recordForm';
-import { getResultMinutes, needsDurationCheck } from '../../../../domain/timer/timerResult';
+import {
+  getResultMinutes,
+  isPomodoroFinished,
+  needsDurationCheck,
+} from '../../../../domain/timer/timerResult';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { clearTimer } from '../../../../stores/timerActions';
+import { clearTimer, reopenTimer } from '../../../../stores/timerActions';
 
 /** Returns what the editor adds for a stopped timer session, or null if `prefill` is not from one. */
 export function useTimerResult(prefill: RecordPrefill | undefined) {
@@ -30,6 +34,8 @@ export function useTimerResult(prefill: RecordPrefill | undefined) {
 
   return {
     handleSaved,
+    canResume: !isPomodoroFinished(session, session.checkpointAtMs),
+    resumeSession: () => reopenTimer(store),
     discardGuard: {
       dialog: t('timer.discardDialog', { returnObjects: true }),
       onDiscard: clearResult,

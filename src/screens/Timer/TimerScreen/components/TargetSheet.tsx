@@ -4,13 +4,15 @@ import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Chip } from '../../../../components/atoms/Chip';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { Notice } from '../../../../components/molecules/Notice';
 import { SubjectChips } from '../../../../components/molecules/SubjectChips';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import { useAppData } from '../../../../context/StoreContext';
 import { listSelectableBooks } from '../../../../domain/books/bookProgress';
 import { findById } from '../../../../domain/collections/entity';
 import type { Subject } from '../../../../domain/subjects/subject';
-import { changeTargetSubject, type TimerTarget } from '../../../../domain/timer/timerSession';
+import type { TimerTarget } from '../../../../domain/timer/timerSession';
+import { changeTargetSubject } from '../../../../domain/timer/timerTarget';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
 interface TargetSheetProps {
@@ -32,8 +34,10 @@ export function TargetSheet({
   const { t } = useLocale();
   const books = useAppData(data => data.books);
   const records = useAppData(data => data.records);
+  const session = useAppData(data => data.timerSession);
   const [target, setTarget] = useState(initialTarget);
   const subjectBooks = listSelectableBooks(books, records, target.subjectId, target.bookId);
+  const loggedBook = session?.progressEntries.length ? findById(books, session.bookId) : undefined;
 
   function handleDone() {
     onClose();
@@ -41,13 +45,16 @@ export function TargetSheet({
   }
 
   return (
-    <Sheet title={t('timer.targetTitle')} onClose={onClose}>
+    <Sheet title={t(session ? 'timer.correctionTitle' : 'timer.targetTitle')} onClose={onClose}>
+      {session && <Notice tone="neutral" message={t('timer.correctionHint')} />}
       <Caption>{t('subjects.subject')}</Caption>
       <ChipGroup>
         <SubjectChips
           subjects={subjects}
           value={target.subjectId}
-          onChange={subjectId => setTarget(changeTargetSubject(target, subjectId))}
+          onChange={subjectId =>
+            setTarget(changeTargetSubject({ books, records }, initialTarget, subjectId))
+          }
         />
         <Chip
           icon={Plus}
@@ -75,6 +82,9 @@ export function TargetSheet({
             ))}
           </ChipGroup>
         </>
+      )}
+      {loggedBook && loggedBook.id !== target.bookId && (
+        <Notice message={t('timer.progressRemoval', { title: loggedBook.title })} />
       )}
       <Button label={t('common.done')} onPress={handleDone} />
     </Sheet>

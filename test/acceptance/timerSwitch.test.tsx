@@ -1,0 +1,191 @@
+import { screen } from '@testing-library/react-native';
+import { buildSubject, MATH, TODAY } from '../builders';
+import { buildBook } from '../builders/books';
+import { buildPlan } from '../builders/plans';
+import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
+import { pressAtMinute, renderTimerApp, startPomodoro, startStopwatch } from '../flows/timer';
+import { advanceClock, openTab, pressButton } from '../interactions';
+
+const getDigits = () => screen.getByRole('timer');
+
+/** Opens the Timer tab on a stopwatch that started at noon. */
+async function openStopwatch(overrides) {
+  const timerSession = buildTimerSession({ pomodoro: null, ...overrides });
+  const app = await renderTimerApp({ timerSession, books: [buildBook()] });
+  await openTab('Timer');
+  return app;
+}
+
+describe('a switch to Math after 50 minutes of English', () => {
+  async function switchToMath() {
+    const app = await openStopwatch({ subjectId: 'english' });
+    await pressAtMinute(app, 50, 'Switch to Math');
+    return app;
+  }
+
+  const EXPECTED_RECORDS = [
+    { subjectId: 'english', startAt: `${TODAY}T12:00`, minutes: 50, source: 'timer' },
+    { subjectId: 'math', startAt: `${TODAY}T12:50`, minutes: 30, source: 'timer' },
+  ];
+
+  it('gives records of 50 and 30 minutes with no gap or overlap', async () => {
+    const app = await switchToMath();
+    await pressAtMinute(app, 80, 'Stop');
+    await pressButton('Save');
+
+    expect((await app.readStoredData()).records).toMatchObject(EXPECTED_RECORDS);
+  });
+
+  it('keeps both sessions across a kill right after it', async () => {
+    const app = await switchToMath();
+    await app.restartApp(getMinuteTimestamp(80));
+    await openTab('Timer');
+    await pressButton('Stop');
+    await pressButton('Save');
+
+    expect((await app.readStoredData()).records).toMatchObject(EXPECTED_RECORDS);
+  });
+
+  it('stores the record and the new session in one write', async () => {
+    const { services } = await switchToMath();
+
+    expect(Object.keys(services.storage.writes.at(-1)).sort()).toEqual([
+      'records/2027-01',
+      'timerSession',
+    ]);
+  });
+
+  it('confirms the record', async () => {
+    await switchToMath();
+
+    expect(screen.getByText('Logged 50m of English')).toBeOnTheScreen();
+  });
+
+  it('is undone as if it had not happened', async () => {
+    const app = await switchToMath();
+    await advanceClock(3000);
+    await pressButton('Undo');
+
+    expect(getDigits()).toHaveTextContent('50:03');
+    expect(await app.readStoredData()).toMatchObject({
+      records: [],
+      timerSession: { subjectId: 'english' },
+    });
+  });
+});
+
+describe('a switch from a book', () => {
+  async function switchFromBook(progressEntries = []) {
+    const app = await openStopwatch({ bookId: 'calculus', progressEntries });
+    await pressAtMinute(app, 50, 'Switch to English');
+    return app;
+  }
+
+  it('saves the prefilled amount with a second tap, while the new timer runs', async () => {
+    const app = await switchFromBook();
+    await pressButton('Save');
+
+    expect(await app.readStoredData()).toMatchObject({
+      records: [{ minutes: 50, bookId: 'calculus', progressEntries: [{ unitCount: 10 }] }],
+      timerSession: { subjectId: 'english', status: 'running' },
+    });
+  });
+
+  it('keeps the minutes if the amount is skipped', async () => {
+    const app = await switchFromBook();
+    await pressButton('Close');
+
+    expect((await app.readStoredData()).records).toMatchObject([
+      { minutes: 50, bookId: 'calculus', progressEntries: [] },
+    ]);
+  });
+
+  it('closes the confirmation on Undo', async () => {
+    await switchFromBook();
+    await pressButton('Undo');
+
+    expect(getDigits()).toHaveTextContent('50:00');
+  });
+
+  it('asks for no amount if the session already has one', async () => {
+    const app = await switchFromBook([{ kind: 'amount', unitCount: 4 }]);
+
+    expect(getDigits()).toHaveTextContent('00:00');
+    expect((await app.readStoredData()).records).toMatchObject([
+      { progressEntries: [{ unitCount: 4 }] },
+    ]);
+  });
+});
+
+it.each([
+  ['with no subject', { subjectId: null }, 50],
+  ['over six hours', {}, 361],
+])('opens Record Editor for a session %s', async (_, overrides, minute) => {
+  const app = await openStopwatch(overrides);
+  await pressAtMinute(app, minute, 'Switch to English');
+
+  expect(screen.getByLabelText('Duration in minutes')).toHaveDisplayValue(String(minute));
+});
+
+it('has the next subject selected after that editor is saved', async () => {
+  await pressAtMinute(await openStopwatch(), 361, 'Switch to English');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Subject, English' })).toBeOnTheScreen();
+});
+
+it('starts the first focus of the same lengths after a Pomodoro', async () => {
+  await pressAtMinute(await startPomodoro(), 40, 'Switch to English');
+
+  expect(screen.getByText('Focus 1 of 2')).toBeOnTheScreen();
+  expect(getDigits()).toHaveTextContent('25:00');
+});
+
+it("is offered by a plan's start button", async () => {
+  const app = await startStopwatch({
+    plans: [buildPlan({ id: 'essay', subjectId: 'english', title: 'Essay' })],
+  });
+  await openTab('Home');
+  await pressAtMinute(app, 50, 'Start timer for Essay');
+  await pressButton('Switch');
+
+  expect(await app.readStoredData()).toMatchObject({
+    records: [{ subjectId: 'math', minutes: 50 }],
+    timerSession: { planId: 'essay' },
+  });
+});
+
+describe('the list under an idle timer', () => {
+  it('starts a book with one tap', async () => {
+    const app = await renderTimerApp({ books: [buildBook()] });
+    await openTab('Timer');
+    await pressButton('Start timer for Calculus Drills');
+
+    expect((await app.readStoredData()).timerSession).toMatchObject({
+      bookId: 'calculus',
+      status: 'running',
+    });
+  });
+
+  it.each([
+    ['Math · 10 pages to go', { books: [buildBook()] }],
+    ['Planned for 16:00', { plans: [buildPlan({ startTime: '16:00', title: '' })] }],
+    ['16:00 · Integrals', { plans: [buildPlan({ startTime: '16:00' })] }],
+  ])('gives the reason "%s"', async (expectedText, data) => {
+    await renderTimerApp(data);
+    await openTab('Timer');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows five rows until more are requested', async () => {
+    const otherSubjects = [...'ABCDEFG'].map(name => buildSubject({ id: name, name }));
+    const listRows = () => screen.getAllByRole('button', { name: /^Start timer for/ });
+    await renderTimerApp({ subjects: [MATH, ...otherSubjects] });
+    await openTab('Timer');
+    expect(listRows()).toHaveLength(5);
+
+    await pressButton(/^Show /);
+    expect(listRows()).toHaveLength(8);
+  });
+});

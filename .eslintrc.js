@@ -22,6 +22,7 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-localize',
   'react-native-permissions',
   'react-native-share',
+  'react-native-view-shot',
 ].map(name => ({ name, message: 'Import native-only libraries in src/services/device.' }));
 
 const ICON_PACKAGE_ROOT = {

@@ -29,6 +29,7 @@ it.each([
   ['en', false, '00:20', '12:20\u00A0AM'],
   ['en', false, '12:05', '12:05\u00A0PM'],
   ['ja', false, '16:10', '午後4:10'],
+  ['ja', false, '12:30', '午後0:30'],
 ])(
   'formats a time in %s with uses24HourClock %s: %s as %s',
   (language, uses24HourClock, time, expected) => {

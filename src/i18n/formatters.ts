@@ -49,6 +49,7 @@ export function createFormatters(
   t: TFunction,
   { language, isDayFirst, uses24HourClock }: LocaleOptions,
 ) {
+  const isJapanese = language === 'ja';
   const dateFormats = {
     ...t('common.dateFormats', { returnObjects: true }),
     ...(language === 'en' && isDayFirst && ENGLISH_DAY_FIRST_FORMATS),
@@ -86,10 +87,10 @@ export function createFormatters(
   }
 
   function formatWithMeridiem(hour: number, minutesSuffix: string): string {
-    const time = `${hour % HOURS_PER_MERIDIEM || HOURS_PER_MERIDIEM}${minutesSuffix}`;
-    return t(hour % HOURS_PER_DAY < HOURS_PER_MERIDIEM ? 'common.timeAm' : 'common.timePm', {
-      time,
-    });
+    // Japanese counts the hours of a half day from 0.
+    const clockHour = hour % HOURS_PER_MERIDIEM || (isJapanese ? 0 : HOURS_PER_MERIDIEM);
+    const key = hour % HOURS_PER_DAY < HOURS_PER_MERIDIEM ? 'common.timeAm' : 'common.timePm';
+    return t(key, { time: clockHour + minutesSuffix });
   }
 
   /** Formats as `16:10` or `4:10 PM`, as the phone does. */
@@ -99,7 +100,7 @@ export function createFormatters(
 
   /** Formats an axis label for `hour`, from 0 to 24, as `16` or `4 PM`. */
   function formatHour(hour: number): string {
-    return uses24HourClock ? String(hour) : formatWithMeridiem(hour, '');
+    return uses24HourClock ? String(hour) : formatWithMeridiem(hour, isJapanese ? '時' : '');
   }
 
   /** Joins `parts` into one accessibility label. */

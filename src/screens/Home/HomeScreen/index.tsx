@@ -21,7 +21,6 @@ const HomeCards = memo(function HomeCardsContent() {
   const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
   return (
     <>
-      {' '}
       <ErrorBoundary Fallback={CrashCard}>
         {hasRecords ? <WeekCard /> : <WelcomeCard />}
       </ErrorBoundary>

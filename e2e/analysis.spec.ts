@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { getMonthRange, listDates } from '../src/domain/dates/dateRange';
 import { SUBJECT_COLORS } from '../src/domain/subjects/subject';
@@ -105,3 +106,28 @@ for (const [minutes, expectedTicks] of [
     await expect(plot.getByText(/^\d+[hm]$/)).toHaveText(expectedTicks);
   });
 }
+
+test('a bar stands on the baseline, in the centre of its column', async ({ page }) => {
+  await openAnalysis(page, { subjects: [MATH], records: [buildStudyRecord({ minutes: 60 })] });
+  const plot = page.getByTestId('plot').filter({ has: getControl(page, 'button', /^Tomorrow:/) });
+  const bar = await plot.locator('[style*="background-color: rgb(59, 123, 240)"]').boundingBox();
+  const column = await getControl(plot, 'button', /^Today:/).boundingBox();
+  const grid = await plot
+    .getByTestId('gridlines')
+    .evaluate(path => path.getBoundingClientRect().toJSON());
+
+  expect(Math.abs(bar.x + bar.width / 2 - (column.x + column.width / 2))).toBeLessThanOrEqual(1);
+  expect(Math.abs(bar.y + bar.height - grid.bottom)).toBeLessThanOrEqual(1);
+});
+
+test('the shared image is a PNG of the whole preview', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { data: 'sample' });
+  const download = page.waitForEvent('download');
+  await clickButtons(page, 'Analysis', 'Share', 'Share image');
+  const png = await readFile(await (await download).path());
+  const { width, height } = await page.getByTestId('shared-image').boundingBox();
+
+  // A PNG has its width and height at bytes 16 and 20.
+  expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([3 * width, 3 * height]);
+});

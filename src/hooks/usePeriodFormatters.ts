@@ -17,16 +17,17 @@ export function usePeriodFormatters({ period, records, subjectId, today }: Analy
       : formatRange(range, { includesYear });
   }
 
-  /** Returns a pair such as `+1h` and `vs prior week`. */
-  function formatChange(changeMinutes: number): [string, string] {
-    return [
-      changeMinutes === 0
-        ? t('analysis.noChange')
-        : `${changeMinutes > 0 ? '+' : '−'}${formatDuration(Math.abs(changeMinutes))}`,
-      isCalendarKind(kind)
+  /** Returns a `change` such as `+1h`, and a `comparison` such as `vs prior week`. */
+  function formatChange(changeMinutes: number) {
+    return {
+      change:
+        changeMinutes === 0
+          ? t('analysis.noChange')
+          : `${changeMinutes > 0 ? '+' : '−'}${formatDuration(Math.abs(changeMinutes))}`,
+      comparison: isCalendarKind(kind)
         ? t(`analysis.${isInRange(today, range) ? 'versusElapsed' : 'versusPrior'}.${kind}`)
         : t('analysis.versusPriorDays', { count: countDaysInRange(range) }),
-    ];
+    };
   }
 
   function formatEmptyReason(): string {

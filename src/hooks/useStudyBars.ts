@@ -4,7 +4,7 @@ import { getBucketUnit, listBuckets } from '../domain/analysis/buckets';
 import { getPeriodRange, type Period } from '../domain/analysis/period';
 import type { AnalysisScope } from '../domain/analysis/scope';
 import { countDaysInRange, isInRange, type DateRange } from '../domain/dates/dateRange';
-import { getYear } from '../domain/dates/localDate';
+import { getYear, type LocalDate } from '../domain/dates/localDate';
 import { DAYS_PER_WEEK } from '../domain/dates/timeUnits';
 import { listSubjectMinutes } from '../domain/records/studyTotals';
 import { useLocale } from '../i18n/LocaleContext';
@@ -51,6 +51,10 @@ export function useStudyBars({
   const unit = getBucketUnit(period);
   const [textFormat, groupFormat] = getAxisFormats(period);
 
+  // A year without its Japanese suffix leaves room for more labels.
+  const formatAxisDate = (date: LocalDate, format: DateFormat) =>
+    format === 'year' ? getYear(date) : formatDate(date, format);
+
   function formatTitle(range: DateRange): string {
     if (unit === 'day') {
       return formatRelativeDate(range.startDate, today);
@@ -68,8 +72,8 @@ export function useStudyBars({
     key: `${unit}/${range.startDate}`,
     title: formatTitle(range),
     axisLabel: {
-      text: formatDate(range.startDate, textFormat),
-      group: groupFormat && formatDate(range.startDate, groupFormat),
+      text: formatAxisDate(range.startDate, textFormat),
+      group: groupFormat && formatAxisDate(range.startDate, groupFormat),
       isEmphasized: isInRange(today, range),
     },
     range,

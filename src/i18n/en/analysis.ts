@@ -75,8 +75,9 @@ export const analysis = {
   share: {
     title: 'Share',
     shareImage: 'Share image',
-    footnote: 'Only this image is shared. It has none of your notes.',
+    footnote: 'Only this image is shared, not your notes.',
     failed: "Couldn't share the image. Try again.",
+    change: '{{change}} {{comparison}}',
     appName: 'Kotsulog',
     studyDays_one: '{{studyDayCount}} of {{count}} day',
     studyDays_other: '{{studyDayCount}} of {{count}} days',

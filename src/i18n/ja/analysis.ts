@@ -65,6 +65,7 @@ export const analysis: Translation<typeof en.analysis> = {
     shareImage: '画像を共有',
     footnote: 'この画像だけを共有します。メモは含みません。',
     failed: '画像を共有できませんでした。もう一度お試しください。',
+    change: '{{comparison}} {{change}}',
     appName: 'Kotsulog',
     studyDays_other: '{{count}}日中{{studyDayCount}}日',
     otherSubjects: 'ほか{{restCount}}科目',

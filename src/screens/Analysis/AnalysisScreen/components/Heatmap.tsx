@@ -24,7 +24,7 @@ const MAX_COLUMN_COUNT = 27;
 
 /** The days up to the end of the period, shaded by study time. Tapping a week shows its values. */
 export function Heatmap({ scope }: { scope: AnalysisScope }) {
-  const { t, formatDate, formatDuration, formatRelativeDate } = useLocale();
+  const { t, formatDuration, formatRelativeDate } = useLocale();
   const { formatEmptyReason } = usePeriodFormatters(scope);
   const formatRange = useRangeFormatter();
   const getColor = useHeatmapColor();
@@ -47,7 +47,7 @@ export function Heatmap({ scope }: { scope: AnalysisScope }) {
         <Caption>
           {t('analysis.heatmapRange', {
             weekCount: weeks.length,
-            date: formatDate(range.endDate, 'monthDay'),
+            date: formatRange({ ...range, startDate: range.endDate }),
           })}
         </Caption>
       )}
@@ -65,7 +65,7 @@ export function Heatmap({ scope }: { scope: AnalysisScope }) {
           ))
         }
       </WidthMeasurer>
-      <Row aria-hidden wrap gap="md" justify="flex-end" style={styles.legend}>
+      <Row aria-hidden wrap justify="flex-end" style={styles.legend}>
         {HEAT_LEVELS.map(({ minMinutes }) => (
           <Row key={minMinutes} gap="xs">
             <View style={[styles.swatch, { backgroundColor: getColor(minMinutes) }]} />

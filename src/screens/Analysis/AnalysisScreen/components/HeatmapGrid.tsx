@@ -8,12 +8,12 @@ import { getColumnPosition } from '../../../../components/charts/plotGeometry';
 import { useToday } from '../../../../context/TodayContext';
 import type { HeatmapWeek } from '../../../../domain/analysis/heatmap';
 import { isInRange } from '../../../../domain/dates/dateRange';
-import { getMonth, listWeekdays } from '../../../../domain/dates/localDate';
+import { getMonth, getYear, listWeekdays } from '../../../../domain/dates/localDate';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
 import { useRangeFormatter } from '../../../../hooks/useRangeFormatter';
 import { useWeekStart } from '../../../../hooks/useWeekStart';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { applyOpacity } from '../../../../theme';
+import { applyOpacity, spacing } from '../../../../theme';
 import { useHeatmapColor } from '../hooks/useHeatmapColor';
 
 const CELL_SIZE_RATIO = 0.84;
@@ -74,14 +74,14 @@ export function HeatmapGrid({
     isFirstWeekOfMonth(week)
       ? {
           text: formatDate(week.range.startDate, 'month'),
-          group: hasYearLabels ? formatDate(week.range.startDate, 'year') : undefined,
+          group: hasYearLabels ? getYear(week.range.startDate) : undefined,
           position: getColumnPosition(index, weeks.length),
         }
       : [],
   );
 
   return (
-    <View testID="heatmap">
+    <View testID="heatmap" style={styles.grid}>
       <View aria-hidden testID="y-axis">
         {weekdayLabels.map(
           (label, index) =>
@@ -108,4 +108,7 @@ export function HeatmapGrid({
   );
 }
 
-const styles = StyleSheet.create({ weekday: { position: 'absolute', lineHeight: LABEL_HEIGHT } });
+const styles = StyleSheet.create({
+  grid: { marginTop: spacing.xs },
+  weekday: { position: 'absolute', lineHeight: LABEL_HEIGHT },
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
@@ -14,6 +15,7 @@ import { isInRange } from '../../../../domain/dates/dateRange';
 import { calculateStreaks } from '../../../../domain/records/streak';
 import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { textPresets } from '../../../../theme';
 import type { PeriodControlProps } from '../hooks/useAnalysisScope';
 import { usePlanCompletionStat } from '../hooks/usePlanCompletionStat';
 import { ChartViewToggle, type ChartView } from './ChartViewToggle';
@@ -22,9 +24,11 @@ import { PeriodHeader } from './PeriodHeader';
 import { RunningTotalChart } from './RunningTotalChart';
 
 const CHART_HEIGHT = 140;
+/** From 100 hours, the total needs smaller digits to fit beside the toggle. */
+const MIN_LONG_TOTAL_MINUTES = 6000;
 
 function PeriodChange({ scope, changeMinutes }: { scope: AnalysisScope; changeMinutes: number }) {
-  const [change, comparison] = usePeriodFormatters(scope).formatChange(changeMinutes);
+  const { change, comparison } = usePeriodFormatters(scope).formatChange(changeMinutes);
 
   return (
     <Row accessible role="group" aria-label={`${change} ${comparison}`}>
@@ -64,6 +68,7 @@ export function SummaryCard(props: PeriodControlProps) {
             role="heading"
             aria-label={t('analysis.total', { duration: formatDuration(totalMinutes) })}
             minutes={totalMinutes}
+            style={totalMinutes >= MIN_LONG_TOTAL_MINUTES && styles.longTotal}
           />
           {totalMinutes > 0 && <ChartViewToggle value={chartView} onChange={setChartView} />}
         </Row>
@@ -85,3 +90,5 @@ export function SummaryCard(props: PeriodControlProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ longTotal: { fontSize: 0.75 * textPresets.figure.fontSize } });

@@ -43,13 +43,13 @@ export function PeriodReport({ scope }: { scope: AnalysisScope }) {
       <ThemeContext value="navy">
         <Stack>
           <Row align="flex-start">
-            <Caption preset="body" fill>
+            <Caption fill>
               {formatDetails([
                 formatTitle({ includesYear: true }),
                 scope.subjectId && getSubject(scope.subjectId).name,
               ])}
             </Caption>
-            <Text preset="bodyStrong" color="accent">
+            <Text preset="captionStrong" color="accent">
               {t('analysis.share.appName')}
             </Text>
           </Row>
@@ -57,7 +57,7 @@ export function PeriodReport({ scope }: { scope: AnalysisScope }) {
           <Caption>
             {formatDetails([
               t('analysis.share.studyDays', { studyDayCount, count: dayCount }),
-              changeMinutes !== null && formatChange(changeMinutes).join(' '),
+              changeMinutes !== null && t('analysis.share.change', formatChange(changeMinutes)),
             ])}
           </Caption>
         </Stack>

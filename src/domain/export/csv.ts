@@ -37,6 +37,11 @@ function escapeText(text: string): string {
   return isValue || RESERVED_PREFIX.test(key) ? `'${text}` : text;
 }
 
+/** The inverse of `escapeText`. An apostrophe that it would not have added is part of the text. */
+export function unescapeText(text: string): string {
+  return text.startsWith("'") && escapeText(text.slice(1)) === text ? text.slice(1) : text;
+}
+
 function formatCell(cell: CsvCell): string | number | null {
   if (cell === null || typeof cell === 'number') {
     return cell;

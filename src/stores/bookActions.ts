@@ -1,11 +1,11 @@
 import type { AppData } from '../domain/appData';
 import { removePass, upsertPass, type Book, type BookPass } from '../domain/books/book';
-import { removeBook } from '../domain/books/bookDeletion';
 import type { BookProgress } from '../domain/books/bookProgress';
+import { removeBook, upsertBook } from '../domain/books/bookReferences';
 import { pauseReopenedPasses } from '../domain/books/passTransitions';
 import { getFirstOpenDate } from '../domain/books/quotaDays';
 import { applyQuotaChange, type QuotaSettings } from '../domain/books/quotaRules';
-import { findById, upsertById } from '../domain/collections/entity';
+import { findById } from '../domain/collections/entity';
 import type { LocalDate } from '../domain/dates/localDate';
 import { toStudyDate } from '../domain/dates/studyDate';
 import type { AppStore } from './appStore';
@@ -23,7 +23,7 @@ export function applyProgressEdit(
 }
 
 export function saveBook(store: AppStore, book: Book): void {
-  applyProgressEdit(store, ({ books }) => ({ books: upsertById(books, book) }));
+  applyProgressEdit(store, data => upsertBook(data, book));
 }
 
 export function deleteBook(store: AppStore, bookId: string): void {

@@ -7,7 +7,12 @@ import {
 } from '../../../test/builders/books';
 import { groupByMonth } from '../collections/monthlyLists';
 import { findAmountError } from './amountError';
-import { convertAmountInput, parseAmountInput, suggestAmountInput } from './amountInput';
+import {
+  convertAmountInput,
+  findInvalidRowIndex,
+  parseAmountInput,
+  suggestAmountInput,
+} from './amountInput';
 import { createAmountTarget } from './amountTarget';
 
 /** Returns the target of a new record on `date`. By default, the book is at page 30 yesterday and 40 today. */
@@ -51,10 +56,14 @@ describe('at page 40 of 300', () => {
     expect(findError([input])).toMatchObject({ code });
   });
 
-  it('rejects an error in a later range', () => {
-    expect(findError([buildInput('range', '5', '1'), buildInput('range', '7', '9')])).toEqual({
-      code: 'reversedRange',
-    });
+  it('finds the row of an error, counting blank rows', () => {
+    const amount = [
+      buildInput('range', '5', '1'),
+      buildInput('range', ''),
+      buildInput('range', '7', '9'),
+    ];
+
+    expect(findInvalidRowIndex(amount, buildTarget())).toBe(2);
   });
 
   it('accepts page 36 for yesterday, when the book was at 30', () => {

@@ -61,6 +61,13 @@ export function parseAmountInput(amount: AmountInput, target: AmountTarget): Pro
     .filter(entry => entry.kind !== 'amount' || entry.unitCount !== 0);
 }
 
+/** Returns -1 if every row is valid or blank. */
+export function findInvalidRowIndex(amount: AmountInput, target: AmountTarget): number {
+  return amount.findIndex((_, index) =>
+    findAmountError(parseAmountInput(amount.slice(0, index + 1), target), target),
+  );
+}
+
 function describeRanges(
   ranges: readonly UnitRange[],
   kind: EntryKind,

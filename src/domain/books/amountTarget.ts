@@ -1,4 +1,6 @@
-import { upsertItem, type MonthlyLists } from '../collections/monthlyLists';
+import { upsertById } from '../collections/entity';
+import type { MonthlyLists } from '../collections/monthlyLists';
+import { getMonth } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
 import type { Book, BookPass } from './book';
 import {
@@ -27,6 +29,13 @@ export interface AmountTarget {
   storedEntries?: readonly ProgressEntry[];
 }
 
+/** `upsertItem` would search every month for a new `record`, on each keystroke. */
+function upsertInMonth(records: MonthlyLists<StudyRecord>, record: StudyRecord) {
+  const month = getMonth(record.date);
+  return { ...records, [month]: upsertById(records[month] ?? [], record) };
+}
+
+/** `storedRecords` must not hold `baseRecord` in another month. */
 export function createAmountTarget(
   storedRecords: MonthlyLists<StudyRecord>,
   book: Book,
@@ -34,7 +43,7 @@ export function createAmountTarget(
   baseRecord: StudyRecord,
 ): AmountTarget {
   const record = { ...baseRecord, bookId: book.id, bookPassId: pass.id };
-  const records = upsertItem(storedRecords, record);
+  const records = upsertInMonth(storedRecords, record);
   const progress = calculateBookProgress(book, records, pass);
   const { coverage } = findReplayedRecord(progress, record)?.change ?? progress;
   return { record, records, progress, coverage };
@@ -52,7 +61,11 @@ export function previewProgress(
   { record, records, progress: { book, pass } }: AmountTarget,
   entries: readonly ProgressEntry[],
 ): BookProgress {
-  return calculateBookProgress(book, upsertItem(records, addRecordEntries(record, entries)), pass);
+  return calculateBookProgress(
+    book,
+    upsertInMonth(records, addRecordEntries(record, entries)),
+    pass,
+  );
 }
 
 /** Returns the latest records of `book`, newest pass first. */

@@ -132,11 +132,11 @@ function applyPassFields(
 
   const draftRule = getLatestRule(draftPass);
   const quotaChanges = getChangedFields(draftRule, { ...draftRule, dailyQuota, weekdays });
-  // Only a first quota that comes with its own start date applies to past dates.
-  const changeDate = isStartEdited && !hasQuotaHistory(storedPass, today) ? quotaStart : today;
-  return Object.keys(quotaChanges).length > 0
-    ? applyQuotaChange(pass, quotaChanges, changeDate)
-    : pass;
+  if (isStartEdited && !hasQuotaHistory(storedPass, today)) {
+    // A quota that has not run yet starts on the picked date, even a past one.
+    return applyQuotaChange(pass, quotaChanges, quotaStart);
+  }
+  return Object.keys(quotaChanges).length > 0 ? applyQuotaChange(pass, quotaChanges, today) : pass;
 }
 
 /** Applies the `values` that differ from `draft` to the book as it is now in `storedBooks`. */

@@ -94,6 +94,7 @@ export function createProgressFormSchema(
       context.addIssue({ code: 'custom', path: [field], message });
     const { target, entries, isNewRecord } = resolveProgressForm(formContext, values);
 
+    // A blank confirmation of a timed record keeps its minutes, as skipping does.
     const amountError =
       entries.length === 0 && !formContext.timedRecord
         ? ({ code: 'required' } as const)

@@ -45,6 +45,12 @@ describe('moveQuotaStart', () => {
     ]);
   });
 
+  it('does not extend a quota that was added after the start', () => {
+    const movedPass = moveQuotaStart({ ...pass, quotaStart: '2026-12-01' }, '2026-12-10');
+
+    expect(getScheduledUnits(movedPass, '2027-01-01')).toBe(0);
+  });
+
   it('drops the rules that ended before a later date', () => {
     expect(moveQuotaStart(pass, '2027-01-06').quotaRules).toMatchObject([
       { effectiveDate: '2027-01-06', dailyQuota: 20 },

@@ -109,11 +109,12 @@ export function pausePastDates(pass: BookPass, startDate: LocalDate, today: Loca
   return { ...pass, quotaRules };
 }
 
-/** An earlier `quotaStart` extends the first rule. A later one drops the rules that ended before it. */
+/** An earlier `quotaStart` extends the rule that the pass began with. A later one drops the rules before it. */
 export function moveQuotaStart(pass: BookPass, quotaStart: LocalDate): BookPass {
-  const startedCount = pass.quotaRules.filter(rule => rule.effectiveDate <= quotaStart).length;
-  const quotaRules = pass.quotaRules
-    .slice(Math.max(0, startedCount - 1))
-    .map((rule, index) => (index === 0 ? { ...rule, effectiveDate: quotaStart } : rule));
+  const firstSharedDate = getLaterDate(pass.quotaStart, quotaStart);
+  const quotaRules = [
+    { ...getRuleOnDate(pass, firstSharedDate), effectiveDate: quotaStart },
+    ...pass.quotaRules.filter(rule => rule.effectiveDate > firstSharedDate),
+  ];
   return { ...pass, quotaStart, quotaRules };
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import type { AppData } from '../appData';
 import { findById } from '../collections/entity';
-import { listItemsOnDate } from '../collections/monthlyLists';
+import { listItemsOnDate, upsertItem } from '../collections/monthlyLists';
 import type { RecordDraft } from '../records/newRecord';
 import { studyRecordSchema, type StudyRecord } from '../records/studyRecord';
 import { findAmountError } from './amountError';
@@ -67,14 +67,16 @@ export function findAmountTarget(
   if (!book) {
     return undefined;
   }
-  const keepsPass = date === draft.date || findStoredRecord(context);
+  const isStored = findStoredRecord(context) !== undefined;
+  const keepsPass = isStored || date === draft.date;
   const pass =
     findById(book.passes, passId) ??
     findById(book.passes, keepsPass ? draft.bookPassId : null) ??
     getPassOnDate(book, date);
   const record = { ...draft, date, startAt, minutes: draft.minutes ?? 0, progressEntries: [] };
   const storedEntries = pass.id === draft.bookPassId ? draft.progressEntries : [];
-  return { ...createAmountTarget(data.records, book, pass, record), storedEntries };
+  const records = isStored ? upsertItem(data.records, record) : data.records;
+  return { ...createAmountTarget(records, book, pass, record), storedEntries };
 }
 
 /** Returns what the amount field shows until it is edited. */

@@ -3,7 +3,8 @@ import type { AppData } from '../appData';
 import { findById } from '../collections/entity';
 import { upsertItem } from '../collections/monthlyLists';
 import type { StudyRecord } from '../records/studyRecord';
-import { toRecordPrefill } from '../timer/timerResult';
+import { getSessionDate } from '../timer/timerResult';
+import { getSessionStartAt } from '../timer/timerSession';
 import { getPassOnDate } from './book';
 
 export const SESSION_RECORD_ID = 'timerSession';
@@ -20,12 +21,12 @@ export function findSessionRecord({
   if (!book || !timerSession || timerSession.status === 'stopped') {
     return undefined;
   }
-  const { date = '', startAt = null } = toRecordPrefill(timerSession, settings.dayStartHour);
+  const date = getSessionDate(timerSession, settings.dayStartHour);
   return {
     id: SESSION_RECORD_ID,
     subjectId: book.subjectId,
     date,
-    startAt,
+    startAt: getSessionStartAt(timerSession),
     minutes: 0,
     bookId: book.id,
     bookPassId: getPassOnDate(book, date).id,

@@ -88,7 +88,7 @@ export const books = {
   shelf: {
     emptyTitle: 'Your shelf is empty',
     emptyMessage: 'Add a reference book, set a daily quota and see when you will finish.',
-    todayQuota: 'Today {{ratio}}',
+    todayQuota: 'Today\n{{done}}/{{required}}',
     noMatches: {
       inProgress: 'No books in progress here.',
       paused: 'No paused books here.',
@@ -127,6 +127,7 @@ export const books = {
     noForecast: 'No forecast yet',
     unfinished: 'Not finished',
     forecastHint: 'Log some progress to see when you will finish.',
+    noRecords: 'This pass has no records.',
     meetsFinishBy: 'On course for your finish-by date, {{date}}.',
     missesFinishBy: 'At this pace you finish {{days}} after your finish-by date, {{date}}.',
     ahead: '{{units}} ahead',
@@ -136,7 +137,7 @@ export const books = {
     series: { actual: 'Actual', quota: 'Quota', forecast: 'Forecast' },
     timeSpent: 'Time spent',
     recentPace: 'Recent pace',
-    pace: '{{units}} a day',
+    pace: '{{count}} a day',
     seconds: '{{seconds}} sec',
     minutes: '{{minutes}} min',
     history: 'Progress history',
@@ -251,7 +252,6 @@ export const books = {
   },
   analysis: {
     title: 'By book',
-    showAll: 'Show all {{count}} books',
   },
   errors: {
     titleLength: 'Enter a title of up to 100 characters.',

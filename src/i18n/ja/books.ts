@@ -76,7 +76,7 @@ export const books: Translation<typeof en.books> = {
   shelf: {
     emptyTitle: '本棚はまだ空です',
     emptyMessage: '参考書を追加して1日のノルマを決めると、いつ終わるかがわかります。',
-    todayQuota: '今日 {{ratio}}',
+    todayQuota: '今日\n{{done}}/{{required}}',
     noMatches: {
       inProgress: '進行中の参考書はありません。',
       paused: '休止中の参考書はありません。',
@@ -114,6 +114,7 @@ export const books: Translation<typeof en.books> = {
     noForecast: '完了予測はまだありません',
     unfinished: '未完了',
     forecastHint: '進捗を記録すると、いつ終わるかがわかります。',
+    noRecords: 'この周回には記録がありません。',
     meetsFinishBy: 'このペースなら、目標の{{date}}に間に合います。',
     missesFinishBy: 'このペースだと、目標の{{date}}より{{days}}遅れます。',
     ahead: '{{units}}先行',
@@ -137,8 +138,8 @@ export const books: Translation<typeof en.books> = {
     reopen: 'この参考書を続ける',
   },
   catchUp: {
-    offer: '1日に{{units}}進めると、{{date}}までに終わります。',
-    accept: 'ノルマにする',
+    offer: '1日に{{units}}で、{{date}}に間に合います。',
+    accept: '設定する',
     changed: 'ノルマを{{units}}にしました。',
     changedFromTomorrow: '明日からノルマは{{units}}です。',
   },
@@ -239,7 +240,6 @@ export const books: Translation<typeof en.books> = {
   },
   analysis: {
     title: '参考書別',
-    showAll: '{{count}}冊すべて表示',
   },
   errors: {
     titleLength: 'タイトルを100文字以内で入力してください。',

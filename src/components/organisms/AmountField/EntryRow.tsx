@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
 import type { EntryInput } from '../../../domain/books/amountInput';
 import { useLocale } from '../../../i18n/LocaleContext';
-import { LIMITED_FONT_SCALE, textPresets } from '../../../theme';
+import { createThemedStyles, LIMITED_FONT_SCALE, textPresets } from '../../../theme';
+import { FieldError } from '../../atoms/FieldError';
 import { IconButton } from '../../atoms/IconButton';
 import { Row } from '../../atoms/Row';
 import { Stack } from '../../atoms/Stack';
 import { TextField, type TextFieldProps } from '../../molecules/TextField';
 
-interface EntryRowProps extends Pick<TextFieldProps, 'label' | 'ref'> {
+interface EntryRowProps extends Pick<TextFieldProps, 'label' | 'error' | 'ref'> {
   /** Starts at 1. */
   rowNumber: number;
   value: EntryInput;
@@ -16,8 +16,14 @@ interface EntryRowProps extends Pick<TextFieldProps, 'label' | 'ref'> {
   onRemove?(): void;
 }
 
-function UnitField({ label, rowNumber, ...props }: TextFieldProps & { rowNumber: number }) {
+interface UnitFieldProps extends TextFieldProps {
+  rowNumber: number;
+  isInvalid: boolean;
+}
+
+function UnitField({ label, rowNumber, isInvalid, ...props }: UnitFieldProps) {
   const { t } = useLocale();
+  const styles = useStyles();
 
   return (
     <Stack fill>
@@ -29,7 +35,7 @@ function UnitField({ label, rowNumber, ...props }: TextFieldProps & { rowNumber:
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={styles.input}
+        style={[styles.input, isInvalid && styles.invalid]}
         {...props}
       />
     </Stack>
@@ -37,38 +43,52 @@ function UnitField({ label, rowNumber, ...props }: TextFieldProps & { rowNumber:
 }
 
 /** The fields of one progress entry. `label` and `ref` belong to the last of them. */
-export function EntryRow({ label, rowNumber, value, onChange, onRemove, ref }: EntryRowProps) {
+export function EntryRow({
+  label,
+  rowNumber,
+  value,
+  error,
+  onChange,
+  onRemove,
+  ref,
+}: EntryRowProps) {
   const { t } = useLocale();
 
   return (
-    <Row align="flex-end">
-      {value.kind === 'range' && (
+    <Stack gap="xs">
+      <Row align="flex-end">
+        {value.kind === 'range' && (
+          <UnitField
+            label={t('books.amount.from')}
+            rowNumber={rowNumber}
+            isInvalid={Boolean(error)}
+            value={value.startText}
+            onChangeText={startText => onChange({ ...value, startText })}
+          />
+        )}
         <UnitField
-          label={t('books.amount.from')}
+          ref={ref}
+          label={label}
           rowNumber={rowNumber}
-          value={value.startText}
-          onChangeText={startText => onChange({ ...value, startText })}
+          isInvalid={Boolean(error)}
+          value={value.text}
+          onChangeText={text => onChange({ ...value, text })}
         />
-      )}
-      <UnitField
-        ref={ref}
-        label={label}
-        rowNumber={rowNumber}
-        value={value.text}
-        onChangeText={text => onChange({ ...value, text })}
-      />
-      {onRemove && (
-        <IconButton
-          icon={X}
-          variant="plain"
-          label={t('books.amount.removeRow', { number: rowNumber })}
-          onPress={onRemove}
-        />
-      )}
-    </Row>
+        {onRemove && (
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t('books.amount.removeRow', { number: rowNumber })}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      <FieldError message={error} />
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   input: { fontFamily: textPresets.title.fontFamily, fontSize: textPresets.title.fontSize },
-});
+  invalid: { borderColor: colors.danger },
+}));

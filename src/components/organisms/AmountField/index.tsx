@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import {
   convertAmountInput,
   ENTRY_KINDS,
+  findInvalidRowIndex,
   type AmountInput,
 } from '../../../domain/books/amountInput';
 import type { AmountTarget } from '../../../domain/books/amountTarget';
 import { useLocale } from '../../../i18n/LocaleContext';
 import { Button } from '../../atoms/Button';
 import { Chip } from '../../atoms/Chip';
-import { FieldError } from '../../atoms/FieldError';
 import { Stack } from '../../atoms/Stack';
 import { ChipGroup } from '../../molecules/ChipGroup';
 import type { TextFieldProps } from '../../molecules/TextField';
@@ -37,6 +37,7 @@ export function AmountField({ target, value, error, onChange, ref }: AmountField
     upTo: selectedKind ? t('books.amount.upToLabel') : kindLabels.upTo,
     range: t('books.amount.to'),
   };
+  const errorIndex = Math.max(0, findInvalidRowIndex(value, target));
 
   return (
     <Stack gap="sm">
@@ -53,7 +54,8 @@ export function AmountField({ target, value, error, onChange, ref }: AmountField
       {value.map((input, index) => (
         <EntryRow
           key={index}
-          ref={index === 0 ? ref : undefined}
+          ref={index === errorIndex ? ref : undefined}
+          error={index === errorIndex ? error : undefined}
           label={fieldLabels[input.kind]}
           rowNumber={index + 1}
           value={input}
@@ -63,7 +65,7 @@ export function AmountField({ target, value, error, onChange, ref }: AmountField
           }
         />
       ))}
-      {error ? <FieldError message={error} /> : <AmountOutcome amount={value} target={target} />}
+      {!error && <AmountOutcome amount={value} target={target} />}
       {value.at(-1)?.kind === 'range' && (
         <Button
           variant="secondary"

@@ -10,7 +10,7 @@ const GAP = 3;
 const CORNER_RADIUS = 5;
 const MAX_SHOWN_COUNT = 9;
 /** For cells studied once, twice, and more often. The text colour stays legible on each. */
-const OPACITIES = [0.35, 0.5, 0.65];
+const OPACITIES = [0.4, 0.52, 0.65];
 /** Keeps a partly covered cell distinct from an empty and from a full one. */
 const MIN_PART_RATIO = 0.2;
 

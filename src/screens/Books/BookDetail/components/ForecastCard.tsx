@@ -2,7 +2,8 @@ import { Badge } from '../../../../components/atoms/Badge';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
-import { CardHeader } from '../../../../components/molecules/CardHeader';
+import { Row } from '../../../../components/atoms/Row';
+import { Text } from '../../../../components/atoms/Text';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { useToday } from '../../../../context/TodayContext';
 import {
@@ -88,11 +89,25 @@ export function ForecastCard({ progress }: { progress: BookProgress }) {
 
   return (
     <Card isRaised>
-      <CardHeader title={formatTitle()}>
+      {/* Unlike `CardHeader`, this moves a long badge to its own line before it wraps the title. */}
+      <Row wrap gap="xs" justify="space-between">
+        <Text role="heading" preset="heading">
+          {formatTitle()}
+        </Text>
         <PaceBadge progress={progress} lateDayCount={lateDayCount} />
-      </CardHeader>
-      {days.length > 0 ? <ProgressChart progress={progress} /> : <EmptyChart />}
-      {isInProgress(progress) && !forecast && <Caption>{t('books.detail.forecastHint')}</Caption>}
+      </Row>
+      {days.length > 0 ? (
+        <ProgressChart progress={progress} />
+      ) : (
+        <EmptyChart
+          reason={t(
+            isInProgress(progress) ? 'books.detail.forecastHint' : 'books.detail.noRecords',
+          )}
+        />
+      )}
+      {days.length > 0 && isInProgress(progress) && !forecast && (
+        <Caption>{t('books.detail.forecastHint')}</Caption>
+      )}
       {forecast && finishByDate !== null && (
         <FinishByNote finishByDate={finishByDate} lateDayCount={lateDayCount} />
       )}

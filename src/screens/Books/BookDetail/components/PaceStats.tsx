@@ -3,6 +3,7 @@ import type { BookProgress } from '../../../../domain/books/bookProgress';
 import type { Forecast } from '../../../../domain/books/forecast';
 import { MINUTES_PER_HOUR, SECONDS_PER_MINUTE } from '../../../../domain/dates/timeUnits';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { useBookFormatters } from '../../../../i18n/bookFormatters';
 
 /** Below this value, a rate is shown with two significant digits instead of as a whole number. */
 const WHOLE_RATE_MIN = 10;
@@ -19,6 +20,7 @@ export function PaceStats({
   forecast: Forecast | null;
 }) {
   const { t, formatDuration } = useLocale();
+  const { formatUnits } = useBookFormatters();
   const { minutes, workedUnits } = progress;
 
   function formatUnitTime(unitMinutes: number): string {
@@ -38,9 +40,10 @@ export function PaceStats({
     });
   }
   if (forecast) {
+    const count = roundRate(forecast.unitsPerDay);
     stats.push({
       label: t('books.detail.recentPace'),
-      value: t('books.detail.pace', { units: roundRate(forecast.unitsPerDay) }),
+      value: t('books.detail.pace', { count, units: formatUnits(count, progress.book.unitLabel) }),
     });
   }
   return <StatRow stats={stats} />;

@@ -48,6 +48,7 @@ export function CoverSection({ editor }: { editor: CoverEditor }) {
       </Row>
       {pickError && (
         <Notice
+          scrollsIntoView
           message={t(`books.cover.errors.${pickError}`)}
           action={
             pickError === 'cameraDenied'

@@ -98,9 +98,13 @@ export function QuotaSection({ draft }: { draft: BookDraft }) {
   const startRow = (
     <DateRow label={t('books.editor.quotaStart')} {...getStartDateLimits(draft)} {...startField} />
   );
-  const pastStartHint = hasQuota &&
-    startField.value < today &&
-    startField.value !== pass.quotaStart && <Caption>{t('books.editor.pastStartHint')}</Caption>;
+  const hasHistory = hasQuotaHistory(pass, today);
+  const addsPastDays =
+    startField.value !== pass.quotaStart &&
+    startField.value < (hasHistory ? pass.quotaStart : today);
+  const pastStartHint = hasQuota && addsPastDays && (
+    <Caption>{t('books.editor.pastStartHint')}</Caption>
+  );
 
   // A quota change applies from today, which is after the end of an earlier pass.
   if (pass !== getCurrentPass(book)) {
@@ -123,7 +127,7 @@ export function QuotaSection({ draft }: { draft: BookDraft }) {
       {(hasQuota || finishByField.value !== null || weekdaysField.value.length === 0) && (
         <WeekdayPicker label={t('books.editor.weekdays')} {...weekdaysField} />
       )}
-      {hasQuotaHistory(pass, today) && <Caption>{t('books.editor.changeHint')}</Caption>}
+      {hasHistory && <Caption>{t('books.editor.changeHint')}</Caption>}
       <DividedList>
         {startRow}
         <DateRow

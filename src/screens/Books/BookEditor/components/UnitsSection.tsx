@@ -64,6 +64,7 @@ export function UnitsSection({ hasUnitPicker, passNumber }: UnitsSectionProps) {
                 label={t(`books.units.${value}.name`)}
                 isSelected={value === unitLabel}
                 onPress={() => onUnitChange(value)}
+                style={styles.chip}
               />
             ))}
           </ChipGroup>
@@ -101,6 +102,8 @@ export function UnitsSection({ hasUnitPicker, passNumber }: UnitsSectionProps) {
 }
 
 const styles = StyleSheet.create({
+  // At most three chips to a line, so that the fifth is never alone.
+  chip: { minWidth: '28%' },
   // Two fields to a line.
   field: { flexGrow: 1, flexBasis: '40%' },
   // The row has its own vertical padding.

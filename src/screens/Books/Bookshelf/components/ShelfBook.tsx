@@ -26,7 +26,7 @@ interface ShelfBadge {
 
 export function ShelfBook({ progress, width }: { progress: BookProgress; width: number }) {
   const { t, formatLabel } = useLocale();
-  const { formatRatio, formatNoQuotaReason } = useBookFormatters();
+  const { formatRatio, formatUnits, formatNoQuotaReason } = useBookFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
@@ -48,7 +48,10 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
       ? { label: t('books.quota.states.done'), tone }
       : {
           label: formatRatio(done, required),
-          text: t('books.shelf.todayQuota', { ratio: formatRatio(done, required, book.unitLabel) }),
+          text: t('books.shelf.todayQuota', {
+            done,
+            required: formatUnits(required, book.unitLabel),
+          }),
           tone,
         };
   }

@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
-import { spacing } from '../../../../theme';
+import { spacing, useContentWidth } from '../../../../theme';
 
 const MAX_COLUMN_WIDTH = 144;
 
 /** Splits `items` into rows of covers that fill the width of the page. */
 export function useShelfLayout<Item>(items: readonly Item[]) {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const width = useContentWidth();
   // Each column includes the gap after it.
   const rowWidth = width - 2 * spacing.lg + spacing.md;
   const columnCount = Math.ceil(rowWidth / (MAX_COLUMN_WIDTH * Math.max(1, fontScale)));

@@ -3,7 +3,7 @@ import { buildAmountEntry, buildBook } from '../../../test/builders/books';
 import { buildPlan, buildPlanSeries } from '../../../test/builders/plans';
 import { buildTimerSession } from '../../../test/builders/timer';
 import { listAllItems } from '../collections/monthlyLists';
-import { removeBook } from './bookDeletion';
+import { removeBook, upsertBook } from './bookReferences';
 
 const book = buildBook();
 const linkedFields = { bookId: book.id, title: '' };
@@ -34,6 +34,15 @@ it("truncates a long title to a plan's limit, between characters", () => {
   const { plans } = removeBook(data, buildBook({ title: `${'a'.repeat(59)}𠮷 workbook` }));
 
   expect(listAllItems(plans)[0].title).toBe('a'.repeat(59));
+});
+
+it.each([
+  [{ subjectId: 'english' }, unlinkedFields],
+  [{ title: 'Vectors' }, linkedFields],
+])('after the edit %j, leaves a plan with %j', (changes, expected) => {
+  const data = buildAppData({ books: [book], plans: [buildPlan(linkedFields)] });
+
+  expect(listAllItems(upsertBook(data, { ...book, ...changes }).plans)).toMatchObject([expected]);
 });
 
 it('keeps a running session without the book and its work', () => {

@@ -153,3 +153,12 @@ test('a double tap on a remove button removes one row', async ({ page }) => {
 
   await expect(getControl(page, 'button', /^Remove /)).toHaveCount(4);
 });
+
+test('a second tap on the Tests tab scrolls to the top', async ({ page }) => {
+  await openPreview(page, { data: 'sample' });
+  await openFromTests(page);
+  await getControl(page, 'button', /^Term 2 midterms/).scrollIntoViewIfNeeded();
+  await openFromTests(page);
+
+  await expect(getControl(page, 'button', /^Year-end exams, Fri/)).toBeInViewport();
+});

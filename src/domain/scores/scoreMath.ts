@@ -10,7 +10,7 @@ export function roundPercentage(percentage: number): number {
 
 /** Removes the floating-point error from a sum or difference of decimal scores. */
 export function roundPoints(points: number): number {
-  return Number(points.toFixed(6));
+  return Math.round(points * 1e6) / 1e6;
 }
 
 export function calculatePercentage({ score, maxScore }: ScoreFraction): number {

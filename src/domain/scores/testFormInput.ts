@@ -1,5 +1,6 @@
 // The text with which the Test Editor opens.
 import type { AppData } from '../appData';
+import { compareByDate } from '../collections/compare';
 import type { LocalDate } from '../dates/localDate';
 import { toNumberInput } from '../input/numberInput';
 import type { Subject } from '../subjects/subject';
@@ -50,7 +51,7 @@ export function toTestFormInput(
 
 /** Copies the last attempt at the paper, or else the last paper of its name. */
 function createAttemptFields(data: ScoreData, { name, examYear }: PastPaper) {
-  const papers = listTestSheets(data).filter(test =>
+  const papers = listTestSheets(data, 'pastPaper').filter(test =>
     matchesFilter(test, { testType: 'pastPaper', testName: name }),
   );
   const source = papers.filter(paper => paper.examYear === examYear).at(-1) ?? papers.at(-1);
@@ -75,7 +76,7 @@ export function createNewTestInput(
   if (pastPaper) {
     return { ...emptyFields, type: 'pastPaper', ...createAttemptFields(data, pastPaper) };
   }
-  const takenTests = listTestSheets(data).filter(test => test.date <= today);
+  const takenTests = data.tests.filter(test => test.date <= today).sort(compareByDate);
   const type = testType ?? takenTests.at(-1)?.type ?? 'regular';
   const template = getRowTemplate(data, type);
   const requiredRows = subjectId ? [createSubjectRow(template, subjectId)] : [];

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
@@ -58,11 +59,13 @@ interface TestListProps {
 export function TestList({ tests, testType, savedTest, emptyState }: TestListProps) {
   const today = useToday();
   const items = useMemo(() => listTestItems(tests, today), [tests, today]);
+  const listProps = useScrollToTest(items, savedTest);
+  useScrollToTop(listProps.ref);
 
   return (
     <FlatList
       {...useScrollProps()}
-      {...useScrollToTest(items, savedTest)}
+      {...listProps}
       data={items}
       initialNumToRender={RENDER_BATCH_SIZE}
       maxToRenderPerBatch={RENDER_BATCH_SIZE}

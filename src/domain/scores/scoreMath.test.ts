@@ -11,6 +11,8 @@ it.each([
   [130, 200, 65],
   [0, 200, 0],
   [199, 200, 99.5],
+  [2999, 3000, 99.9],
+  [3000, 3000, 100],
   [100, 150, 66.7],
 ])('rounds %d out of %d to %d%%', (score, maxScore, expected) => {
   expect(roundPercentage(calculatePercentage({ score, maxScore }))).toBe(expected);

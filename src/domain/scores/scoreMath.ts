@@ -3,9 +3,10 @@ import type { ScoredResult } from './score';
 
 export type ScoreFraction = Pick<ScoredResult, 'score' | 'maxScore'>;
 
-/** Rounds to the one decimal that is displayed, so that 199 of 200 does not read as 100%. */
+/** Rounds to the one decimal that is displayed. Only a full score rounds to 100. */
 export function roundPercentage(percentage: number): number {
-  return Math.round(percentage * 10) / 10;
+  const rounded = Math.round(percentage * 10) / 10;
+  return roundPoints(percentage) < 100 ? Math.min(rounded, 99.9) : rounded;
 }
 
 /** Removes the floating-point error from a sum or difference of decimal scores. */

@@ -72,6 +72,7 @@ export const scores = {
     change: 'vs last',
     percentage: 'Score %',
     results: 'Results',
+    emptyReason: 'No scores for this type of test.',
     allNames: 'All names',
     savedWithoutScore: 'Saved to the Tests tab. It joins this trend once it has a score.',
   },

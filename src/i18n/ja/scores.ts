@@ -69,6 +69,7 @@ export const scores: Translation<typeof en.scores> = {
     change: '前回比',
     percentage: '得点率 %',
     results: 'これまでの結果',
+    emptyReason: 'この種類の得点は未入力です。',
     allNames: 'すべてのテスト名',
     savedWithoutScore: 'テストタブに保存しました。得点を入力すると推移に表示されます。',
   },

@@ -34,7 +34,7 @@ export function TrendCard({ points, color, onAdd }: TrendCardProps) {
   if (!summary) {
     return (
       <Card isRaised>
-        <EmptyChart />
+        <EmptyChart reason={t('scores.trend.emptyReason')} />
         <Button icon={Plus} label={t('scores.add')} onPress={onAdd} />
       </Card>
     );

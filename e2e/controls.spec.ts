@@ -31,6 +31,18 @@ test('a tap on the active tab scrolls to the top', async ({ page }) => {
   await expect(getControl(page, 'button', 'Settings')).toBeInViewport();
 });
 
+test('the notice of a denied reminder scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page);
+  await page.evaluate(() => window.previewServices.notifier.updateStatus({ permission: 'denied' }));
+  await clickButtons(page, 'Settings');
+  const reminderSwitch = getControl(page, 'switch', 'Daily reminder');
+  await reminderSwitch.evaluate(element => element.scrollIntoView({ block: 'end' }));
+  await reminderSwitch.click();
+
+  await expect(getControl(page, 'button', 'Open settings')).toBeInViewport({ ratio: 1 });
+});
+
 test('a wide window centres content of the maximum width', async ({ page }) => {
   await openPreview(page);
   await page.setViewportSize({ width: 1000, height: 700 });

@@ -12,7 +12,16 @@ export function addGoals(data: AppData, { today, range }: GeneratorContext): App
         id: 'daily',
         kind: 'dailyMinutes',
         subjectId: null,
-        rules: [{ ...rule, targetMinutes: 180, weekdayTargets: [{ weekday: 0, targetMinutes: 240 }, { weekday: 6, targetMinutes: 240 }] }],
+        rules: [
+          {
+            ...rule,
+            targetMinutes: 180,
+            weekdayTargets: [
+              { weekday: 0, targetMinutes: 240 },
+              { weekday: 6, targetMinutes: 240 },
+            ],
+          },
+        ],
       },
       {
         id: 'weekly-english',

@@ -1,6 +1,6 @@
 import { getLatestGoalRule, type Goal } from '../domain/goals/goal';
-import { useSubjectLookup } from './useSubjectLookup';
 import { useLocale } from '../i18n/LocaleContext';
+import { useSubjectLookup } from './useSubjectLookup';
 
 /** Returns a function that names a goal: `3h a day`, `Math · 7h a week` or its label. */
 export function useGoalFormatter(): (goal: Goal) => string {

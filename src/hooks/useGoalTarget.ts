@@ -15,7 +15,8 @@ export function useGoalTarget(kind: MinutesGoal['kind'], subjectId: string | nul
   const isArchived = useAppData(data => isSubjectArchived(data.subjects, subjectId));
 
   return useCallback(
-    (date: LocalDate) => (isArchived && date >= today ? 0 : findTargetMinutes(goals, { kind, subjectId }, date)),
+    (date: LocalDate) =>
+      isArchived && date >= today ? 0 : findTargetMinutes(goals, { kind, subjectId }, date),
     [goals, kind, subjectId, isArchived, today],
   );
 }

@@ -5,7 +5,12 @@ import { applyGoalForm } from '../domain/goals/goalEditing';
 import type { GoalFormValues } from '../domain/goals/goalForm';
 import type { AppStore } from './appStore';
 
-export function saveGoalForm(store: AppStore, storedGoal: Goal | undefined, values: GoalFormValues, today: LocalDate): void {
+export function saveGoalForm(
+  store: AppStore,
+  storedGoal: Goal | undefined,
+  values: GoalFormValues,
+  today: LocalDate,
+): void {
   store.setState(({ goals }) => ({ goals: applyGoalForm(goals, storedGoal, values, today) }));
 }
 

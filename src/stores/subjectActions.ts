@@ -9,7 +9,11 @@ export function saveSubject(store: AppStore, subject: Subject): void {
 }
 
 export function updateSubject(store: AppStore, subjectId: string, changes: Partial<Subject>): void {
-  store.setState(({ subjects }) => ({ subjects: subjects.map(subject => subject.id === subjectId ? { ...subject, ...changes } : subject) }));
+  store.setState(({ subjects }) => ({
+    subjects: subjects.map(subject =>
+      subject.id === subjectId ? { ...subject, ...changes } : subject,
+    ),
+  }));
 }
 
 export function addSubject(store: AppStore, name: string, color?: string): Subject {

@@ -69,7 +69,10 @@ describe('Home', () => {
 });
 
 describe('a goal of an archived subject', () => {
-  const data = { subjects: [{ ...MATH, archived: true }], goals: [buildMinutesGoal({ subjectId: MATH.id })] };
+  const data = {
+    subjects: [{ ...MATH, archived: true }],
+    goals: [buildMinutesGoal({ subjectId: MATH.id })],
+  };
 
   it('asks for nothing on Home', async () => {
     await renderApp({ data });
@@ -81,7 +84,9 @@ describe('a goal of an archived subject', () => {
     await renderApp({ data });
     await pressButton('Goals');
 
-    expect(screen.getByRole('heading', { name: 'Archived subjects' }).parent).toHaveTextContent(/Math · 1h a day/);
+    expect(screen.getByRole('heading', { name: 'Archived subjects' }).parent).toHaveTextContent(
+      /Math · 1h a day/,
+    );
   });
 
   it('applies again when the subject is restored', async () => {
@@ -95,8 +100,14 @@ describe('a goal of an archived subject', () => {
 });
 
 describe('with 100 goals and 60 subjects', () => {
-  const subjects = Array.from({ length: 60 }, (_, order) => buildSubject({ id: `subject-${order}`, name: `Subject ${order}`, order }));
-  const goals = subjects.slice(0, 50).flatMap(({ id }) => ['dailyMinutes', 'weeklyMinutes'].map(kind => buildMinutesGoal({ kind, subjectId: id })));
+  const subjects = Array.from({ length: 60 }, (_, order) =>
+    buildSubject({ id: `subject-${order}`, name: `Subject ${order}`, order }),
+  );
+  const goals = subjects
+    .slice(0, 50)
+    .flatMap(({ id }) =>
+      ['dailyMinutes', 'weeklyMinutes'].map(kind => buildMinutesGoal({ kind, subjectId: id })),
+    );
   const countMeters = () => screen.getAllByRole('progressbar', { name: /^Subject/ }).length;
 
   it('Home mounts five', async () => {

@@ -86,7 +86,14 @@ describe('archiving a subject with a goal and a reminder', () => {
     const app = await openSubjects({
       subjects: [MATH],
       goals: [buildMinutesGoal({ subjectId: MATH.id })],
-      planSeries: [buildPlanSeries({ title: 'Drills', startTime: '19:00', reminderOffsetMin: 10, untilDate: null })],
+      planSeries: [
+        buildPlanSeries({
+          title: 'Drills',
+          startTime: '19:00',
+          reminderOffsetMin: 10,
+          untilDate: null,
+        }),
+      ],
     });
     await pressButton('Edit Math');
     await pressButton('Archive subject');
@@ -96,7 +103,9 @@ describe('archiving a subject with a goal and a reminder', () => {
   it('names both first', async () => {
     await requestArchive();
 
-    expect(screen.getByText('These stop until you restore it. Goal: 1h a day Reminders: Drills')).toBeOnTheScreen();
+    expect(
+      screen.getByText('These stop until you restore it. Goal: 1h a day Reminders: Drills'),
+    ).toBeOnTheScreen();
   });
 
   it.each([

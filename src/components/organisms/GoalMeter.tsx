@@ -24,7 +24,10 @@ function GoalStatus({ progress }: { progress: GoalProgress }) {
   return (
     <Caption>
       {progress.remainingDayCount > 1
-        ? t('goals.remainingPerDay', { duration, dailyDuration: formatDuration(progress.requiredDailyMinutes) })
+        ? t('goals.remainingPerDay', {
+            duration,
+            dailyDuration: formatDuration(progress.requiredDailyMinutes),
+          })
         : t('goals.remainingToday', { duration })}
     </Caption>
   );
@@ -44,7 +47,11 @@ export function GoalMeter({ goal }: { goal: MinutesGoal }) {
         label={formatDetails([subject?.name, t(`goals.currentPeriod.${goal.kind}`)])}
         color={subject?.color}
         value={formatDuration(doneMinutes)}
-        detail={targetMinutes > 0 ? t('goals.ofTarget', { duration: formatDuration(targetMinutes) }) : undefined}
+        detail={
+          targetMinutes > 0
+            ? t('goals.ofTarget', { duration: formatDuration(targetMinutes) })
+            : undefined
+        }
         progress={ratio}
       />
       <GoalStatus progress={progress} />

@@ -21,7 +21,9 @@ it.each([{ targetDate: YESTERDAY }, { active: false }])('omits a goal with %j', 
 it('omits a test of today that has a score', () => {
   const test = buildTest({ date: TODAY });
 
-  expect(listNearestLabels({ tests: [test], testResults: [buildTestResult({ testId: test.id })] })).toEqual([]);
+  expect(
+    listNearestLabels({ tests: [test], testResults: [buildTestResult({ testId: test.id })] }),
+  ).toEqual([]);
 });
 
 it('lists a goal and a test with the same label once', () => {

@@ -34,7 +34,10 @@ export function listCountdowns({
  * Returns the `countdowns` of the first date from `today` on. A goal and a test with the same
  * label are one exam, and are listed once.
  */
-export function listNearestCountdowns(countdowns: readonly Countdown[], today: LocalDate): Countdown[] {
+export function listNearestCountdowns(
+  countdowns: readonly Countdown[],
+  today: LocalDate,
+): Countdown[] {
   const nearestDate = countdowns.find(({ date }) => date >= today)?.date;
   const countdownsByLabel = new Map(
     countdowns

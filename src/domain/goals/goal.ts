@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { idSchema } from '../collections/entity';
-import { getWeekday, listWeekdays, localDateSchema, weekdaySchema, type LocalDate, type Weekday } from '../dates/localDate';
+import {
+  getWeekday,
+  listWeekdays,
+  localDateSchema,
+  weekdaySchema,
+  type LocalDate,
+  type Weekday,
+} from '../dates/localDate';
 
 export const MAX_GOAL_LABEL_LENGTH = 40;
 export const GOAL_KINDS = ['dailyMinutes', 'weeklyMinutes', 'dated'] as const;
@@ -40,7 +47,6 @@ export type Goal = z.infer<typeof goalSchema>;
 export type MinutesGoal = z.infer<typeof minutesGoalSchema>;
 export type DatedGoal = z.infer<typeof datedGoalSchema>;
 
-
 export function getLatestGoalRule({ rules }: MinutesGoal): GoalRule {
   return rules.at(-1) ?? rules[0];
 }
@@ -71,26 +77,35 @@ export function findTargetMinutes(
   return Math.max(0, ...targets);
 }
 
-
 export function hasTargetBefore(goal: Goal, date: LocalDate): boolean {
-  return goal.kind !== 'dated' && goal.rules.some(rule => rule.effectiveDate < date && !rule.paused);
+  return (
+    goal.kind !== 'dated' && goal.rules.some(rule => rule.effectiveDate < date && !rule.paused)
+  );
 }
 
 function hasSameTargets(first: GoalRule, second: GoalRule): boolean {
   return (
     first.paused === second.paused &&
     first.targetMinutes === second.targetMinutes &&
-    listWeekdays(0).every(weekday => getWeekdayTarget(first, weekday) === getWeekdayTarget(second, weekday))
+    listWeekdays(0).every(
+      weekday => getWeekdayTarget(first, weekday) === getWeekdayTarget(second, weekday),
+    )
   );
 }
 
 /** Applies `changes` to the latest rule from `effectiveDate`. Earlier dates keep their rules. */
-export function changeGoalRule(goal: MinutesGoal, changes: Partial<GoalRule>, effectiveDate: LocalDate): MinutesGoal {
+export function changeGoalRule(
+  goal: MinutesGoal,
+  changes: Partial<GoalRule>,
+  effectiveDate: LocalDate,
+): MinutesGoal {
   const latestRule = getLatestGoalRule(goal);
   const rule = { ...latestRule, ...changes, effectiveDate };
   if (hasSameTargets(rule, latestRule)) {
     return goal;
   }
-  const [firstRule, ...laterRules] = goal.rules.filter(stored => stored.effectiveDate < effectiveDate);
+  const [firstRule, ...laterRules] = goal.rules.filter(
+    stored => stored.effectiveDate < effectiveDate,
+  );
   return { ...goal, rules: firstRule ? [firstRule, ...laterRules, rule] : [rule] };
 }

@@ -12,10 +12,16 @@ import { listRecentResults } from './goalProgress';
 const CONTEXT = {
   today: TODAY,
   weekStartsOn: 1,
-  records: buildRecordLists(['2027-01-05', '2027-01-06', YESTERDAY, TODAY].map(date => ({ date, minutes: 120 }))),
+  records: buildRecordLists(
+    ['2027-01-05', '2027-01-06', YESTERDAY, TODAY].map(date => ({ date, minutes: 120 })),
+  ),
 };
 
-function saveForm(storedGoal, input, { goals = storedGoal ? [storedGoal] : [], today = TODAY } = {}) {
+function saveForm(
+  storedGoal,
+  input,
+  { goals = storedGoal ? [storedGoal] : [], today = TODAY } = {},
+) {
   const schema = createGoalFormSchema({ storedGoal, goals, today, messages: en.goals.errors });
   const values = schema.parse({ ...toGoalFormInput(storedGoal), ...input });
   return applyGoalForm(goals, storedGoal, values, today);
@@ -72,7 +78,19 @@ it('keeps one rule for several edits on one date', () => {
 it.each([
   ['daily', buildMinutesGoal()],
   ['paused weekly', buildMinutesGoal({ kind: 'weeklyMinutes', subjectId: 'math', active: false })],
-  ['weekday', buildMinutesGoal({ rules: [buildGoalRule({ weekdayTargets: [{ weekday: 6, targetMinutes: 0 }, { weekday: 0, targetMinutes: 60 }] })] })],
+  [
+    'weekday',
+    buildMinutesGoal({
+      rules: [
+        buildGoalRule({
+          weekdayTargets: [
+            { weekday: 6, targetMinutes: 0 },
+            { weekday: 0, targetMinutes: 60 },
+          ],
+        }),
+      ],
+    }),
+  ],
   ['passed', buildDatedGoal({ targetDate: YESTERDAY })],
 ])('leaves a %s goal equal after an untouched form', (_description, goal) => {
   expect(saveForm(goal, {})).toEqual([goal]);
@@ -82,12 +100,17 @@ it('keeps a change that was stored while the form was open', () => {
   const storedGoal = buildDatedGoal();
   const goals = [{ ...storedGoal, active: false }];
 
-  expect(saveForm(storedGoal, { label: 'Finals' }, { goals })).toEqual([{ ...storedGoal, label: 'Finals', active: false }]);
+  expect(saveForm(storedGoal, { label: 'Finals' }, { goals })).toEqual([
+    { ...storedGoal, label: 'Finals', active: false },
+  ]);
 });
 
 describe.each([{ subjectId: 'math' }, { kind: 'weeklyMinutes' }])('the change %j', input => {
   it('pauses the stored goal and starts a new one today', () => {
-    expect(saveForm(buildMinutesGoal(), input).map(listTargets)).toEqual([[60, 60, 60, 0], [0, 0, 0, 60]]);
+    expect(saveForm(buildMinutesGoal(), input).map(listTargets)).toEqual([
+      [60, 60, 60, 0],
+      [0, 0, 0, 60],
+    ]);
   });
 
   it('replaces a goal that was created today', () => {

@@ -1,4 +1,10 @@
-import { createId, findById, getChangedFields, removeById, upsertById } from '../collections/entity';
+import {
+  createId,
+  findById,
+  getChangedFields,
+  removeById,
+  upsertById,
+} from '../collections/entity';
 import type { LocalDate } from '../dates/localDate';
 import { changeGoalRule, getLatestGoalRule, hasTargetBefore, type Goal } from './goal';
 import type { GoalFormValues } from './goalForm';
@@ -14,7 +20,9 @@ function createGoal(values: GoalFormValues, today: LocalDate): Goal {
 
 /** `kind` and `subjectId` are not dated, so editing them in place would rescore the past. */
 export function isReplacement(goal: Goal, edited: Pick<Goal, 'kind' | 'subjectId'>): boolean {
-  return goal.kind !== edited.kind || (goal.kind !== 'dated' && goal.subjectId !== edited.subjectId);
+  return (
+    goal.kind !== edited.kind || (goal.kind !== 'dated' && goal.subjectId !== edited.subjectId)
+  );
 }
 
 /** Pauses `goal` from `today`, or removes it if it has no past to keep. */
@@ -46,5 +54,8 @@ export function applyGoalForm(
     storedGoal.kind === 'dated' || editedGoal.kind === 'dated'
       ? { ...editedGoal, id: storedGoal.id, subjectId: storedGoal.subjectId }
       : changeGoalRule(storedGoal, getLatestGoalRule(editedGoal), today);
-  return upsertById(goals, Object.assign({}, currentGoal, getChangedFields<Goal>(storedGoal, updatedGoal)));
+  return upsertById(
+    goals,
+    Object.assign({}, currentGoal, getChangedFields<Goal>(storedGoal, updatedGoal)),
+  );
 }

@@ -12,8 +12,8 @@ function parseForm(input, context = {}) {
 
 it.each([
   [{ targetMinutes: '' }, 'targetRequired'],
-[{ targetMinutes: '0' }, 'dailyMinutes'],
-[{ targetMinutes: '60', hasWeekdayTargets: true, weekdayTargets: ['1441'] }, 'weekdayMinutes'],
+  [{ targetMinutes: '0' }, 'dailyMinutes'],
+  [{ targetMinutes: '60', hasWeekdayTargets: true, weekdayTargets: ['1441'] }, 'weekdayMinutes'],
   [{ targetMinutes: '1441' }, 'dailyMinutes'],
   [{ kind: 'weeklyMinutes', targetMinutes: '10081' }, 'weeklyMinutes'],
   [{ kind: 'dated', label: ' ', targetDate: TODAY }, 'labelLength'],
@@ -37,18 +37,35 @@ it('omits the fields that belong to another kind', () => {
     subjectId: 'math',
   };
 
-  expect(parseForm(input).data).toEqual({ kind: 'dated', label: 'Exam', targetDate: TODAY, paused: false });
+  expect(parseForm(input).data).toEqual({
+    kind: 'dated',
+    label: 'Exam',
+    targetDate: TODAY,
+    paused: false,
+  });
 });
 
 it('parses a target for each weekday that is not blank', () => {
-  const input = { targetMinutes: '60', hasWeekdayTargets: true, weekdayTargets: ['0', '', ' ', '', '', '', '３００'] };
+  const input = {
+    targetMinutes: '60',
+    hasWeekdayTargets: true,
+    weekdayTargets: ['0', '', ' ', '', '', '', '３００'],
+  };
 
-  expect(parseForm(input).data.weekdayTargets).toEqual([{ weekday: 0, targetMinutes: 0 }, { weekday: 6, targetMinutes: 300 }]);
+  expect(parseForm(input).data.weekdayTargets).toEqual([
+    { weekday: 0, targetMinutes: 0 },
+    { weekday: 6, targetMinutes: 300 },
+  ]);
 });
 
-it.each([{ hasWeekdayTargets: false }, { hasWeekdayTargets: true, kind: 'weeklyMinutes' }])('ignores the weekday targets with %j', input => {
-  expect(parseForm({ targetMinutes: '60', weekdayTargets: ['x', '30'], ...input }).data.weekdayTargets).toEqual([]);
-});
+it.each([{ hasWeekdayTargets: false }, { hasWeekdayTargets: true, kind: 'weeklyMinutes' }])(
+  'ignores the weekday targets with %j',
+  input => {
+    expect(
+      parseForm({ targetMinutes: '60', weekdayTargets: ['x', '30'], ...input }).data.weekdayTargets,
+    ).toEqual([]);
+  },
+);
 
 it('accepts the unedited date of a passed goal', () => {
   const storedGoal = buildDatedGoal({ targetDate: YESTERDAY });

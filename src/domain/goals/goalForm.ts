@@ -1,9 +1,19 @@
 import { z } from 'zod';
 import { listWeekdays, type LocalDate } from '../dates/localDate';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../dates/timeUnits';
-import { createNumberInputSchema, createOptionalNumberInputSchema, toNumberInput } from '../input/numberInput';
+import {
+  createNumberInputSchema,
+  createOptionalNumberInputSchema,
+  toNumberInput,
+} from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
-import { getLatestGoalRule, isGoalActive, MAX_GOAL_LABEL_LENGTH, type Goal, type GoalRule } from './goal';
+import {
+  getLatestGoalRule,
+  isGoalActive,
+  MAX_GOAL_LABEL_LENGTH,
+  type Goal,
+  type GoalRule,
+} from './goal';
 
 export const MAX_TARGET_MINUTES = {
   dailyMinutes: MINUTES_PER_DAY,
@@ -24,7 +34,13 @@ export interface GoalFormInput {
 }
 
 type GoalFormMessages = Record<
-  'targetRequired' | 'dailyMinutes' | 'weeklyMinutes' | 'weekdayMinutes' | 'duplicate' | 'labelLength' | 'targetDate',
+  | 'targetRequired'
+  | 'dailyMinutes'
+  | 'weeklyMinutes'
+  | 'weekdayMinutes'
+  | 'duplicate'
+  | 'labelLength'
+  | 'targetDate',
   string
 >;
 
@@ -36,26 +52,46 @@ interface GoalFormContext {
   messages: GoalFormMessages;
 }
 
-function createMinutesSchema(kind: keyof typeof MAX_TARGET_MINUTES, { storedGoal, goals, messages }: GoalFormContext) {
-  const otherGoals = goals.filter(goal => goal.kind === kind && isGoalActive(goal) && goal.id !== storedGoal?.id);
+function createMinutesSchema(
+  kind: keyof typeof MAX_TARGET_MINUTES,
+  { storedGoal, goals, messages }: GoalFormContext,
+) {
+  const otherGoals = goals.filter(
+    goal => goal.kind === kind && isGoalActive(goal) && goal.id !== storedGoal?.id,
+  );
 
   return z
     .object({
       kind: z.literal(kind),
       subjectId: z.string().nullable(),
-      targetMinutes: z.string().trim().min(1, messages.targetRequired)
-        .pipe(createNumberInputSchema(z.int().min(1).max(MAX_TARGET_MINUTES[kind]), messages[kind])),
+      targetMinutes: z
+        .string()
+        .trim()
+        .min(1, messages.targetRequired)
+        .pipe(
+          createNumberInputSchema(z.int().min(1).max(MAX_TARGET_MINUTES[kind]), messages[kind]),
+        ),
       weekdayTargets: z
-        .array(createOptionalNumberInputSchema(z.int().min(0).max(MINUTES_PER_DAY), messages.weekdayMinutes))
+        .array(
+          createOptionalNumberInputSchema(
+            z.int().min(0).max(MINUTES_PER_DAY),
+            messages.weekdayMinutes,
+          ),
+        )
         .transform(targets =>
-          targets.flatMap((targetMinutes, weekday) => (targetMinutes === null ? [] : { weekday, targetMinutes })),
+          targets.flatMap((targetMinutes, weekday) =>
+            targetMinutes === null ? [] : { weekday, targetMinutes },
+          ),
         ),
       paused: z.boolean(),
     })
-    .refine(({ subjectId, paused }) => paused || !otherGoals.some(goal => goal.subjectId === subjectId), {
-      path: ['subjectId'],
-      message: messages.duplicate,
-    });
+    .refine(
+      ({ subjectId, paused }) => paused || !otherGoals.some(goal => goal.subjectId === subjectId),
+      {
+        path: ['subjectId'],
+        message: messages.duplicate,
+      },
+    );
 }
 
 function createDatedSchema({ storedGoal, today, messages }: GoalFormContext) {
@@ -63,9 +99,14 @@ function createDatedSchema({ storedGoal, today, messages }: GoalFormContext) {
 
   return z.object({
     kind: z.literal('dated'),
-    label: createTextInputSchema(z.string().min(1).max(MAX_GOAL_LABEL_LENGTH), messages.labelLength),
+    label: createTextInputSchema(
+      z.string().min(1).max(MAX_GOAL_LABEL_LENGTH),
+      messages.labelLength,
+    ),
     // A goal that has passed keeps its date when its other fields are edited.
-    targetDate: z.string(messages.targetDate).refine(date => date >= today || date === storedDate, messages.targetDate),
+    targetDate: z
+      .string(messages.targetDate)
+      .refine(date => date >= today || date === storedDate, messages.targetDate),
     paused: z.boolean(),
   });
 }
@@ -74,7 +115,9 @@ function createDatedSchema({ storedGoal, today, messages }: GoalFormContext) {
 export function createGoalFormSchema(context: GoalFormContext) {
   return z.preprocess(
     (input: GoalFormInput) =>
-      input.kind === 'dailyMinutes' && input.hasWeekdayTargets ? input : { ...input, weekdayTargets: [] },
+      input.kind === 'dailyMinutes' && input.hasWeekdayTargets
+        ? input
+        : { ...input, weekdayTargets: [] },
     z.discriminatedUnion('kind', [
       createMinutesSchema('dailyMinutes', context),
       createMinutesSchema('weeklyMinutes', context),

@@ -17,7 +17,10 @@ export interface GoalGroups {
   suppressedGoals: Goal[];
 }
 
-export function groupGoals({ goals, subjects }: Pick<AppData, 'goals' | 'subjects'>, today: LocalDate): GoalGroups {
+export function groupGoals(
+  { goals, subjects }: Pick<AppData, 'goals' | 'subjects'>,
+  today: LocalDate,
+): GoalGroups {
   const isSuppressed = (goal: Goal) => isSubjectArchived(subjects, goal.subjectId);
   const activeGoals = goals.filter(goal => isGoalActive(goal) && !isSuppressed(goal));
   const datedGoals = activeGoals

@@ -12,7 +12,10 @@ describe.each([
   ['a record', { records: [buildStudyRecord({ subjectId })] }],
   ['a plan', { plans: [buildPlan({ subjectId })] }],
   ['a series', { planSeries: [buildPlanSeries({ subjectId })] }],
-  ['an earlier version of a series', { planSeries: [buildPlanSeries({ earlierVersions: [buildPlanSeries({ subjectId })] })] }],
+  [
+    'an earlier version of a series',
+    { planSeries: [buildPlanSeries({ earlierVersions: [buildPlanSeries({ subjectId })] })] },
+  ],
   ['a book', { books: [buildBook({ subjectId })] }],
   ['a paused goal', { goals: [buildMinutesGoal({ subjectId, active: false })] }],
   ['a test result', { testResults: [buildTestResult({ subjectId })] }],
@@ -31,7 +34,11 @@ describe('getArchiveEffects', () => {
   const reminder = { subjectId, startTime: '19:00', reminderOffsetMin: 10 };
 
   it('lists only the active goals of the subject', () => {
-    const goals = [buildMinutesGoal({ subjectId }), buildMinutesGoal({ subjectId, active: false }), buildMinutesGoal()];
+    const goals = [
+      buildMinutesGoal({ subjectId }),
+      buildMinutesGoal({ subjectId, active: false }),
+      buildMinutesGoal(),
+    ];
 
     expect(getArchiveEffects(buildAppData({ goals }), subjectId, TODAY).goals).toEqual([goals[0]]);
   });

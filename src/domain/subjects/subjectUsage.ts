@@ -25,15 +25,22 @@ interface ArchiveEffects {
   remindedPlans: PlanTemplate[];
 }
 
-export function getArchiveEffects(data: AppData, subjectId: string, today: LocalDate): ArchiveEffects {
+export function getArchiveEffects(
+  data: AppData,
+  subjectId: string,
+  today: LocalDate,
+): ArchiveEffects {
   const upcomingPlans: PlanTemplate[] = [
-    ...data.planSeries.flatMap(listVersions).filter(({ untilDate }) => untilDate === null || untilDate >= today),
+    ...data.planSeries
+      .flatMap(listVersions)
+      .filter(({ untilDate }) => untilDate === null || untilDate >= today),
     ...listAllItems(data.plans).filter(({ date, done }) => date >= today && !done),
   ];
   return {
     goals: data.goals.filter(goal => goal.subjectId === subjectId && isGoalActive(goal)),
     remindedPlans: upcomingPlans.filter(
-      plan => plan.subjectId === subjectId && plan.startTime !== null && plan.reminderOffsetMin !== null,
+      plan =>
+        plan.subjectId === subjectId && plan.startTime !== null && plan.reminderOffsetMin !== null,
     ),
   };
 }

@@ -40,7 +40,8 @@ export const goals = {
     summary: '{{weekdays}}: {{target}}',
   },
   changeHint: 'Changes apply from today. Earlier results stay as they are.',
-  replacementHint: 'This starts a new goal today. The old one is paused, and its past stays in your graphs.',
+  replacementHint:
+    'This starts a new goal today. The old one is paused, and its past stays in your graphs.',
   label: 'Counting down to',
   labelPlaceholder: 'Entrance exam',
   pause: 'Pause goal',

@@ -41,7 +41,8 @@ export const goals: Translation<typeof en.goals> = {
     summary: '{{weekdays}}：{{target}}',
   },
   changeHint: '変更は今日から反映されます。これまでの結果は変わりません。',
-  replacementHint: '今日から新しい目標として始めます。今の目標はお休みになり、これまでの分はグラフに残ります。',
+  replacementHint:
+    '今日から新しい目標として始めます。今の目標はお休みになり、これまでの分はグラフに残ります。',
   label: '試験やイベントの名前',
   labelPlaceholder: '共通テスト',
   pause: '目標をお休みする',

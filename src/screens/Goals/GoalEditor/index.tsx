@@ -43,13 +43,13 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
   const { handleSave, handleClose, confirmDelete } = useEditor({
     form,
     onSave: values => saveGoalForm(store, storedGoal, values, today),
- isDeleted: storedGoal && !findById(goals, storedGoal.id),
+    isDeleted: storedGoal && !findById(goals, storedGoal.id),
   });
   const kindField = useFieldProps(form.control, 'kind');
   const pausedField = useFieldProps(form.control, 'paused');
   const subjectId = useWatch({ control: form.control, name: 'subjectId' });
- const hasPast = storedGoal && hasTargetBefore(storedGoal, today);
- const startsNewGoal = hasPast && isReplacement(storedGoal, { kind: kindField.value, subjectId });
+  const hasPast = storedGoal && hasTargetBefore(storedGoal, today);
+  const startsNewGoal = hasPast && isReplacement(storedGoal, { kind: kindField.value, subjectId });
 
   function handleKindChange(kind: Goal['kind']) {
     kindField.onChange(kind);
@@ -73,7 +73,12 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
       ) : (
         <MinutesFields control={form.control} kind={kindField.value} />
       )}
-      {hasPast && <Notice tone="neutral" message={t(startsNewGoal ? 'goals.replacementHint' : 'goals.changeHint')} />}
+      {hasPast && (
+        <Notice
+          tone="neutral"
+          message={t(startsNewGoal ? 'goals.replacementHint' : 'goals.changeHint')}
+        />
+      )}
       {storedGoal && (
         <>
           <RowGroup>

@@ -23,7 +23,11 @@ export function GoalsScreen({ navigation }: StackScreenProps<'Goals'>) {
     <Screen
       title={t('goals.title')}
       onBack={navigation.goBack}
-      actions={hasGoals && <IconButton icon={Plus} variant="primary" label={t('goals.add')} onPress={handleAdd} />}
+      actions={
+        hasGoals && (
+          <IconButton icon={Plus} variant="primary" label={t('goals.add')} onPress={handleAdd} />
+        )
+      }
     >
       {!hasGoals && (
         <Card>
@@ -37,7 +41,11 @@ export function GoalsScreen({ navigation }: StackScreenProps<'Goals'>) {
       </PagedList>
       <GoalGroup title={t('goals.countdowns')} goals={groups.upcomingGoals} />
       <GoalGroup title={t('goals.paused')} goals={groups.pausedGoals} />
-      <GoalGroup title={t('goals.suppressed')} footnote={t('goals.suppressedHint')} goals={groups.suppressedGoals} />
+      <GoalGroup
+        title={t('goals.suppressed')}
+        footnote={t('goals.suppressedHint')}
+        goals={groups.suppressedGoals}
+      />
       <GoalGroup title={t('goals.pastDates')} goals={groups.passedGoals} />
     </Screen>
   );

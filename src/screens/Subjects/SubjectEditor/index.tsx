@@ -90,8 +90,13 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
           characterLimit={MAX_SUBJECT_NAME_LENGTH}
           autoFocus={!subject}
         />
-{/* The restored subject replaces a new one. For a renamed one, the name is now a duplicate. */}
-{!currentSubject?.archived && <ArchivedNameNotice name={name} onRestored={subject ? () => form.trigger('name') : finishEditing} />}
+        {/* The restored subject replaces a new one. For a renamed one, the name is now a duplicate. */}
+        {!currentSubject?.archived && (
+          <ArchivedNameNotice
+            name={name}
+            onRestored={subject ? () => form.trigger('name') : finishEditing}
+          />
+        )}
         <ColorPicker {...colorField} />
       </Card>
       {subject && (
@@ -105,7 +110,16 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
           />
         </Card>
       )}
-{subject && isDeletable && (<DeleteButton label={t('subjects.delete')} onPress={() => confirmDelete(t('subjects.deleteDialog', { returnObjects: true }), () => deleteSubject(store, subject.id))} />)}
+      {subject && isDeletable && (
+        <DeleteButton
+          label={t('subjects.delete')}
+          onPress={() =>
+            confirmDelete(t('subjects.deleteDialog', { returnObjects: true }), () =>
+              deleteSubject(store, subject.id),
+            )
+          }
+        />
+      )}
     </EditorScreen>
   );
 }

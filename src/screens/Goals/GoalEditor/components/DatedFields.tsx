@@ -27,11 +27,7 @@ export function DatedFields({ control }: DatedFieldsProps) {
         characterLimit={MAX_GOAL_LABEL_LENGTH}
         returnKeyType="done"
       />
-      <DateRow
-        label={t('common.date')}
-        minDate={today}
-        {...dateField}
-      />
+      <DateRow label={t('common.date')} minDate={today} {...dateField} />
     </Card>
   );
 }

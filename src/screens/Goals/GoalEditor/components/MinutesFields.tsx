@@ -48,7 +48,9 @@ export function MinutesFields({ control, kind }: MinutesFieldsProps) {
           {...minutesField}
         />
       </Card>
-{kind === 'dailyMinutes' && <WeekdayTargetFields control={control} defaultMinutes={minutesField.value} />}
+      {kind === 'dailyMinutes' && (
+        <WeekdayTargetFields control={control} defaultMinutes={minutesField.value} />
+      )}
       <Card gap="xs">
         <Caption>{t('subjects.subject')}</Caption>
         <ChipGroup>

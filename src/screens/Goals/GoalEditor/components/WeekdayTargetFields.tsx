@@ -23,7 +23,11 @@ interface WeekdayTargetFieldsProps {
   defaultMinutes: string;
 }
 
-function WeekdayTargetField({ control, defaultMinutes, weekday }: WeekdayTargetFieldsProps & { weekday: Weekday }) {
+function WeekdayTargetField({
+  control,
+  defaultMinutes,
+  weekday,
+}: WeekdayTargetFieldsProps & { weekday: Weekday }) {
   const { t, formatDuration, formatWeekday } = useLocale();
   const styles = useStyles();
   const { ref, value, error, onChange } = useFieldProps(control, `weekdayTargets.${weekday}`);
@@ -70,13 +74,21 @@ export function WeekdayTargetFields(props: WeekdayTargetFieldsProps) {
         value={isEnabled}
         onChange={onChange}
       />
-      {isEnabled && weekdays.map(weekday => <WeekdayTargetField key={weekday} weekday={weekday} {...props} />)}
+      {isEnabled &&
+        weekdays.map(weekday => <WeekdayTargetField key={weekday} weekday={weekday} {...props} />)}
     </RowGroup>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   field: { paddingVertical: spacing.xs },
-  input: { width: 84, borderWidth: 1.5, borderColor: colors.muted, borderRadius: radii.md, backgroundColor: colors.muted, textAlign: 'center' },
+  input: {
+    width: 84,
+    borderWidth: 1.5,
+    borderColor: colors.muted,
+    borderRadius: radii.md,
+    backgroundColor: colors.muted,
+    textAlign: 'center',
+  },
   filledInput: { borderColor: colors.outline, fontFamily: fonts.bold },
 }));

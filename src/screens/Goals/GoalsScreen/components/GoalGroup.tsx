@@ -57,7 +57,9 @@ export function GoalGroup({ goals, ...groupProps }: GoalGroupProps) {
       <PagedList items={goals}>
         {visibleGoals => (
           <RowGroup {...groupProps}>
-            {visibleGoals.map(goal => <GoalRow key={goal.id} goal={goal} />)}
+            {visibleGoals.map(goal => (
+              <GoalRow key={goal.id} goal={goal} />
+            ))}
           </RowGroup>
         )}
       </PagedList>

@@ -8,7 +8,12 @@ import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { GoalMeter } from '../../../../components/organisms/GoalMeter';
 import { groupBy } from '../../../../domain/collections/aggregate';
 import { listWeekdays } from '../../../../domain/dates/localDate';
-import { getLatestGoalRule, getWeekdayTarget, type GoalRule, type MinutesGoal } from '../../../../domain/goals/goal';
+import {
+  getLatestGoalRule,
+  getWeekdayTarget,
+  type GoalRule,
+  type MinutesGoal,
+} from '../../../../domain/goals/goal';
 import { useGoalFormatter } from '../../../../hooks/useGoalFormatter';
 import { useWeekStart } from '../../../../hooks/useWeekStart';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -18,7 +23,9 @@ import { RecentResults } from './RecentResults';
 /** Names the weekdays that have a target of their own: `Wed: Rest day · Sat, Sun: 5h`. */
 function WeekdayTargetSummary({ rule }: { rule: GoalRule }) {
   const { t, formatDuration, formatLabel, formatWeekday } = useLocale();
-  const weekdaysByTarget = groupBy(listWeekdays(useWeekStart()), weekday => getWeekdayTarget(rule, weekday));
+  const weekdaysByTarget = groupBy(listWeekdays(useWeekStart()), weekday =>
+    getWeekdayTarget(rule, weekday),
+  );
   weekdaysByTarget.delete(rule.targetMinutes);
   const parts = Array.from(weekdaysByTarget, ([minutes, weekdays]) =>
     t('goals.weekdayTargets.summary', {
@@ -30,7 +37,11 @@ function WeekdayTargetSummary({ rule }: { rule: GoalRule }) {
   return parts.length > 0 && <Caption>{formatDetails(parts)}</Caption>;
 }
 
-export const MinutesGoalCard = memo(function MinutesGoalCardContent({ goal }: { goal: MinutesGoal }) {
+export const MinutesGoalCard = memo(function MinutesGoalCardContent({
+  goal,
+}: {
+  goal: MinutesGoal;
+}) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const formatGoal = useGoalFormatter();
@@ -38,15 +49,15 @@ export const MinutesGoalCard = memo(function MinutesGoalCardContent({ goal }: { 
   return (
     <Card>
       <Stack>
-      <CardHeader
-        title={formatGoal({ ...goal, subjectId: null })}
-        detail={t('common.edit')}
-        link={{
-          label: t('goals.editNamed', { name: formatGoal(goal) }),
-          onPress: () => navigation.navigate('GoalEditor', { goalId: goal.id }),
-        }}
-      />
-      <WeekdayTargetSummary rule={getLatestGoalRule(goal)} />
+        <CardHeader
+          title={formatGoal({ ...goal, subjectId: null })}
+          detail={t('common.edit')}
+          link={{
+            label: t('goals.editNamed', { name: formatGoal(goal) }),
+            onPress: () => navigation.navigate('GoalEditor', { goalId: goal.id }),
+          }}
+        />
+        <WeekdayTargetSummary rule={getLatestGoalRule(goal)} />
       </Stack>
       <GoalMeter goal={goal} />
       <Divider />

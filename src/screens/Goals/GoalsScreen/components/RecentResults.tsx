@@ -36,14 +36,18 @@ export function RecentResults({ goal }: { goal: MinutesGoal }) {
         return (
           <Stack key={range.startDate} fill gap="xs" align="center">
             <ProgressRing
-              label={formatLabel([formatRange(range), formatDuration(doneMinutes), targetMinutes === 0 && t('goals.noTarget')])}
+              label={formatLabel([
+                formatRange(range),
+                formatDuration(doneMinutes),
+                targetMinutes === 0 && t('goals.noTarget'),
+              ])}
               progress={ratio}
               size={32}
               thickness={4}
               color={color}
             >
               {ratio >= 1 && <Icon source={Check} size={14} />}
-{targetMinutes === 0 && <Icon source={Minus} color="outline" size={14} />}
+              {targetMinutes === 0 && <Icon source={Minus} color="outline" size={14} />}
             </ProgressRing>
             <Text
               aria-hidden

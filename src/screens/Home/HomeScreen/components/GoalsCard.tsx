@@ -42,10 +42,14 @@ export function GoalsCard() {
         title={t('goals.title')}
         link={{ label: t('goals.title'), onPress: handleOpen }}
       />
-      <PagedList items={minutesGoals}>{goals => goals.map(goal => <GoalMeter key={goal.id} goal={goal} />)}</PagedList>
+      <PagedList items={minutesGoals}>
+        {goals => goals.map(goal => <GoalMeter key={goal.id} goal={goal} />)}
+      </PagedList>
       {minutesGoals.length > 0 && countdowns.length > 0 && <Divider />}
       <PagedList items={countdowns} initialCount={INITIAL_COUNTDOWN_COUNT}>
-        {items => items.map(({ id, label, date }) => <GoalCountdown key={id} label={label} date={date} />)}
+        {items =>
+          items.map(({ id, label, date }) => <GoalCountdown key={id} label={label} date={date} />)
+        }
       </PagedList>
     </Card>
   );

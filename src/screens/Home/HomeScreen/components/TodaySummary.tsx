@@ -60,10 +60,13 @@ export function TodaySummary() {
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>
-<Row wrap style={styles.headerStatuses}><Row gap="xs" style={styles.headerStatus}>
-        <Icon source={Flame} color="accent" size={16} />
-        <Caption>{formatDetails(statuses)}</Caption>
-      </Row><NearestCountdown /></Row>
+      <Row wrap style={styles.headerStatuses}>
+        <Row gap="xs" style={styles.headerStatus}>
+          <Icon source={Flame} color="accent" size={16} />
+          <Caption>{formatDetails(statuses)}</Caption>
+        </Row>
+        <NearestCountdown />
+      </Row>
     </Stack>
   );
 }

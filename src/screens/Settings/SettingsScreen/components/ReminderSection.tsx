@@ -24,7 +24,7 @@ export function ReminderSection() {
         />
         {isEnabled && <TimeRow label={t('reminders.time')} {...timeProps} />}
       </RowGroup>
-      {needsPermission && <AlertPermissionNotice deniedMessage={t('reminders.permissionDenied')} />}
+      {needsPermission && <AlertPermissionNotice deniedMessage={t('reminders.permissionDenied')} scrollsIntoView={!isEnabled} />}
     </>
   );
 }

@@ -28,8 +28,13 @@ export function useArchiveConfirmation(): (subject: Subject) => Promise<boolean>
     const planTitles = new Set(remindedPlans.map(plan => getPlanTitle(plan, data.books, name)));
     const paragraphs = [
       t('subjects.archiveDialog.message'),
-      goalNames.length > 0 && t('subjects.archiveDialog.goals', { count: goalNames.length, names: formatLabel(goalNames) }),
-      planTitles.size > 0 && t('subjects.archiveDialog.reminders', { names: formatLabel([...planTitles]) }),
+      goalNames.length > 0 &&
+        t('subjects.archiveDialog.goals', {
+          count: goalNames.length,
+          names: formatLabel(goalNames),
+        }),
+      planTitles.size > 0 &&
+        t('subjects.archiveDialog.reminders', { names: formatLabel([...planTitles]) }),
     ];
     const choice = await requestChoice({
       title: t('subjects.archiveDialog.title', { name }),

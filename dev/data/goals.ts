@@ -38,8 +38,8 @@ export function addGoals(data: AppData, { today, range }: GeneratorContext): App
       { ...datedGoal, id: 'entrance-exam', label: 'Entrance exam', targetDate: addDays(today, 38) },
       {
         ...datedGoal,
-        id: 'final-exams',
-        label: 'End-of-year exams',
+        id: 'scholarship-exam',
+        label: 'Scholarship exam',
         targetDate: addDays(today, 55),
       },
     ],

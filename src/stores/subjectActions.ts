@@ -16,10 +16,8 @@ export function updateSubject(store: AppStore, subjectId: string, changes: Parti
   }));
 }
 
-export function addSubject(store: AppStore, name: string, color?: string): Subject {
-  const subject = createSubject(store.getState().subjects, name, color);
-  saveSubject(store, subject);
-  return subject;
+export function addSubject(store: AppStore, name: string, color?: string): void {
+  saveSubject(store, createSubject(store.getState().subjects, name, color));
 }
 
 /** Stores the subject that a form's field names, if it is new. */

@@ -58,6 +58,13 @@ describe('Home', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('opens the editor of an upcoming test', async () => {
+    await renderApp({ data: { tests: [buildTest({ name: 'Interview', date: '2027-02-15' })] } });
+    await pressButton(/^Interview/);
+
+    expect(screen.getByDisplayValue('Interview')).toBeOnTheScreen();
+  });
+
   it('shows a goal and an upcoming test of the same date', async () => {
     const tests = [buildTest({ name: 'Interview', date: '2027-02-15' })];
     await renderApp({ data: { goals: [buildDatedGoal()], tests } });

@@ -104,7 +104,7 @@ describe('archiving a subject with a goal and a reminder', () => {
     await requestArchive();
 
     expect(
-      screen.getByText('These stop until you restore it. Goal: 1h a day Reminders: Drills'),
+      screen.getByText('These are on hold until you restore it. Goal: 1h a day Reminders: Drills'),
     ).toBeOnTheScreen();
   });
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorRole } from '../../theme';
 
@@ -9,11 +10,15 @@ interface IconProps {
 }
 
 /** A decorative icon; its control carries the accessibility label. */
-export function Icon({ source: Source, color = 'text', size = 20 }: IconProps) {
+export const Icon = memo(function IconView({
+  source: Source,
+  color = 'text',
+  size = 20,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Source color={colors[color]} size={size} />
     </View>
   );
-}
+});

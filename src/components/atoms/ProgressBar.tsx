@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion, useTheme } from '../../theme';
 import { getProgressAccessibilityProps } from './progressAccessibility';
@@ -12,7 +13,11 @@ interface ProgressBarProps {
   color?: string;
 }
 
-export function ProgressBar({ label, progress, color }: ProgressBarProps) {
+export const ProgressBar = memo(function ProgressBarView({
+  label,
+  progress,
+  color,
+}: ProgressBarProps) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
 
@@ -30,4 +35,4 @@ export function ProgressBar({ label, progress, color }: ProgressBarProps) {
       {...getProgressAccessibilityProps(label, progress)}
     />
   );
-}
+});

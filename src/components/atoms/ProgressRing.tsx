@@ -37,7 +37,8 @@ export function ProgressRing({
           size={size}
           thickness={thickness}
           borderWidth={0}
-          strokeCap="round"
+          // A round cap draws a dot even at 0.
+          strokeCap={progress > 0 ? 'round' : 'butt'}
           fill="none"
           color={color ?? colors.accent}
           unfilledColor={colors.muted}

@@ -5,7 +5,7 @@ import { useReducedMotion } from '../../theme';
 /** Leaves room for the field above its error. */
 const ERROR_TOP_OFFSET = 160;
 
-/** Save is in the title bar, so the error that refuses it can be outside the viewport. */
+/** Save is in the title bar, so the error that rejects it can be outside the viewport. */
 export function useErrorScrolling() {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);

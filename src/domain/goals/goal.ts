@@ -77,10 +77,8 @@ export function findTargetMinutes(
   return Math.max(0, ...targets);
 }
 
-export function hasTargetBefore(goal: Goal, date: LocalDate): boolean {
-  return (
-    goal.kind !== 'dated' && goal.rules.some(rule => rule.effectiveDate < date && !rule.paused)
-  );
+export function hasTargetBefore(goal: MinutesGoal, date: LocalDate): boolean {
+  return goal.rules.some(rule => rule.effectiveDate < date && !rule.paused);
 }
 
 function hasSameTargets(first: GoalRule, second: GoalRule): boolean {

@@ -61,6 +61,20 @@ it('applies a new weekly target from the current week', () => {
   expect(listTargets(goal)).toEqual([60, 60, 60, 600]);
 });
 
+it.each([
+  [300, 300],
+  [600, 0],
+])(
+  'scores a week of 480 minutes whose target of %i is paused midweek against %i',
+  (targetMinutes, expectedTarget) => {
+    const [goal] = saveForm(buildMinutesGoal({ kind: 'weeklyMinutes', targetMinutes }), {
+      paused: true,
+    });
+
+    expect(listTargets(goal).at(-1)).toBe(expectedTarget);
+  },
+);
+
 it('applies weekday targets on their weekdays', () => {
   const input = { hasWeekdayTargets: true, weekdayTargets: ['', '', '', '0', '', '300', ''] };
   const [goal] = saveForm(buildMinutesGoal(), input, { today: '2027-01-01' });

@@ -3,6 +3,7 @@ import {
   countDaysInRange,
   getTrailingRange,
   getWeekRange,
+  listDates,
   listUnitRanges,
   type DateRange,
 } from '../dates/dateRange';
@@ -21,7 +22,7 @@ export interface GoalContext {
 export interface GoalResult {
   range: DateRange;
   doneMinutes: number;
-  /** The target on the last date of `range`; 0 if there is none. */
+  /** 0 if `range` has no target. */
   targetMinutes: number;
   /** `doneMinutes / targetMinutes`, or 0 without a target; 1 or more means that the goal is met. */
   ratio: number;
@@ -41,6 +42,14 @@ function getGoalRange(goal: MinutesGoal, date: LocalDate, weekStartsOn: Weekday)
     : { startDate: date, endDate: date };
 }
 
+/** Returns the last target in `range`. A week that ends paused keeps it only if it is met. */
+function getRangeTarget(goal: MinutesGoal, range: DateRange, doneMinutes: number): number {
+  const targets = listDates(range).map(date => getTargetMinutes(goal, date));
+  const lastTarget = targets.filter(minutes => minutes > 0).at(-1) ?? 0;
+  const endsPaused = targets.at(-1) === 0;
+  return endsPaused && doneMinutes < lastTarget ? 0 : lastTarget;
+}
+
 function calculateResult(
   goal: MinutesGoal,
   records: MonthlyLists<StudyRecord>,
@@ -49,7 +58,7 @@ function calculateResult(
   const { totalMinutes, minutesBySubjectId } = calculateRangeTotal(records, range);
   const doneMinutes =
     goal.subjectId === null ? totalMinutes : (minutesBySubjectId.get(goal.subjectId) ?? 0);
-  const targetMinutes = getTargetMinutes(goal, range.endDate);
+  const targetMinutes = getRangeTarget(goal, range, doneMinutes);
   return { range, doneMinutes, targetMinutes, ratio: targetMinutes && doneMinutes / targetMinutes };
 }
 

@@ -39,7 +39,10 @@ export const goals = {
     inputLabel: 'Minutes on {{weekday}}',
     summary: '{{weekdays}}: {{target}}',
   },
-  changeHint: 'Changes apply from today. Earlier results stay as they are.',
+  changeHint: {
+    dailyMinutes: 'Changes apply from today. Earlier days keep their results.',
+    weeklyMinutes: 'Changes apply from this week. Earlier weeks keep their results.',
+  },
   replacementHint:
     'This starts a new goal today. The old one is paused, and its past stays in your graphs.',
   label: 'Counting down to',

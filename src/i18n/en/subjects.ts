@@ -18,7 +18,7 @@ export const subjects = {
   archiveHint: 'An archived subject leaves the pickers and stays in your history and graphs.',
   archiveDialog: {
     title: 'Archive {{name}}?',
-    message: 'These stop until you restore it.',
+    message: 'These are on hold until you restore it.',
     goals_one: 'Goal: {{names}}',
     goals_other: 'Goals: {{names}}',
     reminders: 'Reminders: {{names}}',

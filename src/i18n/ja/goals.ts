@@ -40,7 +40,10 @@ export const goals: Translation<typeof en.goals> = {
     inputLabel: '{{weekday}}の勉強時間（分）',
     summary: '{{weekdays}}：{{target}}',
   },
-  changeHint: '変更は今日から反映されます。これまでの結果は変わりません。',
+  changeHint: {
+    dailyMinutes: '変更は今日から反映されます。昨日までの結果は変わりません。',
+    weeklyMinutes: '変更は今週から反映されます。先週までの結果は変わりません。',
+  },
   replacementHint:
     '今日から新しい目標として始めます。今の目標はお休みになり、これまでの分はグラフに残ります。',
   label: '試験やイベントの名前',

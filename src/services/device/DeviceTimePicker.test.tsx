@@ -47,6 +47,10 @@ describe('on Android', () => {
     expect(getDialogOptions().value.toTimeString()).toMatch(/^19:30/);
   });
 
+  it("leaves the 12- or 24-hour format to the phone's setting", () => {
+    expect(getDialogOptions().is24Hour).toBeUndefined();
+  });
+
   it('does not reopen the dialog when its callbacks change', async () => {
     await screen.rerender(buildPicker());
 
@@ -78,6 +82,10 @@ describe('on iOS', () => {
   const pressDone = () => fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   beforeEach(() => renderPicker('ios'));
+
+  it("leaves the 12- or 24-hour format to the phone's locale", () => {
+    expect(DateTimePicker.mock.lastCall[0].locale).toBeUndefined();
+  });
 
   it('confirms initialTime if the wheels did not move', async () => {
     await pressDone();

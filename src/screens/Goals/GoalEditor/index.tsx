@@ -48,7 +48,7 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
   const kindField = useFieldProps(form.control, 'kind');
   const pausedField = useFieldProps(form.control, 'paused');
   const subjectId = useWatch({ control: form.control, name: 'subjectId' });
-  const hasPast = storedGoal && hasTargetBefore(storedGoal, today);
+  const hasPast = storedGoal && storedGoal.kind !== 'dated' && hasTargetBefore(storedGoal, today);
   const startsNewGoal = hasPast && isReplacement(storedGoal, { kind: kindField.value, subjectId });
 
   function handleKindChange(kind: Goal['kind']) {
@@ -76,7 +76,9 @@ export function GoalEditor({ route }: StackScreenProps<'GoalEditor'>) {
       {hasPast && (
         <Notice
           tone="neutral"
-          message={t(startsNewGoal ? 'goals.replacementHint' : 'goals.changeHint')}
+          message={t(
+            startsNewGoal ? 'goals.replacementHint' : `goals.changeHint.${storedGoal.kind}`,
+          )}
         />
       )}
       {storedGoal && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Target from 'lucide-react-native/icons/target';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
+import { Touchable } from '../../../../components/atoms/Touchable';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { PagedList } from '../../../../components/molecules/PagedList';
@@ -9,7 +10,7 @@ import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { GoalCountdown } from '../../../../components/organisms/GoalCountdown';
 import { GoalMeter } from '../../../../components/organisms/GoalMeter';
 import { useToday } from '../../../../context/TodayContext';
-import { listNearestCountdowns } from '../../../../domain/goals/countdowns';
+import { listNearestCountdowns, type Countdown } from '../../../../domain/goals/countdowns';
 import { useCountdowns } from '../../../../hooks/useCountdowns';
 import { useGoalGroups } from '../../../../hooks/useGoalGroups';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -23,6 +24,10 @@ export function GoalsCard() {
   const { minutesGoals } = useGoalGroups();
   const countdowns = listNearestCountdowns(useCountdowns(), useToday());
   const handleOpen = () => navigation.navigate('Goals');
+  const openEditor = ({ kind, id }: Countdown) =>
+    kind === 'goal'
+      ? navigation.navigate('GoalEditor', { goalId: id })
+      : navigation.navigate('TestEditor', { testId: id });
 
   if (minutesGoals.length === 0 && countdowns.length === 0) {
     return (
@@ -48,7 +53,11 @@ export function GoalsCard() {
       {minutesGoals.length > 0 && countdowns.length > 0 && <Divider />}
       <PagedList items={countdowns} initialCount={INITIAL_COUNTDOWN_COUNT}>
         {items =>
-          items.map(({ id, label, date }) => <GoalCountdown key={id} label={label} date={date} />)
+          items.map(countdown => (
+            <Touchable key={countdown.id} onPress={() => openEditor(countdown)}>
+              <GoalCountdown label={countdown.label} date={countdown.date} />
+            </Touchable>
+          ))
         }
       </PagedList>
     </Card>

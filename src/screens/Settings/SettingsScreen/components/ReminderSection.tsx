@@ -11,7 +11,10 @@ export function ReminderSection() {
   const { t } = useLocale();
   const { value: isEnabled, onChange: setIsEnabled } = useSettingProps('reminderEnabled');
   const timeProps = useSettingProps('reminderTime');
-  const { handleToggle, needsPermission } = useReminderSwitch(isEnabled, setIsEnabled);
+  const { handleToggle, hasRequestedPermission, needsPermission } = useReminderSwitch(
+    isEnabled,
+    setIsEnabled,
+  );
 
   return (
     <>
@@ -24,7 +27,12 @@ export function ReminderSection() {
         />
         {isEnabled && <TimeRow label={t('reminders.time')} {...timeProps} />}
       </RowGroup>
-      {needsPermission && <AlertPermissionNotice deniedMessage={t('reminders.permissionDenied')} scrollsIntoView={!isEnabled} />}
+      {needsPermission && (
+        <AlertPermissionNotice
+          deniedMessage={t('reminders.permissionDenied')}
+          scrollsIntoView={hasRequestedPermission}
+        />
+      )}
     </>
   );
 }

@@ -26,7 +26,7 @@ export function useArchiveConfirmation(): (subject: Subject) => Promise<boolean>
     }
     const goalNames = goals.map(goal => formatGoal({ ...goal, subjectId: null }));
     const planTitles = new Set(remindedPlans.map(plan => getPlanTitle(plan, data.books, name)));
-    const paragraphs = [
+    const lines = [
       t('subjects.archiveDialog.message'),
       goalNames.length > 0 &&
         t('subjects.archiveDialog.goals', {
@@ -38,7 +38,7 @@ export function useArchiveConfirmation(): (subject: Subject) => Promise<boolean>
     ];
     const choice = await requestChoice({
       title: t('subjects.archiveDialog.title', { name }),
-      message: paragraphs.filter(Boolean).join('\n\n'),
+      message: lines.filter(Boolean).join('\n'),
       choices: [{ value: true, label: t('subjects.archiveDialog.confirmLabel') }],
     });
     return choice ?? false;

@@ -93,7 +93,7 @@ describe('a switch from a book', () => {
 
   it('keeps the minutes if the amount is skipped', async () => {
     const app = await switchFromBook();
-    await pressButton('Close');
+    await pressButton('Skip');
 
     expect((await app.readStoredData()).records).toMatchObject([
       { minutes: 50, bookId: 'calculus', progressEntries: [] },
@@ -153,6 +153,19 @@ it("is offered by a plan's start button", async () => {
     records: [{ subjectId: 'math', minutes: 50 }],
     timerSession: { planId: 'essay' },
   });
+});
+
+it("asks for the amount after a switch from another book's start button", async () => {
+  const app = await renderTimerApp({
+    timerSession: buildTimerSession({ pomodoro: null, bookId: 'calculus' }),
+    books: [buildBook(), buildBook({ id: 'algebra', title: 'Algebra' })],
+  });
+  await openTab('Books');
+  await pressButton(/^Algebra/);
+  await pressAtMinute(app, 50, 'Start timer');
+  await pressButton('Switch');
+
+  expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
 });
 
 describe('the list under an idle timer', () => {

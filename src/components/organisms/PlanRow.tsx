@@ -29,7 +29,7 @@ const CHECKBOX_SIZE = 24;
 
 interface PlanRowProps {
   status: PlanStatus;
-  /** For a narrow column: omits the subject's name and the timer button. */
+  /** For a narrow column: omits the subject's name, the linked minutes and the timer button. */
   isCompact?: boolean;
   /** Further actions, under the title. */
   children?: ReactNode;
@@ -59,14 +59,15 @@ export const PlanRow = memo(function PlanRowContent({ status, isCompact, childre
   const title = usePlanTitle()(plan);
 
   const planned = formatDuration(plan.plannedMinutes);
-  const subjectName = title !== subject.name && subject.name;
+  const startTime = plan.startTime && formatTime(plan.startTime);
   const details = [
-    plan.startTime && formatTime(plan.startTime),
+    title !== subject.name && subject.name,
+    startTime,
     linkedMinutes > 0
       ? t('plans.progress', { actual: formatDuration(linkedMinutes), planned })
       : planned,
   ];
-  const label = formatLabel([title, subjectName, ...details, plan.seriesId && t('plans.repeats')]);
+  const label = formatLabel([title, ...details, plan.seriesId && t('plans.repeats')]);
 
   function handleToggle() {
     if (linkedMinutes >= plan.plannedMinutes) {
@@ -109,7 +110,7 @@ export const PlanRow = memo(function PlanRowContent({ status, isCompact, childre
           </Text>
           <Row gap="xs">
             {plan.seriesId !== null && <Icon source={Repeat} color="textSecondary" size={13} />}
-            <Caption>{formatDetails([!isCompact && subjectName, ...details])}</Caption>
+            <Caption>{formatDetails(isCompact ? [startTime, planned] : details)}</Caption>
           </Row>
         </Touchable>
         {date === today && !isDone && !isCompact && (

@@ -19,7 +19,7 @@ export const plans: Translation<typeof en.plans> = {
   recent: '最近の予定',
   calendar: {
     view: 'カレンダーの表示',
-    views: { month: '月', week: '週' },
+    views: { month: '月間', week: '週間' },
     previous: { month: '前の月', week: '前の週' },
     next: { month: '次の月', week: '次の週' },
     shortTitle: '{{year}}{{month}}',

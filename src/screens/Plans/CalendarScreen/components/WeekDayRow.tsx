@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
+import { Text, type TextProps } from '../../../../components/atoms/Text';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { PagedList } from '../../../../components/molecules/PagedList';
 import { CountdownLink } from '../../../../components/organisms/CountdownLink';
@@ -32,6 +32,10 @@ function DateButton({ date, total }: { date: LocalDate; total: string | null }) 
   const navigation = useNavigation();
   const styles = useStyles();
   const isToday = date === useToday();
+  const textProps: TextProps = {
+    maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+    ...(isToday && { color: 'onSelected' }),
+  };
 
   return (
     <Touchable
@@ -43,18 +47,10 @@ function DateButton({ date, total }: { date: LocalDate; total: string | null }) 
       onPress={() => navigation.navigate('DayReview', { date })}
       style={[styles.date, isWeekend(getWeekday(date)) && styles.weekend, isToday && styles.today]}
     >
-      <Text
-        preset="axis"
-        color={isToday ? 'onSelected' : 'textSecondary'}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-      >
+      <Caption preset="axis" {...textProps}>
         {formatDate(date, 'weekday')}
-      </Text>
-      <Text
-        preset="heading"
-        color={isToday ? 'onSelected' : 'text'}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-      >
+      </Caption>
+      <Text preset="heading" {...textProps}>
         {formatDate(date, 'day')}
       </Text>
     </Touchable>
@@ -73,36 +69,38 @@ export function WeekDayRow({ date, statuses, countdowns }: WeekDayRowProps) {
   const styles = useStyles();
   const plannedMinutes = sumBy(statuses, ({ plan }) => plan.plannedMinutes);
   const total = plannedMinutes > 0 ? formatDuration(plannedMinutes) : null;
+  // Only the first entry shares its line with the total and the add button.
+  const [firstEntry, ...otherEntries] = [
+    ...countdowns.map(countdown => <CountdownLink key={countdown.id} countdown={countdown} />),
+    ...statuses.map(status => <PlanRow key={status.plan.id} status={status} isCompact />),
+  ];
 
   return (
     <Row align="flex-start" style={styles.row}>
       <DateButton date={date} total={total} />
-      <Stack fill gap="xs">
-        {countdowns.map(countdown => (
-          <CountdownLink key={countdown.id} countdown={countdown} />
-        ))}
-        {statuses.length > 0 && (
-          <View>
-            <PagedList items={statuses} initialCount={4}>
-              {visibleStatuses =>
-                visibleStatuses.map(status => (
-                  <PlanRow key={status.plan.id} status={status} isCompact />
-                ))
-              }
-            </PagedList>
-          </View>
-        )}
+      <Stack fill style={styles.entries}>
+        <Row align="flex-start">
+          <Stack fill>{firstEntry}</Stack>
+          <Row style={width / fontScale < INLINE_TOTAL_MIN_WIDTH && styles.stackedActions}>
+            {total && (
+              <Caption aria-hidden maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+                {total}
+              </Caption>
+            )}
+            <QuickAddButton date={date} />
+          </Row>
+        </Row>
+        <PagedList items={otherEntries} initialCount={3}>
+          {visibleEntries => visibleEntries}
+        </PagedList>
       </Stack>
-      <Row style={width / fontScale < INLINE_TOTAL_MIN_WIDTH && styles.stackedActions}>
-        {total && <Caption aria-hidden>{total}</Caption>}
-        <QuickAddButton date={date} />
-      </Row>
     </Row>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   row: { paddingVertical: spacing.xs },
+  entries: { gap: 2 },
   date: { width: MIN_TOUCH_SIZE, alignItems: 'center', borderRadius: radii.md },
   weekend: { backgroundColor: colors.muted },
   today: { backgroundColor: colors.selected },

@@ -1,5 +1,4 @@
 import type { AppData } from '../appData';
-import { findById } from '../collections/entity';
 import { listItemsInRange } from '../collections/monthlyLists';
 import { getTrailingRange } from '../dates/dateRange';
 import { addDays } from '../dates/localDate';
@@ -7,6 +6,7 @@ import { getHour, type LocalTime } from '../dates/localTime';
 import { toStudyDate, toTimestampMs } from '../dates/studyDate';
 import { DAYS_PER_WEEK, MS_PER_MINUTE } from '../dates/timeUnits';
 import { isPlusActive } from '../entitlement/entitlement';
+import { isSubjectArchived } from '../subjects/subject';
 import type { Plan, PlanTemplate } from './plan';
 import { editPlan } from './planEdits';
 import { endsBefore, listVersions } from './planSeries';
@@ -66,7 +66,7 @@ export function applyReminderFallbacks(
 }
 
 function hasActiveReminder({ subjects }: AppData, template: PlanTemplate): boolean {
-  return template.reminderOffsetMin !== null && !findById(subjects, template.subjectId)?.archived;
+  return template.reminderOffsetMin !== null && !isSubjectArchived(subjects, template.subjectId);
 }
 
 /**

@@ -1,6 +1,6 @@
 // Edits of several occurrences at once. Each keeps the link invariant of `PlanData`.
 import { getChangedFields, removeById, upsertById } from '../collections/entity';
-import { listAllItems, removeItem, updateItems, upsertItem } from '../collections/monthlyLists';
+import { listItemsInRange, removeItem, updateItems, upsertItem } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { getOccurrenceId } from './occurrences';
@@ -23,6 +23,8 @@ import {
 } from './planSeries';
 import { getLinkedMinutes, type PlanData } from './planStatus';
 
+const MAX_DATE = '9999-12-31';
+
 function hasLinkedRecords(data: PlanData, plan: Plan): boolean {
   return getLinkedMinutes(data, plan) > 0;
 }
@@ -39,8 +41,8 @@ export function isProtected(data: PlanData, plan: Plan): boolean {
 
 /** Returns the stored occurrences of `series` from `startDate` on (default: all of them). */
 export function listStoredOccurrences(data: PlanData, series: PlanSeries, startDate = ''): Plan[] {
-  return listAllItems(data.plans).filter(
-    ({ seriesId, date }) => seriesId === series.id && date >= startDate,
+  return listItemsInRange(data.plans, { startDate, endDate: MAX_DATE }).filter(
+    ({ seriesId }) => seriesId === series.id,
   );
 }
 
@@ -54,16 +56,13 @@ function replaceSeries(
   editedSeries: PlanSeries | null,
   startDate = '',
 ): PlanData {
-  const isExcluded = (date: LocalDate) =>
-    !editedSeries ||
-    (editedSeries.untilDate !== series.untilDate &&
-      date >= startDate &&
-      endsBefore(editedSeries, date));
+  const hasSameEnd = editedSeries?.untilDate === series.untilDate;
+  const isExcluded = ({ seriesId, date }: Plan) =>
+    seriesId === series.id &&
+    (!editedSeries || (date >= startDate && endsBefore(editedSeries, date)));
   return {
     records: data.records,
-    plans: updateItems(data.plans, plan => plan.seriesId === series.id && isExcluded(plan.date), {
-      seriesId: null,
-    }),
+    plans: hasSameEnd ? data.plans : updateItems(data.plans, isExcluded, { seriesId: null }),
     planSeries: editedSeries
       ? upsertById(data.planSeries, editedSeries)
       : removeById(data.planSeries, series.id),

@@ -21,10 +21,11 @@ import {
   MIN_TOUCH_SIZE,
   radii,
   spacing,
+  useContentWidth,
 } from '../../../../theme';
 import { QuickAddButton } from './QuickAddButton';
 
-/** The window width at which a day's total fits between its plans and its add button. */
+/** The content width at which a day's total fits between its plans and its add button. */
 const INLINE_TOTAL_MIN_WIDTH = 375;
 
 function DateButton({ date, total }: { date: LocalDate; total: string | null }) {
@@ -65,7 +66,8 @@ interface WeekDayRowProps {
 
 export function WeekDayRow({ date, statuses, countdowns }: WeekDayRowProps) {
   const { formatDuration } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContentWidth();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const plannedMinutes = sumBy(statuses, ({ plan }) => plan.plannedMinutes);
   const total = plannedMinutes > 0 ? formatDuration(plannedMinutes) : null;

@@ -7,15 +7,17 @@ import { addDays, getMonth, type LocalDate } from '../../../../domain/dates/loca
 import type { Settings } from '../../../../domain/settings/settings';
 import { useWeekStart } from '../../../../hooks/useWeekStart';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import { useContentWidth } from '../../../../theme';
 
 type CalendarView = Settings['calendarView'];
 
-/** The window width at which the longest month name fits beside the title bar's buttons. */
+/** The content width at which the longest month name fits beside the title bar's buttons. */
 const FULL_TITLE_MIN_WIDTH = 375;
 
 function usePeriodTitle(view: CalendarView, { startDate, endDate }: DateRange): string {
   const { t, formatDate } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContentWidth();
+  const { fontScale } = useWindowDimensions();
 
   if (view === 'month') {
     return width / fontScale >= FULL_TITLE_MIN_WIDTH

@@ -26,11 +26,14 @@ export function ReminderSection({ plan }: { plan: Plan }) {
   const { value, onChange } = useFieldProps(control, 'reminderOffsetMin');
   const isEnabled = value !== null;
 
-  const { handleToggle, needsPermission } = useReminderSwitch(isEnabled, shouldEnable => {
-    onChange(shouldEnable ? DEFAULT_OFFSET_MINUTES : null);
-    // Only a reminder makes `startTime` required.
-    clearErrors('startTime');
-  });
+  const { handleToggle, needsPermission, hasRequestedPermission } = useReminderSwitch(
+    isEnabled,
+    shouldEnable => {
+      onChange(shouldEnable ? DEFAULT_OFFSET_MINUTES : null);
+      // Only a reminder makes `startTime` required.
+      clearErrors('startTime');
+    },
+  );
   const options = OFFSETS_MINUTES.map(minutes => ({
     value: minutes,
     label:
@@ -65,7 +68,10 @@ export function ReminderSection({ plan }: { plan: Plan }) {
       </RowGroup>
       {isPlus && <PassedReminderNotice plan={plan} />}
       {isPlus && needsPermission && (
-        <AlertPermissionNotice deniedMessage={t('reminders.permissionDenied')} />
+        <AlertPermissionNotice
+          scrollsIntoView={hasRequestedPermission}
+          deniedMessage={t('reminders.permissionDenied')}
+        />
       )}
     </>
   );

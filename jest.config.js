@@ -31,6 +31,6 @@ module.exports = {
   workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}']),
-    createProject('android', ['<rootDir>/test/acceptance/**/*.test.tsx']),
+    createProject('android', ['<rootDir>/test/{acceptance,platform}/**/*.test.tsx']),
   ],
 };

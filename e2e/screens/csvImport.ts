@@ -7,12 +7,12 @@ const SUBJECTS = [
   'English',
   'Sleep',
   'Math',
-  'Introduction to Machine Learning, part 2',
+  'Introduction to Machine Learning part 2',
   '',
 ];
 
 /** Returns a tracker's export with `rowCount` sessions, three a day, and three rows to leave out. */
-export function buildTrackerCsv(rowCount) {
+function buildTrackerCsv(rowCount) {
   const rows = Array.from({ length: rowCount }, (_, index) => {
     const start = new Date(Date.UTC(2026, 5, 20, 22 - index * 8)).toISOString().slice(0, 16);
     const note = index % 2 ? '' : 'Integration by parts';

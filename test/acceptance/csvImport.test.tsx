@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, MATH } from '../builders';
 import { buildBackupText } from '../builders/data';
-import { buildTimerSession } from '../builders/timer';
+import { buildPomodoro, buildTimerSession } from '../builders/timer';
 import { captureWarnings } from '../captureWarnings';
 import { chooseFile, openSettingsRow, pressTaskButton } from '../flows/data';
 import {
@@ -110,13 +110,8 @@ describe('the preview', () => {
   });
 
   it('delays the result of a timer that finishes', async () => {
-    const nowMs = new Date('2027-01-08T12:00').getTime();
-    const pomodoro = { focusMinutes: 1, breakMinutes: 1, cycleCount: 1 };
     const timerSession = buildTimerSession({
-      subjectId: null,
-      pomodoro,
-      startedAtMs: nowMs,
-      checkpointAtMs: nowMs,
+      pomodoro: buildPomodoro({ focusMinutes: 1, cycleCount: 1 }),
     });
     await previewFile(TEXT, { timerSession });
 

@@ -81,22 +81,23 @@ function findHeader(text: string): { delimiter: string; rowIndex: number } | und
 
 /** True for a total, with or without a label, and for the header of a summary table. */
 function isFooterStart({ cells }: TableRow): boolean {
-  const hasOnlyDurations = cells.filter(isFilled).every(cell => parseDuration(cell, 'minutes'));
+  const isUnlabelledTotal =
+    !isFilled(cells[0] ?? '') && !cells.some(cell => Number.isNaN(parseDuration(cell, 'minutes')));
   return (
-    hasOnlyDurations || cells.some(isTotalLabel) || countKnownHeaders(cells) >= MIN_COLUMN_COUNT
+    isUnlabelledTotal || cells.some(isTotalLabel) || countKnownHeaders(cells) >= MIN_COLUMN_COUNT
   );
 }
 
 /** The footer is after the last row that has a date. */
 function removeFooter(rows: readonly TableRow[]): readonly TableRow[] {
-  let footerStart: TableRow | undefined;
-  for (const row of rows.slice(-FOOTER_SEARCH_ROW_COUNT).reverse()) {
+  let footerLength = 0;
+  for (const [index, row] of rows.slice(-FOOTER_SEARCH_ROW_COUNT).reverse().entries()) {
     if (row.cells.some(isDateCell)) {
-      break;
+      return rows.slice(0, rows.length - footerLength);
     }
-    footerStart = isFooterStart(row) ? row : footerStart;
+    footerLength = isFooterStart(row) ? index + 1 : footerLength;
   }
-  return footerStart ? rows.slice(0, rows.indexOf(footerStart)) : rows;
+  return rows;
 }
 
 /** A quoted cell can span lines. */

@@ -97,6 +97,8 @@ describe('a variant of a clean file', () => {
       'full-width characters',
       'Ｄａｔｅ,Subject,Ｈｏｕｒｓ\n２０２５／３／４,Math,１．５\n2025-03-05,Art,２',
     ],
+    ['serial dates', 'Date,Subject,Hours\n45720,Math,1.5\n45721,Art,2'],
+    ['serial dates and a column per subject', 'Date,Math,Art\n45720,1.5,\n45721,,2'],
     ['a decimal comma', SEMICOLONS.replace('.', ',')],
     ['empty rows', CLEAN.replace(/\n/g, '\n\n,,\n')],
     ['empty trailing columns', CLEAN.replace(/\d\n/g, text => text.replace('\n', ',,\n'))],

@@ -7,13 +7,12 @@ import { findMappingError, type ColumnMapping, type MappingError } from './colum
 import { MAX_ROW_COUNT, type CsvTable } from './csvTable';
 import { createDuplicateMatcher } from './duplicates';
 import { createSubjectId } from './importIds';
-import { createSessionReaders, type RowContext, type Session, type SkipReason } from './rowReader';
+import type { RowContext, Session, SkipReason } from './rowReader';
 import { matchSubject } from './subjectMatching';
+import { readSessions, type ProgressHandler } from './tableReader';
 
 /** More names than this are free text, not subjects. */
 export const MAX_SUBJECT_COUNT = 200;
-
-const ROWS_PER_STEP = 2500;
 
 export interface ImportEntry {
   session: Session;
@@ -50,44 +49,6 @@ export interface PreviewInputs extends Pick<AppData, 'subjects' | 'records'>, Ro
   otherSubjectName: string;
 }
 
-/** Awaited between the steps of a long file, with the ratio of rows that are read. */
-type ProgressHandler = (ratio: number) => Promise<void>;
-
-async function readSessions(inputs: PreviewInputs, onProgress?: ProgressHandler) {
-  const { headers, rows } = inputs.table;
-  const readers = createSessionReaders(inputs.table, inputs.mapping, inputs);
-  const sessions: Session[] = [];
-  const skipCounts = new Map<SkipReason, number>();
-  const unreadableLineNumbers = new Set<number>();
-
-  for (
-    let index = 0;
-    index < rows.length && sessions.length <= MAX_ROW_COUNT;
-    index += ROWS_PER_STEP
-  ) {
-    if (index > 0) {
-      await onProgress?.(index / rows.length);
-    }
-    rows.slice(index, index + ROWS_PER_STEP).forEach(row => {
-      // An unquoted delimiter has moved the later cells out of their columns.
-      const isShifted =
-        row.cells.length > headers.length && row.cells.slice(headers.length).join('').trim() !== '';
-      readers.forEach(readSession => {
-        const result = isShifted ? 'unreadable' : readSession(row);
-        if (typeof result === 'string') {
-          addToTotal(skipCounts, result, 1);
-        } else if (result) {
-          sessions.push(result);
-        }
-        if (result === 'unreadable') {
-          unreadableLineNumbers.add(row.lineNumber);
-        }
-      });
-    });
-  }
-  return { sessions, skipCounts, unreadableLineNumbers: [...unreadableLineNumbers] };
-}
-
 /** Reads `inputs.table` and compares it with the stored data, which it does not change. */
 export async function createPreview(
   inputs: PreviewInputs,
@@ -98,7 +59,12 @@ export async function createPreview(
   if (error) {
     return { error };
   }
-  const { sessions, skipCounts, unreadableLineNumbers } = await readSessions(inputs, onProgress);
+  const { sessions, skipCounts, unreadableLineNumbers } = await readSessions(
+    table,
+    mapping,
+    inputs,
+    onProgress,
+  );
   const names = new Set(sessions.map(session => session.subjectName));
   const hasUnnamedSessions = names.delete('');
   if (sessions.length > MAX_ROW_COUNT) {

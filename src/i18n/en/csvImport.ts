@@ -1,8 +1,7 @@
 export const csvImport = {
   title: 'Import from CSV',
   heading: 'Bring your history along',
-  introduction:
-    "Add study time from another app or a spreadsheet. You'll check it before anything is saved.",
+  introduction: "Add study time from another app or a spreadsheet. You'll see a preview first.",
   sources:
     'Works with CSV files from Forest, Toggl, Clockify, Pomofocus, aTimeLogger, Simple Time Tracker, Goodtime and Kotsulog, and with any sheet that has dates and durations.',
   chooseFile: 'Choose a file',
@@ -56,6 +55,7 @@ export const csvImport = {
       subject: 'Subject',
       note: 'Note',
     },
+    derivedDate: 'Taken from the start',
     extraMinutesHint: 'For a sheet that has the hours and the minutes in two columns.',
     unnamedColumn: 'Column {{number}}',
     dateOrder: 'Date order',

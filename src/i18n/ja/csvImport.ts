@@ -59,6 +59,7 @@ export const csvImport: Translation<typeof en.csvImport> = {
       subject: '科目',
       note: 'メモ',
     },
+    derivedDate: '開始日時から決めます',
     extraMinutesHint: '時間と分が別々の列に入っている表で使います。',
     unnamedColumn: '{{number}}列目',
     dateOrder: '日付の順番',

@@ -29,6 +29,7 @@ export function MappingSection({ table, mapping, onChange }: MappingSectionProps
   const { t } = useLocale();
   const { dateOrderOptions, durationUnitOptions } = useFormatOptions(mapping);
   const { layout, columns, dateOrder, durationUnit } = mapping;
+  const isDateDerived = columns.date === null && (columns.start ?? columns.end) !== null;
   const columnOptions = [
     { value: null, label: t('common.none') },
     ...table.headers.map(({ text }, column) => ({
@@ -58,6 +59,9 @@ export function MappingSection({ table, mapping, onChange }: MappingSectionProps
           key={field}
           label={t(`csvImport.mapping.fields.${field}`)}
           hint={field === 'extraMinutes' ? t('csvImport.mapping.extraMinutesHint') : undefined}
+          description={
+            field === 'date' && isDateDerived ? t('csvImport.mapping.derivedDate') : undefined
+          }
           options={columnOptions}
           value={columns[field]}
           onChange={column => changeSelection({ columns: { ...columns, [field]: column } })}

@@ -7,7 +7,7 @@ import { type ImportPreview } from '../../../../domain/import/importPreview';
 import { SKIP_REASONS } from '../../../../domain/import/rowReader';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
-const MAX_LISTED_LINE_COUNT = 30;
+const MAX_LISTED_LINE_COUNT = 20;
 
 export function SkippedRowsCard({ preview }: { preview: ImportPreview }) {
   const { t, formatLabel } = useLocale();

@@ -14,11 +14,11 @@ export function useFormatOptions({ dateOrder, durationUnit }: ColumnMapping) {
     return date || value !== 'ymd' ? { value, label, description } : [];
   });
 
-  const durationUnitOptions = DURATION_UNITS.map(value => ({
-    value,
-    label: t(`csvImport.mapping.durationUnits.${value}`),
-    description: formatDuration(parseDuration(durationUnit?.example ?? '', value) ?? 0),
-  }));
+  const durationUnitOptions = DURATION_UNITS.map(value => {
+    const minutes = parseDuration(durationUnit?.example ?? '', value) ?? 0;
+    const label = t(`csvImport.mapping.durationUnits.${value}`);
+    return { value, label, description: minutes >= 1 ? formatDuration(minutes) : undefined };
+  });
 
   return { dateOrderOptions, durationUnitOptions };
 }

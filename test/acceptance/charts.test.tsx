@@ -42,8 +42,8 @@ describe('the study bars', () => {
     await selectOption('All');
 
     expect(listBarMinutes()).toEqual([60]);
-    // The window is 750 points wide, less 66 for the card and 29.5 for the value axis.
-    expect(new Set(listGridVertices().map(({ x }) => x))).toEqual(new Set([0, 654.5]));
+    // The content is 600 points wide, less 66 for the card and 29.5 for the value axis.
+    expect(new Set(listGridVertices().map(({ x }) => x))).toEqual(new Set([0, 504.5]));
   });
 
   it('name the years on an axis that covers several', async () => {

@@ -8,7 +8,7 @@ export function useDataReplacement(messages: Record<'done' | 'failed', string>) 
   const showToast = useToast();
   const { isRunning, runTask } = useTask();
 
-  // An edit made on another screen during the replacement would be lost.
+  // An edit made on another screen during the replacement would be overwritten.
   usePreventRemove(isRunning, ({ data }) => {
     if (data.action.type === 'RESET') {
       navigation.dispatch(data.action);

@@ -110,7 +110,7 @@ export const data = {
     title: 'Delete all data',
     heading: 'What will be deleted',
     details:
-      'Cover photos, settings, reminders and a running timer go too. You keep your language and appearance, any Plus purchase, and files you saved outside the app.',
+      'Cover photos, settings, reminders, a running timer and the data kept for Undo restore go too. You keep your language and appearance, any Plus purchase, and files you saved outside the app.',
     warning: "This can't be undone",
     fieldLabel: 'Type DELETE to confirm',
     wordMismatch: 'Type the word DELETE first.',

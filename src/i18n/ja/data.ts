@@ -61,7 +61,7 @@ export const data: Translation<typeof en.data> = {
       '復元すると、この端末の勉強データ・表紙写真・設定はすべてバックアップの内容に置き換わります。',
     timerWarning: '計測中のタイマーは破棄され、その時間は記録されません。',
     overwriteWarning:
-      '{{date}}のバックアップには、{{counts}}が入っています。\n\n開けなかったデータは、この内容に置き換わります。元には戻せません。',
+      '{{date}}のバックアップには、{{counts}}が入っています。\n\n開けなかったデータは上書きされ、元には戻せません。',
     submit: 'このバックアップを復元',
     working: '復元しています…',
     dialog: {
@@ -99,8 +99,7 @@ export const data: Translation<typeof en.data> = {
     heading: '表計算アプリで開く',
     introduction:
       '書き出すデータを選んでください。Excel、Numbers、Googleスプレッドシートで開けます。',
-    footnote:
-      'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使います。',
+    footnote: 'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使います。',
     kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進み具合' },
     empty: 'まだデータがありません',
     working: '書き出しています…',
@@ -111,7 +110,7 @@ export const data: Translation<typeof en.data> = {
     title: 'すべてのデータを削除',
     heading: '削除されるデータ',
     details:
-      '表紙写真、設定、リマインダー、計測中のタイマーも消えます。言語と外観の設定、Plusの購入、アプリの外に保存したファイルは残ります。',
+      '表紙写真、設定、リマインダー、計測中のタイマー、復元の取り消し用のデータも消えます。言語と外観の設定、Plusの購入、アプリの外に保存したファイルは残ります。',
     warning: '元には戻せません',
     fieldLabel: '確認のため「削除」と入力',
     wordMismatch: '「削除」と入力してください。',

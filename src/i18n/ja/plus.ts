@@ -44,7 +44,7 @@ export const plus: Translation<typeof en.plus> = {
   pendingDialog: {
     title: '保留中の購入があります',
     message:
-      '{{pendingProduct}}プランの購入が保留中です。{{product}}プランも購入すると、両方の料金がかかることがあります。',
+      '{{pendingProduct}}プランが保留中です。{{product}}も購入すると、両方の料金がかかることがあります。',
     confirmLabel: 'それでも購入する',
     cancelLabel: '完了を待つ',
   },
@@ -63,10 +63,8 @@ export const plus: Translation<typeof en.plus> = {
     restorePurchases: '購入を確認中…',
   },
   results: {
-    plusMonthlyPending:
-      '月額プランは承認・お支払い待ちです。完了すると自動で始まります。',
-    plusLifetimePending:
-      '買い切りプランは承認・お支払い待ちです。完了すると自動で始まります。',
+    plusMonthlyPending: '月額プランは承認・お支払い待ちです。完了すると自動で始まります。',
+    plusLifetimePending: '買い切りプランは承認・お支払い待ちです。完了すると自動で始まります。',
     restored: '購入を復元しました。',
     nothingToRestore:
       '復元できる購入がありません。Plusを購入したアカウントで{{storefront}}にログインしているか確認してください。',

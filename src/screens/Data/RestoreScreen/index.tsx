@@ -37,6 +37,7 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
     <Screen title={t('data.restore.title')} onBack={navigation.goBack}>
       {result?.error && (
         <Notice
+          scrollsIntoView
           tone={result.error === 'csv' ? 'warning' : 'danger'}
           message={formatBackupFileError(locale, result.error)}
           action={result.error === 'csv' ? importAction : undefined}

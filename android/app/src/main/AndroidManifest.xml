@@ -10,7 +10,7 @@
   <!-- From react-native-fs. The app uses only its own directories. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
-  <!-- From Notifee. The app has no foreground service and no notification actions. -->
+  <!-- From Notifee. The app has no foreground service, and only a system app can hold the second. -->
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
   <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
 

@@ -1,8 +1,9 @@
 import { memoizeByIdentity } from '../collections/memoize';
-import { groupByMonth, listItemsInRange } from '../collections/monthlyLists';
+import { getMonthLists, groupByMonth } from '../collections/monthlyLists';
 import {
   countWeekdaysInRange,
   intersectRanges,
+  isInRange,
   listDates,
   type DateRange,
 } from '../dates/dateRange';
@@ -17,9 +18,10 @@ const getExceptionSet = memoizeByIdentity(
   (exceptions: readonly LocalDate[]) => new Set(exceptions),
 );
 const groupExceptionsByMonth = memoizeByIdentity((exceptions: readonly LocalDate[]) =>
-  groupByMonth(
-    Array.from(getExceptionSet(exceptions), date => ({ date, weekday: getWeekday(date) })),
-  ),
+  groupByMonth(Array.from(getExceptionSet(exceptions), date => ({ date }))),
+);
+const addWeekdays = memoizeByIdentity((monthExceptions: readonly { date: LocalDate }[]) =>
+  monthExceptions.map(({ date }) => ({ date, weekday: getWeekday(date) })),
 );
 
 export function getOccurrenceId(seriesId: string, date: LocalDate): string {
@@ -55,8 +57,10 @@ export function countOccurrences(
 ): number {
   const versionRange = clampRange(range, version);
   const weekdays = listWeekdays(0).filter(weekday => includesWeekday(version, weekday));
-  const exceptionCount = listItemsInRange(groupExceptionsByMonth(exceptions), versionRange).filter(
-    ({ weekday }) => weekdays.includes(weekday),
-  ).length;
+  const exceptionCount = getMonthLists(groupExceptionsByMonth(exceptions), versionRange)
+    .flatMap(addWeekdays)
+    .filter(
+      ({ date, weekday }) => isInRange(date, versionRange) && weekdays.includes(weekday),
+    ).length;
   return countWeekdaysInRange(versionRange, weekdays) - exceptionCount;
 }

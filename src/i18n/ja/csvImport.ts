@@ -98,7 +98,7 @@ export const csvImport: Translation<typeof en.csvImport> = {
   failed: '取り込めませんでした。データは元のままです。もう一度試してください。',
   result: {
     title_other: '{{count}}件を取り込みました',
-    message: '{{duration}}の勉強時間がグラフに加わりました。',
+    message: '{{duration}}の記録がグラフに加わりました。',
     unsavedTitle: 'まだ保存できていません',
     unsavedMessage: '空き容量を増やして、アプリを開いたままにしてください。自動で保存し直します。',
     showGraphs: 'グラフを見る',

@@ -45,3 +45,15 @@ test('a double tap on a suggestion starts it, and does not switch to the next on
   await expect(getControl(page, 'button', 'Pause')).toBeVisible();
   await expect(getControl(page, 'button', 'Undo')).toBeHidden();
 });
+
+test('a start from the end of the list scrolls back to the timer', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { data: 'sample' });
+  await openTab(page, 'Timer');
+
+  await getControl(page, 'button', /^Start timer for /)
+    .nth(4)
+    .click();
+
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+});

@@ -31,7 +31,9 @@ export function useStartTimer(): (target: TimerTarget) => void {
     }
 
     if (timerSession) {
-      const isSameTarget = getTargetKey(timerSession) === getTargetKey(target);
+      const isSameTarget =
+        getTargetKey(timerSession) === getTargetKey(target) &&
+        (target.planId === null || target.planId === timerSession.planId);
       const action = { label: t('timer.switch'), onPress: () => switchTimer(target) };
       showToast({ message: t('timer.alreadyStarted'), action: isSameTarget ? undefined : action });
     } else {

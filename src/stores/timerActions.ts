@@ -1,4 +1,5 @@
 import type { ProgressEntry } from '../domain/books/progressEntry';
+import { findItem } from '../domain/collections/monthlyLists';
 import type { LocalTime } from '../domain/dates/localTime';
 import type { StudyRecord } from '../domain/records/studyRecord';
 import {
@@ -79,15 +80,21 @@ export function switchTimer(store: AppStore, target: TimerTarget): TimerSwitch |
   return { previousSession, record };
 }
 
-/** The previous session goes on as if there had been no switch, so it includes the time since. */
+/**
+ * The previous session goes on as if there had been no switch, so it includes the time since. It
+ * keeps an amount that was confirmed meanwhile.
+ */
 export function undoTimerSwitch(store: AppStore, { previousSession, record }: TimerSwitch): void {
   if (!getActiveSession(store)) {
     return;
   }
-  if (record) {
-    deleteRecord(store, record.id);
+  const storedRecord = record && findItem(store.getState().records, record.id);
+  if (storedRecord) {
+    deleteRecord(store, storedRecord.id);
   }
-  store.setState({ timerSession: previousSession });
+  const { progressEntries } =
+    storedRecord?.bookId === previousSession.bookId ? storedRecord : previousSession;
+  store.setState({ timerSession: { ...previousSession, progressEntries } });
 }
 
 /** Corrects the target of the session, or selects that of the next one while the timer is idle. */
@@ -163,6 +170,8 @@ export function reopenTimer(store: AppStore): void {
   store.setState(({ timerSession }) => ({
     timerSession: timerSession && changeSessionStatus(timerSession, 'running', Date.now()),
   }));
+  // Cancels a switch that was waiting for the result.
+  getTimerDraft(store).setState(EMPTY_TIMER_DRAFT);
 }
 
 export function clearTimer(store: AppStore): void {

@@ -107,6 +107,17 @@ describe('a switch from a book', () => {
     expect(getDigits()).toHaveTextContent('50:00');
   });
 
+  it('keeps the confirmed amount in the session on Undo', async () => {
+    const app = await switchFromBook();
+    await pressButton('Save');
+    await pressButton('Undo');
+
+    expect(await app.readStoredData()).toMatchObject({
+      records: [],
+      timerSession: { bookId: 'calculus', progressEntries: [{ unitCount: 10 }] },
+    });
+  });
+
   it('asks for no amount if the session already has one', async () => {
     const app = await switchFromBook([{ kind: 'amount', unitCount: 4 }]);
 
@@ -132,6 +143,39 @@ it('has the next subject selected after that editor is saved', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Subject, English' })).toBeOnTheScreen();
+});
+
+it('cancels that switch if the timer is resumed from the editor', async () => {
+  await pressAtMinute(await openStopwatch(), 361, 'Switch to English');
+  await pressButton('Resume timer');
+  await pressButton('Stop');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Subject, Math' })).toBeOnTheScreen();
+});
+
+it('offers no Undo once the new session holds progress', async () => {
+  await pressAtMinute(
+    await openStopwatch({ subjectId: 'english' }),
+    50,
+    'Switch to Calculus Drills',
+  );
+  await openTab('Books');
+  await pressButton(/^Calculus Drills/);
+  await pressButton('Log progress');
+  await pressButton('Save');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
+it("is offered by the start button of another plan in the session's subject", async () => {
+  await renderTimerApp({
+    timerSession: buildTimerSession({ planId: 'drills' }),
+    plans: [buildPlan({ id: 'drills' }), buildPlan({ id: 'paper', title: 'Past paper' })],
+  });
+  await pressButton('Start timer for Past paper');
+
+  expect(screen.getByRole('button', { name: 'Switch' })).toBeOnTheScreen();
 });
 
 it('starts the first focus of the same lengths after a Pomodoro', async () => {

@@ -16,7 +16,7 @@ import { ChipGroup } from '../molecules/ChipGroup';
 
 const DEFAULT_STEP_MINUTES = 5;
 const DEFAULT_PRESETS = [15, 25, 30, 45, 60, 90];
-const LONG_PRESETS = [120, 150, 180, 240, 300, 360];
+const LONG_PRESETS = [120, 150, 180, 240, 300];
 /** The width of a digit per point of font size. */
 const DIGIT_WIDTH_RATIO = 0.68;
 /** Fits between the steppers on a 320-point screen. Five digits shrink to it. */

@@ -49,6 +49,16 @@ it.each([
   expect(createDraft({ bookId: BOOK.id }, { plans }).planId).toBe(expectedPlanId);
 });
 
+it.each([
+  ['keeps its own plan, which has no book', [{ id: 'a' }, { id: 'own', done: true }], 'own'],
+  ['leaves its own plan of another book', [{ id: 'own', bookId: 'vectors' }], null],
+  ['moves to the open plan of that book', [{ id: 'own' }, { id: 'z', bookId: BOOK.id }], 'z'],
+])('a record with a book %s', (_description, planOverrides, expectedPlanId) => {
+  const plans = planOverrides.map(overrides => buildPlan(overrides));
+
+  expect(createDraft({ bookId: BOOK.id, planId: 'own' }, { plans }).planId).toBe(expectedPlanId);
+});
+
 it("copies a record to today's pass and plan, without its start and its amount", () => {
   const record = buildBookRecord({
     date: YESTERDAY,

@@ -14,8 +14,8 @@ export type RecordDraft = Omit<StudyRecord, 'minutes'> & { minutes: number | nul
 export type RecordPrefill = Partial<Omit<StudyRecord, 'id'>>;
 
 /**
- * Returns `record.planId` if that plan has the record's date and subject. Otherwise returns the
- * first such plan that is open, preferring one with the record's book and skipping other books.
+ * Returns the plan that a record links to: `planId`, or else the first open plan of its date and
+ * subject. A plan with the same `bookId` takes precedence, and one with another book is skipped.
  */
 export function findDefaultPlanId(
   data: AppData,
@@ -31,10 +31,13 @@ export function findDefaultPlanId(
     { startDate: date, endDate: date },
     data.settings.dayStartHour,
   ).filter(({ plan }) => plan.subjectId === subjectId);
+  const candidates = [
+    ...statuses.filter(({ plan }) => plan.id === planId),
+    ...statuses.filter(({ isDone }) => !isDone),
+  ];
   const status =
-    statuses.find(({ plan }) => plan.id === planId) ??
-    statuses.find(({ plan, isDone }) => !isDone && plan.bookId === bookId) ??
-    statuses.find(({ plan, isDone }) => !isDone && (plan.bookId === null || bookId === null));
+    candidates.find(({ plan }) => plan.bookId === bookId) ??
+    candidates.find(({ plan }) => plan.bookId === null || bookId === null);
   return status?.plan.id ?? null;
 }
 

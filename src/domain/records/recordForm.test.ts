@@ -7,9 +7,15 @@ import {
   YESTERDAY,
 } from '../../../test/builders';
 import { buildBook, buildBookRecord } from '../../../test/builders/books';
+import { buildPlan } from '../../../test/builders/plans';
 import { en } from '../../i18n/en';
 import { toSubjectInput } from '../subjects/subjectForm';
-import { applyRecordForm, createRecordFormSchema, toRecordFormInput } from './recordForm';
+import {
+  applyRecordForm,
+  createRecordFormSchema,
+  findFormPlanId,
+  toRecordFormInput,
+} from './recordForm';
 
 /** Submits `changes` to `draft` at noon. Returns the saved record, or the error of each field. */
 function submitForm(draft, changes, storedData = {}) {
@@ -88,4 +94,30 @@ it('keeps the reference to a book that failed to load', () => {
   const record = buildBookRecord();
 
   expect(submitForm(record, {}, { books: [], records: [record] }).record).toEqual(record);
+});
+
+describe('findFormPlanId', () => {
+  const record = buildBookRecord({ planId: 'calculus-plan' });
+  const data = buildAppData({
+    books: [
+      buildBook(),
+      buildBook({ id: 'algebra' }),
+      buildBook({ id: 'words', subjectId: ENGLISH.id }),
+    ],
+    plans: [
+      buildPlan({ id: 'calculus-plan', bookId: 'calculus' }),
+      buildPlan({ id: 'earlier-plan', bookId: 'calculus', date: YESTERDAY }),
+      buildPlan({ id: 'algebra-plan', bookId: 'algebra' }),
+      buildPlan({ id: 'words-plan', bookId: 'words', subjectId: ENGLISH.id }),
+    ],
+    records: [record],
+  });
+
+  it.each([
+    [{ bookId: 'algebra' }, 'algebra-plan'],
+    [{ subjectId: ENGLISH.id }, 'words-plan'],
+    [{ date: YESTERDAY }, 'earlier-plan'],
+  ])('follows the edit %j of a stored record to %s', (changes, expectedPlanId) => {
+    expect(findFormPlanId(record, { ...record, ...changes }, data)).toBe(expectedPlanId);
+  });
 });

@@ -2,19 +2,21 @@ import { z } from 'zod';
 import type { AppData } from '../appData';
 import type { AmountErrorFormatter } from '../books/amountInput';
 import {
+  listRecordBooks,
   recordBookInputSchema,
   toRecordBookFields,
   toRecordBookInput,
   validateRecordBookInput,
   type RecordBookContext,
 } from '../books/recordBookInput';
+import { findById } from '../collections/entity';
 import type { LocalDate } from '../dates/localDate';
 import { getTime, localTimeSchema, type LocalTime } from '../dates/localTime';
 import { toLocalDateTime, toStudyDate, toTimestampMs } from '../dates/studyDate';
 import { createNumberInputSchema, toNumberInput } from '../input/numberInput';
 import { createTextInputSchema } from '../input/textInput';
 import { toSubjectInput, type SubjectInputSchema } from '../subjects/subjectForm';
-import type { RecordDraft } from './newRecord';
+import { findDefaultPlanId, type RecordDraft } from './newRecord';
 import { countAvailableMinutes } from './recordChecks';
 import { studyRecordSchema, type StudyRecord } from './studyRecord';
 
@@ -52,6 +54,23 @@ export function getRecordBookContext(
 ): RecordBookContext {
   const startAt = getStartAt(draft, fields, data.settings.dayStartHour);
   return { draft, data, subjectId: fields.subject.id, date: fields.date, startAt };
+}
+
+/** Keeps `draft.planId` until the date, the subject or the book is edited, so opening a record never links it. */
+export function findFormPlanId(
+  draft: RecordDraft,
+  fields: Pick<StudyRecord, 'date' | 'subjectId' | 'bookId'>,
+  data: AppData,
+): string | null {
+  const { date, subjectId } = fields;
+  // The field keeps a book of another subject, which the saved record will not have.
+  const books = listRecordBooks({ draft, data, date, subjectId, startAt: null });
+  const bookId = findById(books, fields.bookId)?.id ?? null;
+  const isEdited =
+    date !== draft.date || subjectId !== draft.subjectId || fields.bookId !== draft.bookId;
+  return isEdited
+    ? findDefaultPlanId(data, { date, subjectId, bookId, planId: draft.planId })
+    : draft.planId;
 }
 
 /**

@@ -10,7 +10,8 @@ import {
 import { buildBook, buildBookRecord } from '../../../test/builders/books';
 import { buildPlan } from '../../../test/builders/plans';
 import { listPlanStatuses } from '../plans/planStatus';
-import { listTimerSuggestions } from './timerSuggestions';
+import { listTimerSuggestions, omitSessionSuggestion } from './timerSuggestions';
+import { getTargetKey } from './timerTarget';
 
 const HISTORY = buildSubject({ id: 'history', name: 'History', order: 2 });
 
@@ -20,7 +21,7 @@ function listSuggestions(fields) {
   return listTimerSuggestions(data, todayPlans, TODAY);
 }
 
-const listKeys = fields => listSuggestions(fields).map(({ key }) => key);
+const listKeys = fields => listSuggestions(fields).map(({ target }) => getTargetKey(target));
 
 it('lists open quotas, open plans, recent records, other subjects and other books, in that order', () => {
   expect(
@@ -79,4 +80,30 @@ it('omits an archived subject and its books', () => {
   expect(
     listKeys({ subjects: [{ ...MATH, archived: true }, ENGLISH], books: [buildBook()] }),
   ).toEqual(['english/null']);
+});
+
+describe('two open plans of one subject', () => {
+  const plans = [
+    buildPlan({ id: 'drills', startTime: '09:00' }),
+    buildPlan({ id: 'paper', startTime: '10:00' }),
+  ];
+  const listPlanIds = suggestions => suggestions.map(({ target }) => target.planId);
+
+  it('are both listed', () => {
+    expect(listPlanIds(listSuggestions({ subjects: [MATH], plans }))).toEqual(['drills', 'paper']);
+  });
+
+  it.each([
+    ['paper', 'drills'],
+    ['drills', 'paper'],
+    ['paper', null],
+  ])('leave %s to switch to from a session with the planId %s', (expectedPlanId, planId) => {
+    const suggestions = omitSessionSuggestion(listSuggestions({ subjects: [MATH], plans }), {
+      subjectId: MATH.id,
+      bookId: null,
+      planId,
+    });
+
+    expect(listPlanIds(suggestions)).toEqual([expectedPlanId]);
+  });
 });

@@ -12,17 +12,19 @@ import type { PlanStatus } from '../plans/planStatus';
 import { listRecentSubjects } from '../records/recentSubjects';
 import { sumRecordMinutes } from '../records/studyRecord';
 import type { Subject } from '../subjects/subject';
+import type { TimerTarget } from './timerSession';
 import { getTargetKey } from './timerTarget';
 
 const RECENT_DAY_COUNT = 7;
 
 /** A subject, or one of its books, that the timer can start or switch to. */
 export interface TimerSuggestion {
-  /** The `getTargetKey` of the subject and the book. */
+  /** Unique in the list. */
   key: string;
+  target: TimerTarget;
   subject: Subject;
   book: Book | undefined;
-  /** Today's first open plan with this subject and book. */
+  /** An open plan of today with this subject and book. */
   plan: Plan | undefined;
   /** What today's quota of `book` still needs. */
   missingUnits: number;
@@ -31,8 +33,8 @@ export interface TimerSuggestion {
 }
 
 /**
- * Lists each active subject and each book in progress once: open quotas, then the open plans among
- * `todayPlans`, then what was recorded recently, latest first, then the rest.
+ * Lists open quotas, then each open plan among `todayPlans`, then what was recorded recently, latest
+ * first, then the other active subjects and books. A subject and book repeat only for another plan.
  */
 export function listTimerSuggestions(
   { subjects, books, records }: Pick<AppData, 'subjects' | 'books' | 'records'>,
@@ -56,26 +58,32 @@ export function listTimerSuggestions(
     .filter(record => record.bookId === null || openBooksByKey.has(getTargetKey(record)))
     .sort(compareByDate)
     .reverse();
+  const addFirstPlan = (target: Omit<TimerTarget, 'planId'>) => ({
+    ...target,
+    plan: openPlans.find(plan => getTargetKey(plan) === getTargetKey(target)),
+  });
   const candidates = [
-    ...openBooks.filter(({ missingUnits }) => missingUnits > 0),
-    ...openPlans,
-    ...recentRecords,
-    ...activeSubjects.map(({ id }) => ({ subjectId: id, bookId: null })),
-    ...openBooks,
+    ...openBooks.filter(({ missingUnits }) => missingUnits > 0).map(addFirstPlan),
+    ...openPlans.map(plan => ({ subjectId: plan.subjectId, bookId: plan.bookId, plan })),
+    ...recentRecords.map(addFirstPlan),
+    ...activeSubjects.map(({ id }) => addFirstPlan({ subjectId: id, bookId: null })),
+    ...openBooks.map(addFirstPlan),
   ];
 
   const suggestionsByKey = new Map<string, TimerSuggestion>();
-  for (const { subjectId, bookId } of candidates) {
+  for (const { subjectId, bookId, plan } of candidates) {
     const subject = subjectsById.get(subjectId);
     const book = booksById.get(bookId);
-    const key = getTargetKey({ subjectId, bookId: book?.id ?? null });
+    const target = { subjectId, bookId: book?.id ?? null, planId: plan?.id ?? null };
+    const key = target.planId ?? getTargetKey(target);
     if (subject && !suggestionsByKey.has(key)) {
       suggestionsByKey.set(key, {
         key,
+        target,
         subject,
         book,
-        plan: openPlans.find(plan => plan.subjectId === subjectId && plan.bookId === bookId),
-        missingUnits: openBooksByKey.get(key)?.missingUnits ?? 0,
+        plan,
+        missingUnits: openBooksByKey.get(getTargetKey(target))?.missingUnits ?? 0,
         todayMinutes: sumRecordMinutes(
           todayRecords.filter(record =>
             book ? record.bookId === bookId : record.subjectId === subjectId,
@@ -85,4 +93,17 @@ export function listTimerSuggestions(
     }
   }
   return [...suggestionsByKey.values()];
+}
+
+/** Omits the suggestion that `sessionTarget` times: that of its plan, or the first with its subject and book. */
+export function omitSessionSuggestion(
+  suggestions: readonly TimerSuggestion[],
+  sessionTarget: TimerTarget,
+): TimerSuggestion[] {
+  const matches = suggestions.filter(
+    ({ target }) => getTargetKey(target) === getTargetKey(sessionTarget),
+  );
+  const sessionSuggestion =
+    matches.find(({ target }) => target.planId === sessionTarget.planId) ?? matches[0];
+  return suggestions.filter(suggestion => suggestion !== sessionSuggestion);
 }

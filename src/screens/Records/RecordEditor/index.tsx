@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import { FormProvider } from 'react-hook-form';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { FormTextField } from '../../../components/molecules/FormTextField';
 import { Notice } from '../../../components/molecules/Notice';
@@ -15,7 +16,8 @@ import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
 import { deleteRecord } from '../../../stores/recordActions';
 import { BookSection } from './components/BookSection';
-import { TimeSection } from './components/TimeSection';
+import { DateSection } from './components/DateSection';
+import { DurationSection } from './components/DurationSection';
 import { useRecordForm } from './hooks/useRecordForm';
 import { useTimerResult } from './hooks/useTimerResult';
 
@@ -67,29 +69,32 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
         <Card>
           <SubjectPicker {...subjectField} />
         </Card>
-        <TimeSection draft={draft} isNewRecord={!storedRecord} />
-        {!isAmountFirst && <BookSection draft={draft} />}
+        <DurationSection />
+        <Deferred>
+          <DateSection draft={draft} />
+          {!isAmountFirst && <BookSection draft={draft} />}
+          <Card>
+            <FormTextField
+              control={form.control}
+              name="note"
+              label={t('records.note')}
+              placeholder={t('records.notePlaceholder')}
+              characterLimit={MAX_NOTE_LENGTH}
+              multiline
+            />
+          </Card>
+          {storedRecord && (
+            <DeleteButton
+              label={t('records.delete')}
+              onPress={() =>
+                confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>
+                  deleteRecord(store, storedRecord.id),
+                )
+              }
+            />
+          )}
+        </Deferred>
       </FormProvider>
-      <Card>
-        <FormTextField
-          control={form.control}
-          name="note"
-          label={t('records.note')}
-          placeholder={t('records.notePlaceholder')}
-          characterLimit={MAX_NOTE_LENGTH}
-          multiline
-        />
-      </Card>
-      {storedRecord && (
-        <DeleteButton
-          label={t('records.delete')}
-          onPress={() =>
-            confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>
-              deleteRecord(store, storedRecord.id),
-            )
-          }
-        />
-      )}
     </EditorScreen>
   );
 }

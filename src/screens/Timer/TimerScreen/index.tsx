@@ -1,4 +1,5 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { Stack } from '../../../components/atoms/Stack';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
@@ -14,6 +15,7 @@ import { SuggestionsCard } from './components/SuggestionsCard';
 import { TargetPicker } from './components/TargetPicker';
 import { TimerButtons } from './components/TimerButtons';
 import { TimerDial } from './components/TimerDial';
+import { useScrollToNewSession } from './hooks/useScrollToNewSession';
 
 const TIMER_MODES = settingsSchema.shape.timerMode.unwrap().options;
 
@@ -31,14 +33,40 @@ function ModeControl() {
   );
 }
 
+function SilentSwitch() {
+  const { t } = useLocale();
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon={VolumeX}
+        label={t('timer.silent')}
+        description={t('timer.silentHint')}
+        {...useSettingProps('silentMode')}
+      />
+    </RowGroup>
+  );
+}
+
+/** Reads the session outside `Deferred`, so that the list also follows a start in the background. */
+function DeferredSections() {
+  const session = useAppData(data => data.timerSession);
+
+  return (
+    <Deferred>
+      <SuggestionsCard sessionTarget={session} />
+      <SilentSwitch />
+    </Deferred>
+  );
+}
+
 /** Each part reads the session itself and stays mounted, so that Start renders only what changes. */
 export function TimerScreen() {
-  const { t } = useLocale();
-  const silentProps = useSettingProps('silentMode');
+  const scrollRef = useScrollToNewSession();
 
   return (
     <ThemeContext value="navy">
-      <Screen>
+      <Screen scrollRef={scrollRef}>
         <ModeControl />
         <Stack align="center" gap="sm">
           <TargetPicker />
@@ -46,15 +74,7 @@ export function TimerScreen() {
         </Stack>
         <TimerButtons />
         <PomodoroSection />
-        <SuggestionsCard />
-        <RowGroup>
-          <SwitchRow
-            icon={VolumeX}
-            label={t('timer.silent')}
-            description={t('timer.silentHint')}
-            {...silentProps}
-          />
-        </RowGroup>
+        <DeferredSections />
       </Screen>
     </ThemeContext>
   );

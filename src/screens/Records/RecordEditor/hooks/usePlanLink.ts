@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Option } from '../../../../components/organisms/OptionSheet';
 import { useAppData } from '../../../../context/StoreContext';
-import { findDefaultPlanId, type RecordDraft } from '../../../../domain/records/newRecord';
-import type { RecordFormInput } from '../../../../domain/records/recordForm';
+import type { RecordDraft } from '../../../../domain/records/newRecord';
+import { findFormPlanId, type RecordFormInput } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
 import { usePlanTitle } from '../../../../hooks/usePlanTitle';
@@ -14,7 +14,7 @@ import { formatDetails } from '../../../../i18n/formatters';
  * Returns the Plan field and its options, or null if no plan has the form's date and subject. The
  * field follows the default plan, unless the student has chosen an option that is still offered.
  */
-export function usePlanLink(draft: RecordDraft, isNewRecord: boolean) {
+export function usePlanLink(draft: RecordDraft) {
   const { t, formatDuration, formatTime } = useLocale();
   const getPlanTitle = usePlanTitle();
   const { control, resetField } = useFormContext<RecordFormInput>();
@@ -40,17 +40,8 @@ export function usePlanLink(draft: RecordDraft, isNewRecord: boolean) {
   ];
   const hasValidChoice = value === chosenId && options.some(option => option.value === chosenId);
 
-  // Opening a stored record must not link it.
-  const canPreselect = isNewRecord || date !== draft.date || subjectId !== draft.subjectId;
   const defaultPlanId = useAppData(data =>
-    canPreselect
-      ? findDefaultPlanId(data, {
-          date,
-          subjectId,
-          bookId,
-          planId: isNewRecord && bookId !== draft.bookId ? null : draft.planId,
-        })
-      : draft.planId,
+    findFormPlanId(draft, { date, subjectId, bookId }, data),
   );
   useEffect(() => {
     if (!hasValidChoice) {

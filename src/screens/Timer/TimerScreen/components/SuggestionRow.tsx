@@ -52,12 +52,9 @@ export function SuggestionRow({ suggestion, isSwitch, onSelect }: SuggestionRowP
   const { t, formatDuration, formatLabel, formatTime } = useLocale();
   const { formatUnits } = useBookFormatters();
   const styles = useStyles();
-  const { subject, book, plan, missingUnits, todayMinutes } = suggestion;
+  const { target, subject, book, plan, missingUnits, todayMinutes } = suggestion;
 
-  function formatReason() {
-    if (book && missingUnits > 0) {
-      return t('timer.suggestions.unitsToGo', { units: formatUnits(missingUnits, book.unitLabel) });
-    }
+  function formatPlan() {
     if (!plan) {
       return null;
     }
@@ -71,16 +68,18 @@ export function SuggestionRow({ suggestion, isSwitch, onSelect }: SuggestionRowP
   }
 
   const name = book?.title ?? subject.name;
-  const details = [book && subject.name, formatReason()];
+  const quota =
+    book &&
+    missingUnits > 0 &&
+    t('timer.suggestions.unitsToGo', { units: formatUnits(missingUnits, book.unitLabel) });
+  const details = [book && subject.name, quota, formatPlan()];
   const duration = todayMinutes > 0 ? formatDuration(todayMinutes) : null;
 
   return (
     <Touchable
       aria-label={t(isSwitch ? 'timer.suggestions.switchTo' : 'timer.startSubject', { name })}
       accessibilityHint={formatLabel([...details, duration && t('timer.todayTotal', { duration })])}
-      onPress={() =>
-        onSelect({ subjectId: subject.id, bookId: book?.id ?? null, planId: plan?.id ?? null })
-      }
+      onPress={() => onSelect(target)}
       style={styles.row}
     >
       <SuggestionContent

@@ -5,8 +5,11 @@ import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { PagedList } from '../../../../components/molecules/PagedList';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
-import { listTimerSuggestions } from '../../../../domain/timer/timerSuggestions';
-import { getTargetKey } from '../../../../domain/timer/timerTarget';
+import type { TimerTarget } from '../../../../domain/timer/timerSession';
+import {
+  listTimerSuggestions,
+  omitSessionSuggestion,
+} from '../../../../domain/timer/timerSuggestions';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
 import { useStartTimer } from '../../../../hooks/useStartTimer';
 import { useSwitchTimer } from '../../../../hooks/useSwitchTimer';
@@ -28,13 +31,15 @@ function useTimerSuggestions() {
 }
 
 /** What to study next. A row starts the timer, or during a session switches to it. */
-export function SuggestionsCard() {
+export function SuggestionsCard({ sessionTarget }: { sessionTarget: TimerTarget | null }) {
   const { t } = useLocale();
   const startTimer = useStartTimer();
   const switchTimer = useSwitchTimer();
-  const sessionKey = useAppData(data => data.timerSession && getTargetKey(data.timerSession));
-  const suggestions = useTimerSuggestions().filter(({ key }) => key !== sessionKey);
-  const isSwitch = sessionKey !== null;
+  const allSuggestions = useTimerSuggestions();
+  const isSwitch = sessionTarget !== null;
+  const suggestions = isSwitch
+    ? omitSessionSuggestion(allSuggestions, sessionTarget)
+    : allSuggestions;
 
   if (suggestions.length === 0) {
     return null;

@@ -1,9 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import { useFormContext } from 'react-hook-form';
-import { Card } from '../../../../components/atoms/Card';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { DateRow } from '../../../../components/organisms/DateRow';
-import { DurationField } from '../../../../components/organisms/DurationField';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
 import { useToday } from '../../../../context/TodayContext';
@@ -15,21 +13,17 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 import { usePlanLink } from '../hooks/usePlanLink';
 import { OverlapNotice } from './OverlapNotice';
 
-export function TimeSection({ draft, isNewRecord }: { draft: RecordDraft; isNewRecord: boolean }) {
+export function DateSection({ draft }: { draft: RecordDraft }) {
   const { t } = useLocale();
   const today = useToday();
   const { control } = useFormContext<RecordFormInput>();
-  const minutesField = useFieldProps(control, 'minutes');
   const dateField = useFieldProps(control, 'date', ['startTime', 'minutes']);
   const startTimeField = useFieldProps(control, 'startTime');
   const nightHint = useNightHint(dateField.value, startTimeField.value);
-  const planLink = usePlanLink(draft, isNewRecord);
+  const planLink = usePlanLink(draft);
 
   return (
     <>
-      <Card>
-        <DurationField {...minutesField} />
-      </Card>
       <RowGroup>
         <DateRow
           label={t('common.date')}

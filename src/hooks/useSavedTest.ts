@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAppData } from '../context/StoreContext';
 import type { Test } from '../domain/scores/score';
 
-/** Calls `onSaved` after one test was added or replaced. A restore, which replaces all, is ignored. */
+/** Calls `onSaved` after one test was added or replaced. A change to several, as in a restore, is ignored. */
 export function useSavedTest(onSaved: (test: Test) => void): void {
   const tests = useAppData(data => data.tests);
   const previousTestsRef = useRef(tests);

@@ -103,3 +103,34 @@ describe('a form that was open during another save', () => {
     expect(store.getState().testResults).toMatchObject([{ score: 180, maxScore: 200 }]);
   });
 });
+
+describe('an edited pass mark', () => {
+  function editFirstPaper(papers, fields) {
+    const store = createScoreStore(
+      papers.map(paper => buildPastPaper({ passMark: 480, ...paper })),
+    );
+    const { input, saveForm } = openForm(store);
+    Object.assign(input, fields);
+    saveForm();
+    return store.getState().tests.map(test => test.passMark);
+  }
+
+  it.each([
+    ['495', [495, 495]],
+    ['', [null, null]],
+  ])('of %j applies to each attempt at the paper', (passMark, expected) => {
+    expect(editFirstPaper([{}, {}], { passMark })).toEqual(expected);
+  });
+
+  it.each([
+    [{ examYear: 2023 }, 480],
+    [{ name: 'South' }, 480],
+    [{ passMark: 120 }, 120],
+  ])('does not apply to an attempt with %j', (otherPaper, expected) => {
+    expect(editFirstPaper([{}, otherPaper], { passMark: '495' })).toEqual([495, expected]);
+  });
+
+  it('does not apply to the previous year of an attempt whose year changes', () => {
+    expect(editFirstPaper([{}, {}], { examYear: '2023', passMark: '495' })).toEqual([495, 480]);
+  });
+});

@@ -1,4 +1,5 @@
 import { findById, removeById, upsertById } from '../domain/collections/entity';
+import { propagatePassMark } from '../domain/scores/pastPapers';
 import {
   addNewSubjects,
   applyTestForm,
@@ -22,9 +23,10 @@ export function saveTest(store: AppStore, values: TestFormValues, original?: Tes
     const keptResults = data.testResults.filter(
       result => result.testId !== test.id || findById(results, result.id),
     );
+    const tests = current ? propagatePassMark(data.tests, current.test, test) : data.tests;
     return {
       subjects: addNewSubjects(data.subjects, values.rows),
-      tests: upsertById(data.tests, test),
+      tests: upsertById(tests, test),
       testResults: results.reduce(upsertById, keptResults),
     };
   });

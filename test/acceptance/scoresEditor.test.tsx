@@ -258,7 +258,7 @@ describe('a stored test', () => {
     expect(await app.readStoredData()).toMatchObject({ tests: [{ name: 'Renamed' }], testResults });
   });
 
-  it('loses the result of a subject that is removed with confirmation', async () => {
+  it('deletes the result of a subject that is removed with confirmation', async () => {
     const app = await openStoredTest();
     await pressButton('Remove Math');
     await pressButton('Remove');

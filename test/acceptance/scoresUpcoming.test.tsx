@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildStudyRecord } from '../builders';
 import { buildScoreData } from '../builders/scores';
 import { openNewTest, openTestsTab, saveFields } from '../flows/scores';
-import { pressButton, selectRowOption } from '../interactions';
+import { enterText, openTab, pressButton, selectOption, selectRowOption } from '../interactions';
 
 const DATA = {
   ...buildScoreData([
@@ -74,4 +74,36 @@ it('keeps the target of a subject whose score comes later', async () => {
     score: null,
     targetScore: 85,
   });
+});
+
+it('counts down on Home', async () => {
+  await openTestsTab(DATA);
+  await openTab('Home');
+
+  expect(screen.getByText('Finals in 12 days')).toBeOnTheScreen();
+});
+
+it.each(['Month', 'Week'])("opens from its date in Calendar's %s view", async view => {
+  await openOnTestDate();
+  await openTab('Calendar');
+  await selectOption(view);
+  await pressButton('Finals, Wed, Jan 20');
+
+  expect(screen.getByLabelText('Math target score')).toHaveDisplayValue('80');
+});
+
+it('closes an editor with unsaved changes after another editor deletes the test', async () => {
+  const app = await openOnTestDate();
+  await pressButton('Enter scores, Finals');
+  await enterText('Math score', '78');
+  await act(async () =>
+    app.services.notifier.pressNotification({ kind: 'planReminder', date: '2027-01-20' }),
+  );
+  await pressButton('Finals, Wed, Jan 20');
+  await pressButton('Delete test');
+  await pressButton('Delete');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Add test' })).toBeOnTheScreen();
+  expect((await app.readStoredData()).tests).toMatchObject([{ name: 'Midterms' }]);
 });

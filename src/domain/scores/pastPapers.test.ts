@@ -55,3 +55,18 @@ it('counts a total equal to the pass mark as reached, and a missing one as neith
 
   expect(summarizePaperTable(table)).toMatchObject({ passedCount: 1, gradedCount: 2 });
 });
+
+it.each([
+  [479, null],
+  [490, 10],
+])(
+  'gives an incomplete total of %d against a pass mark of 480 the margin %p',
+  (score, expected) => {
+    const results = [
+      { score, maxScore: 600 },
+      { subjectId: 'english', score: null },
+    ];
+
+    expect(listMargins([{ passMark: 480, results }])).toEqual([expected]);
+  },
+);

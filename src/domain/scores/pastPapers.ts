@@ -1,14 +1,17 @@
 import { groupBy } from '../collections/aggregate';
 import { getYear, type LocalDate } from '../dates/localDate';
+import { hasScore, type Test } from './score';
 import { roundPoints, sumPoints } from './scoreMath';
-import { groupTestsByName, type TestSheet } from './testHistory';
+import { getAttemptKey, groupTestsByName, type TestSheet } from './testHistory';
 
 export interface PaperAttempt {
   test: TestSheet;
   /** Includes the subjects that have no score yet. */
   maxScore: number;
+  /** True if a subject has no score yet. */
+  isIncomplete: boolean;
   passMark: number | null;
-  /** The total minus `passMark`, in points; null if either is missing. */
+  /** The total minus `passMark`, in points; null while the outcome is unknown. */
   passMargin: number | null;
 }
 
@@ -33,6 +36,14 @@ function sumMaxScores(test: TestSheet): number {
   return sumPoints(test.results.map(result => result.maxScore));
 }
 
+/** An incomplete total below `passMark` can still reach it, so it has no margin. */
+function createAttempt(test: TestSheet, passMark: number | null): PaperAttempt {
+  const isIncomplete = !test.results.every(hasScore);
+  const margin = test.total && passMark !== null ? roundPoints(test.total.score - passMark) : null;
+  const passMargin = margin !== null && margin < 0 && isIncomplete ? null : margin;
+  return { test, maxScore: sumMaxScores(test), isIncomplete, passMark, passMargin };
+}
+
 /** An attempt with no pass mark takes the latest one among `yearTests` of the same max score. */
 function listAttempts(yearTests: readonly TestSheet[]): PaperAttempt[] {
   const passMarksByMaxScore = new Map(
@@ -40,13 +51,9 @@ function listAttempts(yearTests: readonly TestSheet[]): PaperAttempt[] {
       .filter(test => test.passMark !== null && test.examYear !== null)
       .map(test => [sumMaxScores(test), test.passMark]),
   );
-  return yearTests.map(test => {
-    const maxScore = sumMaxScores(test);
-    const passMark = test.passMark ?? passMarksByMaxScore.get(maxScore) ?? null;
-    const passMargin =
-      test.total && passMark !== null ? roundPoints(test.total.score - passMark) : null;
-    return { test, maxScore, passMark, passMargin };
-  });
+  return yearTests.map(test =>
+    createAttempt(test, test.passMark ?? passMarksByMaxScore.get(sumMaxScores(test)) ?? null),
+  );
 }
 
 /** Adds an empty row for each year, up to `currentYear`, that is adjacent to an attempted one. */
@@ -78,7 +85,7 @@ export function summarizePaperTable({ rows }: PaperTable) {
   const maxScores = [...new Set(attempts.map(attempt => attempt.maxScore))];
   return {
     attemptCount: attempts.length,
-    /** The attempts that have both a total and a pass mark. */
+    /** The attempts whose outcome is known. */
     gradedCount: attempts.filter(attempt => attempt.passMargin !== null).length,
     passedCount: attempts.filter(hasPassed).length,
     /** The distinct values. */
@@ -86,4 +93,25 @@ export function summarizePaperTable({ rows }: PaperTable) {
     /** Undefined if the attempts differ. */
     maxScore: maxScores.length === 1 ? maxScores[0] : undefined,
   };
+}
+
+/**
+ * A new attempt copies the pass mark of its paper. If `edited` changes that of `stored`, this
+ * changes the copies among `tests` too.
+ */
+export function propagatePassMark(
+  tests: readonly Test[],
+  stored: Test,
+  edited: Test,
+): readonly Test[] {
+  const attemptKey = getAttemptKey(stored);
+  const isSamePaper = stored.examYear !== null && getAttemptKey(edited) === attemptKey;
+  if (!isSamePaper || stored.passMark === null || edited.passMark === stored.passMark) {
+    return tests;
+  }
+  return tests.map(test =>
+    test.passMark === stored.passMark && getAttemptKey(test) === attemptKey
+      ? { ...test, passMark: edited.passMark }
+      : test,
+  );
 }

@@ -16,7 +16,7 @@ export interface TestSheet extends Test {
 }
 
 /** Tests with equal keys are attempts at the same paper. */
-function getAttemptKey({ id, type, name, examYear }: Test): string {
+export function getAttemptKey({ id, type, name, examYear }: Test): string {
   return type === 'pastPaper' ? `${examYear}/${normalizeText(name)}` : id;
 }
 

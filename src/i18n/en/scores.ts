@@ -42,7 +42,7 @@ export const scores = {
   studyTime: {
     sinceLastTest: '{{duration}} since last test',
     sinceFirstRecord: '{{duration}} studied',
-    sincePreviousResult: '{{duration}} studied since the result before',
+    sincePreviousResult: '{{duration}} studied since last result',
   },
   papers: {
     firstAttempts: ['1st', '2nd', '3rd', '4th', '5th'],

@@ -50,6 +50,8 @@ export function SubjectTrend({ navigation, route }: StackScreenProps<'SubjectTre
       list={{
         data: listedPoints,
         keyExtractor: point => point.result.id,
+        // The chart leaves room for few rows.
+        initialNumToRender: 3,
         windowSize: 3,
         renderItem: ({ item, index }) => (
           <ResultListItem

@@ -48,10 +48,7 @@ export function ResultListItem({
       <Touchable onPress={onPress} style={styles.target}>
         <Row>
           <Stack fill>
-            <ResultValues point={point}>
-              {subjectId === null && point.test.passMark !== null && (
-                <Caption>{t('scores.papers.passMark', { passMark: point.test.passMark })}</Caption>
-              )}
+            <ResultValues point={point} passMark={subjectId === null ? point.test.passMark : null}>
               {previousPoint && (
                 <StudyTimeCaption
                   previousTest={previousPoint.test}

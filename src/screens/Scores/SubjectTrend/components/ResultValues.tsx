@@ -4,6 +4,7 @@ import { Caption } from '../../../../components/atoms/Caption';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import type { TrendPoint } from '../../../../domain/scores/trend';
+import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDetails } from '../../../../i18n/formatters';
 import {
   formatScore,
@@ -11,11 +12,21 @@ import {
   useScoreFormatters,
 } from '../../../../i18n/scoreFormatters';
 
+interface ResultValuesProps {
+  point: TrendPoint;
+  passMark?: number | null;
+  children?: ReactNode;
+}
+
 /** Every value of one result; `children` follow as further lines. */
-export function ResultValues({ point, children }: { point: TrendPoint; children?: ReactNode }) {
+export function ResultValues({ point, passMark = null, children }: ResultValuesProps) {
+  const { t } = useLocale();
   const { listResultDetails, listTestDetails } = useScoreFormatters();
   const { test, result } = point;
-  const resultDetails = listResultDetails(result);
+  const resultDetails = formatDetails([
+    ...listResultDetails(result),
+    passMark !== null && t('scores.papers.passMark', { passMark }),
+  ]);
 
   return (
     <View>
@@ -29,7 +40,7 @@ export function ResultValues({ point, children }: { point: TrendPoint; children?
         <Caption fill>{formatDetails(listTestDetails(test))}</Caption>
         <Caption>{formatScorePercentage(result)}</Caption>
       </Row>
-      {resultDetails.length > 0 && <Caption>{formatDetails(resultDetails)}</Caption>}
+      {resultDetails !== '' && <Caption>{resultDetails}</Caption>}
       {children}
     </View>
   );

@@ -15,7 +15,8 @@ import { TestCard } from './TestCard';
 import { TrendCards } from './TrendCards';
 import { UpcomingTestCard } from './UpcomingTestCard';
 
-const RENDER_BATCH_SIZE = 6;
+/** Fills a phone's screen: the trends, a heading and two cards. */
+const RENDER_BATCH_SIZE = 4;
 
 interface ListItemProps {
   item: TestListItem;

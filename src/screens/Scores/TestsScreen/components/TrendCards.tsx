@@ -33,7 +33,7 @@ export const TrendCards = memo(function TrendCardsContent({ tests, testType }: T
       horizontal
       data={listTrends(tests, subjects)}
       keyExtractor={({ subject }) => subject?.id ?? 'total'}
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
       style={styles.list}

@@ -1,4 +1,5 @@
 import { FlatList, View } from 'react-native';
+import { Deferred } from '../../../../../components/atoms/Deferred';
 import { XAxis } from '../../../../../components/charts/Axes';
 import {
   TouchColumns,
@@ -63,14 +64,14 @@ export function TrendTiles({ columns, series, selection, width }: TrendTilesProp
           <View style={{ width: tileWidth, paddingTop: PLOT_TOP + series.percentage.scale.height }}>
             <XAxis
               width={tileWidth}
-              labels={axisLabels
-                .slice(tile.startIndex, tile.endIndex)
-                .map((label, index) => ({
-                  ...label,
-                  position: getColumnPosition(index, columnCount),
-                }))}
+              labels={axisLabels.slice(tile.startIndex, tile.endIndex).map((label, index) => ({
+                ...label,
+                position: getColumnPosition(index, columnCount),
+              }))}
             />
-            <TrendLines {...tile} columns={columns} series={series} columnWidth={columnWidth} />
+            <Deferred>
+              <TrendLines {...tile} columns={columns} series={series} columnWidth={columnWidth} />
+            </Deferred>
             <TouchColumns
               columns={columns.slice(tile.startIndex, tile.endIndex)}
               selection={selection}

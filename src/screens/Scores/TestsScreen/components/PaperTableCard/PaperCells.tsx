@@ -19,13 +19,16 @@ interface CellProps {
   size: { width: number; height: number };
 }
 
-/** A total, with a check mark if it reaches the pass mark and otherwise the missing points. */
+/**
+ * A total, with a check mark if it reaches the pass mark and otherwise the missing points. An
+ * incomplete total shows its max score instead of the missing points.
+ */
 export function AttemptCell({ attempt, size }: CellProps & { attempt: PaperAttempt }) {
   const { t, formatDate, formatLabel } = useLocale();
   const { listTestDetails } = useScoreFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { test, passMark, passMargin } = attempt;
+  const { test, isIncomplete, passMark, passMargin } = attempt;
   const isPassed = hasPassed(attempt);
   const label = formatLabel([
     test.name,
@@ -48,6 +51,9 @@ export function AttemptCell({ attempt, size }: CellProps & { attempt: PaperAttem
         </Text>
       ) : (
         <Caption>{formatDate(test.date, 'monthDayShort')}</Caption>
+      )}
+      {test.total && isIncomplete && !isPassed && (
+        <Caption preset="axis">{`/${test.total.maxScore}`}</Caption>
       )}
       {passMargin !== null &&
         (isPassed ? (

@@ -45,6 +45,16 @@ const sampleScreens = [
       await clickButtons(page, 'Save');
     },
   },
+  {
+    name: 'book-log-timed',
+    async navigate(page) {
+      await openBooks(page, /^Mechanics Workbook, \d+%/, 'Start timer');
+      await page.clock.fastForward('25:00');
+      await getControl(page, 'button', /^Switch to/)
+        .first()
+        .click();
+    },
+  },
   { name: 'book-quotas-done', navigate: page => clickButtons(page, /^\d+ done$/) },
   { name: 'book-marked-finished', navigate: page => openBooks(page, CALCULUS, 'Mark as finished') },
   { name: 'book-editor', navigate: page => openBooks(page, CALCULUS, 'Edit book') },

@@ -124,6 +124,15 @@ describe('the quota that a finish-by date needs', () => {
     expect(screen.getByLabelText('Today, 0 of 30, 30 to go')).toBeOnTheScreen();
   });
 
+  it('stays undone when an editor that was opened before Undo is saved', async () => {
+    await pressButton('Edit book');
+    await pressButton('Undo');
+    await enterText('Title', 'Vectors');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Today, 0 of 10, 10 to go')).toBeOnTheScreen();
+  });
+
   it('can be undone', async () => {
     await pressButton('Undo');
 

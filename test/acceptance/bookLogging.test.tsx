@@ -108,6 +108,12 @@ describe("Record Editor's book section", () => {
     expect(await readRecords(app)).toMatchObject([{ bookId: 'calculus', progressEntries: [] }]);
   });
 
+  it('announces a finished book', async () => {
+    await saveBookRecord('300');
+
+    expect(screen.getByText('You finished Calculus Drills!')).toBeOnTheScreen();
+  });
+
   it('rejects a fractional amount', async () => {
     await saveBookRecord('2.5');
 

@@ -83,9 +83,10 @@ const useStyles = createThemedStyles(colors => ({
   banner: {
     position: 'absolute',
     // Below the title bar, whose buttons stay visible.
-    top: 64,
-    left: spacing.lg,
-    right: spacing.lg,
+    top: 60,
+    left: spacing.sm,
+    right: spacing.sm,
+    minHeight: 96,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.accentSoft,

@@ -185,10 +185,10 @@ export const books: Translation<typeof en.books> = {
   },
   log: {
     separateRecord: '別の記録にする',
-    addsToRecord: 'オフのときは、この日の{{duration}}の記録に追加します。',
-    addsToTimer: 'オフのときは、計測中の記録に追加します。',
+    addsToRecord: 'オフなら、この日の\n{{duration}}の記録に追加',
+    addsToTimer: 'オフなら、いま計測している記録に追加',
     addedToTimer: '計測中の記録に追加しました。',
-    timedPrompt: '{{duration}}を記録しました。どこまで進みましたか？',
+    timedPrompt: '{{duration}}を記録しました。\nどこまで進みましたか？',
     alreadyLogged: 'この記録に入力済み：{{entries}}',
     skip: 'スキップ',
   },

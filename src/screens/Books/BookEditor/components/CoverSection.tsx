@@ -22,11 +22,11 @@ export function CoverSection({ editor }: { editor: CoverEditor }) {
 
   return (
     <Card>
-      <Row gap="lg">
+      <Row gap="md">
         <BookCover
           book={{ title, subjectId: subject.id, coverFileName }}
           pickedUri={pickedUri}
-          width={88}
+          width={78}
         />
         <Stack fill gap="sm">
           <Button

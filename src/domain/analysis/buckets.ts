@@ -9,8 +9,8 @@ import {
 import { addDays, type Weekday } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
 import { calculateRangeTotal, type StudyTotal } from '../records/studyTotals';
-import { getPeriodRange, type CalendarPeriodKind, type Period } from './period';
-import { calculatePriorMinutes, hasPriorPeriod } from './periodTotals';
+import { getComparisonRange, getPeriodRange, type CalendarPeriodKind, type Period } from './period';
+import { hasPriorPeriod } from './periodTotals';
 import type { AnalysisScope } from './scope';
 
 /** The length of time that one bar covers. */
@@ -53,9 +53,11 @@ export function listRunningTotals<Item extends Pick<Bucket, 'range' | 'totalMinu
   scope: AnalysisScope,
   buckets: readonly Item[],
 ): (Item & RunningTotal)[] {
-  const { period, today } = scope;
+  const { records, period, today } = scope;
   const hasPrior = hasPriorPeriod(scope);
   let minutes = 0;
+  let priorMinutes = 0;
+  let priorStartDate = getComparisonRange(period, today).startDate;
 
   function getComparisonDate(range: DateRange) {
     if (isInRange(today, range)) {
@@ -66,11 +68,17 @@ export function listRunningTotals<Item extends Pick<Bucket, 'range' | 'totalMinu
   }
 
   return buckets.map(bucket => {
+    const { endDate } = getComparisonRange(period, getComparisonDate(bucket.range));
     minutes += bucket.totalMinutes;
+    priorMinutes += calculateRangeTotal(records, {
+      startDate: priorStartDate,
+      endDate,
+    }).totalMinutes;
+    priorStartDate = addDays(endDate, 1);
     return {
       ...bucket,
       minutes: bucket.range.startDate <= today ? minutes : null,
-      priorMinutes: hasPrior ? calculatePriorMinutes(scope, getComparisonDate(bucket.range)) : null,
+      priorMinutes: hasPrior ? priorMinutes : null,
     };
   });
 }

@@ -1,7 +1,6 @@
 import { sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
 import { countDaysInRange, type DateRange } from '../dates/dateRange';
-import type { LocalDate } from '../dates/localDate';
 import { getHistoryRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
 import { calculateRangeTotal, listStudyDays } from '../records/studyTotals';
@@ -15,7 +14,7 @@ export interface PeriodSummary {
   studyDayCount: number;
   dailyAverageMinutes: number;
   bestDayMinutes: number;
-  /** Against `calculatePriorMinutes` for today; null if that is. */
+  /** Against `getComparisonRange`. Null if no record is older than the period. */
   changeMinutes: number | null;
 }
 
@@ -31,9 +30,8 @@ export function hasPriorPeriod({ records, period, today }: AnalysisScope): boole
   return getHistoryRange(records, today).startDate < period.range.startDate;
 }
 
-/** Returns the total of the prior period, up to its counterpart of `date`. */
-export function calculatePriorMinutes({ records, period }: AnalysisScope, date: LocalDate): number {
-  return calculateRangeTotal(records, getComparisonRange(period, date)).totalMinutes;
+function calculatePriorMinutes({ records, period, today }: AnalysisScope): number {
+  return calculateRangeTotal(records, getComparisonRange(period, today)).totalMinutes;
 }
 
 export function summarizePeriod(scope: AnalysisScope): PeriodSummary {
@@ -46,9 +44,7 @@ export function summarizePeriod(scope: AnalysisScope): PeriodSummary {
     studyDayCount: dayMinutes.length,
     dailyAverageMinutes: totalMinutes / Math.max(1, dayCount),
     bestDayMinutes: Math.max(0, ...dayMinutes),
-    changeMinutes: hasPriorPeriod(scope)
-      ? totalMinutes - calculatePriorMinutes(scope, scope.today)
-      : null,
+    changeMinutes: hasPriorPeriod(scope) ? totalMinutes - calculatePriorMinutes(scope) : null,
   };
 }
 

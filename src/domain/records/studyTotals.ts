@@ -1,4 +1,5 @@
 import { addToTotal, groupBy, sumBy } from '../collections/aggregate';
+import { compareByDate } from '../collections/compare';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import { isInRange, listDates, type DateRange } from '../dates/dateRange';
@@ -37,6 +38,17 @@ export const getMonthDayTotals = memoizeByIdentity(
     ),
 );
 
+const summarizeMonth = memoizeByIdentity((monthRecords: readonly StudyRecord[]) => {
+  const days = [...getMonthDayTotals(monthRecords).values()].sort(compareByDate);
+  return { days, total: sumStudyTotals(days) };
+});
+
+/** Returns `days` itself if all of them are in `range`. They must be in ascending order. */
+function selectDays(days: readonly DayTotal[], range: DateRange): readonly DayTotal[] {
+  const isSelected = (day?: DayTotal) => day !== undefined && isInRange(day.date, range);
+  return isSelected(days[0]) && isSelected(days.at(-1)) ? days : days.filter(isSelected);
+}
+
 export function getDayTotal(records: MonthlyLists<StudyRecord>, date: LocalDate): DayTotal {
   const monthRecords = records[getMonth(date)];
   return (
@@ -52,11 +64,11 @@ export function listDayTotals(records: MonthlyLists<StudyRecord>, range: DateRan
   return listDates(range).map(date => getDayTotal(records, date));
 }
 
-/** Returns the totals of the dates in `range` that have a record, in no particular order. */
+/** Returns the totals of the dates in `range` that have a record, oldest first. */
 export function listStudyDays(records: MonthlyLists<StudyRecord>, range: DateRange): DayTotal[] {
-  return getMonthLists(records, range)
-    .flatMap(monthRecords => [...getMonthDayTotals(monthRecords).values()])
-    .filter(day => isInRange(day.date, range));
+  return getMonthLists(records, range).flatMap(monthRecords =>
+    selectDays(summarizeMonth(monthRecords).days, range),
+  );
 }
 
 function sumStudyTotals(totals: readonly StudyTotal[]): StudyTotal {
@@ -69,19 +81,15 @@ function sumStudyTotals(totals: readonly StudyTotal[]): StudyTotal {
   return { totalMinutes: sumBy(totals, total => total.totalMinutes), minutesBySubjectId };
 }
 
-const getMonthTotal = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
-  sumStudyTotals([...getMonthDayTotals(monthRecords).values()]),
-);
-
 export function calculateRangeTotal(
   records: MonthlyLists<StudyRecord>,
   range: DateRange,
 ): StudyTotal {
   return sumStudyTotals(
     getMonthLists(records, range).flatMap(monthRecords => {
-      const monthDays = getMonthDayTotals(monthRecords);
-      const days = [...monthDays.values()].filter(day => isInRange(day.date, range));
-      return days.length === monthDays.size ? getMonthTotal(monthRecords) : days;
+      const month = summarizeMonth(monthRecords);
+      const days = selectDays(month.days, range);
+      return days === month.days ? month.total : days;
     }),
   );
 }
@@ -96,12 +104,11 @@ export function findLastStudyDate(
     subjectId === undefined || total.minutesBySubjectId.has(subjectId);
 
   for (const monthRecords of getMonthLists(records).reverse()) {
-    const days = hasSubject(getMonthTotal(monthRecords))
-      ? [...getMonthDayTotals(monthRecords).values()]
-      : [];
-    const dates = days.filter(day => day.date <= today && hasSubject(day)).map(day => day.date);
-    if (dates.length > 0) {
-      return dates.sort().at(-1);
+    const { days, total } = summarizeMonth(monthRecords);
+    const lastDay =
+      hasSubject(total) && days.filter(day => day.date <= today && hasSubject(day)).at(-1);
+    if (lastDay) {
+      return lastDay.date;
     }
   }
   return undefined;

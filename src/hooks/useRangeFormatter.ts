@@ -6,6 +6,7 @@ import {
   type DateRange,
 } from '../domain/dates/dateRange';
 import { useLocale } from '../i18n/LocaleContext';
+import type { DateFormat } from '../i18n/formatters';
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 31;
 
@@ -26,14 +27,15 @@ export function useRangeFormatter() {
     if (range.startDate === range.endDate) {
       return formatDate(range.startDate, needsYear ? 'monthDayYear' : 'monthDay');
     }
-    const hasSharedYear = needsYear && isInRange(range.startDate, endYear);
-    const format = needsYear && !hasSharedYear ? 'monthDayYear' : 'monthDay';
-    const dates = t('analysis.dateRange', {
+    const formatDates = (format: DateFormat) => ({
       startDate: formatDate(range.startDate, format),
       endDate: formatDate(range.endDate, format),
     });
-    return hasSharedYear
-      ? t('analysis.datesInYear', { dates, year: formatDate(range.endDate, 'year') })
-      : dates;
+    return needsYear && isInRange(range.startDate, endYear)
+      ? t('analysis.datesInYear', {
+          ...formatDates('monthDay'),
+          withYear: formatDates('monthDayYear'),
+        })
+      : t('analysis.dateRange', formatDates(needsYear ? 'monthDayYear' : 'monthDay'));
   };
 }

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createPreviewLocale } from '../../dev/services/previewLocale';
 import { addDays } from '../../src/domain/dates/localDate';
 import { ENGLISH, TODAY, YESTERDAY } from '../builders';
 import { buildMinutesGoal } from '../builders/goals';
+import { createFakeServices } from '../fakes';
 import { openAnalysis, openHome } from '../flows/analysis';
 import { pressButton, selectOption, selectRowOption } from '../interactions';
 
@@ -61,6 +63,22 @@ describe('the period', () => {
 
     expect(screen.getByLabelText(`Total: ${expectedTotal}`)).toBeOnTheScreen();
   });
+
+  it.each([
+    ['en-US', 'Analysis', 'All', 'Jul 1 – Aug 31, 2026'],
+    ['en-GB', 'Analysis', 'All', '1 Jul – 31 Aug 2026'],
+    ['ja-JP', '分析', '全期間', '2026年7月1日〜8月31日'],
+  ])(
+    'names a shared year once in %s',
+    async (languageTag, screenName, periodName, expectedTitle) => {
+      const services = { ...createFakeServices(), deviceLocale: createPreviewLocale(languageTag) };
+      await openHome([{ date: '2026-07-01' }], { now: '2026-08-31T12:00', services });
+      await pressButton(screenName);
+      await selectOption(periodName);
+
+      expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    },
+  );
 
   it('steps from March 31 back to February', async () => {
     await openAnalysis([{ date: '2027-02-10' }], { now: '2027-03-31T12:00' });

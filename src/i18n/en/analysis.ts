@@ -32,7 +32,7 @@ export const analysis = {
   misdatedRecords_other: '{{count}} records are not counted, because their dates look wrong.',
   valueRange: '{{start}}–{{end}}',
   dateRange: '{{startDate}} – {{endDate}}',
-  datesInYear: '{{dates}}, {{year}}',
+  datesInYear: '{{startDate}} – {{withYear.endDate}}',
   total: 'Total: {{duration}}',
   noChange: 'No change',
   versusPrior: { week: 'vs prior week', month: 'vs prior month', year: 'vs prior year' },

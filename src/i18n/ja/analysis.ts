@@ -28,7 +28,7 @@ export const analysis: Translation<typeof en.analysis> = {
   misdatedRecords_other: '日付が正しくないと思われる記録{{count}}件は、集計に含めていません。',
   valueRange: '{{start}}〜{{end}}',
   dateRange: '{{startDate}}〜{{endDate}}',
-  datesInYear: '{{year}}{{dates}}',
+  datesInYear: '{{withYear.startDate}}〜{{endDate}}',
   total: '合計：{{duration}}',
   noChange: '増減なし',
   versusPrior: { week: '前週比', month: '前月比', year: '前年比' },

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as streak from '../../src/domain/records/streak';
 import { buildStudyRecord, MATH } from '../builders';
 import { buildBook } from '../builders/books';
 import { captureWarnings } from '../captureWarnings';
@@ -6,26 +7,46 @@ import { createFakeServices } from '../fakes';
 import { openTab, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 
-/** Every component that shows the book's cover throws. */
-beforeEach(async () => {
+function throwError() {
+  throw new Error('The stub threw');
+}
+
+beforeEach(() => {
   captureWarnings('error');
-  const services = createFakeServices();
-  services.coverStorage.getCoverUri = () => {
-    throw new Error('getCoverUri threw');
-  };
-  const books = [buildBook({ coverFileName: 'cover.jpg' })];
-  await renderApp({ services, data: { subjects: [MATH], records: [buildStudyRecord()], books } });
 });
 
-it("keeps Home's other cards beside one that crashes", () => {
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  expect(screen.getByText('Last 7 days')).toBeOnTheScreen();
+describe('a cover that crashes', () => {
+  beforeEach(async () => {
+    const services = createFakeServices();
+    services.coverStorage.getCoverUri = throwError;
+    const books = [buildBook({ coverFileName: 'cover.jpg' })];
+    await renderApp({ services, data: { subjects: [MATH], records: [buildStudyRecord()], books } });
+  });
+
+  it("leaves Home's other cards", () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(screen.getByText('Last 7 days')).toBeOnTheScreen();
+  });
+
+  it('leaves the backup reachable from Books', async () => {
+    await openTab('Books');
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await pressButton('Settings');
+    expect(screen.getByRole('button', { name: /^Back up/ })).toBeOnTheScreen();
+  });
 });
 
-it('keeps the backup reachable from a screen that crashes', async () => {
-  await openTab('Books');
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+describe('the backup', () => {
+  let throwingSpy;
+  afterEach(() => throwingSpy.mockRestore());
 
-  await pressButton('Settings');
-  expect(screen.getByRole('button', { name: /^Back up/ })).toBeOnTheScreen();
+  it("is reachable if Home's header, which has the Settings button, crashes", async () => {
+    throwingSpy = jest.spyOn(streak, 'calculateStreaks').mockImplementation(throwError);
+    await renderApp();
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await pressButton('Settings');
+    expect(screen.getByRole('button', { name: /^Back up/ })).toBeOnTheScreen();
+  });
 });

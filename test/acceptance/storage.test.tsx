@@ -75,7 +75,7 @@ describe('a corrupted key', () => {
     expect(screen.queryByText("Some data couldn't be read")).toBeNull();
   });
 
-  it('leaves the records of a lost subject in the chart', async () => {
+  it('leaves the records of a missing subject in the chart', async () => {
     await launchWithCorruptedKey('subjects');
     await pressButton('OK');
 

@@ -38,7 +38,7 @@ type ReportError = (error: z.ZodError, ...pathPrefix: PropertyKey[]) => void;
 const listSchema = z.array(z.unknown());
 const objectSchema = z.record(z.string(), z.unknown());
 
-export function isFieldName(name: string): name is FieldName {
+function isFieldName(name: string): name is FieldName {
   return Object.keys(CURRENT_SCHEMAS).includes(name);
 }
 

@@ -1,6 +1,8 @@
 // What version 1 accepted. Version 1 is released, so these never change.
 import { z } from 'zod';
 
+const MAX_TIMESTAMP_MS = 8.64e15;
+
 const id = z.string().min(1);
 const date = z.iso.date();
 const minutes = z.int().min(1).max(1440);
@@ -118,7 +120,8 @@ export const VERSION_1_SCHEMAS = {
           cycleCount: z.int().min(1).max(12),
         })
         .nullable(),
-      startedAtMs: z.int(),
+      // The one added limit: a start that no `Date` can hold has no zone, and would block the upgrade.
+      startedAtMs: z.int().min(-MAX_TIMESTAMP_MS).max(MAX_TIMESTAMP_MS),
       status: z.enum(['running', 'paused', 'stopped']),
       statusChangedAtMs: z.int(),
       accumulatedMs: z.int().min(0),

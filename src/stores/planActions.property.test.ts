@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { createStore } from 'zustand/vanilla';
 import { buildAppData, buildStudyRecord } from '../../test/builders';
 import { buildPlan, buildPlanSeries } from '../../test/builders/plans';
+import { findById } from '../domain/collections/entity';
 import { findItem, listAllItems } from '../domain/collections/monthlyLists';
 import { listDates } from '../domain/dates/dateRange';
+import { listEditEffects } from '../domain/plans/editEffects';
 import { listEditScopes } from '../domain/plans/planChanges';
 import { getLinkedMinutes, listPlans } from '../domain/plans/planStatus';
 import { deletePlan, savePlanChanges, updatePlan } from './planActions';
@@ -70,7 +72,7 @@ function assertAfterEachOperation(assertInvariant) {
           const previousData = store.getState();
           const plan = plans[operation.planIndex % plans.length];
           applyOperation(store, plan, operation);
-          assertInvariant(store.getState(), { previousData, plan, kind: operation.kind });
+          assertInvariant(store.getState(), { previousData, plan, ...operation });
         }
       }
     }),
@@ -131,6 +133,23 @@ describe('no edit', () => {
 
   it('removes or changes another plan that is done or linked', () => {
     assertUnchanged((other, _plan, data) => other.done || getLinkedMinutes(data, other) > 0);
+  });
+
+  it('removes a date that its dialog does not name', () => {
+    assertAfterEachOperation((data, { previousData, plan, kind, changes }) => {
+      const series = findById(previousData.planSeries, plan.seriesId);
+      if (kind === 'edit' && series) {
+        const editedPlans = listPlans(data, RANGE);
+        const removedDates = listPlans(previousData, RANGE)
+          .filter(({ id }) => !findById(editedPlans, id))
+          .map(({ date }) => date);
+        const namedDates = listEditEffects(previousData, series, plan, changes)
+          .filter(effect => effect.kind === 'removed')
+          .flatMap(({ dates }) => dates);
+
+        expect(namedDates).toEqual(expect.arrayContaining(removedDates));
+      }
+    });
   });
 
   it('removes the edited occurrence if it is done or linked', () => {

@@ -102,6 +102,21 @@ describe('an "all future" edit', () => {
     expect(getPlan(FRIDAY)).toMatchObject({ subjectId: 'english', bookId: null });
   });
 
+  it('gives a new reminder only to the occurrences with a start time', () => {
+    updatePlan(store, getPlan(MONDAY), { startTime: '19:00' });
+    editAllFuture(MONDAY, { reminderOffsetMin: 10 });
+
+    expect([MONDAY, TUESDAY].map(date => getPlan(date).reminderOffsetMin)).toEqual([10, null]);
+  });
+
+  it("clears a later occurrence's reminder together with its start time", () => {
+    editAllFuture(MONDAY, { startTime: '19:00' });
+    updatePlan(store, getPlan(TUESDAY), { reminderOffsetMin: 10 });
+    editAllFuture(MONDAY, { startTime: null });
+
+    expect(getPlan(TUESDAY)).toMatchObject({ startTime: null, reminderOffsetMin: null });
+  });
+
   it('leaves no series if repeat is turned off on its first date', () => {
     editAllFuture(MONDAY, { recurrence: null });
 
@@ -167,6 +182,14 @@ describe('deletePlan', () => {
     },
   );
 
+  it('leaves no gap on an edited date when the series is extended over it again', () => {
+    updatePlan(store, getPlan(THURSDAY), { plannedMinutes: 15 });
+    deletePlan(store, getPlan(WEDNESDAY), 'future');
+    editAllFuture(TUESDAY, { recurrence: DAILY });
+
+    expect(listMinutesByDate()).toEqual([[60], [60], [60], [60], [60]]);
+  });
+
   it('unlinks the records of the deleted plan', () => {
     linkRecord(TUESDAY);
     deletePlan(store, getPlan(TUESDAY), 'single');
@@ -217,6 +240,15 @@ describe('movePlan', () => {
     moveToFriday();
 
     expect(listMinutesByDate()).toEqual([[], [], [], [60], [30]]);
+  });
+
+  it('moves a split plan whole after its date is changed', () => {
+    linkRecord(THURSDAY);
+    moveToFriday();
+    updatePlan(store, getPlan(THURSDAY), { date: MONDAY });
+    movePlan(store, getPlan(MONDAY), TUESDAY);
+
+    expect(listMinutesByDate()).toEqual([[], [60], [], [], [30]]);
   });
 
   it('returns a function that restores the date', () => {

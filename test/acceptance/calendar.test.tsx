@@ -114,6 +114,16 @@ describe('Day Review', () => {
     ]);
   });
 
+  it('still names the remainder of a plan that was completed after the move', async () => {
+    const remainderPlan = buildPlan({ date: '2027-01-09', plannedMinutes: 20 });
+    const plan = buildPlan({ remainderPlanId: remainderPlan.id });
+    const records = [buildStudyRecord({ minutes: 60, planId: plan.id })];
+    await renderApp({ data: { subjects, plans: [plan, remainderPlan], records } });
+    await pressButton('Review today');
+
+    expect(screen.getByText('20m moved to Sat, Jan 9')).toBeOnTheScreen();
+  });
+
   it('moves an overdue plan to the day after today', async () => {
     const app = await renderApp({ data: { subjects, plans: [buildPlan({ date: '2027-01-05' })] } });
     await openDayReview('Tuesday, January 5');

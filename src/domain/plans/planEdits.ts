@@ -31,13 +31,13 @@ function unlinkRecords(data: PlanData, plan: Plan): PlanData['records'] {
   );
 }
 
-/** Applies `changes` to `plan` alone. A new date or subject unlinks its records. */
+/** Applies `changes` to `plan` alone. A new date or subject unlinks its records and remainder. */
 export function editPlan(data: PlanData, plan: Plan, changes: Partial<Plan>): PlanData {
   const editedPlan = { ...plan, ...changes };
   const { plans, planSeries } = materializePlan(data, plan);
   const keepsLinks = editedPlan.date === plan.date && editedPlan.subjectId === plan.subjectId;
   return {
-    plans: upsertItem(plans, editedPlan),
+    plans: upsertItem(plans, keepsLinks ? editedPlan : { ...editedPlan, remainderPlanId: null }),
     planSeries,
     records: keepsLinks ? data.records : unlinkRecords(data, plan),
   };

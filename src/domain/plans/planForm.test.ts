@@ -69,6 +69,12 @@ describe('createPlanFormSchema', () => {
     expect(parseForm({ isRepeating: true, untilDate: '2027-01-08' }).success).toBe(true);
   });
 
+  it('accepts ending a series on an occurrence that was moved off its weekdays', () => {
+    const mondays = { ...FRIDAYS, weekdays: [1] };
+
+    expect(parseForm({ untilDate: '2027-01-08' }, mondays).success).toBe(true);
+  });
+
   it('ignores the repeat fields while isRepeating is false', () => {
     expect(parseForm({ rule: 'weekly', untilDate: '2027-01-01' }).data.recurrence).toBeNull();
   });

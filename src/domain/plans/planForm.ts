@@ -69,7 +69,9 @@ function findRepeatError(
   if (endsBefore(recurrence, date)) {
     return { field: 'untilDate', name: 'untilBeforeStart' };
   }
+  // With unchanged weekdays, the edited occurrence remains even if it was moved to another weekday.
   const hasOccurrence =
+    (draft.recurrence !== null && !getChangedFields(draft.recurrence, recurrence).weekdays) ||
     rule === 'daily' ||
     untilDate === null ||
     countWeekdaysInRange({ startDate: date, endDate: untilDate }, weekdays) > 0;

@@ -46,6 +46,12 @@ export function listStoredOccurrences(data: PlanData, series: PlanSeries, startD
   );
 }
 
+/** Omits the dates of `removedPlans`, so that a rule which includes them again leaves no gap. */
+function listRemainingExceptions(series: PlanSeries, removedPlans: readonly Plan[]): LocalDate[] {
+  const removedDates = new Set(removedPlans.filter(plan => !isMoved(plan)).map(({ date }) => date));
+  return series.exceptions.filter(date => !removedDates.has(date));
+}
+
 /**
  * Stores `editedSeries`, or removes `series` if that is null. The stored occurrences that a new end
  * date excludes, from `startDate` on, become single plans.
@@ -88,14 +94,19 @@ export function removeOccurrences(
   series: PlanSeries,
   startDate?: LocalDate,
 ): PlanData {
-  const plans = listStoredOccurrences(data, series, startDate)
-    .filter(plan => !hasLinkedRecords(data, plan))
-    .reduce(removeItem, data.plans);
-  const endedSeries = startDate ? endSeriesBefore(series, startDate) : null;
+  const removedPlans = listStoredOccurrences(data, series, startDate).filter(
+    plan => !hasLinkedRecords(data, plan),
+  );
+  const plans = removedPlans.reduce(removeItem, data.plans);
+  const exceptions = listRemainingExceptions(series, removedPlans);
+  const endedSeries = startDate ? endSeriesBefore({ ...series, exceptions }, startDate) : null;
   return replaceSeries({ ...data, plans }, series, endedSeries, startDate);
 }
 
-/** Applies to `target` the `changes` that were made to `plan`. A book stays with its subject. */
+/**
+ * Applies to `target` the `changes` that were made to `plan`. A book stays with its subject, and a
+ * reminder requires a start time.
+ */
 function copyChanges<T extends PlanTemplate>(
   target: T,
   plan: Plan,
@@ -103,7 +114,8 @@ function copyChanges<T extends PlanTemplate>(
 ): T {
   const { subjectId, bookId } = { ...plan, ...changes };
   const copiesBook = target.subjectId === subjectId ? 'bookId' in changes : 'subjectId' in changes;
-  return { ...target, ...changes, bookId: copiesBook ? bookId : target.bookId };
+  const editedTarget = { ...target, ...changes, bookId: copiesBook ? bookId : target.bookId };
+  return editedTarget.startTime ? editedTarget : { ...editedTarget, reminderOffsetMin: null };
 }
 
 /**
@@ -136,8 +148,7 @@ export function editFutureOccurrences(
     .map(stored => copyChanges(stored, plan, changes))
     .reduce(upsertItem, editedData.plans);
 
-  const removedDates = new Set(removedPlans.map(({ date }) => date));
-  const exceptions = series.exceptions.filter(date => !removedDates.has(date));
+  const exceptions = listRemainingExceptions(series, removedPlans);
   // A plan that was moved to a date which the rule now includes is the occurrence of that date.
   const occupiedDates = storedPlans
     .filter(stored => !wasIncluded(stored) && isIncluded(stored))

@@ -7,12 +7,10 @@ import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { PagedList } from '../../../../components/molecules/PagedList';
-import { PlanRow } from '../../../../components/organisms/PlanRow';
-import { useToday } from '../../../../context/TodayContext';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { countPlans, type PlanStatus } from '../../../../domain/plans/planStatus';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { MovePlanChip } from './MovePlanChip';
+import { DayPlanRow } from './DayPlanRow';
 
 interface DayPlansCardProps {
   date: LocalDate;
@@ -22,7 +20,6 @@ interface DayPlansCardProps {
 export function DayPlansCard({ date, statuses }: DayPlansCardProps) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const today = useToday();
   const hasPlans = statuses.length > 0;
 
   return (
@@ -36,11 +33,7 @@ export function DayPlansCard({ date, statuses }: DayPlansCardProps) {
           {visibleStatuses => (
             <DividedList>
               {visibleStatuses.map(status => (
-                <PlanRow key={status.plan.id} status={status}>
-                  {date <= today && !status.isDone && status.plan.seriesId === null && (
-                    <MovePlanChip status={status} />
-                  )}
-                </PlanRow>
+                <DayPlanRow key={status.plan.id} status={status} />
               ))}
             </DividedList>
           )}

@@ -33,3 +33,15 @@ test('the calendar follows the week-start setting', async ({ page }) => {
   const mondayBox = await getDayBox(page, 'Monday, January 11');
   expect(sundayBox.x).toBeLessThan(mondayBox.x);
 });
+
+test('the title of a week in two months stays on one line at 320 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page);
+  await openTab(page, 'Calendar');
+  await getControl(page, 'radio', 'Week').click();
+  const { height } = await getControl(page, 'heading', 'Jan 4 – 10').boundingBox();
+
+  await clickButtons(page, ...Array(5).fill('Previous week'));
+
+  expect(await getControl(page, 'heading', '11/30 – 12/6').boundingBox()).toMatchObject({ height });
+});

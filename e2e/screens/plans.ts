@@ -28,6 +28,17 @@ export const planScreens = [
   },
   { name: 'week', navigate: page => openWeek(page) },
   {
+    name: 'week-goal',
+    dataSets: ['sample'],
+    async navigate(page) {
+      await clickButtons(page, 'Settings', 'Goals', 'Add goal');
+      await getControl(page, 'radio', 'Weekly').click();
+      await getControl(page, 'radio', '20h').click();
+      await clickButtons(page, 'Save', 'Back', 'Back');
+      await openWeek(page);
+    },
+  },
+  {
     name: 'week-countdown',
     dataSets: ['sample'],
     navigate: page => openWeek(page, ...Array(6).fill('Next week')),
@@ -56,6 +67,26 @@ export const planScreens = [
       await getControl(page, 'radio', 'Weekly').click();
       await getControl(page, 'checkbox', 'Friday').click();
       await getControl(page, 'switch', 'Reminder').click();
+      await clickButtons(page, 'Save');
+    },
+  },
+  {
+    name: 'plan-editor-until-error',
+    ...PLUS_SAMPLE,
+    async navigate(page) {
+      await clickButtons(page, SERIES_ROW, /^Until,/);
+      await getControl(page, 'radio', 'Friday, January 8').click();
+      await getControl(page, 'checkbox', 'Friday').click();
+      await clickButtons(page, 'Save');
+    },
+  },
+  {
+    name: 'plan-editor-date-error',
+    ...PLUS_SAMPLE,
+    async navigate(page) {
+      await clickButtons(page, SERIES_ROW, /^Date,/);
+      await getControl(page, 'radio', 'Sunday, January 10').click();
+      await getControl(page, 'switch', 'Repeat').click();
       await clickButtons(page, 'Save');
     },
   },

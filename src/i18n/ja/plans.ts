@@ -87,21 +87,21 @@ export const plans: Translation<typeof en.plans> = {
   seePlus: 'Kotsulog Plusを見る',
   scopes: { single: 'この予定のみ', future: 'これ以降すべて', series: 'すべての繰り返し' },
   editSeriesDialog: {
-    title: '繰り返しの予定を変更しますか？',
+    title: '繰り返しの予定を変更',
     messages: {
-      single: '日付の変更は、この予定だけに反映されます。',
-      future: '変更した項目だけを反映します。これより前の予定はそのまま残ります。',
+      single: 'この予定だけを移動します。',
+      future: '変更した項目だけを反映します。前日までの予定はそのままです。',
     },
     effects: {
-      removed: '「これ以降すべて」で削除される予定：{{dates}}',
-      overwritten: '「これ以降すべて」で個別の変更が上書きされる予定：{{dates}}',
-      kept: '完了・記録・移動済みのため変わらない予定：{{dates}}',
+      removed: '「これ以降すべて」で削除：\n{{dates}}',
+      overwritten: '「これ以降すべて」で上書き：\n{{dates}}',
+      kept: '完了・記録・移動済みは対象外：\n{{dates}}',
     },
     moreDates: '{{dates}}、ほか{{dayCount}}日',
-    endlessDates: '{{dates}}、以降も同様',
+    endlessDates: '{{dates}}など',
   },
   deleteSeriesDialog: {
-    title: '繰り返しの予定を削除しますか？',
+    title: '繰り返しの予定を削除',
     message: '記録は消えません。まとめて削除する場合、記録とひもづいた予定も残ります。',
   },
   deleteDialog: {
@@ -113,9 +113,8 @@ export const plans: Translation<typeof en.plans> = {
     titleLength: 'タイトルを60文字以内で入力してください。',
     weekdayRequired: '曜日を1つ以上選んでください。',
     untilBeforeStart: '終了日は予定の日付以降にしてください。',
-    noOccurrence: '終了日までに選んだ曜日がありません。終了日か曜日を変えてください。',
-    dateWithRepeat:
-      '日付の変更はこの予定だけに反映されます。繰り返しの変更とは別々に保存してください。',
+    noOccurrence: '終了日までに、選んだ曜日がありません。終了日か曜日を変えてください。',
+    dateWithRepeat: '日付と繰り返しは同時に変更できません。別々に保存してください。',
     startTimeRequired: 'リマインダーを使うには開始時刻を設定してください。',
   },
   report: {

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../components/atoms/Button';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
@@ -66,7 +67,9 @@ export function CalendarScreen() {
         <>
           <MonthCard month={getMonth(range.startDate)} onStep={stepPeriod} />
           {todayButton}
-          <TodayComparisonCard />
+          <Deferred>
+            <TodayComparisonCard />
+          </Deferred>
         </>
       ) : (
         <>

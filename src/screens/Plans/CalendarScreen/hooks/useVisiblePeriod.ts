@@ -11,16 +11,23 @@ import { useContentWidth } from '../../../../theme';
 
 type CalendarView = Settings['calendarView'];
 
-/** The content width at which the longest month name fits beside the title bar's buttons. */
+/** The content width at which the longest title fits beside the title bar's buttons. */
 const FULL_TITLE_MIN_WIDTH = 375;
+
+/** Formats as `12/28` or `28/12`. */
+function formatNumericDate(date: LocalDate, isMonthLast: boolean): string {
+  const [, month, day] = date.split('-').map(Number);
+  return isMonthLast ? `${day}/${month}` : `${month}/${day}`;
+}
 
 function usePeriodTitle(view: CalendarView, { startDate, endDate }: DateRange): string {
   const { t, formatDate } = useLocale();
   const width = useContentWidth();
   const { fontScale } = useWindowDimensions();
+  const fitsFullTitle = width / fontScale >= FULL_TITLE_MIN_WIDTH;
 
   if (view === 'month') {
-    return width / fontScale >= FULL_TITLE_MIN_WIDTH
+    return fitsFullTitle
       ? formatDate(startDate, 'monthYear')
       : t('plans.calendar.shortTitle', {
           month: formatDate(startDate, 'month'),
@@ -30,6 +37,12 @@ function usePeriodTitle(view: CalendarView, { startDate, endDate }: DateRange): 
   // A shared month is named once, on its side of the range: `Jan 18 – 24` or `18 – 24 Jan`.
   const hasOneMonth = getMonth(startDate) === getMonth(endDate);
   const isMonthLast = formatDate(endDate, 'monthDayShort').endsWith(formatDate(endDate, 'month'));
+  if (!hasOneMonth && !fitsFullTitle) {
+    return t('plans.week.title', {
+      startDate: formatNumericDate(startDate, isMonthLast),
+      endDate: formatNumericDate(endDate, isMonthLast),
+    });
+  }
   return t('plans.week.title', {
     startDate: formatDate(startDate, hasOneMonth && isMonthLast ? 'day' : 'monthDayShort'),
     endDate: formatDate(endDate, hasOneMonth && !isMonthLast ? 'day' : 'monthDayShort'),

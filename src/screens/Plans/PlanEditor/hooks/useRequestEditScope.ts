@@ -13,6 +13,7 @@ import {
 import { useLocale } from '../../../../i18n/LocaleContext';
 
 const MAX_NAMED_DATE_COUNT = 4;
+const NO_BREAK_SPACE = '\u00A0';
 
 /**
  * Returns a function that asks which occurrences `changes` apply to, naming the dates that they
@@ -30,7 +31,8 @@ export function useRequestEditScope() {
         .slice(0, MAX_NAMED_DATE_COUNT)
         .map(date =>
           formatDate(date, getYear(date) === currentYear ? 'monthDayShort' : 'monthDayYear'),
-        ),
+        )
+        .map(text => text.replaceAll(' ', NO_BREAK_SPACE)),
     );
     const dayCount = effect.dates.length - MAX_NAMED_DATE_COUNT;
     if (effect.isEndless) {

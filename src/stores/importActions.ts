@@ -1,6 +1,7 @@
 import { addImport, removeImport } from '../domain/import/importHistory';
 import type { ImportEntry } from '../domain/import/importPreview';
 import type { AppStore } from './appStore';
+import { applyProgressEdit } from './bookActions';
 
 /** Adds `entries` and their new subjects in one transaction. `importedAtMs` identifies the import. */
 export function importEntries(
@@ -12,5 +13,5 @@ export function importEntries(
 }
 
 export function undoImport(store: AppStore, importedAtMs: number): void {
-  store.setState(data => removeImport(data, importedAtMs));
+  applyProgressEdit(store, data => removeImport(data, importedAtMs));
 }

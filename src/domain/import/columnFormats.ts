@@ -1,5 +1,5 @@
 import { sumBy } from '../collections/aggregate';
-import { HOURS_PER_DAY, MINUTES_PER_DAY } from '../dates/timeUnits';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../dates/timeUnits';
 import { parseNumberInput } from '../input/numberInput';
 import { listValues, type TableRow } from './csvTable';
 import { DATE_ORDERS, getDateForm, parseDate, type DateOrder } from './dateText';
@@ -62,7 +62,7 @@ function inferUnitFromMagnitude(amounts: readonly number[]): DurationUnit | null
   const getShareAbove = (limit: number) =>
     amounts.filter(amount => amount > limit).length / amounts.length;
   if (getShareAbove(HOURS_PER_DAY) > MIN_LARGE_NUMBER_SHARE) {
-    return getShareAbove(MINUTES_PER_DAY) > 0.5 ? null : 'minutes';
+    return getShareAbove(MAX_PLAUSIBLE_HOURS * MINUTES_PER_HOUR) > 0.5 ? null : 'minutes';
   }
   const hasFraction = !amounts.every(Number.isInteger);
   return hasFraction && getShareAbove(MAX_PLAUSIBLE_HOURS) === 0 ? 'hours' : null;

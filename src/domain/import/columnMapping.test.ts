@@ -1,4 +1,3 @@
-import { listPreviewRows } from '../../../test/builders/csvImport';
 import { createMapping, findMappingError } from './columnMapping';
 import { parseTable } from './csvTable';
 
@@ -45,40 +44,12 @@ describe('the duration unit', () => {
     ['時間', [10, 45], 'minutes'],
     ['時間', [1.5, 2], 'hours'],
     ['時間', [1, 2], null],
+    ['Duration', [900, 1200], null],
     ['Duration', [1500, 3600], null],
   ])('under "%s" of %j is %s', (header, amounts, expected) => {
     const text = `date,${header}\n${amounts.map(amount => `2025-03-04,${amount}`).join('\n')}`;
 
     expect(suggestMapping(text).durationUnit.value).toBe(expected);
-  });
-});
-
-describe('the suggested columns', () => {
-  it('do not add an hours and a minutes column that hold the same duration', async () => {
-    expect(await listPreviewRows('date,hours,minutes\n2025-03-04,1.5,90')).toEqual([
-      ['2025-03-04', null, 'Other', 90, ''],
-    ]);
-  });
-
-  it('take Time as the start beside a duration', () => {
-    const { columns } = suggestMapping('Date,Time,Minutes\n2025-03-04,9:05,30');
-
-    expect(columns).toMatchObject({ start: 1, duration: 2 });
-  });
-
-  it('take Total as the duration of a daily log', () => {
-    expect(suggestMapping('Date,Total\n2025-03-04,90').columns.duration).toBe(1);
-  });
-
-  it('find the date by its values under an empty header', () => {
-    expect(suggestMapping(',Math,Art\n2025-03-04,30,45').columns.date).toBe(0);
-  });
-
-  it("read each subject column in its header's unit", async () => {
-    expect(await listPreviewRows('日付,Math (h),英語（分）\n2025-03-04,2,20')).toEqual([
-      ['2025-03-04', null, 'Math', 120, ''],
-      ['2025-03-04', null, '英語', 20, ''],
-    ]);
   });
 });
 

@@ -54,14 +54,17 @@ export function listValues(rows: readonly TableRow[], columns: readonly number[]
   return values.filter(isFilled);
 }
 
-/** Returns 0 unless `cells` have no date, and have a known name or precede a date. */
+/** Returns 0 unless `cells` have no date, and have a known name or are only text above a date. */
 function getHeaderScore(cells: readonly string[], nextCells: readonly string[] = []): number {
   const filledCount = cells.filter(isFilled).length;
   if (filledCount < MIN_COLUMN_COUNT || cells.some(isDateCell)) {
     return 0;
   }
   const knownCount = countKnownHeaders(cells);
-  return knownCount > 0 || nextCells.some(isDateCell) ? filledCount + 2 * knownCount : 0;
+  const isTextAboveDate =
+    nextCells.some(isDateCell) &&
+    !cells.some(cell => Number.isFinite(parseDuration(cell, 'minutes')));
+  return knownCount > 0 || isTextAboveDate ? filledCount + 2 * knownCount : 0;
 }
 
 /** The header also settles the delimiter, which papaparse misjudges under a title. */

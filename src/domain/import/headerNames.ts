@@ -13,7 +13,7 @@ export const HEADER_NAMES = {
   start:
     'start starttime timestarted started startedat from begin 開始日時 開始時刻 開始時間 開始 ' +
     'timestamp datetime 日時 タイムスタンプ 時刻 time',
-  end: 'end endtime stoptime timeended ended endedat stop to finish 終了日時 終了時刻 終了時間 終了',
+  end: 'end endtime stoptime timeended ended endedat stop to finish 終了日時 終了時刻 終了時間 終了 enddate',
   subject:
     'subject 科目 教科 科目名 教科名 course class module project プロジェクト activityname activitytype ' +
     'アクティビティの種類 activity label tag タグ category カテゴリ カテゴリー 分野 topic',
@@ -36,9 +36,14 @@ export const NO_SUBJECT_VALUES = new Map([['tag', ['unset', '未設定']]]);
 /** The label of a row or a column that is calculated from the others. */
 const TOTAL_LABEL = /\b((sub)?totals?|sum|average|avg|cumulative)\b|^計$|[合小総累]計|平均/;
 
+/** The names of a row's total time, which is its duration unless the sheet has a column per subject. */
+const TOTAL_TIME_NAMES =
+  'total totaltime totalstudy totalstudytime totalduration dailytotal sum 計 合計 合計時間 合計勉強時間 合計学習時間';
+
 /** Numeric columns that are not subjects. */
 const COUNTER_NAMES =
-  'week weekno weeknumber day month year no id goal target streak 週 日 月 年 番号 目標 目標時間';
+  'week weekno weeknumber day month year no id goal target streak pages score rating mood ' +
+  '週 日 月 年 番号 目標 目標時間 ページ ページ数 点数';
 
 const UNIT_PATTERNS: Record<DurationUnit, RegExp> = {
   hours: /[([](h|時間)[)\]]|[([]?\b(in )?(hrs?|hours?)\b[)\]]?/i,
@@ -76,11 +81,16 @@ export function isTotalLabel(cell: string): boolean {
   return TOTAL_LABEL.test(normalizeText(cell).replace(/_/g, ' '));
 }
 
+export function isTotalTimeHeader({ name }: Header): boolean {
+  return TOTAL_TIME_NAMES.split(' ').includes(name);
+}
+
 /** True if a sheet with a column per subject can have a subject under `header`. */
 export function isSubjectHeader({ label, name }: Header): boolean {
   return (
     name !== '' &&
-    !KNOWN_NAMES.has(name) &&
+    // A name of the subject column, such as `Project`, can also be the name of a subject.
+    (!KNOWN_NAMES.has(name) || HEADER_NAMES.subject.split(' ').includes(name)) &&
     !COUNTER_NAMES.split(' ').includes(name) &&
     !isTotalLabel(label)
   );

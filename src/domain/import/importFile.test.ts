@@ -29,11 +29,18 @@ describe('readTable', () => {
     ['workbook', [0xd0, 0xcf, 0x11, 0xe0, 0xa1]],
     ['backup', buildBackupText({})],
     ['missingHeader', '2025-03-04,Math,30\n2025-03-05,Art,45\nTotal,,75'],
+    ['missingHeader', '2025-03-04,Math,30\nTotal,,30\n2025-03-11,Art,45'],
     ['noRows', ''],
     ['noRows', 'date,subject,minutes\n'],
     ['tooManyRows', buildRows(100_001)],
   ])('reports %s (case %#)', (error, content) => {
     expect(readText(content)).toEqual({ error });
+  });
+
+  it('does not take a subtotal as the header', () => {
+    const { headers } = readText(',Math,Art\n2025-03-04,30,40\nWeek 1,30,40\n2025-03-11,30,40');
+
+    expect(headers.map(header => header.text)).toEqual(['', 'Math', 'Art']);
   });
 
   it('accepts 100,000 rows', () => {

@@ -3,8 +3,11 @@ import { buildBook } from '../../../test/builders/books';
 import { buildImportedData } from '../../../test/builders/csvImport';
 import { buildPlan } from '../../../test/builders/plans';
 import { buildTimerSession } from '../../../test/builders/timer';
+import { formatBackupFile, parseBackupFile } from '../backup/backupFile';
+import { toRestoredData } from '../backup/replacement';
 import { listAllItems, upsertItem } from '../collections/monthlyLists';
 import { isPlanDone } from '../plans/planStatus';
+import { listRecentSubjects } from '../records/recentSubjects';
 import { listPastImports, removeImport } from './importHistory';
 
 const TEXT = `start,subject,minutes\n${TODAY} 09:00,Math,90\n${TODAY} 09:30,Art,45`;
@@ -31,6 +34,13 @@ describe('addImport', () => {
       { minutes: 90, source: 'import' },
       { minutes: 45, source: 'import' },
     ]);
+  });
+
+  it('makes the first row of a newest-first file the most recent', async () => {
+    const text = 'date,subject,minutes\n2025-03-05,Art,20\n2025-03-04,Math,30';
+    const { subjects, records } = await buildImportedData(text);
+
+    expect(listRecentSubjects(subjects, records)[0].name).toBe('Art');
   });
 
   it('completes no plan', async () => {
@@ -63,6 +73,35 @@ describe('removeImport', () => {
     const changedData = { ...data, ...getChanges(data, data.subjects[1].id) };
 
     expect(listNames(removeImport(changedData, 1))).toEqual(['Math', 'Art']);
+  });
+
+  it('removes a record that was moved to another month', async () => {
+    const data = await importText();
+    const movedRecord = { ...listAllItems(data.records)[1], date: '2025-03-04' };
+    const { records } = removeImport(
+      { ...data, records: upsertItem(data.records, movedRecord) },
+      1,
+    );
+
+    expect(listAllItems(records)).toEqual([OWN_RECORD]);
+  });
+
+  it('finds the import in a restored backup', async () => {
+    const text = formatBackupFile(await importText(), {}, { date: TODAY, missingSubjectName: '' });
+    const { records, subjects } = removeImport(
+      toRestoredData(parseBackupFile(text).backup, null),
+      1,
+    );
+
+    expect([listAllItems(records), subjects]).toEqual([[OWN_RECORD], [MATH]]);
+  });
+
+  it('removes a subject of two imports with the last of them', async () => {
+    const data = await importTwice();
+    const remainingData = { ...data, ...removeImport(data, 1) };
+
+    expect(listNames(remainingData)).toEqual(['Math', 'Art']);
+    expect(listNames(removeImport(remainingData, 12))).toEqual(['Math']);
   });
 
   it('keeps a later import', async () => {

@@ -1,10 +1,9 @@
 import type { AppData } from '../appData';
-import { toEntityLists } from '../backup/backup';
-import { listReferencedSubjectIds } from '../backup/references';
 import { groupBy } from '../collections/aggregate';
 import { findById } from '../collections/entity';
 import { groupByMonth, listAllItems } from '../collections/monthlyLists';
 import { sumRecordMinutes, type StudyRecord } from '../records/studyRecord';
+import { isSubjectReferenced } from '../subjects/subjectUsage';
 import { createRecordId, getImportedAtMs, isImportedId } from './importIds';
 import type { ImportEntry } from './importPreview';
 
@@ -36,6 +35,10 @@ export function addImport(
     planId: null,
     source: 'import',
   }));
+  // Many trackers export newest first, and a month's last record counts as its most recent.
+  if ((newRecords[0]?.date ?? '') > (newRecords.at(-1)?.date ?? '')) {
+    newRecords.reverse();
+  }
   const records = { ...data.records };
   for (const [month, monthRecords] of Object.entries(groupByMonth(newRecords))) {
     records[month] = (records[month] ?? []).concat(monthRecords);
@@ -55,14 +58,10 @@ export function removeImport(data: AppData, importedAtMs: number): ImportChanges
     records[month] = (records[month] ?? []).filter(record => !isRemoved(record));
   }
   const importedIds = new Set(removedRecords.map(record => record.subjectId).filter(isImportedId));
-  const usedIds = new Set([
-    ...listReferencedSubjectIds(toEntityLists({ ...data, records })),
-    data.timerSession?.subjectId,
-  ]);
-  return {
-    records,
-    subjects: data.subjects.filter(({ id }) => usedIds.has(id) || !importedIds.has(id)),
-  };
+  const subjects = data.subjects.filter(
+    ({ id }) => !importedIds.has(id) || isSubjectReferenced({ ...data, records }, id),
+  );
+  return { records, subjects };
 }
 
 /** Orders newest first. */

@@ -93,7 +93,9 @@ describe('notes', () => {
     ["'=1+1", '=1+1'],
     ["''Tis", "'Tis"],
     ["'Tis", "'Tis"],
-  ])('reads %s as %s', async (cell, expected) => {
+    ['-', ''],
+    ["'-", '-'],
+  ])('reads %j as %j', async (cell, expected) => {
     expect(await readNote(cell)).toBe(expected);
   });
 });

@@ -3,7 +3,8 @@ import { MINUTES_PER_DAY } from '../dates/timeUnits';
 import { unescapeText } from '../export/csv';
 import { normalizeText, trimText } from '../input/textInput';
 import { MAX_NOTE_LENGTH } from '../records/studyRecord';
-import { listSubjectColumns, type ColumnMapping } from './columnMapping';
+import type { ColumnMapping } from './columnMapping';
+import { listSubjectColumns } from './columnSelection';
 import { getCell, type CsvTable, type TableRow } from './csvTable';
 import { parseDuration, type DurationUnit } from './durationText';
 import { NO_SUBJECT_VALUES, NON_STUDY_VALUES, type Header } from './headerNames';
@@ -38,8 +39,10 @@ export interface RowContext {
 /** Returns null for a cell or a row that records nothing. */
 type SessionReader = (row: TableRow) => Session | SkipReason | null;
 
+/** A hyphen stands for an empty cell. */
 function readText(cell: string): string {
-  return cell === '' ? '' : trimText(unescapeText(cell.trim()));
+  const text = cell.trim();
+  return text === '' || text === '-' ? '' : trimText(unescapeText(text));
 }
 
 function createSession(

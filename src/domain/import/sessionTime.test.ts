@@ -82,6 +82,14 @@ describe('the minutes', () => {
     expect(time.minutes).toBe(30);
   });
 
+  it('continue past midnight from 23:30 to 0:30', () => {
+    expect(readTime({ date: '2025-03-04', start: '23:30', end: '0:30' }).minutes).toBe(60);
+  });
+
+  it('are unreadable from 11:30 to 1:00, which can be a 12-hour clock', () => {
+    expect(readTime({ date: '2025-03-04', start: '11:30', end: '1:00' })).toBeNull();
+  });
+
   it('are unreadable if the end precedes the start', () => {
     expect(readTime({ start: '2025-03-04 10:00', end: '2025-03-04 09:00' })).toBeNull();
   });

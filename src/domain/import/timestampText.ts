@@ -47,7 +47,7 @@ const TIME = new RegExp(
   [
     /^(午前|午後)? ?(\d\d?)(?:[:時]([0-5]?\d))?(?:[:分]([0-5]?\d(?:\.\d+)?))?[時分秒]?/,
     / ?(?:([ap])\.?m\.?)?/,
-    / ?(z|utc|[a-z]{2,3}t)?(?:([+-])(\d\d?):?(\d\d)?)?$/,
+    / ?(z|[a-z]{3,4})?(?:([+-])(\d\d?):?(\d\d)?)?$/,
   ]
     .map(pattern => pattern.source)
     .join(''),
@@ -142,14 +142,18 @@ export function createTimestampParser(dateOrder: DateOrder): (cell: string) => T
   };
 }
 
-/** Without both dates, an `end` before `start` is on the next day. Returns null without both times. */
+/**
+ * Without both dates, an `end` before `start` is on the next day, unless that is 12 hours or more
+ * later, as from 11:30 to 1:00 on a 12-hour clock. Returns null then, and without both times.
+ */
 export function countMinutesBetween(start: Timestamp, end: Timestamp): number | null {
   if (start.timeMinutes === null || end.timeMinutes === null) {
     return null;
   }
   const minutes = end.timeMinutes - start.timeMinutes;
   if (start.epochDay === null || end.epochDay === null) {
-    return (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+    const isAmbiguous = minutes < 0 && minutes >= -HOURS_PER_MERIDIEM * MINUTES_PER_HOUR;
+    return isAmbiguous ? null : (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   }
   const offsetChange = end.utcOffsetMinutes - start.utcOffsetMinutes;
   return (end.epochDay - start.epochDay) * MINUTES_PER_DAY + minutes - offsetChange;

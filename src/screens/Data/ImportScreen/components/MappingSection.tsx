@@ -1,12 +1,11 @@
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
+import { createMapping, type ColumnMapping } from '../../../../domain/import/columnMapping';
 import {
-  createMapping,
   LAYOUTS,
-  type ColumnMapping,
   type ColumnSelection,
   type Field,
-} from '../../../../domain/import/columnMapping';
+} from '../../../../domain/import/columnSelection';
 import { listSampleRows, listValues, type CsvTable } from '../../../../domain/import/csvTable';
 import { shortenText } from '../../../../domain/import/shortenText';
 import { useLocale } from '../../../../i18n/LocaleContext';

@@ -2,6 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Caption } from '../../../../components/atoms/Caption';
+import { Row } from '../../../../components/atoms/Row';
 import { SplitRow } from '../../../../components/atoms/SplitRow';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
@@ -29,7 +30,7 @@ function PastImportRow({ importedAtMs, recordCount, minutes }: PastImport) {
   const date = useAppData(data => toStudyDate(importedAtMs, data.settings.dayStartHour));
   const { isRunning, runTask } = useTask();
   const duration = formatDuration(minutes);
-  const totals = [t('csvImport.recordCount', { count: recordCount }), duration];
+  const countText = t('csvImport.recordCount', { count: recordCount });
   const importTime = [formatRelativeDate(date, today), formatTime(toLocalTime(importedAtMs))];
 
   async function handleUndo() {
@@ -55,14 +56,17 @@ function PastImportRow({ importedAtMs, recordCount, minutes }: PastImport) {
             icon={Undo2}
             label={t('common.undo')}
             aria-label={t('csvImport.undo.label')}
-            accessibilityHint={formatLabel([...totals, ...importTime])}
+            accessibilityHint={formatLabel([countText, duration, ...importTime])}
             isBusy={isRunning}
             onPress={handleUndo}
           />
         }
       >
         <Stack fill>
-          <Text preset="bodyStrong">{formatDetails(totals)}</Text>
+          <Row wrap style={styles.totals}>
+            <Text preset="bodyStrong">{countText}</Text>
+            <Text>{duration}</Text>
+          </Row>
           <Caption>{formatDetails(importTime)}</Caption>
         </Stack>
       </SplitRow>
@@ -86,4 +90,4 @@ export function PastImportList({ pastImports }: { pastImports: readonly PastImpo
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm }, totals: { rowGap: 0 } });

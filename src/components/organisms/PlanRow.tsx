@@ -60,18 +60,23 @@ export const PlanRow = memo(function PlanRowContent({ status, isCompact, childre
 
   const planned = formatDuration(plan.plannedMinutes);
   const startTime = plan.startTime && formatTime(plan.startTime);
-  const details = [
-    title !== subject.name && subject.name,
-    startTime,
+  const subjectName = title !== subject.name && subject.name;
+  const progress =
     linkedMinutes > 0
       ? t('plans.progress', { actual: formatDuration(linkedMinutes), planned })
-      : planned,
-  ];
-  const label = formatLabel([title, ...details, plan.seriesId && t('plans.repeats')]);
+      : planned;
+  const details = formatDetails([!isCompact && subjectName, startTime]);
+  const label = formatLabel([
+    title,
+    subjectName,
+    startTime,
+    progress,
+    plan.seriesId && t('plans.repeats'),
+  ]);
 
   function handleToggle() {
     if (linkedMinutes >= plan.plannedMinutes) {
-      showToast({ message: t('plans.doneByRecords') });
+      showToast({ message: t('plans.doneByRecords'), isFailure: true });
     } else {
       haptics.playImpact();
       updatePlan(store, plan, { done: !plan.done });
@@ -110,7 +115,11 @@ export const PlanRow = memo(function PlanRowContent({ status, isCompact, childre
           </Text>
           <Row gap="xs">
             {plan.seriesId !== null && <Icon source={Repeat} color="textSecondary" size={13} />}
-            <Caption>{formatDetails(isCompact ? [startTime, planned] : details)}</Caption>
+            {/* The duration is a separate text, so that it wraps whole. */}
+            <Row fill wrap gap="xs" style={styles.details}>
+              {details ? <Caption>{details} ·</Caption> : null}
+              <Caption>{isCompact ? planned : progress}</Caption>
+            </Row>
           </Row>
         </Touchable>
         {date === today && !isDone && !isCompact && (
@@ -142,5 +151,6 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
   compactContent: { paddingVertical: spacing.xs, paddingRight: 0 },
+  details: { rowGap: 0 },
   actions: { marginLeft: (CHECKBOX_SIZE + MIN_TOUCH_SIZE) / 2, marginBottom: spacing.xs },
 });

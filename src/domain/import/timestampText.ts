@@ -34,11 +34,11 @@ const TIME_START = /(午前|午後)? ?\d\d?([:時]| ?[ap]\.?m)/;
 const TRAILING_YEAR = / \d{4}$/;
 
 /**
- * Captures the date, the time, the seconds, the zone and a trailing year of an app's timestamp. It
- * is faster than `splitTimestamp`, and without the seconds the other parts repeat.
+ * Captures the date, the time, the seconds, the zone and a trailing year of an app's timestamp or
+ * time. It is faster than `splitTimestamp`, and without the seconds the other parts repeat.
  */
 const EXPORTED_TIMESTAMP =
-  /^([\w ./-]{10})[T ](\d\d:\d\d)(?::([0-5]\d(?:\.\d+)?))?( ?[A-Z+-]\S*|)( \d{4}|)$/;
+  /^(?:([\w ./-]{10})[T ])?(\d\d:\d\d)(?::([0-5]\d(?:\.\d+)?))?( ?[A-Z+-]\S*|)( \d{4}|)$/;
 
 const SERIAL_NUMBER = /^[45]\d{4}(\.\d+)?$/;
 const EPOCH_SERIAL_NUMBER = 25_569;
@@ -135,7 +135,11 @@ export function createTimestampParser(dateOrder: DateOrder): (cell: string) => T
     }
     const match = EXPORTED_TIMESTAMP.exec(cell);
     if (match) {
-      return parseParts(`${match[1]}${match[5]}`, `${match[2]}${match[4]}`, Number(match[3] ?? 0));
+      return parseParts(
+        `${match[1] ?? ''}${match[5]}`,
+        `${match[2]}${match[4]}`,
+        Number(match[3] ?? 0),
+      );
     }
     const { dateText, timeText } = splitTimestamp(cell);
     return parseParts(dateText, timeText, 0);

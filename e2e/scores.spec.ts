@@ -162,3 +162,17 @@ test('a second tap on the Tests tab scrolls to the top', async ({ page }) => {
 
   await expect(getControl(page, 'button', /^Year-end exams, Fri/)).toBeInViewport();
 });
+
+test('a saved attempt scrolls into view in a table taller than the screen', async ({ page }) => {
+  await openPreview(page, { data: 'large' });
+  await openFromTests(page, 'Add test');
+  await getControl(page, 'radio', 'Past paper').click();
+  await page.getByLabel('Test name').fill('Common Test');
+  await page.getByLabel('Exam year').fill('2026');
+  await page.getByLabel('Math score').fill('80');
+  await clickButtons(page, 'Save');
+
+  await expect(page.getByLabel(/^Common Test, Jan 8, 2027, 2026 paper/)).toBeInViewport({
+    ratio: 1,
+  });
+});

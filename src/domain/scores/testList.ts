@@ -58,11 +58,24 @@ export function listTestItems(tests: readonly TestSheet[], today: LocalDate): Te
     : upcomingItems;
 }
 
-/** Returns the index of the first of `items` that shows the test `testId`, or -1. */
-export function findTestItemIndex(items: readonly TestListItem[], testId: string): number {
-  return items.findIndex(item =>
-    item.kind === 'paperTable'
-      ? item.table.rows.some(row => row.attempts.some(({ test }) => test.id === testId))
-      : item.key === testId,
-  );
+interface TestPosition {
+  itemIndex: number;
+  /** In a table, the number of rows from its centre down to the test; otherwise 0. */
+  rowOffset: number;
+}
+
+/** Returns the first position among `items` that shows the test `testId`. */
+export function findTestPosition(
+  items: readonly TestListItem[],
+  testId: string,
+): TestPosition | undefined {
+  const positions = items.flatMap((item, itemIndex) => {
+    if (item.kind !== 'paperTable') {
+      return item.key === testId ? { itemIndex, rowOffset: 0 } : [];
+    }
+    const { rows } = item.table;
+    const rowIndex = rows.findIndex(row => row.attempts.some(({ test }) => test.id === testId));
+    return rowIndex === -1 ? [] : { itemIndex, rowOffset: rowIndex - (rows.length - 1) / 2 };
+  });
+  return positions[0];
 }

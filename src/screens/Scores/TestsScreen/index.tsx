@@ -74,6 +74,7 @@ export function TestsScreen() {
         testType={testType}
         savedTest={savedTest}
         emptyState={emptyState}
+        onDistantTest={test => setSelectedType(test.type)}
       />
     </ScreenFrame>
   );

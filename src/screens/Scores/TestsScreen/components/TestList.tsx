@@ -55,12 +55,14 @@ interface TestListProps {
   /** The test to scroll to. */
   savedTest?: Test;
   emptyState: ReactElement;
+  /** Called if `savedTest` is far below the mounted items. */
+  onDistantTest(test: Test): void;
 }
 
-export function TestList({ tests, testType, savedTest, emptyState }: TestListProps) {
+export function TestList({ tests, testType, savedTest, emptyState, onDistantTest }: TestListProps) {
   const today = useToday();
   const items = useMemo(() => listTestItems(tests, today), [tests, today]);
-  const listProps = useScrollToTest(items, savedTest);
+  const listProps = useScrollToTest(items, savedTest, onDistantTest);
   useScrollToTop(listProps.ref);
 
   return (

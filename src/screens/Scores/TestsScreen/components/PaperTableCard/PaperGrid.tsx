@@ -14,10 +14,19 @@ const VISIBLE_COLUMN_COUNT = 3;
 /** The visible width of a further column, which shows that the grid scrolls. */
 const OVERFLOW_WIDTH = 20;
 
+function useGridScale(): number {
+  return Math.max(1, useWindowDimensions().fontScale);
+}
+
+/** Includes the gap between two rows. */
+export function usePaperRowHeight(): number {
+  return MIN_TOUCH_SIZE * useGridScale() + spacing.xs;
+}
+
 /** Exam years by attempts. The years stay in place while the attempts scroll sideways. */
 export function PaperGrid({ table: { name, rows }, width }: { table: PaperTable; width: number }) {
   const { t } = useLocale();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = useGridScale();
   const columnCount = Math.max(VISIBLE_COLUMN_COUNT, ...rows.map(row => row.attempts.length + 1));
   const columnsWidth =
     width - YEAR_WIDTH * scale - (columnCount > VISIBLE_COLUMN_COUNT ? OVERFLOW_WIDTH : 0);

@@ -73,7 +73,7 @@ export function switchTimer(store: AppStore, target: TimerTarget): TimerSwitch |
     saveRecord(store, record);
   } else if (hasResult(stoppedSession)) {
     store.setState({ timerSession: stoppedSession });
-    getTimerDraft(store).setState({ target });
+    getTimerDraft(store).setState({ target, pomodoro: previousSession.pomodoro });
     return null;
   }
   store.setState({ timerSession: createTimerSession(target, previousSession.pomodoro, nowMs) });

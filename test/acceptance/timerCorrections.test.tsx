@@ -104,6 +104,15 @@ describe('resuming after Stop', () => {
     expect(screen.getByText('Resume the timer?')).toBeOnTheScreen();
   });
 
+  it('continues from the measured time after an edited duration is discarded', async () => {
+    await pressAtMinute(await startStopwatch(), 40, 'Stop');
+    await enterText('Duration in minutes', '15');
+    await pressButton('Resume timer');
+    await pressButton('Resume');
+
+    expect(getDigits()).toHaveTextContent('40:00');
+  });
+
   it('is not offered for a Pomodoro that ran to its end', async () => {
     await runThroughMinutes(await startPomodoro(), 55);
 

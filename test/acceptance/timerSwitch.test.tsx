@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSubject, MATH, TODAY } from '../builders';
 import { buildBook } from '../builders/books';
 import { buildPlan } from '../builders/plans';
-import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
+import { buildPomodoro, buildTimerSession, getMinuteTimestamp } from '../builders/timer';
 import { pressAtMinute, renderTimerApp, startPomodoro, startStopwatch } from '../flows/timer';
 import { advanceClock, openTab, pressButton } from '../interactions';
 
@@ -143,6 +143,19 @@ it('has the next subject selected after that editor is saved', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Subject, English' })).toBeOnTheScreen();
+});
+
+it("keeps the Pomodoro's own lengths after that editor is saved", async () => {
+  const timerSession = buildTimerSession({
+    subjectId: null,
+    pomodoro: buildPomodoro({ focusMinutes: 40 }),
+  });
+  const app = await renderTimerApp({ timerSession });
+  await openTab('Timer');
+  await pressAtMinute(app, 20, 'Switch to English');
+  await pressButton('Save');
+
+  expect(getDigits()).toHaveTextContent('40:00');
 });
 
 it('cancels that switch if the timer is resumed from the editor', async () => {

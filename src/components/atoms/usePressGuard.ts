@@ -9,7 +9,7 @@ interface Press {
   controlId: string;
   pageX: number;
   pageY: number;
-  timeStamp: number;
+  timestampMs: number;
 }
 
 /** Shared by all controls, because the second tap lands on whatever the first put under the finger. */
@@ -17,7 +17,7 @@ let lastPress: Press | undefined;
 
 /** A screen reader's press has no coordinates, so its distance is NaN and it is never a second tap. */
 function isSecondTap(press: Press, previous: Press): boolean {
-  const gapMs = press.timeStamp - previous.timeStamp;
+  const gapMs = press.timestampMs - previous.timestampMs;
   const distance = Math.hypot(press.pageX - previous.pageX, press.pageY - previous.pageY);
   return gapMs > 0 && gapMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS;
 }
@@ -29,9 +29,9 @@ function isSecondTap(press: Press, previous: Press): boolean {
 export function usePressGuard(onPress: (() => unknown) | undefined, isRepeatable = false) {
   const controlId = useId();
 
-  // `timeStamp` is the time of the touch, so a slow render between two taps does not separate them.
-  return ({ nativeEvent: { pageX, pageY }, timeStamp }: GestureResponderEvent) => {
-    const press = { controlId, pageX, pageY, timeStamp };
+  return ({ nativeEvent: { pageX, pageY, timestamp }, timeStamp }: GestureResponderEvent) => {
+    // `timestamp` is the time of the touch; a slow render delays `timeStamp`. A click has only that.
+    const press = { controlId, pageX, pageY, timestampMs: timestamp ?? timeStamp };
     const isRepeat = isRepeatable && lastPress?.controlId === controlId;
     if (!lastPress || isRepeat || !isSecondTap(press, lastPress)) {
       lastPress = press;

@@ -1,4 +1,6 @@
 import { removeById, upsertById } from '../domain/collections/entity';
+import type { LocalDate } from '../domain/dates/localDate';
+import { syncGoalSuspensions } from '../domain/goals/goalSuspension';
 import { createSubject, reorderSubject, type Subject } from '../domain/subjects/subject';
 import type { SubjectChoice } from '../domain/subjects/subjectForm';
 import { isSubjectReferenced } from '../domain/subjects/subjectUsage';
@@ -14,6 +16,17 @@ export function updateSubject(store: AppStore, subjectId: string, changes: Parti
       subject.id === subjectId ? { ...subject, ...changes } : subject,
     ),
   }));
+}
+
+/** Also suspends or resumes the subject's goals from `today`. */
+export function setSubjectArchived(
+  store: AppStore,
+  subjectId: string,
+  archived: boolean,
+  today: LocalDate,
+): void {
+  updateSubject(store, subjectId, { archived });
+  store.setState(data => ({ goals: syncGoalSuspensions(data, today) }));
 }
 
 export function addSubject(store: AppStore, name: string, color?: string): void {

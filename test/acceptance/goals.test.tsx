@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../../src/domain/dates/timeUnits';
 import { buildStudyRecord, buildSubject, MATH, TODAY, YESTERDAY } from '../builders';
 import { buildDatedGoal, buildGoalRule, buildMinutesGoal } from '../builders/goals';
 import { buildTest } from '../builders/scores';
 import {
+  advanceClock,
   enterText,
   pressButton,
   pressControl,
@@ -103,6 +105,58 @@ describe('a goal of an archived subject', () => {
     }
 
     expect(screen.getByText('1h to go today')).toBeOnTheScreen();
+  });
+});
+
+describe('a goal whose subject is archived on Friday and restored on Sunday', () => {
+  async function archiveSubject() {
+    await renderApp({
+      data: { subjects: [MATH], goals: [buildMinutesGoal({ subjectId: MATH.id })] },
+    });
+    for (const name of [
+      'Settings',
+      'Subjects',
+      'Edit Math',
+      'Archive subject',
+      'Archive',
+      'Back',
+      'Back',
+    ]) {
+      await pressButton(name);
+    }
+  }
+
+  async function restoreSubject() {
+    jest.setSystemTime(Date.now() + 2 * MINUTES_PER_DAY * MS_PER_MINUTE);
+    await advanceClock(MS_PER_MINUTE);
+    for (const name of ['Settings', 'Subjects', 'Restore Math', 'Back', 'Back', 'Goals']) {
+      await pressButton(name);
+    }
+  }
+
+  const listDaysWithoutTarget = () =>
+    screen
+      .getAllByRole('progressbar', { name: /No target$/ })
+      .map(ring => ring.props['aria-label']);
+  const EXPECTED_DAYS = ['Jan 8, 0m, No target', 'Jan 9, 0m, No target'];
+
+  it('has no target on Friday and Saturday', async () => {
+    await archiveSubject();
+    await restoreSubject();
+
+    expect(listDaysWithoutTarget()).toEqual(EXPECTED_DAYS);
+  });
+
+  it('stays suspended after an edit', async () => {
+    await archiveSubject();
+    await pressButton('Goals');
+    await pressButton('Math · 1h a day');
+    await selectOption('2h');
+    await pressButton('Save');
+    await pressButton('Back');
+    await restoreSubject();
+
+    expect(listDaysWithoutTarget()).toEqual(EXPECTED_DAYS);
   });
 });
 

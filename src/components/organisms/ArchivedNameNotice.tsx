@@ -1,7 +1,8 @@
 import { useAppData, useAppStore } from '../../context/StoreContext';
+import { useToday } from '../../context/TodayContext';
 import { findSubjectByName } from '../../domain/subjects/subjectForm';
 import { useLocale } from '../../i18n/LocaleContext';
-import { saveSubject } from '../../stores/subjectActions';
+import { setSubjectArchived } from '../../stores/subjectActions';
 import { Notice } from '../molecules/Notice';
 
 interface ArchivedNameNoticeProps {
@@ -13,13 +14,14 @@ interface ArchivedNameNoticeProps {
 export function ArchivedNameNotice({ name, onRestored }: ArchivedNameNoticeProps) {
   const { t } = useLocale();
   const store = useAppStore();
+  const today = useToday();
   const subject = useAppData(data => findSubjectByName(data.subjects, name));
   if (!subject?.archived) {
     return null;
   }
 
   const handleRestore = () => {
-    saveSubject(store, { ...subject, archived: false });
+    setSubjectArchived(store, subject.id, false, today);
     onRestored(subject.id);
   };
 

@@ -91,6 +91,14 @@ function hasSameTargets(first: GoalRule, second: GoalRule): boolean {
   );
 }
 
+/** Makes `rule` the latest one, in place of the rules from its `effectiveDate` on. */
+export function addGoalRule(goal: MinutesGoal, rule: GoalRule): MinutesGoal {
+  const [firstRule, ...laterRules] = goal.rules.filter(
+    stored => stored.effectiveDate < rule.effectiveDate,
+  );
+  return { ...goal, rules: firstRule ? [firstRule, ...laterRules, rule] : [rule] };
+}
+
 /** Applies `changes` to the latest rule from `effectiveDate`. Earlier dates keep their rules. */
 export function changeGoalRule(
   goal: MinutesGoal,
@@ -99,11 +107,5 @@ export function changeGoalRule(
 ): MinutesGoal {
   const latestRule = getLatestGoalRule(goal);
   const rule = { ...latestRule, ...changes, effectiveDate };
-  if (hasSameTargets(rule, latestRule)) {
-    return goal;
-  }
-  const [firstRule, ...laterRules] = goal.rules.filter(
-    stored => stored.effectiveDate < effectiveDate,
-  );
-  return { ...goal, rules: firstRule ? [firstRule, ...laterRules, rule] : [rule] };
+  return hasSameTargets(rule, latestRule) ? goal : addGoalRule(goal, rule);
 }

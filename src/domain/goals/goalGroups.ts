@@ -14,15 +14,15 @@ export interface GoalGroups {
   passedGoals: DatedGoal[];
   pausedGoals: Goal[];
   /** The goals that would be active if their subject were not archived. */
-  suppressedGoals: Goal[];
+  suspendedGoals: Goal[];
 }
 
 export function groupGoals(
   { goals, subjects }: Pick<AppData, 'goals' | 'subjects'>,
   today: LocalDate,
 ): GoalGroups {
-  const isSuppressed = (goal: Goal) => isSubjectArchived(subjects, goal.subjectId);
-  const activeGoals = goals.filter(goal => isGoalActive(goal) && !isSuppressed(goal));
+  const isSuspended = (goal: Goal) => isSubjectArchived(subjects, goal.subjectId);
+  const activeGoals = goals.filter(goal => isGoalActive(goal) && !isSuspended(goal));
   const datedGoals = activeGoals
     .filter(goal => goal.kind === 'dated')
     .sort((first, second) => compareStrings(first.targetDate, second.targetDate));
@@ -38,6 +38,6 @@ export function groupGoals(
     upcomingGoals: datedGoals.filter(goal => goal.targetDate >= today),
     passedGoals: datedGoals.filter(goal => goal.targetDate < today).reverse(),
     pausedGoals: goals.filter(goal => !isGoalActive(goal)),
-    suppressedGoals: goals.filter(goal => isGoalActive(goal) && isSuppressed(goal)),
+    suspendedGoals: goals.filter(goal => isGoalActive(goal) && isSuspended(goal)),
   };
 }

@@ -42,9 +42,9 @@ export function GoalsScreen({ navigation }: StackScreenProps<'Goals'>) {
       <GoalGroup title={t('goals.countdowns')} goals={groups.upcomingGoals} />
       <GoalGroup title={t('goals.paused')} goals={groups.pausedGoals} />
       <GoalGroup
-        title={t('goals.suppressed')}
-        footnote={t('goals.suppressedHint')}
-        goals={groups.suppressedGoals}
+        title={t('goals.suspended')}
+        footnote={t('goals.suspendedHint')}
+        goals={groups.suspendedGoals}
       />
       <GoalGroup title={t('goals.pastDates')} goals={groups.passedGoals} />
     </Screen>

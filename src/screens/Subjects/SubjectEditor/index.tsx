@@ -10,12 +10,9 @@ import { FormTextField } from '../../../components/molecules/FormTextField';
 import { ArchivedNameNotice } from '../../../components/organisms/ArchivedNameNotice';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
+import { useToday } from '../../../context/TodayContext';
 import { findById, getChangedFields } from '../../../domain/collections/entity';
-import {
-  getNextSubjectColor,
-  MAX_SUBJECT_NAME_LENGTH,
-  type Subject,
-} from '../../../domain/subjects/subject';
+import { getNextSubjectColor, MAX_SUBJECT_NAME_LENGTH } from '../../../domain/subjects/subject';
 import {
   createSubjectFormSchema,
   type SubjectFormValues,
@@ -25,13 +22,19 @@ import { useEditor } from '../../../hooks/useEditor';
 import { useFieldProps } from '../../../hooks/useFieldProps';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
-import { addSubject, deleteSubject, updateSubject } from '../../../stores/subjectActions';
+import {
+  addSubject,
+  deleteSubject,
+  setSubjectArchived,
+  updateSubject,
+} from '../../../stores/subjectActions';
 import { ColorPicker } from './components/ColorPicker';
 import { useArchiveConfirmation } from './hooks/useArchiveConfirmation';
 
 export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
   const { t } = useLocale();
   const store = useAppStore();
+  const today = useToday();
   const subjects = useAppData(data => data.subjects);
   const currentSubject = findById(subjects, route.params?.subjectId);
   // Read once: the screen keeps rendering during its exit transition after a delete.
@@ -59,7 +62,7 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
     isDeleted: subject && !currentSubject,
   });
 
-  function saveForm(values: SubjectFormValues & Partial<Subject>) {
+  function saveForm(values: SubjectFormValues) {
     if (subject) {
       updateSubject(store, subject.id, getChangedFields(subject, { ...subject, ...values }));
     } else {
@@ -70,7 +73,8 @@ export function SubjectEditor({ route }: StackScreenProps<'SubjectEditor'>) {
   /** Also saves the form's edits, so that archiving does not discard them. */
   const handleArchive = form.handleSubmit(async values => {
     if (subject && (await confirmArchive({ ...subject, ...values }))) {
-      saveForm({ ...values, archived: true });
+      saveForm(values);
+      setSubjectArchived(store, subject.id, true, today);
       finishEditing();
     }
   });

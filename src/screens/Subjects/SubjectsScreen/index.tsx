@@ -9,15 +9,17 @@ import { RowContent } from '../../../components/molecules/RowContent';
 import { RowGroup } from '../../../components/molecules/RowGroup';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
+import { useToday } from '../../../context/TodayContext';
 import { listSelectableSubjects, sortSubjects } from '../../../domain/subjects/subject';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
-import { moveSubject, saveSubject } from '../../../stores/subjectActions';
+import { moveSubject, setSubjectArchived } from '../../../stores/subjectActions';
 import { SubjectRow } from './components/SubjectRow';
 
 export function SubjectsScreen({ navigation }: StackScreenProps<'Subjects'>) {
   const { t } = useLocale();
   const store = useAppStore();
+  const today = useToday();
   const subjects = useAppData(data => data.subjects);
   const activeSubjects = listSelectableSubjects(subjects);
   const archivedSubjects = sortSubjects(subjects).filter(subject => subject.archived);
@@ -61,7 +63,7 @@ export function SubjectsScreen({ navigation }: StackScreenProps<'Subjects'>) {
               <Chip
                 label={t('subjects.restore')}
                 aria-label={t('subjects.restoreNamed', { name: subject.name })}
-                onPress={() => saveSubject(store, { ...subject, archived: false })}
+                onPress={() => setSubjectArchived(store, subject.id, false, today)}
               />
             </RowContent>
           ))}

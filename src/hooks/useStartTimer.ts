@@ -26,7 +26,7 @@ export function useStartTimer(): (target: TimerTarget) => void {
     const { timerSession } = store.getState();
     if (timerSession?.status === 'stopped') {
       // Opening the tab would close the Record Editor that holds the result.
-      showToast({ message: t('timer.unsavedResult') });
+      showToast({ message: t('timer.unsavedResult'), isFailure: true });
       return;
     }
 
@@ -35,7 +35,11 @@ export function useStartTimer(): (target: TimerTarget) => void {
         getTargetKey(timerSession) === getTargetKey(target) &&
         (target.planId === null || target.planId === timerSession.planId);
       const action = { label: t('timer.switch'), onPress: () => switchTimer(target) };
-      showToast({ message: t('timer.alreadyStarted'), action: isSameTarget ? undefined : action });
+      showToast({
+        message: t('timer.alreadyStarted'),
+        action: isSameTarget ? undefined : action,
+        isFailure: true,
+      });
     } else {
       haptics.playImpact();
       startTimer(store, target);

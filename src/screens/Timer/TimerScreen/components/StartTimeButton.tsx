@@ -43,6 +43,7 @@ export const StartTimeButton = memo(({ session }: { session: TimerSession }) => 
     if (record) {
       showToast({
         message: t('timer.startOverlap', { name: getSubject(record.subjectId).name }),
+        isFailure: true,
         action: {
           label: t('timer.editRecord'),
           onPress: () => navigation.navigate('RecordEditor', { recordId: record.id }),

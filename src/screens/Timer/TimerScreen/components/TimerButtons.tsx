@@ -29,7 +29,7 @@ export function TimerButtons() {
     haptics.playImpact();
     stopTimer(store);
     if (!store.getState().timerSession) {
-      showToast({ message: t('timer.tooShort') });
+      showToast({ message: t('timer.tooShort'), isFailure: true });
     }
   }
 

@@ -8,6 +8,8 @@ import {
   buildQuotaRule,
 } from '../../test/builders/books';
 import { listPassProgress } from '../domain/books/bookProgress';
+import { calculateQuotaBalance } from '../domain/books/forecast';
+import { buildProgressSeries } from '../domain/books/progressSeries';
 import { findQuotaDay, listQuotaHistory } from '../domain/books/quotaDays';
 import { changeQuota, deletePass, saveBook, updatePass } from './bookActions';
 import { deleteRecord, saveRecord } from './recordActions';
@@ -52,6 +54,40 @@ describe('on March 20, a pass that was finished on March 3', () => {
 
   it('gains no later incomplete day when a record is deleted', () => {
     const store = createBookStore([FIRST_PASS]);
+    deleteRecord(store, RECORDS[2].id);
+
+    expect(listIncompleteDates(store)).toEqual(['2027-03-03']);
+  });
+
+  it('gains no later incomplete day when its last record moves to March 10', () => {
+    const store = createBookStore([FIRST_PASS]);
+    saveRecord(store, { ...RECORDS[2], date: '2027-03-10' });
+
+    expect(listIncompleteDates(store)).toEqual(['2027-03-03']);
+  });
+
+  it('keeps its quota line when its last record is deleted and restored', () => {
+    const store = createBookStore([FIRST_PASS]);
+    deleteRecord(store, RECORDS[2].id);
+    saveRecord(store, RECORDS[2]);
+
+    const { points } = buildProgressSeries(getFirstProgress(store), MARCH_20);
+    expect(points.map(point => point.quota)).toEqual([0, 20, 40, 60]);
+  });
+
+  it('gains no later incomplete day from a correction of March 2 if March 3 was filled in', () => {
+    const store = createBookStore([FIRST_PASS], RECORDS.slice(0, 2));
+    saveRecord(store, RECORDS[2]);
+    saveRecord(store, { ...RECORDS[1], progressEntries: [buildAmountEntry(18)] });
+
+    expect(listIncompleteDates(store)).toEqual(['2027-03-02']);
+  });
+
+  it('gains no later incomplete day from a deletion if its quota was edited on March 10', () => {
+    const store = createBookStore([FIRST_PASS]);
+    jest.setSystemTime(new Date('2027-03-10T12:00'));
+    changeQuota(store, getFirstProgress(store), { dailyQuota: 5 }, '2027-03-10');
+    jest.setSystemTime(new Date(`${MARCH_20}T12:00`));
     deleteRecord(store, RECORDS[2].id);
 
     expect(listIncompleteDates(store)).toEqual(['2027-03-03']);
@@ -108,6 +144,32 @@ it('keeps a missed day when a mistyped total finishes the pass and is corrected'
   updatePass(store, pass.id, { totalUnits: 300 });
 
   expect(listIncompleteDates(store)).toEqual(['2027-03-18']);
+});
+
+describe('a mistyped amount that finishes the pass on March 16, corrected on March 20', () => {
+  function correctMistypedAmount(inputDate) {
+    const [record] = buildBookRecords({ '2027-03-16': 10 });
+    const store = createBookStore([buildBookPass({ quotaStart: '2027-03-16' })], [record]);
+    jest.setSystemTime(new Date(`${inputDate}T12:00`));
+    saveRecord(store, { ...record, progressEntries: [buildAmountEntry(300)] });
+    jest.setSystemTime(new Date(`${MARCH_20}T12:00`));
+    saveRecord(store, record);
+    return store;
+  }
+
+  it.each([
+    [MARCH_20, ['2027-03-19', '2027-03-18', '2027-03-17']],
+    ['2027-03-18', ['2027-03-17']],
+    ['2027-03-16', []],
+  ])('keeps the days missed before it was entered on %s', (inputDate, expectedDates) => {
+    expect(listIncompleteDates(correctMistypedAmount(inputDate))).toEqual(expectedDates);
+  });
+
+  it('stays 30 pages behind', () => {
+    const progress = getFirstProgress(correctMistypedAmount(MARCH_20));
+
+    expect(calculateQuotaBalance(progress, MARCH_20)).toBe(-30);
+  });
 });
 
 it('keeps the identity of the books when a record reopens nothing', () => {

@@ -1,25 +1,32 @@
+import { createStore } from 'zustand';
 import type { AppData } from '../domain/appData';
 import { removePass, upsertPass, type Book, type BookPass } from '../domain/books/book';
 import type { BookProgress } from '../domain/books/bookProgress';
 import { removeBook, upsertBook } from '../domain/books/bookReferences';
-import { pauseReopenedPasses } from '../domain/books/passTransitions';
+import { findNewlyFinishedPass, preserveQuotaHistory } from '../domain/books/passTransitions';
 import { getFirstOpenDate } from '../domain/books/quotaDays';
 import { applyQuotaChange, type QuotaSettings } from '../domain/books/quotaRules';
 import { findById } from '../domain/collections/entity';
+import { memoizeByIdentity } from '../domain/collections/memoize';
 import type { LocalDate } from '../domain/dates/localDate';
 import { toStudyDate } from '../domain/dates/studyDate';
 import type { AppStore } from './appStore';
 
-/** Applies an edit of books or records, any of which can reopen a finished pass. */
+/** Holds the pass that the latest `applyProgressEdit` on a store finished, if any. It is not saved. */
+export const getFinishStatus = memoizeByIdentity((_store: AppStore) =>
+  createStore<{ finishedPass?: BookProgress }>(() => ({})),
+);
+
+/** Applies an edit of books or records, any of which can finish a pass or reopen one. */
 export function applyProgressEdit(
   store: AppStore,
   getChanges: (data: AppData) => Partial<AppData>,
 ): void {
-  store.setState(previous => {
-    const next = { ...previous, ...getChanges(previous) };
-    const today = toStudyDate(Date.now(), next.settings.dayStartHour);
-    return { ...next, books: pauseReopenedPasses(previous, next, today) };
-  });
+  const previous = store.getState();
+  const next = { ...previous, ...getChanges(previous) };
+  const today = toStudyDate(Date.now(), next.settings.dayStartHour);
+  store.setState({ ...next, books: preserveQuotaHistory(previous, next, today) });
+  getFinishStatus(store).setState({ finishedPass: findNewlyFinishedPass(previous, next) });
 }
 
 export function saveBook(store: AppStore, book: Book): void {

@@ -1,13 +1,14 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useAppStore } from '../../context/StoreContext';
 import type { BookProgress } from '../../domain/books/bookProgress';
-import { findNewlyFinishedPass } from '../../domain/books/passTransitions';
 import { useLocale } from '../../i18n/LocaleContext';
 import { useBookFormatters } from '../../i18n/bookFormatters';
 import { formatDetails } from '../../i18n/formatters';
+import { getFinishStatus } from '../../stores/bookActions';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
@@ -48,33 +49,19 @@ function CelebrationBanner({ progress }: { progress: BookProgress }) {
   );
 }
 
-/**
- * Watches the store, so that it appears whichever action finishes a book. It is not a toast, which
- * would replace that action's own toast and its Undo.
- */
+/** It is not a toast, which would replace the toast and the Undo of the action that finished the book. */
 export function BookCelebration() {
-  const store = useAppStore();
-  const [progress, setProgress] = useState<BookProgress>();
-
-  useEffect(
-    () =>
-      store.subscribe((next, previous) => {
-        const isEdit = next.books !== previous.books || next.records !== previous.records;
-        // Only a restore replaces the tests together with the books or the records.
-        if (isEdit && next.tests === previous.tests) {
-          setProgress(findNewlyFinishedPass(previous, next));
-        }
-      }),
-    [store],
-  );
+  const finishStatus = getFinishStatus(useAppStore());
+  const progress = useStore(finishStatus, status => status.finishedPass);
 
   useEffect(() => {
     if (!progress) {
       return;
     }
-    const timeoutId = setTimeout(() => setProgress(undefined), VISIBLE_DURATION_MS);
+    const hideBanner = () => finishStatus.setState({ finishedPass: undefined });
+    const timeoutId = setTimeout(hideBanner, VISIBLE_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [progress]);
+  }, [finishStatus, progress]);
 
   return progress ? <CelebrationBanner progress={progress} /> : null;
 }

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useToday } from '../../context/TodayContext';
 import type { Book } from '../../domain/books/book';
 import type { BookQuota } from '../../domain/books/bookSummary';
-import { listNextRanges } from '../../domain/books/coverage';
+import { findNextRange } from '../../domain/books/coverage';
 import { countMissingUnits, listRecentStates, type QuotaDay } from '../../domain/books/quotaDays';
 import type { UnitRange } from '../../domain/books/unitRange';
 import { useLocale } from '../../i18n/LocaleContext';
@@ -98,11 +99,20 @@ function QuotaRowContent({
   );
 }
 
-// Any saved record gives every book a new `progress`, so the props are compared by value.
-const MemoizedContent = memo(
-  QuotaRowContent,
-  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
-);
+/** Any saved record gives every book a new `progress`, so the derived objects are compared by value. */
+function hasSameProps(previous: QuotaRowContentProps, next: QuotaRowContentProps): boolean {
+  return (
+    previous.book === next.book &&
+    previous.passId === next.passId &&
+    previous.quotaText === next.quotaText &&
+    previous.incompleteDayCount === next.incompleteDayCount &&
+    shallow(previous.quotaDay, next.quotaDay) &&
+    shallow(previous.nextRange, next.nextRange) &&
+    shallow(previous.recentStates, next.recentStates)
+  );
+}
+
+const MemoizedContent = memo(QuotaRowContent, hasSameProps);
 
 export function BookQuotaRow({ quota, hasMarks }: { quota: BookQuota; hasMarks?: boolean }) {
   const { formatRatio, formatNoQuotaReason } = useBookFormatters();
@@ -120,7 +130,7 @@ export function BookQuotaRow({ quota, hasMarks }: { quota: BookQuota; hasMarks?:
           ? formatRatio(quotaDay.done, quotaDay.required, book.unitLabel)
           : formatNoQuotaReason(progress, today)
       }
-      nextRange={listNextRanges(coverage, countMissingUnits(quotaDay))[0]}
+      nextRange={findNextRange(coverage, countMissingUnits(quotaDay))}
       recentStates={hasMarks ? listRecentStates(progress, today) : undefined}
       incompleteDayCount={incompleteDayCount}
     />

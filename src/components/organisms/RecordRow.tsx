@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppData } from '../../context/StoreContext';
 import { findById } from '../../domain/collections/entity';
@@ -15,7 +16,7 @@ import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
-export function RecordRow({ record }: { record: StudyRecord }) {
+function RecordRowContent({ record }: { record: StudyRecord }) {
   const { formatDuration, formatLabel, formatTime } = useLocale();
   const { formatEntries } = useBookFormatters();
   const navigation = useNavigation();
@@ -49,6 +50,8 @@ export function RecordRow({ record }: { record: StudyRecord }) {
     </Touchable>
   );
 }
+
+export const RecordRow = memo(RecordRowContent);
 
 const styles = StyleSheet.create({
   target: { paddingVertical: spacing.md },

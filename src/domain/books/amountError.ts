@@ -11,6 +11,7 @@ export type AmountError =
         | 'invalidAmount'
         | 'aboveTotal'
         | 'outsidePass'
+        | 'coveredAfterGap'
         | 'invalidRange'
         | 'reversedRange';
     }
@@ -29,9 +30,12 @@ function findEntryError(entry: ProgressEntry, coverage: PassCoverage): AmountErr
         return { code: 'outsidePass' };
       }
       const covered = listCoveredRanges(coverage).find(range => containsUnit(range, entry.endUnit));
-      return covered && applyEntries(coverage, [entry]).newUnits === 0
+      if (!covered || applyEntries(coverage, [entry]).newUnits > 0) {
+        return undefined;
+      }
+      return covered.startUnit === bounds.startUnit
         ? { code: 'alreadyCovered', reachedUnit: covered.endUnit }
-        : undefined;
+        : { code: 'coveredAfterGap' };
     }
     case 'range':
       if (!containsUnit(bounds, entry.startUnit) || !containsUnit(bounds, entry.endUnit)) {

@@ -86,6 +86,14 @@ it('rejects a range before the first unit of the pass', () => {
   expect(findError([buildInput('range', '90', '80')], target)).toEqual({ code: 'invalidRange' });
 });
 
+it('asks for a range if "up to 90" at page 40 ends inside the covered pages 88–109', () => {
+  const target = buildTarget({
+    unitsByDate: { [YESTERDAY]: 40, [TODAY]: buildRangeEntry(88, 109) },
+  });
+
+  expect(findError([buildInput('upTo', '90')], target)).toEqual({ code: 'coveredAfterGap' });
+});
+
 it('accepts 50 pages at 290 of 300', () => {
   expect(
     findError([buildInput('amount', '50')], buildTarget({ unitsByDate: { [YESTERDAY]: 290 } })),
@@ -107,8 +115,27 @@ describe('suggestAmountInput with a quota of 10', () => {
       buildInput('range', '40', '31'),
     ],
     [
-      'a range that ends with the first gap',
+      'the units after the last range if the first pages were skipped',
       { [YESTERDAY]: buildRangeEntry(5, 30) },
+      buildInput('range', '40', '31'),
+    ],
+    [
+      'a later unit to reach if the first pages were skipped',
+      { '2027-01-06': buildRangeEntry(5, 30), [YESTERDAY]: buildUpToEntry(40) },
+      buildInput('upTo', '50'),
+    ],
+    [
+      'the units after the last new ones, not after a review',
+      {
+        '2027-01-05': buildRangeEntry(88, 109),
+        '2027-01-06': buildRangeEntry(1, 10),
+        [YESTERDAY]: buildRangeEntry(88, 109),
+      },
+      buildInput('range', '20', '11'),
+    ],
+    [
+      'the first gap once the last page is reached',
+      { [YESTERDAY]: buildRangeEntry(5, 300) },
       buildInput('range', '4', '1'),
     ],
   ])('suggests %s', (_description, unitsByDate, expected) => {

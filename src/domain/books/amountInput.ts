@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseNumberInput, toNumberInput } from '../input/numberInput';
 import { findAmountError, type AmountError } from './amountError';
 import { listRecentRecords, type AmountTarget } from './amountTarget';
-import { applyEntries, listNextRanges } from './coverage';
+import { applyEntries, findNextRange, listLowestUncoveredRanges } from './coverage';
 import type { EntryKind, ProgressEntry } from './progressEntry';
 import { countMissingUnits, findQuotaDay } from './quotaDays';
 import { sumRangeSizes, type UnitRange } from './unitRange';
@@ -35,7 +35,7 @@ export function toEntryInput(entry: ProgressEntry): EntryInput {
 
 /** A range has the next uncovered unit as its start. Without an end, that states no work. */
 export function createBlankInput(kind: EntryKind, { coverage }: AmountTarget): EntryInput {
-  const startText = kind === 'range' ? toNumberInput(coverage.gaps[0]?.startUnit) : '';
+  const startText = kind === 'range' ? toNumberInput(findNextRange(coverage, 1)?.startUnit) : '';
   return { kind, startText, text: '' };
 }
 
@@ -106,8 +106,11 @@ export function suggestAmountInput(
   const unitCount =
     countMissingUnits(findQuotaDay(target.progress, date, date)) ||
     (findLastLoggedRecord(target)?.change.statedUnits ?? 0);
-  const ranges = listNextRanges(target.coverage, unitCount);
-  return describeRanges(kind === 'amount' ? ranges : ranges.slice(0, 1), kind, target);
+  if (kind === 'amount') {
+    return describeRanges(listLowestUncoveredRanges(target.coverage, unitCount), kind, target);
+  }
+  const nextRange = findNextRange(target.coverage, unitCount);
+  return describeRanges(nextRange ? [nextRange] : [], kind, target);
 }
 
 /** Expresses `amount` as entries of `kind`. A blank or invalid number is kept, except in a range. */

@@ -14,6 +14,8 @@ export interface PassCoverage {
   bounds: UnitRange;
   /** In ascending order, with a covered unit between each pair. */
   gaps: readonly UnitRange[];
+  /** The last unit of the latest entry that covered a new unit, or 0. */
+  reachedUnit: number;
 }
 
 /** The effect of a list of entries on a coverage. */
@@ -35,7 +37,7 @@ export function getPassBounds({ firstUnit, totalUnits }: BookPass): UnitRange {
 export function getInitialCoverage(pass: BookPass): PassCoverage {
   const bounds = getPassBounds(pass);
   const gap = { startUnit: bounds.startUnit + pass.initialUnits, endUnit: bounds.endUnit };
-  return { bounds, gaps: getRangeSize(gap) > 0 ? [gap] : [] };
+  return { bounds, gaps: getRangeSize(gap) > 0 ? [gap] : [], reachedUnit: 0 };
 }
 
 export function listCoveredRanges({ bounds, gaps }: PassCoverage): UnitRange[] {
@@ -47,8 +49,19 @@ export function listSkippedRanges({ bounds, gaps }: PassCoverage): UnitRange[] {
   return gaps.filter(gap => gap.endUnit < bounds.endUnit);
 }
 
+/** Returns at most `unitCount` units of the gap after `reachedUnit`, or else of the first gap. */
+export function findNextRange(
+  { gaps, reachedUnit }: PassCoverage,
+  unitCount: number,
+): UnitRange | undefined {
+  const gap = gaps.find(({ startUnit }) => startUnit > reachedUnit) ?? gaps[0];
+  return gap && unitCount > 0
+    ? { ...gap, endUnit: Math.min(gap.endUnit, gap.startUnit + unitCount - 1) }
+    : undefined;
+}
+
 /** Returns the lowest `unitCount` uncovered units, or all of them if fewer are left. */
-export function listNextRanges({ gaps }: PassCoverage, unitCount: number): UnitRange[] {
+export function listLowestUncoveredRanges({ gaps }: PassCoverage, unitCount: number): UnitRange[] {
   const ranges: UnitRange[] = [];
   let remainingCount = unitCount;
   for (const gap of gaps) {
@@ -66,7 +79,7 @@ function resolveEntry(coverage: PassCoverage, entry: ProgressEntry): UnitRange[]
   const { bounds, gaps } = coverage;
   switch (entry.kind) {
     case 'amount':
-      return listNextRanges(coverage, entry.unitCount);
+      return listLowestUncoveredRanges(coverage, entry.unitCount);
     case 'upTo': {
       // The gap after the highest covered unit below `endUnit`.
       const previousUnit = Math.min(entry.endUnit - 1, bounds.endUnit);
@@ -81,6 +94,12 @@ function resolveEntry(coverage: PassCoverage, entry: ProgressEntry): UnitRange[]
   }
 }
 
+function coverRange(coverage: PassCoverage, range: UnitRange): PassCoverage {
+  const gaps = subtractRange(coverage.gaps, range);
+  const isReview = sumRangeSizes(gaps) === sumRangeSizes(coverage.gaps);
+  return isReview ? coverage : { bounds: coverage.bounds, gaps, reachedUnit: range.endUnit };
+}
+
 export function applyEntries(
   previous: PassCoverage,
   entries: readonly ProgressEntry[],
@@ -90,7 +109,7 @@ export function applyEntries(
   let statedUnits = 0;
   for (const entry of entries) {
     const entryRanges = resolveEntry(coverage, entry);
-    coverage = { bounds: coverage.bounds, gaps: entryRanges.reduce(subtractRange, coverage.gaps) };
+    coverage = entryRanges.reduce(coverRange, coverage);
     ranges = entryRanges.reduce(appendRange, ranges);
     statedUnits += entry.kind === 'amount' ? entry.unitCount : sumRangeSizes(entryRanges);
   }

@@ -22,6 +22,16 @@ describe('calculateForecast', () => {
     });
   });
 
+  it('counts a paused day that has new units', () => {
+    const quotaRules = [
+      buildQuotaRule({ effectiveDate: '2027-01-01', paused: true }),
+      buildQuotaRule(),
+    ];
+    const unitsByDate = { '2027-01-05': 10, '2027-01-06': 10, [YESTERDAY]: 10 };
+
+    expect(getForecast({ quotaStart: '2027-01-01', quotaRules }, unitsByDate).unitsPerDay).toBe(10);
+  });
+
   it('excludes paused days from the pace', () => {
     const quotaRules = [
       buildQuotaRule({ effectiveDate: '2027-01-01', paused: true }),

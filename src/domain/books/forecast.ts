@@ -2,7 +2,6 @@ import { getLaterDate } from '../dates/dateOrder';
 import { listDates } from '../dates/dateRange';
 import { addDays, getWeekday, type LocalDate, type Weekday } from '../dates/localDate';
 import { DAYS_PER_WEEK } from '../dates/timeUnits';
-import type { BookPass } from './book';
 import {
   findPassDay,
   getFirstStudyDate,
@@ -25,14 +24,15 @@ const PACE_DAY_COUNT = 14;
 const MAX_WEEK_COUNT = 300_000;
 
 export interface Forecast {
-  /** New units per study day: a date that is neither a rest day nor paused. */
+  /** New units per study day: a date that is neither a rest day nor paused without new units. */
   unitsPerDay: number;
   finishDate: LocalDate;
 }
 
-function isStudyDay(pass: BookPass, date: LocalDate): boolean {
-  const { paused, weekdays } = getRuleOnDate(pass, date);
-  return !paused && weekdays.includes(getWeekday(date));
+function isStudyDay(progress: BookProgress, date: LocalDate): boolean {
+  const { paused, weekdays } = getRuleOnDate(progress.pass, date);
+  const isSkipped = paused && !findPassDay(progress, date)?.newUnits;
+  return !isSkipped && weekdays.includes(getWeekday(date));
 }
 
 /** Returns the `dayCount`th date after `date` that falls on one of `weekdays`. */
@@ -54,7 +54,7 @@ function projectFinish(progress: BookProgress, endDate: LocalDate): Forecast | n
   if (recentUnits <= 0) {
     return null;
   }
-  const studyDates = listDates({ startDate, endDate }).filter(date => isStudyDay(pass, date));
+  const studyDates = listDates({ startDate, endDate }).filter(date => isStudyDay(progress, date));
   const dayCount = Math.max(1, studyDates.length);
   const remainingDayCount = Math.ceil(((pass.totalUnits - unitsDone) * dayCount) / recentUnits);
   const finishDate = addStudyDays(endDate, remainingDayCount, getLatestRule(pass).weekdays);

@@ -90,6 +90,15 @@ it('does not finish a pass that reaches its last unit with a gap', () => {
   expect(buildBookProgress({}, { [TODAY]: buildRangeEntry(2, 300) }).finishedAt).toBeNull();
 });
 
+it('covers 41–50 for "up to 50" at page 40, after pages 88–109', () => {
+  const { days } = buildBookProgress(
+    { initialUnits: 40 },
+    { [MONDAY]: buildRangeEntry(88, 109), [TUESDAY]: buildUpToEntry(50) },
+  );
+
+  expect(days[1].records[0].change.ranges).toEqual([{ startUnit: 41, endUnit: 50 }]);
+});
+
 describe('10 pages and then up to page 18 on one day', () => {
   const first = { unitCount: 10 };
   const second = { progressEntries: [buildUpToEntry(18)], startAt: `${TODAY}T19:00` };
@@ -100,6 +109,12 @@ describe('10 pages and then up to page 18 on one day', () => {
 
   it('follows the order of entry for a record without a start time', () => {
     expect(replayRecords({}, [first, second]).unitsDone).toBe(18);
+  });
+
+  it('keeps 5 further pages without a start time last when the first record is filled in', () => {
+    const records = [second, { unitCount: 5 }, { ...first, startAt: `${TODAY}T08:00` }];
+
+    expect(replayRecords({}, records).unitsDone).toBe(23);
   });
 });
 

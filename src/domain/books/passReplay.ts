@@ -1,9 +1,10 @@
 // What an entry covers depends on the entries before it, so a pass's records are replayed in order.
 import { groupBy } from '../collections/aggregate';
+import { compareStrings } from '../collections/compare';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
 import type { LocalDate } from '../dates/localDate';
-import { sortRecordsByStart, type StudyRecord } from '../records/studyRecord';
+import type { StudyRecord } from '../records/studyRecord';
 import type { BookPass } from './book';
 import {
   applyEntries,
@@ -53,13 +54,20 @@ export const getInitialState = memoizeByIdentity((pass: BookPass): PassState => 
   fullCoverageDate: pass.initialUnits >= pass.totalUnits ? pass.quotaStart : null,
 }));
 
-/** Sorts by `startAt`. A record without one keeps its index, as the order of entry is all that is known. */
+/** Sorts by `startAt`. A record without one follows every record that was entered before it. */
 function sortForReplay(dayRecords: readonly StudyRecord[]): readonly StudyRecord[] {
   if (dayRecords.length === 1) {
     return dayRecords;
   }
-  const timedRecords = sortRecordsByStart(dayRecords.filter(record => record.startAt));
-  return dayRecords.map(record => (record.startAt && timedRecords.shift()) || record);
+  let latestStartAt = '';
+  return dayRecords
+    .map(record => {
+      const sortKey = record.startAt ?? latestStartAt;
+      latestStartAt = sortKey > latestStartAt ? sortKey : latestStartAt;
+      return { record, sortKey };
+    })
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .map(({ record }) => record);
 }
 
 function replayDay(

@@ -1,6 +1,7 @@
 // An edit of records or books can finish a pass, or reopen one that had ended.
 import type { AppData } from '../appData';
 import { findById, upsertById } from '../collections/entity';
+import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { upsertPass, type Book } from './book';
 import { findPassDay, getPassEndDate, listPassProgress, type BookProgress } from './bookProgress';
@@ -34,48 +35,56 @@ export function findNewlyFinishedPass(
   )?.after;
 }
 
-/** Returns the first date that required nothing of a pass that had ended on `endDate`. */
-function getPauseDate({ before, after }: PassTransition, endDate: LocalDate): LocalDate {
-  if (!before.finishedAt) {
-    return addDays(endDate, 1);
-  }
-  // Progress after `endDate` shows that the finish came from a later typing error: those dates had their quota.
-  const lastProgressDay = after.days
-    .filter(
-      ({ date, newUnits, state }) =>
-        date > endDate && newUnits > 0 && !state.fullCoverageDate && findPassDay(before, date),
-    )
-    .at(-1);
-  if (lastProgressDay) {
-    return addDays(after.finishedAt ?? lastProgressDay.date, 1);
-  }
-  // The finish date required only the units left, and would fall short of the full quota.
+/** True if the records of `endDate` are unchanged, and no record follows them. */
+function keepsFinalRecords({ before, after }: PassTransition, endDate: LocalDate): boolean {
+  const finalDay = after.days.at(-1);
+  const previousRecords = findPassDay(before, endDate)?.records ?? [];
+  return (
+    finalDay?.records.length === previousRecords.length &&
+    finalDay.records.every(({ record }, index) => record === previousRecords[index]?.record)
+  );
+}
+
+/** True if `endDate` required only the units left, and falls short of the full quota. */
+function isShortFinishDate({ before, after }: PassTransition, endDate: LocalDate): boolean {
   const doneUnits = findPassDay(before, endDate)?.workedUnits ?? 0;
   const quotaDay = findQuotaDay(after, endDate, endDate);
-  return quotaDay && Math.max(doneUnits, quotaDay.done) < quotaDay.required
-    ? endDate
-    : addDays(endDate, 1);
+  return quotaDay !== undefined && Math.max(doneUnits, quotaDay.done) < quotaDay.required;
+}
+
+/** Returns the first date that required nothing of a pass that had ended on `endDate`. */
+function getPauseDate(transition: PassTransition, endDate: LocalDate): LocalDate {
+  const { pass, finishedAt } = transition.before;
+  const pauseDate =
+    finishedAt && isShortFinishDate(transition, endDate) ? endDate : addDays(endDate, 1);
+  // Any other end may have been an input error. The quota ran until the date of that input, which
+  // is the date of the latest rule.
+  return finishedAt && keepsFinalRecords(transition, endDate)
+    ? pauseDate
+    : getLaterDate(pauseDate, pass.quotaRules.at(-1)?.effectiveDate);
 }
 
 /**
- * Returns `next.books`, with each pass that no longer ends where it did paused from that date until
- * `today`. Those dates required nothing at the time, so they must not become incomplete.
+ * Returns `next.books`, with rules that keep what each past date required at the time. A pass that
+ * had ended is paused from then until `today`, so that no date becomes incomplete. One that now ends
+ * in the past gets a rule from `today`, so that reverting the edit restores its incomplete dates.
  */
-export function pauseReopenedPasses(
+export function preserveQuotaHistory(
   previous: BookData,
   next: BookData,
   today: LocalDate,
 ): readonly Book[] {
-  return listTransitions(previous, next).reduce((books, { before, after }) => {
-    const previousEndDate = getPassEndDate(before);
-    if (previousEndDate === null || (getPassEndDate(after) ?? today) <= previousEndDate) {
+  return listTransitions(previous, next).reduce((books, transition) => {
+    const { before, after } = transition;
+    const previousEndDate = getEarlierDate(today, getPassEndDate(before));
+    const hasEnded = previousEndDate < today;
+    const isEndMoved = previousEndDate !== getEarlierDate(today, getPassEndDate(after));
+    const isRuleChangedAfterEnd = hasEnded && before.pass.quotaRules !== after.pass.quotaRules;
+    if (!isEndMoved && !isRuleChangedAfterEnd) {
       return books;
     }
-    const pass = pausePastDates(
-      after.pass,
-      getPauseDate({ before, after }, previousEndDate),
-      today,
-    );
-    return upsertById(books, upsertPass(findById(books, after.book.id) ?? after.book, pass));
+    const pauseDate = hasEnded ? getPauseDate(transition, previousEndDate) : today;
+    const book = findById(books, after.book.id) ?? after.book;
+    return upsertById(books, upsertPass(book, pausePastDates(after.pass, pauseDate, today)));
   }, next.books);
 }

@@ -60,7 +60,7 @@ export function buildProgressSeries(
     unitsDone + ((pass.totalUnits - unitsDone) * countDaysBetween(today, date)) / forecastDayCount;
 
   // The quota line leaves the actual line at the latest quota change, and ends at the total.
-  const changeDate = findQuotaChangeDate(pass);
+  const changeDate = findQuotaChangeDate(pass, getPassEndDate(progress));
   const originDate = changeDate && addDays(changeDate, -1);
   const getQuotaTarget = (date: LocalDate | undefined) =>
     originDate && date && date >= originDate

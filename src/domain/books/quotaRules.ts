@@ -37,9 +37,23 @@ export function getRequiredUnits(pass: BookPass, date: LocalDate, remainingUnits
   return Math.min(getScheduledUnits(pass, date), remainingUnits);
 }
 
-/** Returns the date on which a quota was last set, changed or resumed. */
-export function findQuotaChangeDate(pass: BookPass): LocalDate | undefined {
-  return pass.quotaRules.filter(rule => getActiveQuota(rule) > 0).at(-1)?.effectiveDate;
+function hasSameSettings(rule: QuotaSettings, otherRule = NO_QUOTA): boolean {
+  return (
+    rule.dailyQuota === otherRule.dailyQuota &&
+    rule.paused === otherRule.paused &&
+    rule.weekdays.join() === otherRule.weekdays.join()
+  );
+}
+
+/** Returns the last date, up to `maxDate` if given, on which a quota was set, changed or resumed. */
+export function findQuotaChangeDate(
+  { quotaRules }: BookPass,
+  maxDate?: LocalDate | null,
+): LocalDate | undefined {
+  return quotaRules
+    .filter((rule, index) => !hasSameSettings(rule, quotaRules[index - 1]))
+    .filter(rule => getActiveQuota(rule) > 0 && (!maxDate || rule.effectiveDate <= maxDate))
+    .at(-1)?.effectiveDate;
 }
 
 /** Counts the dates of `range` that have a quota, and sums their quotas, without visiting each date. */
@@ -82,27 +96,29 @@ export function applyQuotaChange(
     latestRule?.paused && settings.paused ? latestRule.effectiveDate : pass.quotaStart;
   const effectiveDate = getLaterDate(date, minDate);
   const earlierRules = pass.quotaRules.filter(earlier => earlier.effectiveDate < effectiveDate);
-  const previous = earlierRules.at(-1) ?? NO_QUOTA;
-  const isRedundant =
-    previous.dailyQuota === settings.dailyQuota &&
-    previous.paused === settings.paused &&
-    previous.weekdays.join() === settings.weekdays.join();
+  const isRedundant = hasSameSettings(settings, earlierRules.at(-1));
   return {
     ...pass,
     quotaRules: isRedundant ? earlierRules : [...earlierRules, { ...settings, effectiveDate }],
   };
 }
 
-/** Pauses the dates from `startDate` to the day before `today`. Other dates keep their rules. */
+/**
+ * Pauses the dates from `startDate` to the day before `today`, if there are any, and repeats the
+ * current rule from `today`. Other dates keep their rules.
+ */
 export function pausePastDates(pass: BookPass, startDate: LocalDate, today: LocalDate): BookPass {
   const effectiveDate = getLaterDate(startDate, pass.quotaStart);
-  if (effectiveDate >= today || !hasAnyQuota(pass)) {
+  if (!hasQuotaHistory(pass, today)) {
     return pass;
   }
   const todayRule = { ...getRuleOnDate(pass, today), effectiveDate: today };
-  const quotaRules = [
+  const pastRules = [
     ...pass.quotaRules.filter(rule => rule.effectiveDate < effectiveDate),
     { ...todayRule, effectiveDate, paused: true },
+  ];
+  const quotaRules = [
+    ...pastRules.filter(rule => rule.effectiveDate < today),
     todayRule,
     ...pass.quotaRules.filter(rule => rule.effectiveDate > today),
   ];

@@ -193,6 +193,7 @@ export const books = {
       reversedRange: "From can't be higher than To.",
       alreadyCovered:
         "You're already at {{position}}. Enter a whole number from {{min}} to {{max}}.",
+      coveredAfterGap: "That's inside a part you've already done. Enter a range instead.",
       alreadyAtEnd: "You're already at the end, {{position}}. Enter a range instead.",
     },
   },

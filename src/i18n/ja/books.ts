@@ -180,6 +180,7 @@ export const books: Translation<typeof en.books> = {
       reversedRange: '終了は開始以上の数にしてください。',
       alreadyCovered:
         'すでに{{position}}まで進んでいます。{{min}}〜{{max}}の整数で入力してください。',
+      coveredAfterGap: 'その番号はすでに学習済みです。範囲で入力してください。',
       alreadyAtEnd: 'すでに最後の{{position}}まで進んでいます。範囲で入力してください。',
     },
   },

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useCallback, useState } from 'react';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
@@ -54,10 +55,12 @@ export function BookDetail({ navigation, route }: StackScreenProps<'BookDetail'>
       footer={isCurrentPass(progress) && <BookActions progress={progress} />}
     >
       <ForecastCard key={progress.pass.id} progress={progress} />
-      <CoverageCard progress={progress} />
-      <QuotaCard progress={progress} />
-      <HistoryCard progress={progress} />
-      <StatusRows progress={progress} />
+      <Deferred>
+        <CoverageCard progress={progress} />
+        <QuotaCard progress={progress} />
+        <HistoryCard progress={progress} />
+        <StatusRows progress={progress} />
+      </Deferred>
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { useToday } from '../../../../context/TodayContext';
 import { getPassEndDate, type BookProgress } from '../../../../domain/books/bookProgress';
 import {
+  findNextRange,
   listCoveredRanges,
-  listNextRanges,
   listSkippedRanges,
 } from '../../../../domain/books/coverage';
 import { buildCoverageGrid } from '../../../../domain/books/coverageGrid';
@@ -32,7 +32,7 @@ export function CoverageCard({ progress }: { progress: BookProgress }) {
   const nextUnitCount =
     countMissingUnits(findQuotaDay(progress, today, today)) ||
     (getLatestRule(pass).dailyQuota ?? 1);
-  const [nextRange] = getPassEndDate(progress) ? [] : listNextRanges(coverage, nextUnitCount);
+  const nextRange = getPassEndDate(progress) ? undefined : findNextRange(coverage, nextUnitCount);
   const reviewUnits = pass.initialUnits + workedUnits - unitsDone;
   const label = formatLabel([
     t('books.coverage.covered', {

@@ -4,14 +4,13 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { SwitchRow } from '../../../../components/molecules/SwitchRow';
-import { useAppStore } from '../../../../context/StoreContext';
+import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import { useToast } from '../../../../context/ToastContext';
 import { useToday } from '../../../../context/TodayContext';
-import {
-  getBookStatus,
-  isCurrentPass,
-  type BookProgress,
-} from '../../../../domain/books/bookProgress';
+import { getCurrentPass } from '../../../../domain/books/book';
+import { isCurrentPass, type BookProgress } from '../../../../domain/books/bookProgress';
+import { getLatestRule } from '../../../../domain/books/quotaRules';
+import { findById } from '../../../../domain/collections/entity';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { changeQuota, updatePass } from '../../../../stores/bookActions';
 
@@ -21,7 +20,10 @@ export function StatusRows({ progress }: { progress: BookProgress }) {
   const store = useAppStore();
   const showToast = useToast();
   const today = useToday();
-  const { pass, finishedAt, fullCoverageDate } = progress;
+  const { book, pass, finishedAt, fullCoverageDate } = progress;
+  // `progress` is deferred, and a native switch reverts if its value does not follow at once.
+  const storedBook = useAppData(data => findById(data.books, book.id)) ?? book;
+  const isPaused = getLatestRule(getCurrentPass(storedBook)).paused;
   const handleReopen = () => updatePass(store, pass.id, { earlyFinishDate: null });
 
   function handleFinish() {
@@ -45,7 +47,7 @@ export function StatusRows({ progress }: { progress: BookProgress }) {
         icon={Pause}
         label={t('books.detail.pause')}
         description={t('books.detail.pauseHint')}
-        value={getBookStatus(progress) === 'paused'}
+        value={isPaused}
         onChange={paused => changeQuota(store, progress, { paused }, today)}
       />
       <ListRow

@@ -43,7 +43,8 @@ test('+ Record has the same position in every ad state', async ({ page }) => {
 
   for (const ad of Object.keys(SLOT_HEIGHTS)) {
     await page.goto(`/?ad=${ad}`);
-    expect(await getRecordButtonBounds(page)).toMatchObject({ right, bottom });
+    // The button's width changes when its font has loaded.
+    await expect.poll(() => getRecordButtonBounds(page)).toMatchObject({ right, bottom });
   }
 });
 

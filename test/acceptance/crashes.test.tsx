@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as entitlement from '../../src/domain/entitlement/entitlement';
 import * as streak from '../../src/domain/records/streak';
 import { buildStudyRecord, MATH } from '../builders';
 import { buildBook } from '../builders/books';
@@ -47,6 +48,15 @@ describe('the backup', () => {
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
     await pressButton('Settings');
+    expect(screen.getByRole('button', { name: /^Back up/ })).toBeOnTheScreen();
+  });
+
+  it('is reachable if another section of Settings crashes', async () => {
+    throwingSpy = jest.spyOn(entitlement, 'getPendingProductId').mockImplementation(throwError);
+    await renderApp();
+    await pressButton('Settings');
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Back up/ })).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,4 @@
+import { CrashCard, ErrorBoundary } from '../../../components/organisms/ErrorBoundary';
 import { Screen } from '../../../components/templates/Screen';
 import { useLocale } from '../../../i18n/LocaleContext';
 import type { StackScreenProps } from '../../../navigation/types';
@@ -14,11 +15,14 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
 
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
-      <PlusSection />
-      <StudySection />
-      <TimerSection />
-      <ReminderSection />
-      <DisplaySection />
+      {/* A crash in these sections leaves Back up and Undo restore. */}
+      <ErrorBoundary Fallback={CrashCard}>
+        <PlusSection />
+        <StudySection />
+        <TimerSection />
+        <ReminderSection />
+        <DisplaySection />
+      </ErrorBoundary>
       <DataSection />
       <AboutSection />
     </Screen>

@@ -5,7 +5,7 @@ import type { SubjectLookup } from '../domain/subjects/subject';
 import { useLocale } from '../i18n/LocaleContext';
 import { useTheme } from '../theme';
 
-/** A subject that was lost to corrupted storage resolves to a placeholder, so its records still count. */
+/** A subject that is missing because of corrupted storage resolves to a placeholder, so its records still count. */
 export function useSubjectLookup(): SubjectLookup {
   const { t } = useLocale();
   const { colors } = useTheme();

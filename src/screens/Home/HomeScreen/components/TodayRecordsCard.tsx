@@ -3,12 +3,16 @@ import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
+import { PagedList } from '../../../../components/molecules/PagedList';
 import { RecordRow } from '../../../../components/organisms/RecordRow';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { listItemsOnDate } from '../../../../domain/collections/monthlyLists';
 import { sortRecordsByStart } from '../../../../domain/records/studyRecord';
 import { useLocale } from '../../../../i18n/LocaleContext';
+
+/** More sessions than a day of study has. Only an import exceeds it. */
+const INITIAL_RECORD_COUNT = 40;
 
 export function TodayRecordsCard() {
   const { t } = useLocale();
@@ -27,11 +31,16 @@ export function TodayRecordsCard() {
       {todayRecords.length === 0 ? (
         <Caption>{t('home.noRecordsToday')}</Caption>
       ) : (
-        <DividedList>
-          {todayRecords.map(record => (
-            <RecordRow key={record.id} record={record} />
-          ))}
-        </DividedList>
+        <PagedList items={todayRecords} initialCount={INITIAL_RECORD_COUNT}>
+          {visibleRecords => (
+            <DividedList>
+              {' '}
+              {visibleRecords.map(record => (
+                <RecordRow key={record.id} record={record} />
+              ))}
+            </DividedList>
+          )}
+        </PagedList>
       )}
     </Card>
   );

@@ -62,7 +62,7 @@ describe('the image', () => {
       'Jan 4 – Jan 10, 2027 · English',
       'Kotsulog',
       '45m',
-      '1 of 5 days',
+      '1 of 5 days · +45m vs this time last week',
       'English',
       '45m',
     ]);

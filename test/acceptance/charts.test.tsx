@@ -74,9 +74,9 @@ describe('the running total', () => {
     await selectOption('Running total');
   });
 
-  it('draws the week so far against the whole prior week', () => {
+  it('draws the week so far against the prior week from its first record', () => {
     expect(listLineValues('total')).toEqual([30, 30, 30, 75, 75]);
-    expect(listLineValues('prior')).toEqual([0, 20, 20, 20, 20, 20, 120]);
+    expect(listLineValues('prior')).toEqual([20, 20, 20, 20, 20, 120]);
   });
 
   it('shows the values of a tapped day', async () => {

@@ -67,6 +67,25 @@ describe('the running total', () => {
 
     expect(totals.at(-1)).toMatchObject({ minutes: 280, priorMinutes: 310 });
   });
+
+  it("includes a leap day in the prior year's February", () => {
+    const scope = buildAnalysisScope([{ date: '2024-02-29', minutes: 10 }], {
+      kind: 'year',
+      date: '2025-01-01',
+    });
+
+    expect(listTotals(scope)[1].priorMinutes).toBe(10);
+  });
+
+  it('of the prior period starts at the first record', () => {
+    const scope = buildAnalysisScope([{ date: '2026-12-30', minutes: 10 }]);
+
+    expect(listTotals(scope).map(total => total.priorMinutes)).toEqual([
+      null,
+      null,
+      ...Array(5).fill(10),
+    ]);
+  });
 });
 
 describe('the bars, the shares, the running total and History', () => {

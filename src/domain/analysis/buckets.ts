@@ -1,16 +1,16 @@
 import type { MonthlyLists } from '../collections/monthlyLists';
 import {
   countDaysInRange,
+  getMonthRange,
   intersectRanges,
   isInRange,
   listUnitRanges,
   type DateRange,
 } from '../dates/dateRange';
-import { addDays, type Weekday } from '../dates/localDate';
+import { addDays, getMonth, type LocalDate, type Weekday } from '../dates/localDate';
 import type { StudyRecord } from '../records/studyRecord';
-import { calculateRangeTotal, type StudyTotal } from '../records/studyTotals';
-import { getComparisonRange, getPeriodRange, type CalendarPeriodKind, type Period } from './period';
-import { hasPriorPeriod } from './periodTotals';
+import { calculateRangeTotal, listStudyDays, type StudyTotal } from '../records/studyTotals';
+import { getPeriodRange, subtractPeriod, type CalendarPeriodKind, type Period } from './period';
 import type { AnalysisScope } from './scope';
 
 /** The length of time that one bar covers. */
@@ -24,7 +24,7 @@ export interface Bucket extends StudyTotal {
 export interface RunningTotal {
   /** Null after today. */
   minutes: number | null;
-  /** At the same point of the prior period; null if there is none. */
+  /** At the same point of the prior period; null if that is before the first record. */
   priorMinutes: number | null;
 }
 
@@ -48,37 +48,43 @@ export function listBuckets(
     .map(range => ({ range, ...calculateRangeTotal(records, range) }));
 }
 
+/** Returns the date of the prior period that corresponds to the end of `range`, or to today in it. */
+function getPriorEndDate(range: DateRange, { period, today }: AnalysisScope): LocalDate {
+  if (isInRange(today, range)) {
+    return subtractPeriod(today, period);
+  }
+  const date = subtractPeriod(range.endDate, period);
+  const isMonthEnd =
+    period.kind === 'year' || (period.kind === 'month' && range.endDate === period.range.endDate);
+  // The corresponding month can be longer.
+  return isMonthEnd ? getMonthRange(getMonth(date)).endDate : date;
+}
+
 /** Adds to each of `buckets` the period's total at its end, or so far if it contains today. */
 export function listRunningTotals<Item extends Pick<Bucket, 'range' | 'totalMinutes'>>(
   scope: AnalysisScope,
   buckets: readonly Item[],
 ): (Item & RunningTotal)[] {
-  const { records, period, today } = scope;
-  const hasPrior = hasPriorPeriod(scope);
+  const { records, period, historyRange, today } = scope;
+  const remainingPriorDays = listStudyDays(records, {
+    startDate: subtractPeriod(period.range.startDate, period),
+    endDate: addDays(period.range.startDate, -1),
+  }).values();
+  let priorDay = remainingPriorDays.next().value;
   let minutes = 0;
   let priorMinutes = 0;
-  let priorStartDate = getComparisonRange(period, today).startDate;
-
-  function getComparisonDate(range: DateRange) {
-    if (isInRange(today, range)) {
-      return today;
-    }
-    // The end of a period compares with all of the prior one, which can be a longer month.
-    return range.endDate === period.range.endDate ? addDays(range.endDate, 1) : range.endDate;
-  }
 
   return buckets.map(bucket => {
-    const { endDate } = getComparisonRange(period, getComparisonDate(bucket.range));
+    const priorEndDate = getPriorEndDate(bucket.range, scope);
     minutes += bucket.totalMinutes;
-    priorMinutes += calculateRangeTotal(records, {
-      startDate: priorStartDate,
-      endDate,
-    }).totalMinutes;
-    priorStartDate = addDays(endDate, 1);
+    while (priorDay && priorDay.date <= priorEndDate) {
+      priorMinutes += priorDay.totalMinutes;
+      priorDay = remainingPriorDays.next().value;
+    }
     return {
       ...bucket,
       minutes: bucket.range.startDate <= today ? minutes : null,
-      priorMinutes: hasPrior ? priorMinutes : null,
+      priorMinutes: priorEndDate >= historyRange.startDate ? priorMinutes : null,
     };
   });
 }

@@ -42,7 +42,8 @@ export function getPeriodRange(
   }
 }
 
-function subtractPeriod(date: LocalDate, { kind, range }: Period): LocalDate {
+/** Returns the date of the prior period that corresponds to `date`. */
+export function subtractPeriod(date: LocalDate, { kind, range }: Period): LocalDate {
   if (kind === 'month' || kind === 'year') {
     return addMonths(date, kind === 'month' ? -1 : -12);
   }

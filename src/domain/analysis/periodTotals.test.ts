@@ -47,6 +47,10 @@ describe('the change', () => {
   it('is null for the first period with records', () => {
     expect(summarize([{ date: '2027-01-04' }]).changeMinutes).toBeNull();
   });
+
+  it('is null if this time last year is before the first record', () => {
+    expect(summarize([{ date: '2026-07-13' }, {}], { kind: 'year' }).changeMinutes).toBeNull();
+  });
 });
 
 describe.each(['2027-01-09', '9999-12-31', '0001-01-01'])('a record dated %s', date => {

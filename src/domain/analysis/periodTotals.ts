@@ -1,7 +1,6 @@
 import { sumBy } from '../collections/aggregate';
 import type { MonthlyLists } from '../collections/monthlyLists';
 import { countDaysInRange, type DateRange } from '../dates/dateRange';
-import { getHistoryRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
 import { calculateRangeTotal, listStudyDays } from '../records/studyTotals';
 import { getComparisonRange } from './period';
@@ -14,7 +13,7 @@ export interface PeriodSummary {
   studyDayCount: number;
   dailyAverageMinutes: number;
   bestDayMinutes: number;
-  /** Against `getComparisonRange`. Null if no record is older than the period. */
+  /** Against `getComparisonRange`. Null if that range ends before the first record. */
   changeMinutes: number | null;
 }
 
@@ -25,26 +24,21 @@ export interface SubjectShare {
   ratio: number;
 }
 
-/** A period has a prior one to compare with only if a record is older than it. */
-export function hasPriorPeriod({ records, period, today }: AnalysisScope): boolean {
-  return getHistoryRange(records, today).startDate < period.range.startDate;
-}
-
-function calculatePriorMinutes({ records, period, today }: AnalysisScope): number {
-  return calculateRangeTotal(records, getComparisonRange(period, today)).totalMinutes;
-}
-
 export function summarizePeriod(scope: AnalysisScope): PeriodSummary {
   const dayMinutes = listStudyDays(scope.records, scope.countedRange).map(day => day.totalMinutes);
   const totalMinutes = sumBy(dayMinutes, minutes => minutes);
   const dayCount = countDaysInRange(scope.countedRange);
+  const priorRange = getComparisonRange(scope.period, scope.today);
   return {
     totalMinutes,
     dayCount,
     studyDayCount: dayMinutes.length,
     dailyAverageMinutes: totalMinutes / Math.max(1, dayCount),
     bestDayMinutes: Math.max(0, ...dayMinutes),
-    changeMinutes: hasPriorPeriod(scope) ? totalMinutes - calculatePriorMinutes(scope) : null,
+    changeMinutes:
+      priorRange.endDate < scope.historyRange.startDate
+        ? null
+        : totalMinutes - calculateRangeTotal(scope.records, priorRange).totalMinutes,
   };
 }
 

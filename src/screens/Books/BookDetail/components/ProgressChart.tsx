@@ -1,18 +1,10 @@
-import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
 import { STROKES } from '../../../../components/charts/Drawing';
-import { Legend } from '../../../../components/charts/Legend';
 import { LinePlot } from '../../../../components/charts/LinePlot';
-import { useColumnSelection } from '../../../../components/charts/TouchColumns';
 import type { AxisLabel } from '../../../../components/charts/axisLabels';
 import { createScale } from '../../../../components/charts/plotGeometry';
 import { useToday } from '../../../../context/TodayContext';
 import type { BookProgress } from '../../../../domain/books/bookProgress';
-import {
-  buildProgressSeries,
-  SERIES_NAMES,
-  type ProgressPoint,
-} from '../../../../domain/books/progressSeries';
+import { buildProgressSeries, SERIES_NAMES } from '../../../../domain/books/progressSeries';
 import { addMonths, countDaysBetween, type LocalDate } from '../../../../domain/dates/localDate';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useLocale } from '../../../../i18n/LocaleContext';
@@ -29,17 +21,15 @@ function createUnitScale(totalUnits: number, formatTick: (value: number) => stri
 
 /** Cumulative units against the quota, with the forecast. Tapping a date shows its values. */
 export function ProgressChart({ progress }: { progress: BookProgress }) {
-  const { t, formatDate, formatLabel, formatRelativeDate } = useLocale();
+  const { t, formatDate, formatRelativeDate } = useLocale();
   const { formatNumber } = useBookFormatters();
   const { colors } = useTheme();
   const today = useToday();
   const { color } = useSubjectLookup()(progress.book.subjectId);
-  const selection = useColumnSelection();
   const {
     range: { startDate, endDate },
     points,
   } = buildProgressSeries(progress, today);
-  const selectedPoint = points.find(point => point.date === selection.selectedKey);
 
   const lineStyles = {
     actual: { ...STROKES.actual, color },
@@ -51,11 +41,7 @@ export function ProgressChart({ progress }: { progress: BookProgress }) {
     label: t(`books.detail.series.${name}`),
     lineStyle: lineStyles[name],
     values: points.map(point => point[name]),
-  })).filter(({ values }) => values.some(value => value !== null));
-  const listValues = (point: ProgressPoint) =>
-    series
-      .filter(({ name }) => point[name] !== null)
-      .map(item => ({ ...item, value: String(point[item.name]) }));
+  }));
 
   const getPosition = (date: LocalDate) =>
     countDaysBetween(startDate, date) / countDaysBetween(startDate, endDate);
@@ -67,28 +53,20 @@ export function ProgressChart({ progress }: { progress: BookProgress }) {
   });
 
   return (
-    <Stack gap="xs">
-      <LinePlot
-        scale={createUnitScale(progress.pass.totalUnits, formatNumber)}
-        axisLabels={[
-          createAxisLabel(startDate, 'left'),
-          ...(startDate < today && today < endDate ? [createAxisLabel(today, 'center')] : []),
-          createAxisLabel(endDate, 'right'),
-        ]}
-        columns={points.map(point => ({
-          key: point.date,
-          position: getPosition(point.date),
-          label: `${formatRelativeDate(point.date, today)}: ${formatLabel(listValues(point).map(({ label, value }) => `${label} ${value}`))}`,
-        }))}
-        series={series}
-        selection={selection}
-      />
-      {selectedPoint && (
-        <Text preset="captionStrong" align="center">
-          {formatRelativeDate(selectedPoint.date, today)}
-        </Text>
-      )}
-      <Legend items={selectedPoint ? listValues(selectedPoint) : series} />
-    </Stack>
+    <LinePlot
+      scale={createUnitScale(progress.pass.totalUnits, formatNumber)}
+      axisLabels={[
+        createAxisLabel(startDate, 'left'),
+        ...(startDate < today && today < endDate ? [createAxisLabel(today, 'center')] : []),
+        createAxisLabel(endDate, 'right'),
+      ]}
+      columns={points.map(point => ({
+        key: point.date,
+        position: getPosition(point.date),
+        title: formatRelativeDate(point.date, today),
+      }))}
+      series={series}
+      formatValue={formatNumber}
+    />
   );
 }

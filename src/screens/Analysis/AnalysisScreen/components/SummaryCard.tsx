@@ -15,7 +15,7 @@ import { isInRange } from '../../../../domain/dates/dateRange';
 import { calculateStreaks } from '../../../../domain/records/streak';
 import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { textPresets } from '../../../../theme';
+import { textPresets, useContentWidth } from '../../../../theme';
 import type { PeriodControlProps } from '../hooks/useAnalysisScope';
 import { usePlanCompletionStat } from '../hooks/usePlanCompletionStat';
 import { ChartViewToggle, type ChartView } from './ChartViewToggle';
@@ -24,8 +24,9 @@ import { PeriodHeader } from './PeriodHeader';
 import { RunningTotalChart } from './RunningTotalChart';
 
 const CHART_HEIGHT = 140;
-/** From 100 hours, the total needs smaller digits to fit beside the toggle. */
+/** From 100 hours, or on a narrow screen, the total needs smaller digits to fit beside the toggle. */
 const MIN_LONG_TOTAL_MINUTES = 6000;
+const MIN_REGULAR_WIDTH = 375;
 
 function PeriodChange({ scope, changeMinutes }: { scope: AnalysisScope; changeMinutes: number }) {
   const { change, comparison } = usePeriodFormatters(scope).formatChange(changeMinutes);
@@ -42,6 +43,7 @@ export function SummaryCard(props: PeriodControlProps) {
   const { scope } = props;
   const { t, formatDuration } = useLocale();
   const { formatEmptyReason } = usePeriodFormatters(scope);
+  const isNarrow = useContentWidth() < MIN_REGULAR_WIDTH;
   const [chartView, setChartView] = useState<ChartView>('bars');
   const { totalMinutes, dailyAverageMinutes, changeMinutes, studyDayCount, dayCount } =
     summarizePeriod(scope);
@@ -68,7 +70,7 @@ export function SummaryCard(props: PeriodControlProps) {
             role="heading"
             aria-label={t('analysis.total', { duration: formatDuration(totalMinutes) })}
             minutes={totalMinutes}
-            style={totalMinutes >= MIN_LONG_TOTAL_MINUTES && styles.longTotal}
+            style={(isNarrow || totalMinutes >= MIN_LONG_TOTAL_MINUTES) && styles.compactTotal}
           />
           {totalMinutes > 0 && <ChartViewToggle value={chartView} onChange={setChartView} />}
         </Row>
@@ -91,4 +93,6 @@ export function SummaryCard(props: PeriodControlProps) {
   );
 }
 
-const styles = StyleSheet.create({ longTotal: { fontSize: 0.75 * textPresets.figure.fontSize } });
+const styles = StyleSheet.create({
+  compactTotal: { fontSize: 0.75 * textPresets.figure.fontSize },
+});

@@ -34,7 +34,6 @@ export function YAxis({ scale, align }: { scale: ValueScale; align?: 'right' }) 
       {scale.ticks.map(({ value, label }) => (
         <AxisText
           key={value}
-
           align={align}
           style={[styles.tick, { top: calculateY(value, scale) - PLOT_TOP }]}
         >

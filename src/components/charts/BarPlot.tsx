@@ -14,6 +14,8 @@ const BAR_WIDTH_RATIO = 0.64;
 /** The gap under a segment is taken from its height, so a thinner segment has none. */
 const MIN_HEIGHT_WITH_GAP = 3;
 const UNSELECTED_OPACITY = 0.4;
+/** Without a constant array, BarChart sets a new one as its state on mount, and renders twice. */
+const NO_FOCUSED_BARS: number[] = [];
 
 export interface StudyBar {
   /** Unique in its chart. */
@@ -79,6 +81,8 @@ export function BarPlot({ bars, height, color, selectedKey, children }: BarPlotP
     bars.map(bar => {
       const opacity = selectedKey === undefined || bar.key === selectedKey ? 1 : UNSELECTED_OPACITY;
       return {
+        // The default label is an empty Text per bar.
+        labelComponent: () => null,
         stacks: listStacks(bar, color ?? colors.accent).map(([stackColor, value], index) => ({
           value,
           color: applyOpacity(stackColor, opacity),
@@ -108,6 +112,7 @@ export function BarPlot({ bars, height, color, selectedKey, children }: BarPlotP
                 endSpacing={0}
                 disableScroll
                 disablePress
+                focusedBarIndex={NO_FOCUSED_BARS}
                 hideAxesAndRules
                 // Centres the bars in their columns. BarChart applies `initialSpacing` twice to stacks.
                 yAxisLabelWidth={(columnWidth - barWidth) / 2}

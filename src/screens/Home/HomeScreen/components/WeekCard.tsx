@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { Card } from '../../../../components/atoms/Card';
 import { StudyBarChart } from '../../../../components/charts/StudyBarChart';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
+import type { AppData } from '../../../../domain/appData';
 import { sumBy } from '../../../../domain/collections/aggregate';
 import { getTrailingRange } from '../../../../domain/dates/dateRange';
 import { DAYS_PER_WEEK } from '../../../../domain/dates/timeUnits';
@@ -14,11 +16,10 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 
 const CHART_HEIGHT = 96;
 
-export function WeekCard() {
+const WeekSummary = memo(function WeekSummaryContent({ records }: Pick<AppData, 'records'>) {
   const { t, formatDuration, formatRelativeDate } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
-  const records = useAppData(data => data.records);
   const range = getTrailingRange(today, DAYS_PER_WEEK);
   const bars = useStudyBars({ records, period: { kind: 'custom', range }, subjectId: null });
   const totalMinutes = sumBy(bars, bar => bar.totalMinutes);
@@ -47,7 +48,6 @@ export function WeekCard() {
         <StudyBarChart
           bars={bars}
           height={CHART_HEIGHT}
-
           getLinks={bar => [
             {
               label: t('analysis.reviewDay'),
@@ -58,4 +58,10 @@ export function WeekCard() {
       )}
     </Card>
   );
+});
+
+/** Redraws in a background render, so that saving a record does not wait for the chart. */
+export function WeekCard() {
+  const records = useDeferredValue(useAppData(data => data.records));
+  return <WeekSummary records={records} />;
 }

@@ -32,7 +32,8 @@ function buildPicker() {
 }
 
 async function renderPicker(platform) {
-  jest.useFakeTimers();
+  // A fixed `now` keeps the presses of consecutive tests from counting as a double tap.
+  jest.useFakeTimers({ now: PICKED_DATE });
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', platform);
   await render(buildPicker());

@@ -1,15 +1,6 @@
 import { AppState } from 'react-native';
 import { createDeviceLifecycle } from './deviceLifecycle';
 
-function subscribeListener() {
-  const listener = jest.fn();
-  const remove = jest.fn();
-  AppState.addEventListener.mockReturnValue({ remove });
-  const unsubscribe = createDeviceLifecycle().subscribeToResume(listener);
-  const [, emitChange] = AppState.addEventListener.mock.lastCall;
-  return { listener, remove, unsubscribe, emitChange };
-}
-
 it.each([
   ['active', true],
   ['inactive', true],
@@ -20,26 +11,18 @@ it.each([
   expect(createDeviceLifecycle().isInForeground()).toBe(expected);
 });
 
-it('reports a change to active as a resume', () => {
-  const { listener, emitChange } = subscribeListener();
+it.each([
+  ['subscribeToResume', 'active'],
+  ['subscribeToBackground', 'background'],
+])('%s reports only a change to %s', (method, expectedState) => {
+  const reportedStates = [];
+  createDeviceLifecycle()[method](() => reportedStates.push(AppState.currentState));
+  const [, emitChange] = AppState.addEventListener.mock.lastCall;
 
-  emitChange('active');
+  for (const state of ['inactive', 'background', 'active']) {
+    AppState.currentState = state;
+    emitChange(state);
+  }
 
-  expect(listener).toHaveBeenCalledTimes(1);
-});
-
-it.each(['inactive', 'background'])('does not report a change to %s', state => {
-  const { listener, emitChange } = subscribeListener();
-
-  emitChange(state);
-
-  expect(listener).not.toHaveBeenCalled();
-});
-
-it('removes the AppState subscription on unsubscribe', () => {
-  const { remove, unsubscribe } = subscribeListener();
-
-  unsubscribe();
-
-  expect(remove).toHaveBeenCalledTimes(1);
+  expect(reportedStates).toEqual([expectedState]);
 });

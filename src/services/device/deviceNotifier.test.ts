@@ -1,4 +1,5 @@
 // Only Notifee's native module is mocked, so every payload passes the library's own validators.
+import { captureWarnings } from '../../../test/captureWarnings';
 import { createFakeLifecycle } from '../../../test/fakes/fakeLifecycle';
 
 const SOUND = { isVibrationOnly: false, vibrationPattern: 'double' };
@@ -114,6 +115,16 @@ describe('on Android', () => {
     native.getInitialNotification.mockResolvedValueOnce(PRESS);
 
     await expect(new Promise(notifier.subscribeToPress)).resolves.toEqual(PLAN_TOPIC);
+  });
+
+  it('logs a stored press that cannot be read', async () => {
+    const warn = captureWarnings();
+    const { notifier, native } = loadNotifier('android');
+    native.getInitialNotification.mockRejectedValueOnce(new Error('No activity'));
+    notifier.subscribeToPress(jest.fn());
+    await flushPromises();
+
+    expect(warn.mock.calls).toEqual([['getInitialNotification failed', new Error('No activity')]]);
   });
 
   it.each([

@@ -60,6 +60,19 @@ describe('the suggested columns', () => {
     ]);
   });
 
+  it.each(['Hours', '勉強時間'])('take the subject columns that add up to %s', async header => {
+    expect(await listPreviewRows(`Date,Math,Art,${header}\n2025-03-04,0.5,1,1.5`)).toEqual([
+      ['2025-03-04', null, 'Math', 30, ''],
+      ['2025-03-04', null, 'Art', 60, ''],
+    ]);
+  });
+
+  it('take a duration that the other numbers do not add up to', async () => {
+    expect(await listPreviewRows('Date,Right,Wrong,Minutes\n2025-03-04,18,2,45')).toEqual([
+      ['2025-03-04', null, 'Other', 45, ''],
+    ]);
+  });
+
   it('take timestamps under Start date and End date', async () => {
     expect(await listPreviewRows('Start date,End date\n2025-03-04 09:00,2025-03-04 10:00')).toEqual(
       [['2025-03-04', '2025-03-04T09:00', 'Other', 60, '']],

@@ -1,7 +1,16 @@
+import { sumBy } from '../collections/aggregate';
 import { MINUTES_PER_HOUR } from '../dates/timeUnits';
 import { parseNumberInput } from '../input/numberInput';
 import { normalizeText } from '../input/textInput';
-import { getCell, isDateCell, listSampleRows, listValues, type CsvTable } from './csvTable';
+import {
+  getAmount,
+  getCell,
+  isDateCell,
+  listSampleRows,
+  listValues,
+  TOTAL_TOLERANCE,
+  type CsvTable,
+} from './csvTable';
 import { parseDuration } from './durationText';
 import { HEADER_NAMES, isSubjectHeader, isTotalTimeHeader, type NamedField } from './headerNames';
 
@@ -100,13 +109,26 @@ function findSplitDuration(table: CsvTable) {
   return splitCount >= parts.length / 2 ? { duration, extraMinutes } : null;
 }
 
+/** True if `column` holds the sum of two or more subject columns in most rows. */
+function isSumOfSubjects(table: CsvTable, column: number, dateColumn: number | null): boolean {
+  const rows = listSampleRows(table).filter(row => getAmount(row, column) > 0);
+  const subjectColumns = listSubjectColumns({ ...table, rows }, dateColumn);
+  const matchingRows = rows.filter(row => {
+    const sum = sumBy(subjectColumns, subjectColumn => getAmount(row, subjectColumn));
+    return Math.abs(sum / getAmount(row, column) - 1) <= TOTAL_TOLERANCE;
+  });
+  return subjectColumns.length > 1 && matchingRows.length > rows.length / 2;
+}
+
 export function suggestColumns(table: CsvTable): ColumnSelection {
   const { headers } = table;
   const columns = { ...matchHeaderNames(table), ...findSplitDuration(table) };
   if (!hasDates(table, columns.start) && !hasDates(table, columns.end)) {
     columns.date ??= toColumn(headers.findIndex((_, column) => hasDates(table, column)));
   }
-  if (columns.duration === null && columns.end === null) {
+  const hasSessionDuration =
+    columns.duration !== null && !isSumOfSubjects(table, columns.duration, columns.date);
+  if (!hasSessionDuration && columns.end === null) {
     const subjectColumns = listSubjectColumns(table, columns.date);
     const hasSubjectNames = columns.subject !== null && !subjectColumns.includes(columns.subject);
     if (subjectColumns.length > 0 && !hasSubjectNames) {

@@ -1,10 +1,13 @@
 import Papa from 'papaparse';
+import { sumBy } from '../collections/aggregate';
 import { getDateForm } from './dateText';
 import { parseDuration } from './durationText';
 import { countKnownHeaders, isTotalLabel, parseHeader, type Header } from './headerNames';
 import { splitTimestamp } from './timestampText';
 
 export const MAX_ROW_COUNT = 100_000;
+/** The share by which a total can differ from the sum of its parts, which a spreadsheet rounds. */
+export const TOTAL_TOLERANCE = 0.05;
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_LENGTH = 20_000;
@@ -44,6 +47,11 @@ export function getCell({ cells }: TableRow, column: number | null): string {
   return column === null ? '' : (cells[column] ?? '');
 }
 
+/** Returns the number or the minutes that a cell holds, or else 0. */
+export function getAmount(row: TableRow, column: number): number {
+  return parseDuration(getCell(row, column), 'minutes') || 0;
+}
+
 export function listSampleRows({ rows }: CsvTable): readonly TableRow[] {
   return rows.slice(0, SAMPLE_ROW_COUNT);
 }
@@ -52,6 +60,17 @@ export function listSampleRows({ rows }: CsvTable): readonly TableRow[] {
 export function listValues(rows: readonly TableRow[], columns: readonly number[]): string[] {
   const values = columns.flatMap(column => [...new Set(rows.map(row => row.cells[column] ?? ''))]);
   return values.filter(isFilled);
+}
+
+/** Turns `a, "b"` into `a,"b"`: papaparse reads a quote after a space as text. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(`(^|${delimiter}) *((?:"[^"]*")+)(?= *(?:${delimiter}|$))`, 'gm');
+  return text.includes(' "') ? text.replace(quotedCell, '$1$2') : text;
+}
+
+function parseRows(text: string, delimiter: string, maxRowCount: number) {
+  const config = { delimiter, newline: '\n', preview: maxRowCount };
+  return Papa.parse(removeSpacesBeforeQuotes(text, delimiter), config);
 }
 
 /** Returns 0 unless `cells` have no date, and have a known name or are only text above a date. */
@@ -70,8 +89,11 @@ function getHeaderScore(cells: readonly string[], nextCells: readonly string[] =
 /** The header also settles the delimiter, which papaparse misjudges under a title. */
 function findHeader(text: string): { delimiter: string; rowIndex: number } | undefined {
   const candidates = DELIMITERS.flatMap(delimiter => {
-    const config = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT };
-    const { data } = Papa.parse(text.slice(0, HEADER_SEARCH_LENGTH), config);
+    const { data } = parseRows(
+      text.slice(0, HEADER_SEARCH_LENGTH),
+      delimiter,
+      HEADER_SEARCH_ROW_COUNT,
+    );
     return data.map((cells, rowIndex) => {
       const nextCells = data.slice(rowIndex + 1).find(row => row.some(isFilled));
       return { delimiter, rowIndex, score: getHeaderScore(cells, nextCells) };
@@ -82,25 +104,39 @@ function findHeader(text: string): { delimiter: string; rowIndex: number } | und
     .find(({ score }) => score > 0);
 }
 
-/** True for a total, with or without a label, and for the header of a summary table. */
-function isFooterStart({ cells }: TableRow): boolean {
-  const isUnlabelledTotal =
-    !isFilled(cells[0] ?? '') && !cells.some(cell => Number.isNaN(parseDuration(cell, 'minutes')));
+function hasDate({ cells }: TableRow): boolean {
+  return cells.some(isDateCell);
+}
+
+/** True if `row` has only amounts, and one of them covers its column in `datedRows`. */
+function isUnlabelledTotal(row: TableRow, datedRows: readonly TableRow[]): boolean {
   return (
-    isUnlabelledTotal || cells.some(isTotalLabel) || countKnownHeaders(cells) >= MIN_COLUMN_COUNT
+    !row.cells.some(cell => Number.isNaN(parseDuration(cell, 'minutes'))) &&
+    row.cells.some((_, column) => {
+      const sum = sumBy(datedRows, datedRow => getAmount(datedRow, column));
+      return getAmount(row, column) > sum * (1 - TOTAL_TOLERANCE);
+    })
+  );
+}
+
+/** True for a total, with or without a label, and for the header of a summary table. */
+function isFooterStart(row: TableRow, datedRows: readonly TableRow[]): boolean {
+  return (
+    isTotalLabel(row.cells.find(isFilled) ?? '') ||
+    countKnownHeaders(row.cells) >= MIN_COLUMN_COUNT ||
+    isUnlabelledTotal(row, datedRows)
   );
 }
 
 /** The footer is after the last row that has a date. */
 function removeFooter(rows: readonly TableRow[]): readonly TableRow[] {
-  let footerLength = 0;
-  for (const [index, row] of rows.slice(-FOOTER_SEARCH_ROW_COUNT).reverse().entries()) {
-    if (row.cells.some(isDateCell)) {
-      return rows.slice(0, rows.length - footerLength);
-    }
-    footerLength = isFooterStart(row) ? index + 1 : footerLength;
-  }
-  return rows;
+  const lastRows = rows.slice(-FOOTER_SEARCH_ROW_COUNT);
+  const datedRows = lastRows.filter(hasDate);
+  const lastDatedRow = datedRows.at(-1);
+  const footerStart =
+    lastDatedRow &&
+    lastRows.find(row => row.lineNumber > lastDatedRow.lineNumber && isFooterStart(row, datedRows));
+  return footerStart ? rows.slice(0, rows.lastIndexOf(footerStart)) : rows;
 }
 
 /** A quoted cell can span lines. */
@@ -121,8 +157,7 @@ export function parseTable(fileText: string): CsvTable | TableError {
     return { error: isFilled(text) ? 'missingHeader' : 'noRows' };
   }
   const { delimiter, rowIndex } = header;
-  const config = { delimiter, newline: '\n', preview: MAX_PARSED_ROW_COUNT };
-  const { data, errors, meta } = Papa.parse(text, config);
+  const { data, errors, meta } = parseRows(text, delimiter, MAX_PARSED_ROW_COUNT);
   const allRows = addLineNumbers(data, text.includes('"'));
   if (errors[0]) {
     // The cell has absorbed the rows after it, so they cannot be counted or read.

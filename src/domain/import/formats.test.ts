@@ -91,6 +91,7 @@ describe('a variant of a clean file', () => {
     ['CR', CLEAN.replace(/\n/g, '\r')],
     ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ['quoted fields', CLEAN.replace(/[^,\n]+/g, '"$&"')],
+    ['quoted fields after spaces', CLEAN.replace(/[^,\n]+/g, ' "$&"')],
     ['an upper-case header', CLEAN.replace(/.+/, header => header.toUpperCase())],
     ['spaces', CLEAN.replace(/,/g, ' , ')],
     [

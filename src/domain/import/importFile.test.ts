@@ -43,6 +43,16 @@ describe('readTable', () => {
     expect(headers.map(header => header.text)).toEqual(['', 'Math', 'Art']);
   });
 
+  it.each([
+    [' "Limits, series"', 'Limits, series'],
+    ['"Read, ""Hamlet"", twice"', 'Read, "Hamlet", twice'],
+    [' "Hamlet" act 2', ' "Hamlet" act 2'],
+  ])('reads the cell %j as %j', (cell, expected) => {
+    const { rows } = readText(`date,minutes,note\n2025-03-04,30,${cell}`);
+
+    expect(rows[0].cells).toEqual(['2025-03-04', '30', expected]);
+  });
+
   it('accepts 100,000 rows', () => {
     expect(readText(buildRows(100_000)).rows).toHaveLength(100_000);
   });

@@ -21,6 +21,8 @@ describe('rows left out', () => {
     ['unreadable', '2025-02-30,Math,30'],
     ['unreadable', '2025-03-04,Math,'],
     ['unreadable', ',Math,30'],
+    ['unreadable', ',,30'],
+    ['unreadable', ',Math,30,Sum of a series'],
     ['unreadable', '2025-03-04,Math,1,5,Limits'],
   ])('counts as %s: %s', async (reason, row) => {
     const { skipCounts } = await buildPreview(buildCsv('2027-01-08,Math,1440', row));

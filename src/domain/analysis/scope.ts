@@ -1,11 +1,8 @@
 import type { MonthlyLists } from '../collections/monthlyLists';
+import { selectItemsInRange } from '../collections/selectItemsInRange';
 import { intersectRanges, type DateRange } from '../dates/dateRange';
 import type { LocalDate } from '../dates/localDate';
-import {
-  getHistoryRange,
-  selectRecordsInRange,
-  selectSubjectRecords,
-} from '../records/recordSelection';
+import { getHistoryRange, selectSubjectRecords } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
 import type { Period } from './period';
 
@@ -38,6 +35,6 @@ export function createAnalysisScope(
     today,
     historyRange,
     countedRange: intersectRanges(period.range, historyRange),
-    records: selectRecordsInRange(selectSubjectRecords(allRecords, subjectId), historyRange),
+    records: selectItemsInRange(selectSubjectRecords(allRecords, subjectId), historyRange),
   };
 }

@@ -1,10 +1,10 @@
 import { addToTotal } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import { selectItemsInRange } from '../collections/selectItemsInRange';
 import type { DateRange } from '../dates/dateRange';
 import { getHour, getMinute, getTime } from '../dates/localTime';
 import { MINUTES_PER_HOUR, HOURS_PER_DAY } from '../dates/timeUnits';
-import { selectRecordsInRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
 
 export interface TimeOfDayTotals {
@@ -43,7 +43,7 @@ export function calculateTimeOfDay(
   range: DateRange,
 ): TimeOfDayTotals {
   const totals = distributeOverHours([]);
-  for (const month of getMonthLists(selectRecordsInRange(records, range)).map(distributeMonth)) {
+  for (const month of getMonthLists(selectItemsInRange(records, range)).map(distributeMonth)) {
     totals.untimedRecordCount += month.untimedRecordCount;
     month.minutesByHour.forEach((minutes, hour) => addToTotal(totals.minutesByHour, hour, minutes));
   }

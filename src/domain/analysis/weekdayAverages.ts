@@ -1,9 +1,9 @@
 import { addToTotal, sumBy } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, type MonthlyLists } from '../collections/monthlyLists';
+import { selectItemsInRange } from '../collections/selectItemsInRange';
 import { countDaysInRange, countWeekdaysInRange, type DateRange } from '../dates/dateRange';
 import { getWeekday, listWeekdays, type Weekday } from '../dates/localDate';
-import { selectRecordsInRange } from '../records/recordSelection';
 import type { StudyRecord } from '../records/studyRecord';
 import { getMonthDayTotals } from '../records/studyTotals';
 
@@ -20,7 +20,7 @@ export function calculateWeekdayAverages(
   records: MonthlyLists<StudyRecord>,
   range: DateRange,
 ): Map<Weekday, number> {
-  const months = getMonthLists(selectRecordsInRange(records, range)).map(sumMonthByWeekday);
+  const months = getMonthLists(selectItemsInRange(records, range)).map(sumMonthByWeekday);
   const weekdays = listWeekdays(getWeekday(range.startDate)).slice(0, countDaysInRange(range));
   return new Map(
     weekdays.map(weekday => [

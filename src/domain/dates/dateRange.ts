@@ -1,8 +1,8 @@
 import { getEarlierDate, getLaterDate } from './dateOrder';
 import {
   addDays,
-  addMonths,
   countDaysBetween,
+  getMonth,
   getWeekday,
   getYear,
   listWeekdays,
@@ -55,7 +55,9 @@ export function getWeekRange(date: LocalDate, weekStartsOn: Weekday): DateRange 
 
 export function getMonthRange(month: LocalMonth): DateRange {
   const startDate = `${month}-01`;
-  return { startDate, endDate: addDays(addMonths(startDate, 1), -1) };
+  // This avoids `addMonths`, which is slow in loops. The 32nd day is always in the next month.
+  const nextMonth = getMonth(addDays(startDate, 31));
+  return { startDate, endDate: addDays(`${nextMonth}-01`, -1) };
 }
 
 export function getYearRange(date: LocalDate): DateRange {

@@ -27,6 +27,16 @@ describe('calculateCompletionRate', () => {
     expect(calculateWeekRate({ plans: [buildPlan({ id: 'plan' })], records })).toBe(1);
   });
 
+  it('reopens a plan when only its records change', () => {
+    const data = buildAppData({
+      plans: [buildPlan({ id: 'plan' })],
+      records: [buildStudyRecord({ minutes: 60, planId: 'plan' })],
+    });
+    calculateCompletionRate(data, WEEK, TODAY, null);
+
+    expect(calculateCompletionRate({ ...data, records: {} }, WEEK, TODAY, null)).toBe(0);
+  });
+
   it('counts only the selected subject', () => {
     const plans = [buildPlan({ subjectId: 'english', done: true }), buildPlan()];
 

@@ -2,8 +2,8 @@ import { groupBy } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, listItemsInRange, type MonthlyLists } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
-import { isInRange, type DateRange } from '../dates/dateRange';
-import { addDays, getMonth, getYear, type LocalDate } from '../dates/localDate';
+import type { DateRange } from '../dates/dateRange';
+import { addDays, getYear, type LocalDate } from '../dates/localDate';
 import type { StudyRecord } from './studyRecord';
 
 const MAX_HISTORY_YEAR_COUNT = 30;
@@ -28,25 +28,6 @@ export function selectSubjectRecords(
       month,
       groupMonthBySubject(monthRecords).get(subjectId) ?? [],
     ]),
-  );
-}
-
-/** Returns the records dated in `range`. A month that loses none keeps its identity. */
-export function selectRecordsInRange(
-  records: MonthlyLists<StudyRecord>,
-  range: DateRange,
-): MonthlyLists<StudyRecord> {
-  const [firstMonth, lastMonth] = [getMonth(range.startDate), getMonth(range.endDate)];
-  return Object.fromEntries(
-    Object.entries(records)
-      .filter(([month]) => month >= firstMonth && month <= lastMonth)
-      .map(([month, monthRecords]) => {
-        const selected =
-          month === firstMonth || month === lastMonth
-            ? monthRecords.filter(record => isInRange(record.date, range))
-            : monthRecords;
-        return [month, selected.length < monthRecords.length ? selected : monthRecords];
-      }),
   );
 }
 

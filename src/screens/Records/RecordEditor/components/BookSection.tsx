@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { AmountField } from '../../../../components/organisms/AmountField';
@@ -11,17 +11,16 @@ import {
   getDraftAmount,
   listRecordBooks,
 } from '../../../../domain/books/recordBookInput';
-import type { RecordDraft } from '../../../../domain/records/newRecord';
-import { getRecordBookContext, type RecordFormInput } from '../../../../domain/records/recordForm';
+import { getRecordBookContext } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { spacing } from '../../../../theme';
+import type { RecordSectionProps } from '../hooks/useRecordForm';
 
 /** Renders nothing if the selected subject has no book to pick. */
-export function BookSection({ draft }: { draft: RecordDraft }) {
+export function BookSection({ control, draft }: RecordSectionProps) {
   const { t } = useLocale();
   const data = useAppData(appData => appData);
-  const { control } = useFormContext<RecordFormInput>();
   const [subject, date, startTime] = useWatch({ control, name: ['subject', 'date', 'startTime'] });
   const { value: bookId, onChange: onBookChange } = useFieldProps(control, 'book.bookId', [
     'book.amount',

@@ -1,26 +1,24 @@
 import Link from 'lucide-react-native/icons/link';
-import { useFormContext } from 'react-hook-form';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { DateRow } from '../../../../components/organisms/DateRow';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
 import { TimeRow } from '../../../../components/organisms/TimeRow';
 import { useToday } from '../../../../context/TodayContext';
-import type { RecordDraft } from '../../../../domain/records/newRecord';
-import type { RecordFormInput } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { useNightHint } from '../../../../hooks/useNightHint';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { usePlanLink } from '../hooks/usePlanLink';
+import type { RecordSectionProps } from '../hooks/useRecordForm';
 import { OverlapNotice } from './OverlapNotice';
 
-export function DateSection({ draft }: { draft: RecordDraft }) {
+export function DateSection(props: RecordSectionProps) {
   const { t } = useLocale();
   const today = useToday();
-  const { control } = useFormContext<RecordFormInput>();
+  const { control } = props;
   const dateField = useFieldProps(control, 'date', ['startTime', 'minutes']);
   const startTimeField = useFieldProps(control, 'startTime');
   const nightHint = useNightHint(dateField.value, startTimeField.value);
-  const planLink = usePlanLink(draft);
+  const planLink = usePlanLink(props);
 
   return (
     <>
@@ -42,7 +40,7 @@ export function DateSection({ draft }: { draft: RecordDraft }) {
           <SelectRow icon={Link} label={t('plans.plan')} hint={t('plans.linkHint')} {...planLink} />
         )}
       </RowGroup>
-      <OverlapNotice draft={draft} />
+      <OverlapNotice {...props} />
     </>
   );
 }

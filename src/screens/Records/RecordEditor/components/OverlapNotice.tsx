@@ -1,23 +1,18 @@
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Notice } from '../../../../components/molecules/Notice';
 import { useAppData } from '../../../../context/StoreContext';
 import { getTime } from '../../../../domain/dates/localTime';
 import { parseNumberInput } from '../../../../domain/input/numberInput';
-import type { RecordDraft } from '../../../../domain/records/newRecord';
 import { findOverlappingRecord } from '../../../../domain/records/recordChecks';
-import {
-  getStartAt,
-  isStartEdited,
-  type RecordFormInput,
-} from '../../../../domain/records/recordForm';
+import { getStartAt, isStartEdited } from '../../../../domain/records/recordForm';
 import { useSubjectLookup } from '../../../../hooks/useSubjectLookup';
 import { useLocale } from '../../../../i18n/LocaleContext';
+import type { RecordSectionProps } from '../hooks/useRecordForm';
 
 /** Names a record that the edited start or duration overlaps. It does not block the save. */
-export function OverlapNotice({ draft }: { draft: RecordDraft }) {
+export function OverlapNotice({ control, draft }: RecordSectionProps) {
   const { t, formatDuration, formatTime } = useLocale();
   const getSubject = useSubjectLookup();
-  const { control } = useFormContext<RecordFormInput>();
   const [date, startTime, minutesText] = useWatch({
     control,
     name: ['date', 'startTime', 'minutes'],

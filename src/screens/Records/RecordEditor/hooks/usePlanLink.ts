@@ -1,23 +1,22 @@
 import { useEffect, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { Option } from '../../../../components/organisms/OptionSheet';
 import { useAppData } from '../../../../context/StoreContext';
-import type { RecordDraft } from '../../../../domain/records/newRecord';
-import { findFormPlanId, type RecordFormInput } from '../../../../domain/records/recordForm';
+import { findFormPlanId } from '../../../../domain/records/recordForm';
 import { useFieldProps } from '../../../../hooks/useFieldProps';
 import { usePlanStatuses } from '../../../../hooks/usePlanStatuses';
 import { usePlanTitle } from '../../../../hooks/usePlanTitle';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDetails } from '../../../../i18n/formatters';
+import type { RecordSectionProps } from './useRecordForm';
 
 /**
  * Returns the Plan field and its options, or null if no plan has the form's date and subject. The
  * field follows the default plan, unless the student has chosen an option that is still offered.
  */
-export function usePlanLink(draft: RecordDraft) {
+export function usePlanLink({ control, resetField, draft }: RecordSectionProps) {
   const { t, formatDuration, formatTime } = useLocale();
   const getPlanTitle = usePlanTitle();
-  const { control, resetField } = useFormContext<RecordFormInput>();
   const [date, { id: subjectId }, bookId] = useWatch({
     control,
     name: ['date', 'subject', 'book.bookId'],

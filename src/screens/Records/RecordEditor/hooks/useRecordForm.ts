@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useAppData, useAppStore } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
 import { getChangedFields } from '../../../../domain/collections/entity';
 import { findItem } from '../../../../domain/collections/monthlyLists';
-import { createRecordDraft } from '../../../../domain/records/newRecord';
+import { createRecordDraft, type RecordDraft } from '../../../../domain/records/newRecord';
 import {
   applyRecordForm,
   createRecordFormSchema,
@@ -65,4 +65,12 @@ export function useRecordForm({ recordId, prefill = {} }: StackParamList['Record
   }
 
   return { form, draft, storedRecord, isDeleted: storedRecord && !currentRecord, saveForm };
+}
+
+/** What a part of the form needs. Unlike `FormProvider`'s value, each of these keeps its identity. */
+export interface RecordSectionProps extends Pick<
+  UseFormReturn<RecordFormInput, unknown, RecordFormValues>,
+  'control' | 'resetField'
+> {
+  draft: RecordDraft;
 }

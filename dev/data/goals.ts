@@ -3,7 +3,12 @@ import { addDays } from '../../src/domain/dates/localDate';
 import type { GeneratorContext } from './dataSets';
 
 export function addGoals(data: AppData, { today, range }: GeneratorContext): AppData {
-  const rule = { effectiveDate: range.startDate, weekdayTargets: [], paused: false };
+  const rule = {
+    effectiveDate: range.startDate,
+    weekdayTargets: [],
+    paused: false,
+    suspended: false,
+  };
   const datedGoal = { kind: 'dated', subjectId: null, active: true } as const;
   return {
     ...data,

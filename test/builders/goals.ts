@@ -6,6 +6,7 @@ export function buildGoalRule(overrides = {}) {
     targetMinutes: 60,
     weekdayTargets: [],
     paused: false,
+    suspended: false,
     ...overrides,
   };
 }

@@ -19,6 +19,8 @@ const goalRuleSchema = z.object({
   /** The weekdays on which a daily goal has another target. A target of 0 is a rest day. */
   weekdayTargets: z.array(z.object({ weekday: weekdaySchema, targetMinutes: z.int().min(0) })),
   paused: z.boolean(),
+  /** True while the goal's subject is archived. It is apart from the student's own pause. */
+  suspended: z.boolean(),
 });
 
 const goalBaseSchema = z.object({
@@ -62,7 +64,7 @@ export function getWeekdayTarget(rule: GoalRule, weekday: Weekday): number {
 /** Returns the target in effect on `date`; 0 before the first rule, while paused and on a rest day. */
 export function getTargetMinutes(goal: MinutesGoal, date: LocalDate): number {
   const rule = goal.rules.filter(({ effectiveDate }) => effectiveDate <= date).at(-1);
-  return !rule || rule.paused ? 0 : getWeekdayTarget(rule, getWeekday(date));
+  return !rule || rule.paused || rule.suspended ? 0 : getWeekdayTarget(rule, getWeekday(date));
 }
 
 /** Returns the target on `date` of the goal of `kind` for `subjectId` (null: all subjects), or 0. */
@@ -78,12 +80,13 @@ export function findTargetMinutes(
 }
 
 export function hasTargetBefore(goal: MinutesGoal, date: LocalDate): boolean {
-  return goal.rules.some(rule => rule.effectiveDate < date && !rule.paused);
+  return goal.rules.some(rule => rule.effectiveDate < date && !rule.paused && !rule.suspended);
 }
 
 function hasSameTargets(first: GoalRule, second: GoalRule): boolean {
   return (
     first.paused === second.paused &&
+    first.suspended === second.suspended &&
     first.targetMinutes === second.targetMinutes &&
     listWeekdays(0).every(
       weekday => getWeekdayTarget(first, weekday) === getWeekdayTarget(second, weekday),
@@ -92,7 +95,7 @@ function hasSameTargets(first: GoalRule, second: GoalRule): boolean {
 }
 
 /** Makes `rule` the latest one, in place of the rules from its `effectiveDate` on. */
-export function addGoalRule(goal: MinutesGoal, rule: GoalRule): MinutesGoal {
+function addGoalRule(goal: MinutesGoal, rule: GoalRule): MinutesGoal {
   const [firstRule, ...laterRules] = goal.rules.filter(
     stored => stored.effectiveDate < rule.effectiveDate,
   );

@@ -15,7 +15,12 @@ function createGoal(values: GoalFormValues, today: LocalDate): Goal {
     return { ...fields, id: createId(), subjectId: null, active: !paused };
   }
   const { kind, subjectId, ...ruleFields } = values;
-  return { id: createId(), kind, subjectId, rules: [{ ...ruleFields, effectiveDate: today }] };
+  return {
+    id: createId(),
+    kind,
+    subjectId,
+    rules: [{ ...ruleFields, effectiveDate: today, suspended: false }],
+  };
 }
 
 /** `kind` and `subjectId` are not dated, so editing them in place would rescore the past. */

@@ -29,6 +29,7 @@ function migrateGoal({
     targetMinutes,
     weekdayTargets: [],
     paused: !active,
+    suspended: false,
   };
   return { id, kind, subjectId, rules: [rule] };
 }

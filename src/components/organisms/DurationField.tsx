@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { MINUTES_PER_HOUR, MINUTES_PER_DAY } from '../../domain/dates/timeUnits';
 import { clampNumber, parseNumberInput } from '../../domain/input/numberInput';
@@ -38,7 +39,7 @@ interface DurationFieldProps extends Pick<TextInputProps, 'ref'> {
   onChange(text: string): void;
 }
 
-export function DurationField({
+export const DurationField = memo(function DurationFieldContent({
   label,
   value,
   error,
@@ -133,7 +134,7 @@ export function DurationField({
       </View>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {

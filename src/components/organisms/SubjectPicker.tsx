@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useAppData } from '../../context/StoreContext';
 import { listSelectableSubjects } from '../../domain/subjects/subject';
 import { toSubjectInput, type SubjectInput } from '../../domain/subjects/subjectForm';
@@ -18,7 +18,11 @@ interface SubjectPickerProps extends Pick<TextFieldProps, 'error' | 'ref'> {
 }
 
 /** Selects a subject, or names a new one that the editor's Save creates. */
-export function SubjectPicker({ value, onChange, ...nameFieldProps }: SubjectPickerProps) {
+export const SubjectPicker = memo(function SubjectPickerContent({
+  value,
+  onChange,
+  ...nameFieldProps
+}: SubjectPickerProps) {
   const { t } = useLocale();
   const allSubjects = useAppData(data => data.subjects);
   // An archived subject stays selectable while the editor that opened with it is mounted.
@@ -60,4 +64,4 @@ export function SubjectPicker({ value, onChange, ...nameFieldProps }: SubjectPic
       )}
     </Stack>
   );
-}
+});

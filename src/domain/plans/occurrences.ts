@@ -28,6 +28,11 @@ export function getOccurrenceId(seriesId: string, date: LocalDate): string {
   return `${seriesId}@${date}`;
 }
 
+/** Returns the id of the series that generated `plan`, even if detached since, or else `plan.id`. */
+export function getOriginId(plan: Plan): string {
+  return plan.id.replace(/@.*/, '');
+}
+
 /** The result has no dates if `version` does not overlap `range`. */
 function clampRange(range: DateRange, { startDate, untilDate }: SeriesVersion): DateRange {
   return intersectRanges(range, { startDate, endDate: untilDate ?? range.endDate });

@@ -1,8 +1,8 @@
 import { buildAppData, buildStudyRecord } from '../../../test/builders';
-import { buildPlanSeries } from '../../../test/builders/plans';
+import { buildPlan, buildPlanSeries } from '../../../test/builders/plans';
 import { listEditEffects } from './editEffects';
 import { applyPlanChanges, listEditScopes } from './planChanges';
-import { editPlan, upsertLinkedRecord } from './planEdits';
+import { editPlan, listLinkedRecords, upsertLinkedRecord } from './planEdits';
 import { listPlanStatuses } from './planStatus';
 
 const MONDAYS_AND_WEDNESDAYS = { rule: 'weekly', weekdays: [1, 3], untilDate: null };
@@ -38,6 +38,26 @@ describe('applyPlanChanges', () => {
     editFuture(11, { recurrence: null });
 
     expect(listPlannedDays()).toEqual([4, 6, 11, 18, 26]);
+  });
+
+  it.each([1, 2])('has each kept day once after Repeat is turned off and on %d times', count => {
+    editOne(18, { done: true });
+    data = upsertLinkedRecord(data, buildStudyRecord({ date: toDate(20), planId: getPlan(20).id }));
+    for (let index = 0; index < count; index++) {
+      editFuture(11, { recurrence: null });
+      editFuture(11, { recurrence: MONDAYS_AND_WEDNESDAYS });
+    }
+
+    expect(listPlannedDays()).toEqual([4, 6, 11, 13, 18, 20, 25, 27]);
+    expect(getPlan(18).done).toBe(true);
+    expect(listLinkedRecords(data, getPlan(20))).toHaveLength(1);
+  });
+
+  it('leaves an unrelated single plan beside the occurrence when Repeat is turned on', () => {
+    data = buildAppData({ plans: [11, 13].map(day => buildPlan({ date: toDate(day) })) });
+    editFuture(11, changeRule({ untilDate: toDate(18) }));
+
+    expect(listPlannedDays()).toEqual([11, 13, 13, 18]);
   });
 
   it('keeps a linked day when its weekday is removed', () => {

@@ -3,7 +3,7 @@ import { getChangedFields, removeById, upsertById } from '../collections/entity'
 import { listItemsInRange, removeItem, updateItems, upsertItem } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
 import { addDays, type LocalDate } from '../dates/localDate';
-import { getOccurrenceId } from './occurrences';
+import { getOccurrenceId, getOriginId } from './occurrences';
 import type { Plan, PlanSeries, PlanTemplate, Recurrence } from './plan';
 import {
   editPlan,
@@ -75,14 +75,34 @@ function replaceSeries(
   };
 }
 
-/** Makes the single `plan` the first occurrence of a series, even if `recurrence` skips its date. */
-export function convertToSeries(data: PlanData, plan: Plan, recurrence: Recurrence): PlanData {
-  const series = createSeries(plan, recurrence);
-  const convertedData = { ...removePlan(data, plan), planSeries: [...data.planSeries, series] };
+/** Makes the single `plan` the occurrence of `series` on its date. */
+function attachPlan(data: PlanData, series: PlanSeries, plan: Plan): PlanData {
   const occurrence = { ...plan, id: getOccurrenceId(series.id, plan.date), seriesId: series.id };
   return listLinkedRecords(data, plan)
     .map(record => ({ ...record, planId: occurrence.id }))
-    .reduce(upsertLinkedRecord, materializePlan(convertedData, occurrence));
+    .reduce(upsertLinkedRecord, materializePlan(removePlan(data, plan), occurrence));
+}
+
+/**
+ * Makes the single `plan` the first occurrence of a series, even if `recurrence` skips its date.
+ * The plans that `stopRepeating` kept become the occurrences of their dates, one per date.
+ */
+export function convertToSeries(data: PlanData, plan: Plan, recurrence: Recurrence): PlanData {
+  const series = createSeries(plan, recurrence);
+  const keptPlans = listItemsInRange(data.plans, {
+    startDate: plan.date,
+    endDate: MAX_DATE,
+  }).filter(
+    other =>
+      other.seriesId === null &&
+      getOriginId(other) === getOriginId(plan) &&
+      includesDate(series, other.date),
+  );
+  const plansByDate = new Map([...keptPlans, plan].map(single => [single.date, single]));
+  return [...plansByDate.values()].reduce<PlanData>(
+    (convertedData, single) => attachPlan(convertedData, series, single),
+    { ...data, planSeries: [...data.planSeries, series] },
+  );
 }
 
 /**

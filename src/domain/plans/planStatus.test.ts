@@ -1,4 +1,4 @@
-import { buildAppData, buildStudyRecord, TODAY } from '../../../test/builders';
+import { buildAppData, buildStudyRecord, ENGLISH, MATH, TODAY } from '../../../test/builders';
 import { buildPlan } from '../../../test/builders/plans';
 import { isPlanDone, listPlanStatuses } from './planStatus';
 
@@ -28,5 +28,19 @@ describe('listPlanStatuses', () => {
     );
 
     expect(statuses.map(({ plan }) => plan.startTime)).toEqual(['06:00', '22:00', '01:00', null]);
+  });
+
+  it('groups untitled plans by subject, whatever their ids', () => {
+    const plans = [MATH, ENGLISH, MATH].map((subject, index) =>
+      buildPlan({ id: `plan-${index}`, title: '', subjectId: subject.id }),
+    );
+
+    const statuses = listPlanStatuses(
+      buildAppData({ plans }),
+      { startDate: TODAY, endDate: TODAY },
+      0,
+    );
+
+    expect(statuses.map(({ plan }) => plan.subjectId)).toEqual([ENGLISH.id, MATH.id, MATH.id]);
   });
 });

@@ -52,8 +52,8 @@ export function findCurrentPlan(data: PlanData, { id, date }: Plan): Plan | unde
 }
 
 /**
- * Sorts by date and start time, with untimed plans last. Ties sort by title and id, so that storing
- * an occurrence never changes its index.
+ * Sorts by date and start time, with untimed plans last. Ties sort by title, subject and id, so that
+ * equal days have one order, and storing an occurrence never changes its index.
  */
 export function listPlanStatuses(
   data: PlanData,
@@ -68,6 +68,7 @@ export function listPlanStatuses(
         compareByDate(first, second) ||
         getOffsetMinutes(first) - getOffsetMinutes(second) ||
         compareStrings(first.title, second.title) ||
+        compareStrings(first.subjectId, second.subjectId) ||
         compareStrings(first.id, second.id),
     )
     .map(plan => ({

@@ -26,6 +26,7 @@ describe('listRecentTemplates', () => {
 
   it.each([
     ['an archived subject', { subjectId: ENGLISH.id }],
+    ['an untitled hour of a subject', { title: '' }],
     ['an occurrence', { seriesId: 'drills' }],
   ])('omits %s', (_description, overrides) => {
     expect(listTemplates(overrides)).toEqual([]);

@@ -1,14 +1,21 @@
 import type { AppData } from '../appData';
 import { groupBy } from '../collections/aggregate';
-import { indexById } from '../collections/entity';
+import { getChangedFields, indexById } from '../collections/entity';
 import { listItemsInRange } from '../collections/monthlyLists';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { isPlusActive } from '../entitlement/entitlement';
 import { listSelectableSubjects } from '../subjects/subject';
-import { getPlanTemplate, type PlanTemplate } from './plan';
+import { createDefaultTemplate, getPlanTemplate, type PlanTemplate } from './plan';
 
 const MAX_TEMPLATE_COUNT = 6;
 const SEARCH_DAY_COUNT = 60;
+
+/** False for the plan that choosing its subject already gives. */
+function isCustomized(template: PlanTemplate): boolean {
+  return (
+    Object.keys(getChangedFields(createDefaultTemplate(template.subjectId), template)).length > 0
+  );
+}
 
 /**
  * Returns the distinct single plans around `date` that are worth planning again, latest month and
@@ -26,6 +33,7 @@ export function listRecentTemplates(data: AppData, date: LocalDate, nowMs: numbe
   const templates = plans
     .filter(plan => activeSubjects.has(plan.subjectId) && !remainderIds.has(plan.id))
     .map(plan => getPlanTemplate(isPlus ? plan : { ...plan, reminderOffsetMin: null }))
+    .filter(isCustomized)
     .reverse();
   const groups = groupBy(templates, template =>
     JSON.stringify({ ...template, reminderOffsetMin: null }),

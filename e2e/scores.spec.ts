@@ -176,3 +176,18 @@ test('a saved attempt scrolls into view in a table taller than the screen', asyn
     ratio: 1,
   });
 });
+
+test('a saved fourth attempt scrolls into view sideways', async ({ page }) => {
+  await openPreview(page);
+  await fillFirstTest(page, { score: '50' });
+  await getControl(page, 'radio', 'Past paper').click();
+  for (const score of ['60', '70', '80']) {
+    await clickButtons(page, 'Save', 'Add test');
+    await getControl(page, 'radio', 'Past paper').click();
+    await page.getByLabel('Test name').fill('Term 2 finals');
+    await page.getByLabel('Math score').fill(score);
+  }
+  await clickButtons(page, 'Save');
+
+  await expect(getControl(page, 'button', /Attempt 4, Total 80/)).toBeInViewport({ ratio: 1 });
+});

@@ -135,6 +135,13 @@ describe('Subject Trend', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('shows no study time between two results of one day', async () => {
+    await openMathTrend(buildScoreData([buildPastPaper(), buildPastPaper()]));
+
+    expect(listPlottedPercentages()).toHaveLength(2);
+    expect(screen.queryByText(/since last result/)).toBeNull();
+  });
+
   it('says "No data yet" for a type without results', async () => {
     await openMathTrend(buildTestSeries([{}]));
     await selectOption('Past paper');

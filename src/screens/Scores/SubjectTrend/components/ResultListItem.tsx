@@ -49,7 +49,7 @@ export function ResultListItem({
         <Row>
           <Stack fill>
             <ResultValues point={point} passMark={subjectId === null ? point.test.passMark : null}>
-              {previousPoint && (
+              {previousPoint && previousPoint.test.date < point.test.date && (
                 <StudyTimeCaption
                   previousTest={previousPoint.test}
                   test={point.test}

@@ -21,10 +21,11 @@ const RENDER_BATCH_SIZE = 4;
 interface ListItemProps {
   item: TestListItem;
   testType: TestType | null;
+  savedTest?: Test;
 }
 
 // FlatList renders all of its mounted items again whenever its window moves.
-const ListItem = memo(function ListItemContent({ item, testType }: ListItemProps) {
+const ListItem = memo(function ListItemContent({ item, testType, savedTest }: ListItemProps) {
   const { t } = useLocale();
 
   switch (item.kind) {
@@ -44,7 +45,7 @@ const ListItem = memo(function ListItemContent({ item, testType }: ListItemProps
     case 'scoredTest':
       return <TestCard test={item.test} total={item.total} />;
     case 'paperTable':
-      return <PaperTableCard table={item.table} />;
+      return <PaperTableCard table={item.table} savedTest={savedTest} />;
   }
 });
 
@@ -76,7 +77,11 @@ export function TestList({ tests, testType, savedTest, emptyState, onDistantTest
       ListEmptyComponent={emptyState}
       renderItem={({ item, index }) => (
         <View style={index > 0 && styles.laterItem}>
-          <ListItem item={item} testType={testType} />
+          <ListItem
+            item={item}
+            testType={testType}
+            savedTest={item.kind === 'paperTable' ? savedTest : undefined}
+          />
         </View>
       )}
     />

@@ -1,9 +1,11 @@
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Caption } from '../../../../../components/atoms/Caption';
 import { Row } from '../../../../../components/atoms/Row';
 import { Stack } from '../../../../../components/atoms/Stack';
 import { Text } from '../../../../../components/atoms/Text';
 import type { PaperTable } from '../../../../../domain/scores/pastPapers';
+import type { Test } from '../../../../../domain/scores/score';
 import { useLocale } from '../../../../../i18n/LocaleContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../../theme';
 import { AttemptCell, EmptyCell } from './PaperCells';
@@ -23,8 +25,15 @@ export function usePaperRowHeight(): number {
   return MIN_TOUCH_SIZE * useGridScale() + spacing.xs;
 }
 
+interface PaperGridProps {
+  table: PaperTable;
+  /** The attempt to scroll to, if `table` has it. */
+  savedTest?: Test;
+  width: number;
+}
+
 /** Exam years by attempts. The years stay in place while the attempts scroll sideways. */
-export function PaperGrid({ table: { name, rows }, width }: { table: PaperTable; width: number }) {
+export function PaperGrid({ table: { name, rows }, savedTest, width }: PaperGridProps) {
   const { t } = useLocale();
   const scale = useGridScale();
   const columnCount = Math.max(VISIBLE_COLUMN_COUNT, ...rows.map(row => row.attempts.length + 1));
@@ -39,6 +48,20 @@ export function PaperGrid({ table: { name, rows }, width }: { table: PaperTable;
   };
   const firstHeaders = t('scores.papers.firstAttempts', { returnObjects: true });
 
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const savedColumnIndex = Math.max(
+    ...rows.map(row => row.attempts.findIndex(({ test }) => test.id === savedTest?.id)),
+  );
+
+  // Centres the saved attempt. A new column is reachable only once `contentWidth` includes it.
+  useEffect(() => {
+    if (savedColumnIndex >= 0) {
+      const x = Math.max(0, savedColumnIndex - 1) * (cellSize.width + spacing.xs);
+      scrollRef.current?.scrollTo({ x, animated: false });
+    }
+  }, [savedColumnIndex, cellSize.width, contentWidth]);
+
   return (
     <Row gap="none" align="flex-end">
       <Stack aria-hidden gap="xs" style={{ width: YEAR_WIDTH * scale }}>
@@ -48,7 +71,13 @@ export function PaperGrid({ table: { name, rows }, width }: { table: PaperTable;
           </Stack>
         ))}
       </Stack>
-      <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={setContentWidth}
+      >
         <Stack gap="xs">
           <Row aria-hidden gap="xs">
             {Array.from({ length: columnCount }, (_, index) => (

@@ -3,6 +3,7 @@ import { Card } from '../../../../../components/atoms/Card';
 import { Touchable } from '../../../../../components/atoms/Touchable';
 import { WidthMeasurer } from '../../../../../components/atoms/WidthMeasurer';
 import { summarizePaperTable, type PaperTable } from '../../../../../domain/scores/pastPapers';
+import type { Test } from '../../../../../domain/scores/score';
 import { useLocale } from '../../../../../i18n/LocaleContext';
 import { formatDetails } from '../../../../../i18n/formatters';
 import { TestCardHeader } from '../TestCardHeader';
@@ -29,8 +30,13 @@ function useTableSummary(table: PaperTable): string {
   ]);
 }
 
+interface PaperTableCardProps {
+  table: PaperTable;
+  savedTest?: Test;
+}
+
 /** The past papers of one name. The header opens the trend of their totals. */
-export function PaperTableCard({ table }: { table: PaperTable }) {
+export function PaperTableCard({ table, savedTest }: PaperTableCardProps) {
   const { t, formatLabel } = useLocale();
   const navigation = useNavigation();
   const summary = useTableSummary(table);
@@ -49,7 +55,9 @@ export function PaperTableCard({ table }: { table: PaperTable }) {
       >
         <TestCardHeader title={table.name} detail={summary} />
       </Touchable>
-      <WidthMeasurer>{width => <PaperGrid table={table} width={width} />}</WidthMeasurer>
+      <WidthMeasurer>
+        {width => <PaperGrid table={table} savedTest={savedTest} width={width} />}
+      </WidthMeasurer>
     </Card>
   );
 }

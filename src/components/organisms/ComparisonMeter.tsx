@@ -6,6 +6,8 @@ import { PagedList } from '../molecules/PagedList';
 interface ComparisonMeterProps extends SubjectComparison {
   /** The minutes of a full bar if nothing is planned. Defaults to `actualMinutes`. */
   scaleMinutes?: number;
+  /** False omits the planned time, where no subject has any. */
+  hasDetail?: boolean;
 }
 
 /** A subject's actual minutes against its planned minutes. */
@@ -14,20 +16,20 @@ export function ComparisonMeter({
   plannedMinutes,
   actualMinutes,
   scaleMinutes = actualMinutes,
+  hasDetail = true,
 }: ComparisonMeterProps) {
   const { t, formatDuration } = useLocale();
   const isPlanned = plannedMinutes > 0;
+  const detail = isPlanned
+    ? t('plans.ofPlanned', { planned: formatDuration(plannedMinutes) })
+    : t('plans.notPlanned');
 
   return (
     <MeterRow
       label={subject.name}
       color={subject.color}
       value={formatDuration(actualMinutes)}
-      detail={
-        isPlanned
-          ? t('plans.ofPlanned', { planned: formatDuration(plannedMinutes) })
-          : t('plans.notPlanned')
-      }
+      detail={hasDetail ? detail : undefined}
       progress={actualMinutes / (isPlanned ? plannedMinutes : scaleMinutes)}
     />
   );
@@ -40,6 +42,7 @@ export function ComparisonMeterList({
   comparisons: readonly SubjectComparison[];
 }) {
   const scaleMinutes = Math.max(...comparisons.map(({ actualMinutes }) => actualMinutes));
+  const hasPlans = comparisons.some(({ plannedMinutes }) => plannedMinutes > 0);
 
   return (
     <PagedList items={comparisons} initialCount={8}>
@@ -48,6 +51,7 @@ export function ComparisonMeterList({
           <ComparisonMeter
             key={comparison.subject.id}
             scaleMinutes={scaleMinutes}
+            hasDetail={hasPlans}
             {...comparison}
           />
         ))

@@ -68,7 +68,7 @@ export const timer: Translation<typeof en.timer> = {
   vibration: 'バイブレーション',
   vibrationPatterns: { long: '長め', double: '2回', pulse: '小刻み' },
 
-  saved: '{{name}}を{{duration}}記録しました',
+  saved: '{{name}}を{{duration}}記録',
   tooShort: '1分未満だったので、記録しませんでした。',
   alreadyStarted: 'すでに計測中です。',
   unsavedResult: '先に、前回計った時間を保存するか破棄してください。',

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../../components/atoms/Button';
+import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
-import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { PagedList } from '../../../../components/molecules/PagedList';
 import type { LocalDate } from '../../../../domain/dates/localDate';
 import { countPlans, type PlanStatus } from '../../../../domain/plans/planStatus';
@@ -39,7 +38,7 @@ export function DayPlansCard({ date, statuses }: DayPlansCardProps) {
           )}
         </PagedList>
       ) : (
-        <EmptyState icon={CalendarPlus} message={t('plans.review.noPlans')} />
+        <Caption>{t('plans.review.noPlans')}</Caption>
       )}
       <Button
         variant="secondary"

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../../../components/atoms/Button';
+import { Caption } from '../../../../components/atoms/Caption';
 import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
-import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { PagedList } from '../../../../components/molecules/PagedList';
 import { RecordRow } from '../../../../components/organisms/RecordRow';
 import { useAppData } from '../../../../context/StoreContext';
@@ -36,7 +35,7 @@ export function DayRecordsCard({ date }: { date: LocalDate }) {
           )}
         </PagedList>
       ) : (
-        <EmptyState icon={NotebookPen} message={t('plans.review.noRecords')} />
+        <Caption>{t('plans.review.noRecords')}</Caption>
       )}
       <Button
         variant="secondary"

@@ -57,3 +57,17 @@ test('a start from the end of the list scrolls back to the timer', async ({ page
 
   await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
 });
+
+test('the toast of a switch leaves Skip uncovered on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, { data: 'sample' });
+  await openTab(page, 'Books');
+  await clickButtons(page, /^Calculus Drills,/, 'Start timer');
+  await page.clock.fastForward('45:00');
+
+  await clickButtons(page, /^Switch to /);
+
+  const toastBox = await page.getByRole('alert').boundingBox();
+  const skipBox = await getControl(page, 'button', 'Skip').boundingBox();
+  expect(skipBox.y + skipBox.height).toBeLessThan(toastBox.y);
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildStudyRecord, MATH, TODAY } from '../builders';
+import { buildStudyRecord, ENGLISH, MATH, TODAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
 import { renderAppWithPlus } from '../builders/plus';
 import { getPlanCheckbox, openDayReview, stepDays } from '../flows/plans';
@@ -170,4 +170,15 @@ describe('an "all future" edit on Wednesday', () => {
 
     expect(screen.getByText('Nothing planned for this day.')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ['marks', 'a plan', [buildPlan()], 1],
+  ['does not mark', 'no plans', [], 0],
+])('%s other study as not planned on a day with %s', async (_verb, _day, plans, expected) => {
+  const records = [buildStudyRecord({ subjectId: ENGLISH.id })];
+  await renderApp({ data: { subjects: [MATH, ENGLISH], plans, records } });
+  await openDayReview('Friday, January 8');
+
+  expect(screen.queryAllByText('not planned')).toHaveLength(expected);
 });

@@ -189,7 +189,7 @@ export const books: Translation<typeof en.books> = {
     addsToRecord: 'オフなら、この日の\n{{duration}}の記録に追加',
     addsToTimer: 'オフなら、いま計測している記録に追加',
     addedToTimer: '計測中の記録に追加しました。',
-    timedPrompt: '{{duration}}を記録しました。\nどこまで進みましたか？',
+    timedPrompt: '{{duration}}を記録済み。\n進捗も入れますか？',
     alreadyLogged: 'この記録に入力済み：{{entries}}',
     skip: 'スキップ',
   },

@@ -64,9 +64,12 @@ export function ProgressForm({ initialBook, params }: ProgressFormProps) {
         </Row>
         <Divider />
         {timedRecord && (
-          <Text>
-            {t('books.log.timedPrompt', { duration: formatDuration(timedRecord.minutes) })}
-          </Text>
+          <Row>
+            <Text fill>
+              {t('books.log.timedPrompt', { duration: formatDuration(timedRecord.minutes) })}
+            </Text>
+            <Button variant="secondary" label={t('books.log.skip')} onPress={finishEditing} />
+          </Row>
         )}
         {record.progressEntries.length > 0 && (
           <Caption>
@@ -77,9 +80,7 @@ export function ProgressForm({ initialBook, params }: ProgressFormProps) {
         )}
         <AmountField target={target} {...amountField} value={amount} />
       </Card>
-      {params.recordId ? (
-        <Button variant="secondary" label={t('books.log.skip')} onPress={finishEditing} />
-      ) : (
+      {!params.recordId && (
         <RowGroup>
           <DateRow label={t('common.date')} maxDate={today} {...dateField} />
           {book.passes.length > 1 && (

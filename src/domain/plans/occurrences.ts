@@ -1,9 +1,10 @@
+import { groupBy, sumBy } from '../collections/aggregate';
 import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists, groupByMonth } from '../collections/monthlyLists';
+import { selectItemsInRange } from '../collections/selectItemsInRange';
 import {
   countWeekdaysInRange,
   intersectRanges,
-  isInRange,
   listDates,
   type DateRange,
 } from '../dates/dateRange';
@@ -20,8 +21,8 @@ const getExceptionSet = memoizeByIdentity(
 const groupExceptionsByMonth = memoizeByIdentity((exceptions: readonly LocalDate[]) =>
   groupByMonth(Array.from(getExceptionSet(exceptions), date => ({ date }))),
 );
-const addWeekdays = memoizeByIdentity((monthExceptions: readonly { date: LocalDate }[]) =>
-  monthExceptions.map(({ date }) => ({ date, weekday: getWeekday(date) })),
+const groupByWeekday = memoizeByIdentity((monthExceptions: readonly { date: LocalDate }[]) =>
+  groupBy(monthExceptions, ({ date }) => getWeekday(date)),
 );
 
 export function getOccurrenceId(seriesId: string, date: LocalDate): string {
@@ -62,10 +63,9 @@ export function countOccurrences(
 ): number {
   const versionRange = clampRange(range, version);
   const weekdays = listWeekdays(0).filter(weekday => includesWeekday(version, weekday));
-  const exceptionCount = getMonthLists(groupExceptionsByMonth(exceptions), versionRange)
-    .flatMap(addWeekdays)
-    .filter(
-      ({ date, weekday }) => isInRange(date, versionRange) && weekdays.includes(weekday),
-    ).length;
+  const exceptionsInRange = selectItemsInRange(groupExceptionsByMonth(exceptions), versionRange);
+  const exceptionCount = sumBy(getMonthLists(exceptionsInRange).map(groupByWeekday), month =>
+    sumBy(weekdays, weekday => month.get(weekday)?.length ?? 0),
+  );
   return countWeekdaysInRange(versionRange, weekdays) - exceptionCount;
 }

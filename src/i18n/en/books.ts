@@ -136,7 +136,7 @@ export const books = {
     onTrack: 'On track',
     series: { actual: 'Actual', quota: 'Quota', forecast: 'Forecast' },
     timeSpent: 'Time spent',
-    recentPace: 'Recent pace',
+    recentPace: 'Study-day pace',
     pace: '{{count}} a day',
     seconds: '{{seconds}} sec',
     minutes: '{{minutes}} min',

@@ -123,7 +123,7 @@ export const books: Translation<typeof en.books> = {
     onTrack: '順調',
     series: { actual: '実績', quota: 'ノルマ', forecast: '予測' },
     timeSpent: '勉強時間',
-    recentPace: '最近のペース',
+    recentPace: '学習日のペース',
     pace: '{{units}}/日',
     seconds: '{{seconds}}秒',
     minutes: '{{minutes}}分',

@@ -70,7 +70,10 @@ export function useEditor<Input extends FieldValues, Output>({
     try {
       isSaved = (await onSave(values)) !== false;
     } finally {
-      statusRef.current = 'editing';
+      // If `onSave` replaced the entity, `isDeleted` has already closed the editor.
+      if (statusRef.current === 'saving') {
+        statusRef.current = 'editing';
+      }
     }
     if (isSaved) {
       haptics.playImpact();

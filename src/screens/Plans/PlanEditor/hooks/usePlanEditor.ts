@@ -95,8 +95,7 @@ export function usePlanEditor(params: StackParamList['PlanEditor']) {
   const { handleSave, handleClose, confirmDelete, finishEditing } = useEditor({
     form,
     onSave: saveForm,
-    // A save can itself replace the plan, and then closes the editor.
-    isDeleted: isDeleted && !form.formState.isSubmitting,
+    isDeleted,
   });
 
   async function handleDelete() {

@@ -31,6 +31,7 @@ module.exports = {
   workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}']),
+    // Only these flows are repeated: the acceptance checks, and those that depend on `Platform.OS`.
     createProject('android', ['<rootDir>/test/{acceptance,platform}/**/*.test.tsx']),
   ],
 };

@@ -12,7 +12,7 @@ import {
   OLD_COVERS,
   openStore,
   readStoredData,
-} from '../../test/flows/dataStore';
+} from '../../test/steps/dataStore';
 import { parseBackupFile } from '../domain/backup/backupFile';
 import { upsertItem } from '../domain/collections/monthlyLists';
 import { NewerSchemaError } from '../repositories/storedValue';

@@ -1,7 +1,7 @@
 import { buildAppData, MATH } from '../../test/builders';
 import { buildBackupText } from '../../test/builders/data';
 import { captureWarnings } from '../../test/captureWarnings';
-import { EXPECTED_DATA, FAULTS, openStore, readStoredData } from '../../test/flows/dataStore';
+import { EXPECTED_DATA, FAULTS, openStore, readStoredData } from '../../test/steps/dataStore';
 import { MS_PER_DAY } from '../domain/dates/timeUnits';
 import { openAppStore } from './appStore';
 import { deleteAllData } from './dataActions';

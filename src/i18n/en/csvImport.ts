@@ -71,7 +71,7 @@ export const csvImport = {
     new: 'New',
     other: 'Other',
     defaultSubject: 'Rows with no subject',
-    shortened: 'Names over {{count}} characters are shortened with “…”.',
+    shortened: 'Names over {{count}} characters are shortened.',
   },
   firstRecords: 'First records',
   shortenedNotes_one: '{{count}} note over {{length}} characters is shortened with “…”.',

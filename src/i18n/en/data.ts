@@ -37,7 +37,7 @@ export const data = {
   },
   restore: {
     title: 'Restore from a backup',
-    heading: 'Bring your study history back',
+    heading: 'Bring your history back',
     introduction:
       "Look for a file whose name starts with “kotsulog-backup”. You'll see what's in it before anything changes.",
     chooseFile: 'Choose a file',
@@ -99,7 +99,7 @@ export const data = {
     heading: 'Open it in a spreadsheet',
     introduction: 'Choose what to export. The file opens in Excel, Numbers and Google Sheets.',
     footnote:
-      'Only study records can be imported from a CSV file. To move to a new phone, use Back up.',
+      'Only study records can be imported from a CSV file. To move to a new phone, use\u00A0Back\u00A0up.',
     kinds: { records: 'Study records', tests: 'Test results', books: 'Book progress' },
     empty: 'Nothing to export yet',
     working: 'Preparing the file…',

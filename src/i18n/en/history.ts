@@ -9,7 +9,7 @@ export const history = {
   recordCount: 'Records',
   logAgain: 'Log again: {{name}}, {{duration}}',
   loggedAgain: 'Logged {{duration}} of {{name}} for today',
-  empty: 'Every session you log will be here, day by day.',
+  empty: 'Every session you log will be here, day\u00A0by\u00A0day.',
   addRecord: 'Add record',
   noMatches: 'No records match.',
   clearFilters: 'Show all records',

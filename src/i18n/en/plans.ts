@@ -121,7 +121,7 @@ export const plans = {
   },
   report: {
     title: 'Plan vs actual',
-    legend: 'Each day shows time studied above time planned.',
+    legend: 'Each day shows the time studied, with the time planned below it.',
     cell: '{{subject}}, {{weekday}}: studied {{actual}}, planned {{planned}}',
     empty: 'No plans for this week.',
     locked: 'See how each subject kept to your plan, day by day, with Kotsulog Plus.',

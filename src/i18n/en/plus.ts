@@ -76,7 +76,7 @@ export const plus = {
   },
   banner: {
     ad: 'Ad',
-    message: 'Repeat your plans with <strong>Kotsulog Plus</strong>',
+    message: 'Repeat your plans with <strong>Kotsulog\u00A0Plus</strong>',
     label: 'Ad: Repeat your plans with Kotsulog Plus',
   },
   settings: {

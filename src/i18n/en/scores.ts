@@ -53,7 +53,7 @@ export const scores = {
     maxScore: 'Out of {{maxScore}}',
     passMark: 'Pass mark {{passMark}}',
     passMarkOfMax: 'Pass mark {{passMark}} of {{maxScore}}',
-    passedCount: 'reached {{passedCount}} of {{gradedCount}}',
+    passedCount: 'reached\u00A0{{passedCount}}\u00A0of\u00A0{{gradedCount}}',
     passed: 'reached',
     shortfall_one: '{{count}} point short',
     shortfall_other: '{{count}} points short',

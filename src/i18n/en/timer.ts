@@ -61,7 +61,7 @@ export const timer = {
 
   settingsTitle: 'Pomodoro timer',
   silent: 'Silent',
-  silentHint: 'Vibration only, screen stays on',
+  silentHint: 'Vibration only, screen\u00A0stays\u00A0on',
   vibration: 'Vibration',
   vibrationPatterns: { long: 'Long', double: 'Double', pulse: 'Pulse' },
 

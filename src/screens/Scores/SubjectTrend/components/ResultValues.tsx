@@ -24,7 +24,8 @@ export function ResultValues({ point, passMark = null, children }: ResultValuesP
   const { listResultDetails, listTestDetails } = useScoreFormatters();
   const { test, result } = point;
   const resultDetails = formatDetails([
-    ...listResultDetails(result),
+    // A line breaks between details, never between a label and its value.
+    ...listResultDetails(result).map(detail => detail.replaceAll(' ', '\u00A0')),
     passMark !== null && t('scores.papers.passMark', { passMark }),
   ]);
 

@@ -61,7 +61,7 @@ export const common: Translation<typeof en.common> = {
     monthDayShort: 'M/D',
     monthDayYear: 'YYYY年M月D日',
     weekdayMonthDay: 'M月D日(ddd)',
-    weekdayMonthDayYear: 'YYYY年M月D日(ddd)',
+    weekdayMonthDayYear: 'YYYY/M/D(ddd)',
     long: 'M月D日 dddd',
   },
   discardDialog: {
@@ -72,14 +72,14 @@ export const common: Translation<typeof en.common> = {
   },
   failures: {
     saveFailed: '保存できませんでした',
-    corruptedTitle: '一部のデータを読み込めませんでした',
+    corruptedTitle: '一部のデータを\n読み込めませんでした',
     corruptedMessage:
-      '保存データの一部が壊れていたため、別の場所に移しました。ほかのデータはそのまま残っています。',
+      '保存データの一部が壊れていたため、別の場所に移しました。ほかのデータは残っています。',
     loadTitle: 'データを開けませんでした',
-    loadMessage: 'データは変更されていません。もう一度試すか、端末を再起動してください。',
+    loadMessage: 'データは変更されていません。再試行するか、端末を再起動してからお試しください。',
     newerVersionMessage:
       'このデータは新しいバージョンのKotsulogで保存されています。アプリをアップデートしてください。データは変更されていません。',
     crashTitle: '問題が発生しました',
-    crashMessage: '保存したデータはすべて残っています。',
+    crashMessage: '保存したデータは残っています。',
   },
 };

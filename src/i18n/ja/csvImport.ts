@@ -15,10 +15,9 @@ export const csvImport: Translation<typeof en.csvImport> = {
     'ファイルを開けませんでした。クラウド上にある場合は、ダウンロードしてから選んでください。',
   recordCount_other: '{{count}}件',
   errors: {
-    tooLarge:
-      '{{megabytes}}MBを超えるファイルは読み込めません。いくつかに分けて取り込んでください。',
+    tooLarge: '{{megabytes}}MBを超えるファイルは読み込めません。分割して取り込んでください。',
     tooManyRows:
-      '{{rowCount, number}}行を超えるファイルは読み込めません。いくつかに分けて取り込んでください。',
+      '{{rowCount, number}}行を超えるファイルは読み込めません。分割して取り込んでください。',
     workbook:
       'これはExcelのブックかZIPファイルです。シートをCSV形式で保存するか、展開してから選んでください。',
     backup: 'これはCSVではなく、Kotsulogのバックアップです。',
@@ -28,12 +27,12 @@ export const csvImport: Translation<typeof en.csvImport> = {
       '見出しの行が見つかりません。先頭の行に「日付」「科目」「勉強時間」などの列名を入れてください。',
     noRows: '取り込める行がありません。',
     unclosedQuote:
-      '{{lineNumber}}行目の引用符（"）がセルの最後で閉じられていません。直してから選び直してください。',
+      '{{lineNumber}}行目の引用符（"）がセルの最後で閉じられていません。修正してから選び直してください。',
     noDateColumn: '日付の列を選んでください。',
     noDurationColumn: '勉強時間の列か、開始と終了の列を選んでください。',
     noYear: '日付に年がありません。「2025/03/04」のように年を入れてから、選び直してください。',
     tooManySubjects:
-      '科目の列に{{subjectCount}}種類を超える名前があります。別の列か「なし」を選んでください。',
+      '科目の列に{{subjectCount}}種類を超える名前があります。別の列を選ぶか、「なし」に変更してください。',
   },
   encoding: '文字コード',
   encodings: {
@@ -77,7 +76,7 @@ export const csvImport: Translation<typeof en.csvImport> = {
     defaultSubject: '科目のない行',
     shortened: '{{count}}文字を超える名前は、途中を「…」で省略します。',
   },
-  firstRecords: '最初の記録',
+  firstRecords: '先頭の記録',
   shortenedNotes_other: '{{length}}文字を超えるメモ{{count}}件は、末尾を「…」で省略します。',
   skipped: {
     title: '取り込まない行',
@@ -95,7 +94,7 @@ export const csvImport: Translation<typeof en.csvImport> = {
   submit_other: '{{count}}件の記録を取り込む',
   nothingToImport: '取り込む記録がありません',
   working: '取り込んでいます…',
-  failed: '取り込めませんでした。データは元のままです。もう一度試してください。',
+  failed: '取り込めませんでした。データは元のままです。もう一度お試しください。',
   result: {
     title_other: '{{count}}件を取り込みました',
     message: '{{duration}}の記録がグラフに加わりました。',
@@ -111,6 +110,6 @@ export const csvImport: Translation<typeof en.csvImport> = {
       '取り込んだ{{count}}件（{{duration}}）を、あとで編集したものも含めて削除します。追加された科目は、ほかで使っていれば残ります。',
     confirmLabel: '記録を削除する',
     done: '取り込みを元に戻しました',
-    failed: '元に戻せませんでした。もう一度試してください。',
+    failed: '元に戻せませんでした。もう一度お試しください。',
   },
 };

@@ -27,16 +27,16 @@ export const data: Translation<typeof en.data> = {
     lastBackup: '前回：{{date}}',
     working: '作成しています…',
     done: 'バックアップを作成しました',
-    failed: 'バックアップを作成できませんでした。空き容量を確認して、もう一度試してください。',
+    failed: 'バックアップを作成できませんでした。空き容量を確認して、もう一度お試しください。',
     tooLargeTitle: 'バックアップが大きすぎます',
     tooLargeMessage:
-      '{{megabytes}}MBを超えるバックアップは復元できないため、作成しませんでした。参考書の表紙写真をいくつか削除して、もう一度試してください。',
+      '{{megabytes}}MBを超えるバックアップは復元できないため、作成しませんでした。参考書の表紙写真をいくつか削除して、もう一度お試しください。',
   },
   restore: {
     title: 'バックアップから復元',
     heading: 'これまでの記録を引き継ぐ',
     introduction:
-      '名前が「kotsulog-backup」で始まるファイルを選んでください。復元する前に中身を確認できます。',
+      '名前が「kotsulog-backup」で始まるファイルを選んでください。復元する前に内容を確認できます。',
     chooseFile: 'ファイルを選ぶ',
     chooseAnotherFile: '別のファイルを選ぶ',
     reading: '確認しています…',
@@ -73,7 +73,7 @@ export const data: Translation<typeof en.data> = {
     outcomes: {
       done: 'バックアップから復元しました',
       failed:
-        '復元できませんでした。データは元のままです。空き容量を確認して、もう一度試してください。',
+        '復元できませんでした。データは元のままです。空き容量を確認して、もう一度お試しください。',
     },
   },
   undo: {
@@ -91,7 +91,7 @@ export const data: Translation<typeof en.data> = {
     outcomes: {
       done: '復元を取り消しました',
       failed:
-        '復元を取り消せませんでした。データは変更されていません。空き容量を確認して、もう一度試してください。',
+        '復元を取り消せませんでした。データは変更されていません。空き容量を確認して、もう一度お試しください。',
     },
   },
   export: {
@@ -100,17 +100,17 @@ export const data: Translation<typeof en.data> = {
     introduction:
       '書き出すデータを選んでください。Excel、Numbers、Googleスプレッドシートで開けます。',
     footnote: 'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使います。',
-    kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進み具合' },
+    kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進捗' },
     empty: 'まだデータがありません',
     working: '書き出しています…',
-    failed: '書き出せませんでした。空き容量を確認して、もう一度試してください。',
+    failed: '書き出せませんでした。空き容量を確認して、もう一度お試しください。',
     sources: { manual: '手入力', timer: 'タイマー', import: '取り込み' },
   },
   deletion: {
     title: 'すべてのデータを削除',
     heading: '削除されるデータ',
     details:
-      '表紙写真、設定、リマインダー、計測中のタイマー、復元の取り消し用のデータも消えます。言語と外観の設定、Plusの購入、アプリの外に保存したファイルは残ります。',
+      '表紙写真、設定、リマインダー、計測中のタイマー、復元の取り消し用のデータも消えます。言語と外観の設定、Plusの購入、アプリの外に保存したファイルは、そのまま残ります。',
     warning: '元には戻せません',
     fieldLabel: '確認のため「削除」と入力',
     wordMismatch: '「削除」と入力してください。',
@@ -118,7 +118,7 @@ export const data: Translation<typeof en.data> = {
     working: '削除しています…',
     outcomes: {
       done: 'すべてのデータを削除しました',
-      failed: '削除できませんでした。データは残っています。もう一度試してください。',
+      failed: '削除できませんでした。データは残っています。もう一度お試しください。',
     },
   },
 };

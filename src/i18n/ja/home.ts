@@ -11,7 +11,7 @@ export const home: Translation<typeof en.home> = {
   lastSevenDays: '直近7日間',
   lastStudied: '最後の勉強は{{date}}',
   openAnalysis: '直近7日間で{{duration}}。分析を開く',
-  noGoals: '勉強時間の目標や試験日を決めよう',
+  noGoals: '勉強時間や試験日を設定しよう',
   todayRecords: '今日の記録',
   noRecordsToday: '今日の記録はまだありません。まずは10分から。',
   welcomeTitle: '毎日コツコツ',

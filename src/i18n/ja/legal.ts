@@ -4,7 +4,7 @@ import type { en } from '../en';
 export const legal: Translation<typeof en.plus.legal> = {
   terms: {
     title: '利用規約',
-    summary: '基本無料、Plusはお好みで',
+    summary: '基本無料、Plusは任意',
     lastUpdated: '最終更新日：2027年1月8日',
     sections: {
       use: {

@@ -14,7 +14,7 @@ export const plans: Translation<typeof en.plans> = {
   todayTitle: '今日の予定',
   todayEmpty: '今日の予定はありません。',
   reviewToday: '今日を振り返る',
-  linkHint: 'この記録の時間が、選んだ予定の実績になります。',
+  linkHint: 'この記録が、選んだ予定の実績になります。',
   completionRate: '予定達成率',
   recent: '最近の予定',
   calendar: {
@@ -27,7 +27,7 @@ export const plans: Translation<typeof en.plans> = {
     studied: '勉強時間{{duration}}',
     planCount_other: '予定{{count}}件',
     todayTitle: '今日の予定と実績',
-    todayEmpty: '予定を立てると、実績と比べられます。',
+    todayEmpty: '予定と実績を比べられます。',
     planToday: '今日の予定を立てる',
   },
   week: {
@@ -66,7 +66,7 @@ export const plans: Translation<typeof en.plans> = {
     newTitle: '新しい予定',
     editTitle: '予定を編集',
     title: 'タイトル',
-    titlePlaceholder: '省略できます',
+    titlePlaceholder: '任意',
     plannedTime: '予定時間',
     repeat: '繰り返し',
     frequency: '頻度',
@@ -102,15 +102,15 @@ export const plans: Translation<typeof en.plans> = {
   },
   deleteSeriesDialog: {
     title: '繰り返しの予定を削除',
-    message: '記録は消えません。まとめて削除する場合、記録とひもづいた予定も残ります。',
+    message: '記録は消えません。まとめて削除する場合、記録とひも付いた予定も残ります。',
   },
   deleteDialog: {
     title: 'この予定を削除しますか？',
-    message: 'ひもづいた記録は残ります。',
+    message: 'ひも付いた記録は残ります。',
     confirmLabel: '削除',
   },
   errors: {
-    titleLength: 'タイトルを60文字以内で入力してください。',
+    titleLength: 'タイトルは60文字以内にしてください。',
     weekdayRequired: '曜日を1つ以上選んでください。',
     untilBeforeStart: '終了日は予定の日付以降にしてください。',
     noOccurrence: '終了日までに、選んだ曜日がありません。終了日か曜日を変えてください。',

@@ -33,7 +33,8 @@ export const plus: Translation<typeof en.plus> = {
       terms: 'お支払いは1回だけ。更新はありません。',
       owned: '買い切りプラン利用中',
       paused: '買い切りは一時停止中',
-      manageHint: '月額プランを使っていた場合は、請求が続かないようにここから解約してください。',
+      manageHint:
+        '月額プランを使っていた場合は、請求が続かないように、ここから忘れずに解約してください。',
     },
   },
   upgradeTerms: '購入後、月額プランの解約が必要です。',

@@ -9,13 +9,13 @@ export const records: Translation<typeof en.records> = {
   delete: '記録を削除',
   deleteDialog: {
     title: 'この記録を削除しますか？',
-    message: '合計時間のほか、ひもづく参考書や予定の進み具合からも差し引かれます。',
+    message: '合計時間のほか、ひも付いた参考書や予定の進捗からも差し引かれます。',
     confirmLabel: '削除',
   },
   night: '{{date}}の深夜（{{nextDate}}未明）',
   overlap: '{{name}}（{{time}}から{{duration}}）と重なっています。このまま保存できます。',
   dayLimit: '1日は24時間までです。この日の残りは{{duration}}です。',
-  dayFull: 'この日はすでに24時間分の記録があります。',
+  dayFull: 'この日はすでに24時間記録しています。',
   errors: {
     futureStart: '開始時刻は現在より前にしてください。',
     futureDate: '今日以前の日付を選んでください。',

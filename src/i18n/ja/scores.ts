@@ -4,7 +4,7 @@ import type { en } from '../en';
 export const scores: Translation<typeof en.scores> = {
   add: 'テストを追加',
   emptyTitle: 'まだテストがありません',
-  empty: '次のテストの目標や成績表の点数を入力すると、科目ごとの推移と目標との差がわかります。',
+  empty: '次のテストの目標や成績表の得点を入力すると、科目ごとの推移と目標との差がわかります。',
   emptyType: 'この種類のテストはまだありません。',
   type: 'テストの種類',
   allTypes: 'すべて',
@@ -85,7 +85,7 @@ export const scores: Translation<typeof en.scores> = {
     examYear: '出題年度',
     examYearPlaceholder: '西暦（任意）',
     passMark: '合格点',
-    passMarkPlaceholder: '合計点（任意）',
+    passMarkPlaceholder: '合計（任意）',
     results: '科目ごとの成績',
     resultsHint: 'わかる項目だけで保存できます。得点が空欄の科目は、合計と推移に含まれません。',
     targets: '科目ごとの目標',
@@ -107,8 +107,8 @@ export const scores: Translation<typeof en.scores> = {
     addSubject: '{{subject}}を追加',
     removeSubject: '{{subject}}を外す',
     removeDialog: {
-      title: 'この科目をテストから外しますか？',
-      message: 'この科目に入力した内容も消えます。',
+      title: 'この科目を外しますか？',
+      message: 'このテストで入力した、この科目の内容も消えます。',
       confirmLabel: '外す',
     },
     delete: 'テストを削除',
@@ -121,8 +121,8 @@ export const scores: Translation<typeof en.scores> = {
   errors: {
     nameLength: 'テスト名は1〜60文字で入力してください。',
     futureDate: '得点のあるテストは、今日以前の日付を選んでください。',
-    examYearRange: '2024のように西暦4桁で入力してください。',
-    passMarkRange: '合格点は0以上の数で入力してください。',
+    examYearRange: '西暦4桁で入力してください。',
+    passMarkRange: '合格点は0以上の数にしてください。',
     subjectRequired: '科目を1つ以上追加してください。',
     subjectDuplicate: 'この科目はすでに入っています。',
     resultRequired: '1科目以上の得点を入力してください。',
@@ -131,7 +131,7 @@ export const scores: Translation<typeof en.scores> = {
     maxScoreRange: '満点は0より大きく、9,999以下で入力してください。',
     targetScoreRange: '目標点は0以上の数で入力してください。',
     classAverageRange: '平均点は0以上の数で入力してください。',
-    noteLength: 'メモは500文字以内にしてください。',
+    noteLength: 'メモは500文字以内で入力してください。',
     deviationRange: '偏差値は20〜90で入力してください。',
     rankLength: '順位は30文字以内で入力してください。',
   },
@@ -139,7 +139,7 @@ export const scores: Translation<typeof en.scores> = {
     score: '得点は{{maxScore}}点以下で入力してください。',
     targetScore: '目標点は{{maxScore}}点以下で入力してください。',
     classAverage: '平均点は{{maxScore}}点以下で入力してください。',
-    passMark: '合格点は{{maxScore}}点以下で入力してください。',
+    passMark: '合格点は{{maxScore}}点以下にしてください。',
   },
   /** The key order is the column order. */
   csvHeaders: {

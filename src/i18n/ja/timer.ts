@@ -44,7 +44,7 @@ export const timer: Translation<typeof en.timer> = {
   todayTotal: '今日 {{duration}}',
   startedAt: '{{time}}に開始',
   startHint: '開始時刻を変更します',
-  startTooLate: '開始時刻は{{time}}以前にしてください。',
+  startTooLate: '{{time}}以前の時刻にしてください。',
   startOverlap: '{{name}}の記録と時間が重なっています。',
   editRecord: '記録を編集',
   extendFocus: '{{minutes}}分延長',
@@ -64,7 +64,7 @@ export const timer: Translation<typeof en.timer> = {
 
   settingsTitle: 'ポモドーロタイマー',
   silent: 'サイレント',
-  silentHint: 'バイブのみ・常時点灯',
+  silentHint: 'バイブのみ・画面は点灯',
   vibration: 'バイブレーション',
   vibrationPatterns: { long: '長め', double: '2回', pulse: '小刻み' },
 
@@ -83,7 +83,7 @@ export const timer: Translation<typeof en.timer> = {
   },
   discardDialog: {
     title: '計った時間を破棄しますか？',
-    message: '今回の勉強時間は記録されません。',
+    message: '今回の勉強は記録されません。',
     confirmLabel: '破棄する',
     cancelLabel: '残す',
   },

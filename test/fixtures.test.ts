@@ -2,9 +2,12 @@
 import { toEntityLists } from '../src/domain/backup/backup';
 import { parseBackupFile } from '../src/domain/backup/backupFile';
 import { openRepository } from '../src/repositories/appDataRepository';
+import { toValuesByKey } from '../src/repositories/storageLayout';
 import backupV1 from './fixtures/backup-v1.json';
+import backupV2 from './fixtures/backup-v2.json';
 import { createFixtureStorage } from './fixtures/createFixtureStorage';
 import storageV1 from './fixtures/storage-v1.json';
+import storageV2 from './fixtures/storage-v2.json';
 
 const openStorageFixture = fixture => openRepository(createFixtureStorage(fixture));
 
@@ -55,6 +58,23 @@ it('reads every entity, setting and cover of a version 1 backup', () => {
   };
 
   expect(parseBackupFile(JSON.stringify(backupV1)).backup).toMatchObject({
+    date,
+    settings,
+    lists,
+    covers,
+  });
+});
+
+it.each(Object.keys(storageV2))('loads the key %s of version 2 storage', async key => {
+  const { initialData } = await openStorageFixture(storageV2);
+
+  expect(toValuesByKey(initialData).get(key)).toMatchObject(storageV2[key].data);
+});
+
+it('reads every entity, setting and cover of a version 2 backup', () => {
+  const { date, settings, lists, covers } = backupV2;
+
+  expect(parseBackupFile(JSON.stringify(backupV2)).backup).toMatchObject({
     date,
     settings,
     lists,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion, useTheme } from '../../theme';
+import { WidthMeasurer } from './WidthMeasurer';
 import { getProgressAccessibilityProps } from './progressAccessibility';
 
 const BAR_HEIGHT = 8;
@@ -21,18 +22,23 @@ export const ProgressBar = memo(function ProgressBarView({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
 
+  // With `width={null}`, Bar centres its fill in the track until it has measured itself.
   return (
-    <Bar
-      progress={progress}
-      animated={!isMotionReduced}
-      useNativeDriver
-      width={null}
-      height={BAR_HEIGHT}
-      borderWidth={0}
-      borderRadius={BAR_HEIGHT / 2}
-      color={color ?? colors.accent}
-      unfilledColor={colors.muted}
-      {...getProgressAccessibilityProps(label, progress)}
-    />
+    <WidthMeasurer>
+      {width => (
+        <Bar
+          progress={progress}
+          animated={!isMotionReduced}
+          useNativeDriver
+          width={width}
+          height={BAR_HEIGHT}
+          borderWidth={0}
+          borderRadius={BAR_HEIGHT / 2}
+          color={color ?? colors.accent}
+          unfilledColor={colors.muted}
+          {...getProgressAccessibilityProps(label, progress)}
+        />
+      )}
+    </WidthMeasurer>
   );
 });

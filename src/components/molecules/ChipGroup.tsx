@@ -30,5 +30,5 @@ export function ChipGroup({ isScrollable, children }: ChipGroupProps) {
 const styles = StyleSheet.create({
   wrapped: { rowGap: 0 },
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scrollContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

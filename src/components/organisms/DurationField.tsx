@@ -59,7 +59,7 @@ export const DurationField = memo(function DurationFieldContent({
   const widthRatio = clampNumber(value.length, 2, 5) * DIGIT_WIDTH_RATIO;
   const fontSize = Math.min(textPresets.figure.fontSize, MAX_INPUT_WIDTH / widthRatio);
 
-  const renderPreset = (preset: number, presetLabel: string, style?: ViewProps['style']) => (
+  const renderPreset = (preset: number, presetLabel: string, style: ViewProps['style']) => (
     <Chip
       key={preset}
       label={presetLabel}
@@ -128,7 +128,9 @@ export const DurationField = memo(function DurationFieldContent({
         </ChipGroup>
         {!presets && (
           <ChipGroup isScrollable>
-            {LONG_PRESETS.map(preset => renderPreset(preset, formatDuration(preset)))}
+            {LONG_PRESETS.map(preset =>
+              renderPreset(preset, formatDuration(preset), styles.preset),
+            )}
           </ChipGroup>
         )}
       </View>

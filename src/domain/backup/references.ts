@@ -13,7 +13,7 @@ function removeDuplicateIds<T extends Entity>(list: readonly T[]): T[] {
 }
 
 /** Returns each id once. */
-export function listReferencedSubjectIds(lists: EntityLists): string[] {
+function listReferencedSubjectIds(lists: EntityLists): string[] {
   const { records, plans, planSeries, books, goals, testResults } = lists;
   const referencedIds = [
     records,

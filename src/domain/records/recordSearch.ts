@@ -1,4 +1,5 @@
 import type { AppData } from '../appData';
+import { memoizeByIdentity } from '../collections/memoize';
 import { normalizeText } from '../input/textInput';
 import type { StudyRecord } from './studyRecord';
 
@@ -17,6 +18,9 @@ function toSearchKey(text: string): string {
     .replace(KATAKANA, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 }
 
+/** Cached, because each typed character searches every note again. */
+const getNoteKey = memoizeByIdentity(({ note }: StudyRecord) => toSearchKey(note));
+
 /** Returns a test of whether each word of `query` is in a record's note, subject name or book title. */
 export function createRecordMatcher(
   { subjects, books }: Pick<AppData, 'subjects' | 'books'>,
@@ -28,11 +32,11 @@ export function createRecordMatcher(
     books.map(({ id, title }) => [id, toSearchKey(title)]),
   );
 
-  return ({ subjectId, bookId, note }: StudyRecord) =>
+  return (record: StudyRecord) =>
     words.every(
       word =>
-        subjectKeys.get(subjectId)?.includes(word) ||
-        bookKeys.get(bookId)?.includes(word) ||
-        (note !== '' && toSearchKey(note).includes(word)),
+        subjectKeys.get(record.subjectId)?.includes(word) ||
+        bookKeys.get(record.bookId)?.includes(word) ||
+        (record.note !== '' && getNoteKey(record).includes(word)),
     );
 }

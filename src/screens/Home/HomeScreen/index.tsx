@@ -19,10 +19,12 @@ import { styles } from './styles';
 /** Memoised, because starting the timer re-renders the screen around it. */
 const HomeCards = memo(function HomeCardsContent() {
   const hasRecords = useAppData(data => getMonthLists(data.records).length > 0);
+  // The tall welcome card would push the first quotas and plans below the fold.
+  const hasSchedule = useAppData(data => data.books.length + getMonthLists(data.plans).length > 0);
   return (
     <>
       <ErrorBoundary Fallback={CrashCard}>
-        {hasRecords ? <WeekCard /> : <WelcomeCard />}
+        {hasRecords || hasSchedule ? <WeekCard /> : <WelcomeCard />}
       </ErrorBoundary>
       <ErrorBoundary Fallback={CrashCard}>
         <QuotasCard />

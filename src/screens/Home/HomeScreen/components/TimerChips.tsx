@@ -1,4 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
+import { useShallow } from 'zustand/react/shallow';
 import { Chip } from '../../../../components/atoms/Chip';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { useAppData, useAppStore } from '../../../../context/StoreContext';
@@ -14,10 +15,12 @@ export function TimerChips() {
   const { t } = useLocale();
   const store = useAppStore();
   const startTimer = useStartTimer();
-  const subjects = useAppData(data => data.subjects);
-  const records = useAppData(data => data.records);
   const hasSession = useAppData(data => data.timerSession !== null);
-  const recentSubjects = listRecentSubjects(subjects, records).slice(0, MAX_CHIP_COUNT);
+  const recentSubjects = useAppData(
+    useShallow(({ subjects, records }) =>
+      listRecentSubjects(subjects, records).slice(0, MAX_CHIP_COUNT),
+    ),
+  );
 
   if (hasSession || recentSubjects.length === 0) {
     return null;

@@ -6,7 +6,7 @@ import { SCREEN_STATES } from './screens';
 const SMALL_PHONE = { width: 320, height: 568 };
 const REGULAR_PHONE = { width: 390, height: 844 };
 const MAX_HEIGHT = 3200;
-const LAYOUT_DELAY_MS = 200;
+const LAYOUT_DELAY_MS = 400;
 
 const VARIANTS = [
   { language: 'en', colorScheme: 'light', viewport: REGULAR_PHONE },

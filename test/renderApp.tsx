@@ -9,6 +9,10 @@ import { advanceClock } from './interactions';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
+export function renderWithInsets(element) {
+  return render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
+}
+
 /**
  * Launches the whole app on fake services and a fake clock.
  * `data` is the argument of `buildAppData`; `now` is a local date and time.
@@ -24,11 +28,7 @@ export async function renderApp({
   }
 
   async function launchApp() {
-    await render(
-      <SafeAreaInsetsContext value={INSETS}>
-        <App services={services} />
-      </SafeAreaInsetsContext>,
-    );
+    await renderWithInsets(<App services={services} />);
     await advanceClock(0);
   }
 

@@ -7,7 +7,7 @@ import { isSubjectArchived } from '../domain/subjects/subject';
 
 /**
  * Returns a function that gives the target minutes of `subjectId` (null: all subjects) on a date,
- * or 0. A subject that version 1 archived has no paused rule, so `archived` is checked too.
+ * or 0. A subject that version 1 archived has no suspended rule, so `archived` is checked too.
  */
 export function useGoalTarget(kind: MinutesGoal['kind'], subjectId: string | null) {
   const today = useToday();

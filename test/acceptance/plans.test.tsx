@@ -43,7 +43,7 @@ describe('acceptance check 9: a 60-minute plan and a 40-minute record', () => {
   });
 
   it('shows planned against actual minutes for the subject', () => {
-    const meter = screen.getByRole('progressbar', { name: 'Math' }).parent;
+    const meter = screen.getByRole('progressbar', { name: 'Math' }).parent.parent;
 
     expect(meter).toHaveTextContent(/40m.*of 1h planned/);
   });

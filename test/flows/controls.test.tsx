@@ -1,9 +1,9 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated, Appearance, ScrollView, StyleSheet } from 'react-native';
 import { ProgressBar } from '../../src/components/atoms/ProgressBar';
 import { MATH } from '../builders';
 import { advanceClock, openTab, pressButton, selectRowOption, tapControl } from '../interactions';
-import { renderApp } from '../renderApp';
+import { renderApp, renderWithInsets } from '../renderApp';
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -91,14 +91,14 @@ describe('a progress bar', () => {
     [0.25, 0.25],
     [3, 1],
   ])('draws a progress of %d as %d of its width', async (progress, expectedScale) => {
-    await render(<ProgressBar label="Today" progress={progress} />);
+    await renderWithInsets(<ProgressBar label="Today" progress={progress} />);
     const [fill] = screen.getByRole('progressbar').children;
 
     expect(StyleSheet.flatten(fill.props.style).transform.at(-1).scaleX).toBeCloseTo(expectedScale);
   });
 
   it('reads 99 until it is full', async () => {
-    await render(<ProgressBar label="Today" progress={0.999} />);
+    await renderWithInsets(<ProgressBar label="Today" progress={0.999} />);
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 99 });
   });

@@ -30,10 +30,8 @@ export function ChartDetails({ title, totalMinutes, rows, links = [] }: ChartDet
 
   return (
     <Stack gap="sm" style={styles.container}>
-      <Row>
-        <Text preset="bodyStrong" fill>
-          {title}
-        </Text>
+      <Row wrap justify="space-between">
+        <Text preset="bodyStrong">{title}</Text>
         <Text preset="bodyStrong">{formatDuration(totalMinutes)}</Text>
       </Row>
       <PagedList items={rows} initialCount={INITIAL_ROW_COUNT}>

@@ -1,10 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import '../../i18n';
+import { captureWarnings } from '../../../test/captureWarnings';
+import { renderWithInsets } from '../../../test/renderApp';
 import { Text } from '../atoms/Text';
 import { CrashedApp, ErrorBoundary } from './ErrorBoundary';
 
 it('renders its children again when Retry follows a render error', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  captureWarnings('error');
   let shouldThrow = true;
   function Child() {
     if (shouldThrow) {
@@ -12,7 +13,7 @@ it('renders its children again when Retry follows a render error', async () => {
     }
     return <Text>Content</Text>;
   }
-  await render(
+  await renderWithInsets(
     <ErrorBoundary Fallback={CrashedApp}>
       <Child />
     </ErrorBoundary>,

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { captureWarnings } from '../../../test/captureWarnings';
 import { renderWithInsets } from '../../../test/renderApp';
 import { Text } from '../atoms/Text';

@@ -118,19 +118,26 @@ const splitMonthByPass = memoizeByIdentity((monthRecords: readonly StudyRecord[]
   return [...groupBy(bookRecords, record => record.bookPassId).values()];
 });
 
-const groupMonthsByPassId = memoizeByIdentity((records: MonthlyLists<StudyRecord>) =>
-  groupBy(
+/** Cached, because one edit asks for every pass several times. */
+const getPassReplayer = memoizeByIdentity((records: MonthlyLists<StudyRecord>) => {
+  const monthsByPassId = groupBy(
     getMonthLists(records).flatMap(splitMonthByPass),
     passRecords => passRecords[0]?.bookPassId,
-  ),
-);
+  );
+  return memoizeByIdentity((pass: BookPass) => {
+    const days: PassDay[] = [];
+    for (const passRecords of monthsByPassId.get(pass.id) ?? []) {
+      const replayMonth = getMonthReplayer(days.at(-1)?.state ?? getInitialState(pass));
+      days.push(...replayMonth(passRecords));
+    }
+    return days;
+  });
+});
 
 /** Returns the dates on which `pass` has a record, oldest first. */
-export function listPassDays(pass: BookPass, records: MonthlyLists<StudyRecord>): PassDay[] {
-  const days: PassDay[] = [];
-  for (const passRecords of groupMonthsByPassId(records).get(pass.id) ?? []) {
-    const replayMonth = getMonthReplayer(days.at(-1)?.state ?? getInitialState(pass));
-    days.push(...replayMonth(passRecords));
-  }
-  return days;
+export function listPassDays(
+  pass: BookPass,
+  records: MonthlyLists<StudyRecord>,
+): readonly PassDay[] {
+  return getPassReplayer(records)(pass);
 }

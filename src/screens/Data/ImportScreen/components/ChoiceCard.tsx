@@ -15,7 +15,7 @@ interface ChoiceCardProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-/** A question with all of its answers visible. */
+/** A question with all of its options visible. */
 export function ChoiceCard<Value extends string>({
   title,
   options,

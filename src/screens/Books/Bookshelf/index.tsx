@@ -86,7 +86,7 @@ export function Bookshelf() {
       }
       list={{
         data: rows,
-        initialNumToRender: 4,
+        initialNumToRender: 2,
         renderItem: ({ item }) => <ShelfRow progressList={item} coverWidth={coverWidth} />,
         ListEmptyComponent: (
           <Card style={styles.emptyCard}>

@@ -1,11 +1,7 @@
 import { FlatList, View } from 'react-native';
 import { Deferred } from '../../../../../components/atoms/Deferred';
 import { XAxis } from '../../../../../components/charts/Axes';
-import {
-  TouchColumns,
-  type ColumnSelection,
-  type TouchColumn,
-} from '../../../../../components/charts/TouchColumns';
+import { TouchColumns, type ColumnSelection } from '../../../../../components/charts/TouchColumns';
 import { omitRepeatedGroups, type AxisLabel } from '../../../../../components/charts/axisLabels';
 import { getColumnPosition, PLOT_TOP } from '../../../../../components/charts/plotGeometry';
 import { clampNumber } from '../../../../../domain/input/numberInput';
@@ -15,7 +11,10 @@ import { TrendLines, type TrendSeries, type TrendValues } from './TrendLines';
 const MIN_COLUMN_WIDTH = 49;
 const TILE_COLUMN_COUNT = 12;
 
-export interface TrendColumn extends TouchColumn, TrendValues {
+export interface TrendColumn extends TrendValues {
+  key: string;
+  /** Returns the accessibility label. Lazy, so that only mounted tiles format theirs. */
+  getLabel(): string;
   axisLabel: Omit<AxisLabel, 'position'>;
 }
 
@@ -73,7 +72,9 @@ export function TrendTiles({ columns, series, selection, width }: TrendTilesProp
               <TrendLines {...tile} columns={columns} series={series} columnWidth={columnWidth} />
             </Deferred>
             <TouchColumns
-              columns={columns.slice(tile.startIndex, tile.endIndex)}
+              columns={columns
+                .slice(tile.startIndex, tile.endIndex)
+                .map(column => ({ key: column.key, label: column.getLabel() }))}
               selection={selection}
             />
           </View>

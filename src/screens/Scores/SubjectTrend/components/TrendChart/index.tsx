@@ -26,12 +26,13 @@ export function TrendChart({ points, color }: { points: readonly TrendPoint[]; c
   const selectedPoint = points.find(point => point.result.id === selection.selectedKey);
   const columns = points.map(({ test, result }) => ({
     key: result.id,
-    label: formatLabel([
-      `${test.name}: ${formatScorePercentage(result)}`,
-      formatScore(result),
-      ...listResultDetails(result),
-      ...listTestDetails(test),
-    ]),
+    getLabel: () =>
+      formatLabel([
+        `${test.name}: ${formatScorePercentage(result)}`,
+        formatScore(result),
+        ...listResultDetails(result),
+        ...listTestDetails(test),
+      ]),
     axisLabel: { text: formatDate(test.date, 'monthDayShort'), group: getYear(test.date) },
     percentage: calculatePercentage(result),
     deviation: result.deviation,

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MATH } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
-import { renderAppWithPlus } from '../builders/plus';
 import { enterText, pressButton, pressControl } from '../interactions';
 import { renderApp } from '../renderApp';
 import {
@@ -11,6 +10,7 @@ import {
   openDayReview,
   stepDays,
 } from '../steps/plans';
+import { renderAppWithPlus } from '../steps/plus';
 
 const subjects = [MATH];
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createPreviewAdSlot } from '../../dev/services/previewAdSlot';
 import { createDeviceAdSlot } from '../../src/services/device/deviceAdSlot';
-import { queryAdBanner } from '../builders/plus';
 import { createFakeServices } from '../fakes';
 import { openTab, pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
+import { queryAdBanner } from '../steps/plus';
 
 function renderAppWithAdSlot(adSlot = createDeviceAdSlot()) {
   return renderApp({ services: { ...createFakeServices(), adSlot } });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { TODAY } from '../builders';
 import { COMPLETE_DATA, COVERS } from '../builders/data';
-import { renderAppWithPlus } from '../builders/plus';
 import { buildTimerSession } from '../builders/timer';
 import { captureWarnings } from '../captureWarnings';
 import { advanceClock, enterText, pressButton, selectOption } from '../interactions';
@@ -13,6 +12,7 @@ import {
   pressTaskButton,
   renderAppWithData,
 } from '../steps/data';
+import { renderAppWithPlus } from '../steps/plus';
 
 async function backUpFromHome() {
   await pressButton('Settings');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, MATH } from '../builders';
 import { buildPlanSeries } from '../builders/plans';
-import { queryAdBanner, renderAppWithPlus } from '../builders/plus';
 import { captureWarnings } from '../captureWarnings';
 import { advanceClock, pressButton } from '../interactions';
+import { queryAdBanner, renderAppWithPlus } from '../steps/plus';
 
 /** The last successful check is at 12:00 on 2027-01-08. */
 async function renderOfflineApp() {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudyRecord, ENGLISH, MATH, YESTERDAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
-import { renderAppWithPlus } from '../builders/plus';
 import { pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
+import { renderAppWithPlus } from '../steps/plus';
 
 const DATA = {
   subjects: [MATH, ENGLISH],

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { renderAppWithPlus } from '../builders/plus';
 import { captureWarnings } from '../captureWarnings';
 import { pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
+import { renderAppWithPlus } from '../steps/plus';
 
 async function openSettings(entitlement) {
   const app = await renderAppWithPlus({ entitlement });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { queryAdBanner, renderAppWithPlus } from '../builders/plus';
 import { captureWarnings } from '../captureWarnings';
 import { advanceClock, pressButton, selectOption } from '../interactions';
 import { renderApp } from '../renderApp';
+import { queryAdBanner, renderAppWithPlus } from '../steps/plus';
 
 const SUBSCRIBE = 'Subscribe for ¥300 a month';
 const BUY_LIFETIME = 'Buy Lifetime for ¥2,400';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { renderAppWithPlus } from '../builders/plus';
 import { captureWarnings } from '../captureWarnings';
 import { advanceClock, pressButton, selectOption } from '../interactions';
 import { renderApp } from '../renderApp';
+import { renderAppWithPlus } from '../steps/plus';
 
 const openPurchase = () => pressButton(/^Ad:/);
 

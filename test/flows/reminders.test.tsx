@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { MATH, TODAY } from '../builders';
 import { buildPlan, buildPlanSeries } from '../builders/plans';
-import { renderAppWithPlus } from '../builders/plus';
 import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
 import {
   advanceClock,
@@ -11,6 +10,7 @@ import {
   selectRowOption,
   selectRowTime,
 } from '../interactions';
+import { renderAppWithPlus } from '../steps/plus';
 import { openSettings, toggleReminder } from '../steps/reminders';
 import { renderTimerApp, startPomodoro } from '../steps/timer';
 

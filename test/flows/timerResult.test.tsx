@@ -1,26 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
-import { buildStudyRecord, TODAY } from '../builders';
+import { screen } from '@testing-library/react-native';
+import { TODAY } from '../builders';
 import { buildBook } from '../builders/books';
-import { buildPlan, buildPlanSeries } from '../builders/plans';
+import { buildPlanSeries } from '../builders/plans';
 import { buildTimerSession, getMinuteTimestamp } from '../builders/timer';
 import { advanceClock, enterText, openTab, pressButton, selectRowOption } from '../interactions';
 import {
-  pressAtMinute,
+  getDurationField,
+  openStopwatchResult,
   renderTimerApp,
-  runThroughMinutes,
   startPomodoro,
   startStopwatch,
+  stopAtMinute,
 } from '../steps/timer';
-
-const getDurationField = () => screen.getByLabelText('Duration in minutes');
-
-const stopAtMinute = (app, minute) => pressAtMinute(app, minute, 'Stop');
-
-async function openStopwatchResult(minutes, options) {
-  const app = await startStopwatch(options);
-  await stopAtMinute(app, minutes);
-  return app;
-}
 
 describe('the prefilled duration', () => {
   it.each([
@@ -162,98 +153,3 @@ describe('the links of a session', () => {
     expect(records).toMatchObject([{ minutes: 50, bookId: null, planId: null }]);
   });
 });
-
-describe('an unsaved result', () => {
-  it('opens again after a restart', async () => {
-    const app = await openStopwatchResult(40);
-    await app.restartApp(getMinuteTimestamp(200));
-
-    expect(getDurationField()).toHaveDisplayValue('40');
-  });
-
-  it('stays open if discarding is cancelled', async () => {
-    await openStopwatchResult(40);
-    await pressButton('Close');
-    await pressButton('Keep it');
-
-    expect(getDurationField()).toHaveDisplayValue('40');
-  });
-
-  it('is removed if discarding is confirmed', async () => {
-    const app = await openStopwatchResult(40);
-    await pressButton('Close');
-    await pressButton('Discard');
-
-    expect(await app.readStoredData()).toMatchObject({ records: [], timerSession: null });
-  });
-
-  it('is not replaced by a timer started from a plan reminder', async () => {
-    const { services } = await openStopwatchResult(40, { plans: [buildPlan()] });
-    await act(async () =>
-      services.notifier.pressNotification({ kind: 'planReminder', date: TODAY }),
-    );
-    await pressButton('Start timer for Integrals');
-
-    expect(screen.getByText('Save or discard your last timed session first.')).toBeOnTheScreen();
-  });
-
-  it('opens over a screen that is not an editor', async () => {
-    const app = await startPomodoro();
-    await openTab('Home');
-    await pressButton('Settings');
-    await runThroughMinutes(app, 55);
-
-    expect(getDurationField()).toHaveDisplayValue('50');
-  });
-
-  it('waits until the record that was being edited is saved', async () => {
-    const app = await startPomodoro();
-    await openTab('Home');
-    await pressButton('+ Record');
-    await enterText('Duration in minutes', '12');
-    await runThroughMinutes(app, 55);
-    expect(getDurationField()).toHaveDisplayValue('12');
-
-    await pressButton('Save');
-    expect(getDurationField()).toHaveDisplayValue('50');
-  });
-});
-
-describe('a Pomodoro that ends while "Delete this record?" is open', () => {
-  async function finishUnderDialog() {
-    const app = await startPomodoro({ records: [buildStudyRecord({ note: 'Limits' })] });
-    await openTab('Home');
-    await pressButton(/Limits/);
-    await pressButton('Delete record');
-    await runThroughMinutes(app, 55);
-    return app;
-  }
-
-  it('waits for the dialog and its editor', async () => {
-    await finishUnderDialog();
-    await pressButton('Cancel');
-
-    expect(getDurationField()).toHaveDisplayValue('30');
-  });
-
-  it('offers its 50 minutes after Delete has closed only that editor', async () => {
-    const app = await finishUnderDialog();
-    await pressButton('Delete');
-    await pressButton('Save');
-
-    expect((await app.readStoredData()).records).toMatchObject([{ minutes: 50, source: 'timer' }]);
-  });
-});
-
-it.each(['timer', 'dailyReminder'])(
-  'keeps unsaved input when a %s notification is pressed',
-  async kind => {
-    const { services } = await startStopwatch();
-    await openTab('Home');
-    await pressButton('+ Record');
-    await enterText('Duration in minutes', '12');
-    await act(async () => services.notifier.pressNotification({ kind }));
-
-    expect(getDurationField()).toHaveDisplayValue('12');
-  },
-);

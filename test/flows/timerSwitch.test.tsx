@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSubject, MATH, TODAY } from '../builders';
+import { TODAY } from '../builders';
 import { buildBook } from '../builders/books';
 import { buildPlan } from '../builders/plans';
 import { buildPomodoro, buildTimerSession, getMinuteTimestamp } from '../builders/timer';
@@ -227,39 +227,4 @@ it("asks for the amount after a switch from another book's start button", async 
   await pressButton('Switch');
 
   expect(screen.getByRole('button', { name: 'Skip' })).toBeOnTheScreen();
-});
-
-describe('the list under an idle timer', () => {
-  it('starts a book with one tap', async () => {
-    const app = await renderTimerApp({ books: [buildBook()] });
-    await openTab('Timer');
-    await pressButton('Start timer for Calculus Drills');
-
-    expect((await app.readStoredData()).timerSession).toMatchObject({
-      bookId: 'calculus',
-      status: 'running',
-    });
-  });
-
-  it.each([
-    ['Math · 10 pages to go', { books: [buildBook()] }],
-    ['Planned for 16:00', { plans: [buildPlan({ startTime: '16:00', title: '' })] }],
-    ['16:00 · Integrals', { plans: [buildPlan({ startTime: '16:00' })] }],
-  ])('gives the reason "%s"', async (expectedText, data) => {
-    await renderTimerApp(data);
-    await openTab('Timer');
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('shows five rows until more are requested', async () => {
-    const otherSubjects = [...'ABCDEFG'].map(name => buildSubject({ id: name, name }));
-    const listRows = () => screen.getAllByRole('button', { name: /^Start timer for/ });
-    await renderTimerApp({ subjects: [MATH, ...otherSubjects] });
-    await openTab('Timer');
-    expect(listRows()).toHaveLength(5);
-
-    await pressButton(/^Show /);
-    expect(listRows()).toHaveLength(8);
-  });
 });

@@ -1,5 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { MATH } from '../builders';
 import { enterText, openTab, pressButton, selectOption } from '../interactions';
+import { renderAppWithPlus } from './plus';
+
+/** Launches the app with Math and Plus, and opens Plan Editor on a new plan titled `Vectors`. */
+export async function openNewPlan() {
+  const app = await renderAppWithPlus({ data: { subjects: [MATH] } });
+  await pressButton('Plan today');
+  await enterText('Title', 'Vectors');
+  return app;
+}
 
 /** Opens Day Review from the calendar; `dateName` reads `Friday, January 8`. */
 export async function openDayReview(dateName) {

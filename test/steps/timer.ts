@@ -45,6 +45,15 @@ export async function pressAtMinute(app, minute, buttonName) {
   await pressButton(buttonName);
 }
 
+export const stopAtMinute = (app, minute) => pressAtMinute(app, minute, 'Stop');
+
+/** Calls `startStopwatch` with `options`, and stops after `minutes`, which opens Record Editor. */
+export async function openStopwatchResult(minutes, options) {
+  const app = await startStopwatch(options);
+  await stopAtMinute(app, minutes);
+  return app;
+}
+
 /** Returns when each pending notification is due, in minutes after noon. */
 export function listPendingMinutes({ services }) {
   return services.notifier
@@ -53,6 +62,7 @@ export function listPendingMinutes({ services }) {
 }
 
 export const getDigits = () => screen.getByRole('timer');
+export const getDurationField = () => screen.getByLabelText('Duration in minutes');
 
 export async function selectSheetOption(fieldLabel, optionName) {
   await selectRowOption(fieldLabel, optionName);

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import type { Point } from '../../../../components/charts/plotGeometry';
+import Svg, { G, Text as SvgText } from 'react-native-svg';
+import { Boxes } from '../../../../components/charts/Boxes';
 import type { CoverageCell } from '../../../../domain/books/coverageGrid';
 import { clampNumber } from '../../../../domain/input/numberInput';
 import { textPresets, useTheme } from '../../../../theme';
@@ -22,20 +22,6 @@ interface CoverageGridProps {
   width: number;
 }
 
-function buildRoundedRectPath({ x, y }: Point, width: number, height: number): string {
-  const radius = Math.min(CORNER_RADIUS, width / 2);
-  const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
-  const buildCorner = (xSign: number, ySign: number) =>
-    `a${radius},${radius} 0 0 1 ${xSign * radius},${ySign * radius}`;
-  return [
-    `M${x + radius},${y}`,
-    `h${innerWidth} ${buildCorner(1, 1)}`,
-    `v${innerHeight} ${buildCorner(-1, 1)}`,
-    `h${-innerWidth} ${buildCorner(-1, -1)}`,
-    `v${-innerHeight} ${buildCorner(1, -1)}`,
-  ].join(' ');
-}
-
 /** A square for each cell, filled as far as it is covered. One path draws all the squares of a shade. */
 export function CoverageGrid({ label, cells, color, width }: CoverageGridProps) {
   const { colors } = useTheme();
@@ -46,6 +32,9 @@ export function CoverageGrid({ label, cells, color, width }: CoverageGridProps) 
     ...cell,
     x: (index % COLUMN_COUNT) * pitch,
     y: Math.floor(index / COLUMN_COUNT) * pitch,
+    width: size,
+    height: size,
+    color: colors.muted,
   }));
   const getFillWidth = ({ coveredRatio }: CoverageCell) =>
     coveredRatio === 1
@@ -55,21 +44,17 @@ export function CoverageGrid({ label, cells, color, width }: CoverageGridProps) 
   return (
     <View accessible role="img" aria-label={label}>
       <Svg width={width} height={Math.ceil(cells.length / COLUMN_COUNT) * pitch - GAP}>
-        <Path
-          d={squares.map(square => buildRoundedRectPath(square, size, size)).join('')}
-          fill={colors.muted}
-        />
+        <Boxes boxes={squares} radius={CORNER_RADIUS} />
         {OPACITIES.map((opacity, index) => (
-          <Path
-            key={opacity}
-            testID={`coverage-shade-${index + 1}`}
-            d={squares
-              .filter(({ studyCount }) => Math.min(studyCount, OPACITIES.length) === index + 1)
-              .map(square => buildRoundedRectPath(square, getFillWidth(square), size))
-              .join('')}
-            fill={color}
-            fillOpacity={opacity}
-          />
+          <G key={opacity} fillOpacity={opacity}>
+            <Boxes
+              testID={`coverage-shade-${index + 1}`}
+              boxes={squares
+                .filter(({ studyCount }) => Math.min(studyCount, OPACITIES.length) === index + 1)
+                .map(square => ({ ...square, width: getFillWidth(square), color }))}
+              radius={CORNER_RADIUS}
+            />
+          </G>
         ))}
         {squares.map(
           ({ x, y, studyCount }, index) =>

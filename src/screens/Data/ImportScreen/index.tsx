@@ -1,11 +1,6 @@
 import FileInput from 'lucide-react-native/icons/file-input';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useMemo, useState } from 'react';
-import { Button } from '../../../components/atoms/Button';
-import { Caption } from '../../../components/atoms/Caption';
-import { Card } from '../../../components/atoms/Card';
-import { Divider } from '../../../components/atoms/Divider';
-import { EmptyState } from '../../../components/molecules/EmptyState';
+import { ChooseFileCard } from '../../../components/molecules/ChooseFileCard';
 import { Screen } from '../../../components/templates/Screen';
 import { useModalRegistration } from '../../../context/ModalCountContext';
 import { useAppData, useAppStore } from '../../../context/StoreContext';
@@ -72,22 +67,14 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>) {
       {isImporting && <ProgressCard label={t('csvImport.working')} />}
       {finishedImport && <ResultCard finishedImport={finishedImport} />}
       {!isImporting && !finishedImport && (
-        <Card>
-          <EmptyState
-            icon={FileInput}
-            title={t('csvImport.heading')}
-            message={t('csvImport.introduction')}
-          >
-            <Button
-              icon={FolderOpen}
-              label={t(isReading ? 'csvImport.reading' : 'csvImport.chooseFile')}
-              isBusy={isReading}
-              onPress={chooseFile}
-            />
-          </EmptyState>
-          <Divider />
-          <Caption align="center">{t('csvImport.sources')}</Caption>
-        </Card>
+        <ChooseFileCard
+          icon={FileInput}
+          title={t('csvImport.heading')}
+          message={t('csvImport.introduction')}
+          footnote={t('csvImport.sources')}
+          isReading={isReading}
+          onChooseFile={chooseFile}
+        />
       )}
       {pastImports.length > 0 && !isImporting && <PastImportList pastImports={pastImports} />}
     </Screen>

@@ -1,9 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
-import { Button } from '../../../components/atoms/Button';
-import { Card } from '../../../components/atoms/Card';
-import { EmptyState } from '../../../components/molecules/EmptyState';
+import { ChooseFileCard } from '../../../components/molecules/ChooseFileCard';
 import { Notice } from '../../../components/molecules/Notice';
 import { Screen } from '../../../components/templates/Screen';
 import { useServices } from '../../../context/ServicesContext';
@@ -46,20 +43,13 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
       {result?.backup ? (
         <BackupPreview backup={result.backup} onChooseFile={handleChooseFile} />
       ) : (
-        <Card>
-          <EmptyState
-            icon={ArchiveRestore}
-            title={t('data.restore.heading')}
-            message={t('data.restore.introduction')}
-          >
-            <Button
-              icon={FolderOpen}
-              label={t(isRunning ? 'data.restore.reading' : 'data.restore.chooseFile')}
-              isBusy={isRunning}
-              onPress={handleChooseFile}
-            />
-          </EmptyState>
-        </Card>
+        <ChooseFileCard
+          icon={ArchiveRestore}
+          title={t('data.restore.heading')}
+          message={t('data.restore.introduction')}
+          isReading={isRunning}
+          onChooseFile={handleChooseFile}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { getChangedFields } from '../collections/entity';
+import { hasChangedFields } from '../collections/entity';
 import type { AmountTarget } from './amountTarget';
 import { applyEntries, listCoveredRanges, type PassCoverage } from './coverage';
 import type { ProgressEntry } from './progressEntry';
@@ -54,7 +54,7 @@ export function findAmountError(
   { coverage, storedEntries = [] }: AmountTarget,
 ): AmountError | undefined {
   const isStored = (entry: ProgressEntry) =>
-    storedEntries.some(stored => Object.keys(getChangedFields(stored, entry)).length === 0);
+    storedEntries.some(stored => !hasChangedFields(stored, entry));
   return entries
     .map((entry, index) =>
       isStored(entry)

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findById, getChangedFields } from '../collections/entity';
+import { findById, getChangedFields, hasChangedFields } from '../collections/entity';
 import type { MonthlyLists } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
 import type { LocalDate } from '../dates/localDate';
@@ -186,9 +186,8 @@ export function suggestFormQuota(
     return null;
   }
   // Only new units need a new replay; that of the stored pass is cached.
-  const unitChanges = getChangedFields(draft.pass, { ...draft.pass, ...units });
-  const replayedPass =
-    Object.keys(unitChanges).length > 0 ? { ...draft.pass, ...units } : draft.pass;
+  const editedPass = { ...draft.pass, ...units };
+  const replayedPass = hasChangedFields(draft.pass, editedPass) ? editedPass : draft.pass;
   const pass = applyQuotaChange({ ...replayedPass, quotaStart, finishByDate }, { weekdays }, today);
   return suggestDailyQuota(
     { ...calculateBookProgress(draft.book, records, replayedPass), pass },

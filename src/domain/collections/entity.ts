@@ -45,3 +45,7 @@ export function getChangedFields<T extends object>(original: T, edited: T): Part
   );
   return Object.fromEntries(changedEntries) as Partial<T>;
 }
+
+export function hasChangedFields<T extends object>(original: T, edited: T): boolean {
+  return Object.keys(getChangedFields(original, edited)).length > 0;
+}

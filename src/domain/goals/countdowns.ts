@@ -2,6 +2,7 @@ import type { AppData } from '../appData';
 import { compareByDate } from '../collections/compare';
 import type { LocalDate } from '../dates/localDate';
 import { normalizeText } from '../input/textInput';
+import { hasScore } from '../scores/score';
 
 /** A date that the student works toward. `id` is that of the dated goal or of the test. */
 export interface Countdown {
@@ -17,9 +18,7 @@ export function listCountdowns({
   tests,
   testResults,
 }: Pick<AppData, 'goals' | 'tests' | 'testResults'>): Countdown[] {
-  const scoredTestIds = new Set(
-    testResults.filter(({ score }) => score !== null).map(({ testId }) => testId),
-  );
+  const scoredTestIds = new Set(testResults.filter(hasScore).map(({ testId }) => testId));
   const goalCountdowns = goals
     .filter(goal => goal.kind === 'dated')
     .filter(goal => goal.active)

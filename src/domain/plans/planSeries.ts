@@ -1,4 +1,4 @@
-import { createId, getChangedFields } from '../collections/entity';
+import { createId, hasChangedFields } from '../collections/entity';
 import { getEarlierDate, getLaterDate } from '../dates/dateOrder';
 import { addDays, getWeekday, type LocalDate, type Weekday } from '../dates/localDate';
 import {
@@ -76,7 +76,7 @@ function appendVersion(versions: SeriesVersion[], version: SeriesVersion): Serie
   const { startDate, untilDate, ...fields } = version;
   const isContinuation =
     previous?.untilDate === addDays(startDate, -1) &&
-    Object.keys(getChangedFields<typeof fields>(previous, fields)).length === 0;
+    !hasChangedFields<typeof fields>(previous, fields);
   return isContinuation
     ? [...versions.slice(0, -1), { ...previous, untilDate }]
     : [...versions, version];

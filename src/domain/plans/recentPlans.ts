@@ -1,6 +1,6 @@
 import type { AppData } from '../appData';
 import { groupBy } from '../collections/aggregate';
-import { getChangedFields, indexById } from '../collections/entity';
+import { hasChangedFields, indexById } from '../collections/entity';
 import { listItemsInRange } from '../collections/monthlyLists';
 import { addDays, type LocalDate } from '../dates/localDate';
 import { isPlusActive } from '../entitlement/entitlement';
@@ -12,9 +12,7 @@ const SEARCH_DAY_COUNT = 60;
 
 /** False for the plan that choosing its subject already gives. */
 function isCustomized(template: PlanTemplate): boolean {
-  return (
-    Object.keys(getChangedFields(createDefaultTemplate(template.subjectId), template)).length > 0
-  );
+  return hasChangedFields(createDefaultTemplate(template.subjectId), template);
 }
 
 /**

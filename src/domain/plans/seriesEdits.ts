@@ -1,5 +1,5 @@
 // Edits of several occurrences at once. Each keeps the link invariant of `PlanData`.
-import { getChangedFields, removeById, upsertById } from '../collections/entity';
+import { hasChangedFields, removeById, upsertById } from '../collections/entity';
 import { listItemsInRange, removeItem, updateItems, upsertItem } from '../collections/monthlyLists';
 import { getEarlierDate } from '../dates/dateOrder';
 import { addDays, type LocalDate } from '../dates/localDate';
@@ -149,13 +149,13 @@ export function editFutureOccurrences(
   changes: Partial<PlanTemplate>,
   { untilDate, ...repeatDays }: Recurrence = getRecurrence(series, plan.date),
 ): PlanData {
-  const dayChanges = getChangedFields<typeof repeatDays>(
+  const hasNewRepeatDays = hasChangedFields<typeof repeatDays>(
     getRecurrence(series, plan.date),
     repeatDays,
   );
   const editedSeries = editVersionsFrom(series, plan.date, untilDate, version => ({
     ...copyChanges(version, plan, changes),
-    ...(Object.keys(dayChanges).length > 0 && repeatDays),
+    ...(hasNewRepeatDays && repeatDays),
   }));
   const wasIncluded = ({ date }: Plan) => includesDate(series, date);
   const isIncluded = ({ date }: Plan) => editedSeries !== null && includesDate(editedSeries, date);

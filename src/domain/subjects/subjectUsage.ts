@@ -3,7 +3,7 @@ import { getMonthLists, listAllItems } from '../collections/monthlyLists';
 import type { LocalDate } from '../dates/localDate';
 import { isGoalActive, type Goal } from '../goals/goal';
 import type { PlanTemplate } from '../plans/plan';
-import { listVersions } from '../plans/planSeries';
+import { endsBefore, listVersions } from '../plans/planSeries';
 
 export function isSubjectReferenced(data: AppData, subjectId: string): boolean {
   const lists: (readonly { subjectId: string | null }[])[] = [
@@ -31,9 +31,7 @@ export function getArchiveEffects(
   today: LocalDate,
 ): ArchiveEffects {
   const upcomingPlans: PlanTemplate[] = [
-    ...data.planSeries
-      .flatMap(listVersions)
-      .filter(({ untilDate }) => untilDate === null || untilDate >= today),
+    ...data.planSeries.flatMap(listVersions).filter(version => !endsBefore(version, today)),
     ...listAllItems(data.plans).filter(({ date, done }) => date >= today && !done),
   ];
   return {

@@ -1,6 +1,6 @@
 import type { AppData } from '../appData';
 import type { Book } from '../books/book';
-import { getBookStatus, listBookProgress } from '../books/bookProgress';
+import { isInProgress, listBookProgress } from '../books/bookProgress';
 import { countMissingUnits, findQuotaDay } from '../books/quotaDays';
 import { compareByDate } from '../collections/compare';
 import { indexById } from '../collections/entity';
@@ -47,7 +47,7 @@ export function listTimerSuggestions(
   const todayRecords = listItemsOnDate(records, today);
   const openPlans = todayPlans.filter(({ isDone }) => !isDone).map(({ plan }) => plan);
   const openBooks = listBookProgress(books, records)
-    .filter(progress => getBookStatus(progress) === 'inProgress')
+    .filter(isInProgress)
     .map(progress => ({
       subjectId: progress.book.subjectId,
       bookId: progress.book.id,

@@ -1,5 +1,5 @@
 import type { AppData } from '../appData';
-import { calculateBookProgress, getBookStatus } from '../books/bookProgress';
+import { calculateBookProgress, isInProgress } from '../books/bookProgress';
 import { compareByDate } from '../collections/compare';
 import { findById } from '../collections/entity';
 import { memoizeByIdentity } from '../collections/memoize';
@@ -28,8 +28,7 @@ export function getSubjectTarget({ books, records }: BookData, subjectId: string
     .find(list => getMonthLastBookIds(list).has(subjectId));
   const book = findById(books, monthRecords && getMonthLastBookIds(monthRecords).get(subjectId));
   const isCurrentBook =
-    book?.subjectId === subjectId &&
-    getBookStatus(calculateBookProgress(book, records)) === 'inProgress';
+    book?.subjectId === subjectId && isInProgress(calculateBookProgress(book, records));
   return { subjectId, bookId: isCurrentBook ? book.id : null, planId: null };
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { logWarning } from '../services/logger';
+import { requestNotificationPermission } from '../stores/notificationPermission';
 
 /**
  * Connects a switch that turns on only with notification permission. `needsPermission` is true
@@ -10,11 +10,8 @@ export function useReminderSwitch(isEnabled: boolean, setIsEnabled: (isEnabled: 
   const { notifier } = useServices();
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
 
-  const requestPermission = () =>
-    notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
-
   async function handleToggle(shouldEnable: boolean) {
-    setIsEnabled(shouldEnable && (await requestPermission()) === 'granted');
+    setIsEnabled(shouldEnable && (await requestNotificationPermission(notifier)));
     setHasRequestedPermission(shouldEnable);
   }
 

@@ -5,7 +5,7 @@ import { useToast } from '../context/ToastContext';
 import type { TimerTarget } from '../domain/timer/timerSession';
 import { getTargetKey } from '../domain/timer/timerTarget';
 import { useLocale } from '../i18n/LocaleContext';
-import { logWarning } from '../services/logger';
+import { requestNotificationPermission } from '../stores/notificationPermission';
 import { startTimer } from '../stores/timerActions';
 import { useSwitchTimer } from './useSwitchTimer';
 
@@ -43,7 +43,7 @@ export function useStartTimer(): (target: TimerTarget) => void {
     } else {
       haptics.playImpact();
       startTimer(store, target);
-      notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
+      requestNotificationPermission(notifier);
     }
     // Navigating to the current tab would re-render both navigators.
     if (route.name !== 'Timer') {

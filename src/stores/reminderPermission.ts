@@ -1,7 +1,7 @@
 import type { AppData } from '../domain/appData';
 import { listPendingAlerts } from '../domain/reminders/pendingAlerts';
 import type { Notifier } from '../services/Notifier';
-import { logWarning } from '../services/logger';
+import { requestNotificationPermission } from './notificationPermission';
 
 /**
  * A backup file or the phone's own backup can bring reminders to a phone that has never been asked
@@ -12,6 +12,6 @@ export function requestReminderPermission(
   notifier: Pick<Notifier, 'requestPermission'>,
 ): void {
   if (listPendingAlerts({ ...data, timerSession: null }, Date.now()).length > 0) {
-    notifier.requestPermission().catch(error => logWarning('requestPermission failed', error));
+    requestNotificationPermission(notifier);
   }
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { MS_PER_SECOND } from '../domain/dates/timeUnits';
@@ -35,15 +35,22 @@ export function useTimerSelector<T>(
   selector: (nowMs: number) => T,
 ): T {
   const { lifecycle } = useServices();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const subscribeToClock = useCallback(
-    (listener: () => void) =>
-      combineSubscriptions(
-        isFocused && session?.status === 'running'
-          ? [subscribeToSeconds(session, listener), lifecycle.subscribeToResume(listener)]
+    (listener: () => void) => {
+      // `useIsFocused` would re-render the caller on blur, while the next screen is drawn.
+      const handleTick = () => navigation.isFocused() && listener();
+      return combineSubscriptions(
+        session?.status === 'running'
+          ? [
+              subscribeToSeconds(session, handleTick),
+              lifecycle.subscribeToResume(handleTick),
+              navigation.addListener('focus', listener),
+            ]
           : [],
-      ),
-    [session, isFocused, lifecycle],
+      );
+    },
+    [session, navigation, lifecycle],
   );
 
   return useSyncExternalStore(subscribeToClock, () => selector(Date.now()));

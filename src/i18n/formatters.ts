@@ -69,7 +69,8 @@ export function createFormatters(
   }
 
   function formatDate(date: LocalDate, format: DateFormat): string {
-    return moment.utc(date).locale(language).format(dateFormats[format]);
+    // moment's own ISO parser costs more than the formatting.
+    return moment.utc(Date.parse(date)).locale(language).format(dateFormats[format]);
   }
 
   /** Formats `date` as `Today`, `Yesterday`, `Tomorrow` or `Thu, Jan 7`, with the year if it differs. */

@@ -24,7 +24,8 @@ export function toLocalDateTime(
 
 /** Returns the instant of `time` on `studyDate` in the device's time zone. */
 export function toTimestampMs(studyDate: LocalDate, time: LocalTime, dayStartHour: number): number {
-  return moment(toLocalDateTime(studyDate, time, dayStartHour)).valueOf();
+  // An ISO date and time with no offset parses as local time.
+  return Date.parse(toLocalDateTime(studyDate, time, dayStartHour));
 }
 
 export function getDayStartTime(dayStartHour: number): LocalTime {

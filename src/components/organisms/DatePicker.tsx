@@ -95,12 +95,7 @@ export function DatePicker({
         hasNext={hasNext}
         onStep={stepMonth}
       />
-      <MonthGrid
-        month={month}
-
-        renderDay={renderDay}
-        onStep={stepMonth}
-      />
+      <MonthGrid month={month} renderDay={renderDay} onStep={stepMonth} />
     </Stack>
   );
 }

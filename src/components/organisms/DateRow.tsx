@@ -1,5 +1,5 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useToday } from '../../context/TodayContext';
 import type { LocalDate } from '../../domain/dates/localDate';
 import { useLocale } from '../../i18n/LocaleContext';
@@ -14,7 +14,14 @@ interface DateRowProps extends DatePickerProps {
   onClear?(): void;
 }
 
-export function DateRow({ label, error, onChange, onClear, ...pickerProps }: DateRowProps) {
+/** Memoised, because a form re-renders each of its fields during a submit. */
+export const DateRow = memo(function DateRowContent({
+  label,
+  error,
+  onChange,
+  onClear,
+  ...pickerProps
+}: DateRowProps) {
   const { t, formatRelativeDate } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
@@ -42,4 +49,4 @@ export function DateRow({ label, error, onChange, onClear, ...pickerProps }: Dat
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useModalRegistration } from '../../context/ModalCountContext';
 import { useServices } from '../../context/ServicesContext';
 import { toLocalTime, type LocalTime } from '../../domain/dates/localTime';
@@ -16,7 +16,15 @@ interface TimeRowProps {
   onClear?(): void;
 }
 
-export function TimeRow({ label, value, error, description, onChange, onClear }: TimeRowProps) {
+/** Memoised, because a form re-renders each of its fields during a submit. */
+export const TimeRow = memo(function TimeRowContent({
+  label,
+  value,
+  error,
+  description,
+  onChange,
+  onClear,
+}: TimeRowProps) {
   const { t, formatTime } = useLocale();
   const { TimePicker } = useServices();
   // Null while the picker is closed.
@@ -51,4 +59,4 @@ export function TimeRow({ label, value, error, description, onChange, onClear }:
       )}
     </>
   );
-}
+});

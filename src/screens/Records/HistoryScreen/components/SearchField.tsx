@@ -43,9 +43,5 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
 
 const useStyles = createThemedStyles(colors => ({
   field: { paddingLeft: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.muted },
-  input: {
-    flex: 1,
-
-    paddingHorizontal: spacing.sm,
-  },
+  input: { flex: 1, paddingHorizontal: spacing.sm },
 }));

@@ -1,4 +1,5 @@
 import Link from 'lucide-react-native/icons/link';
+import { useCallback } from 'react';
 import { RowGroup } from '../../../../components/molecules/RowGroup';
 import { DateRow } from '../../../../components/organisms/DateRow';
 import { SelectRow } from '../../../../components/organisms/SelectRow';
@@ -19,21 +20,17 @@ export function DateSection(props: RecordSectionProps) {
   const startTimeField = useFieldProps(control, 'startTime');
   const nightHint = useNightHint(dateField.value, startTimeField.value);
   const planLink = usePlanLink(props);
+  const setStartTime = startTimeField.onChange;
+  const clearStartTime = useCallback(() => setStartTime(null), [setStartTime]);
 
   return (
     <>
       <RowGroup>
-        <DateRow
-          label={t('common.date')}
-          maxDate={today}
-
-          {...dateField}
-        />
+        <DateRow label={t('common.date')} maxDate={today} {...dateField} />
         <TimeRow
           label={t('common.startTime')}
           description={nightHint}
-
-          onClear={() => startTimeField.onChange(null)}
+          onClear={clearStartTime}
           {...startTimeField}
         />
         {planLink && (

@@ -42,12 +42,13 @@ export function usePlanLink({ control, resetField, draft }: RecordSectionProps) 
   const defaultPlanId = useAppData(data =>
     findFormPlanId(draft, { date, subjectId, bookId }, data),
   );
+  const isOutdated = !hasValidChoice && value !== defaultPlanId;
   useEffect(() => {
-    if (!hasValidChoice) {
+    if (isOutdated) {
       // Unlike `setValue`, this also sets the default, so a preselected plan is not an unsaved change.
       resetField('planId', { defaultValue: defaultPlanId });
     }
-  }, [hasValidChoice, defaultPlanId, resetField]);
+  }, [isOutdated, defaultPlanId, resetField]);
 
   function handleChange(planId: string | null) {
     setChosenId(planId);

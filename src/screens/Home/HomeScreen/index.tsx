@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { CrashCard, ErrorBoundary } from '../../../components/organisms/ErrorBoundary';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppData } from '../../../context/StoreContext';
@@ -29,13 +30,15 @@ const HomeCards = memo(function HomeCardsContent() {
       <ErrorBoundary Fallback={CrashCard}>
         <QuotasCard />
       </ErrorBoundary>
-      <ErrorBoundary Fallback={CrashCard}>
-        <PlansCard />
-      </ErrorBoundary>
-      <ErrorBoundary Fallback={CrashCard}>
-        <GoalsCard />
-      </ErrorBoundary>
-      <ErrorBoundary Fallback={CrashCard}>{hasRecords && <TodayRecordsCard />}</ErrorBoundary>
+      <Deferred>
+        <ErrorBoundary Fallback={CrashCard}>
+          <PlansCard />
+        </ErrorBoundary>
+        <ErrorBoundary Fallback={CrashCard}>
+          <GoalsCard />
+        </ErrorBoundary>
+        <ErrorBoundary Fallback={CrashCard}>{hasRecords && <TodayRecordsCard />}</ErrorBoundary>
+      </Deferred>
     </>
   );
 });

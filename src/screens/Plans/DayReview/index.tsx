@@ -1,3 +1,4 @@
+import { Deferred } from '../../../components/atoms/Deferred';
 import { Screen } from '../../../components/templates/Screen';
 import { useToday } from '../../../context/TodayContext';
 import { addDays } from '../../../domain/dates/localDate';
@@ -32,7 +33,9 @@ export function DayReview({ route, navigation }: StackScreenProps<'DayReview'>) 
     >
       <DayComparisonCard date={date} />
       {statuses.length > 0 ? [plansCard, recordsCard] : [recordsCard, plansCard]}
-      <DayQuotasCard date={date} />
+      <Deferred>
+        <DayQuotasCard date={date} />
+      </Deferred>
     </Screen>
   );
 }

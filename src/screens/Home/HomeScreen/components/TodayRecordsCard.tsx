@@ -34,7 +34,6 @@ export function TodayRecordsCard() {
         <PagedList items={todayRecords} initialCount={INITIAL_RECORD_COUNT}>
           {visibleRecords => (
             <DividedList>
-              {' '}
               {visibleRecords.map(record => (
                 <RecordRow key={record.id} record={record} />
               ))}

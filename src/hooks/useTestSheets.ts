@@ -1,15 +1,23 @@
 import { useMemo } from 'react';
 import { useAppData } from '../context/StoreContext';
+import type { AppData } from '../domain/appData';
+import { memoizeByIdentity } from '../domain/collections/memoize';
 import type { TestType } from '../domain/scores/score';
 import { listTestSheets, type TestSheet } from '../domain/scores/testHistory';
 
+/** Cached outside React, so that a trend reuses the sheets of the Tests tab. */
+const listAllSheets = memoizeByIdentity((tests: AppData['tests']) =>
+  memoizeByIdentity((testResults: AppData['testResults']) =>
+    listTestSheets({ tests, testResults }),
+  ),
+);
+
 /** Returns the stored tests of `testType` (null: all types), oldest first. */
 export function useTestSheets(testType: TestType | null): TestSheet[] {
-  const tests = useAppData(data => data.tests);
-  const testResults = useAppData(data => data.testResults);
+  const allSheets = useAppData(data => listAllSheets(data.tests)(data.testResults));
 
   return useMemo(
-    () => listTestSheets({ tests, testResults }, testType),
-    [tests, testResults, testType],
+    () => allSheets.filter(test => testType === null || test.type === testType),
+    [allSheets, testType],
   );
 }

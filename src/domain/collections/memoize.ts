@@ -7,8 +7,11 @@ export function memoizeByIdentity<Input extends object, Result extends object | 
 ): (input: Input) => Result {
   const cache = new WeakMap<Input, Result>();
   return input => {
-    const result = cache.get(input) ?? calculate(input);
-    cache.set(input, result);
+    let result = cache.get(input);
+    if (result === undefined) {
+      result = calculate(input);
+      cache.set(input, result);
+    }
     return result;
   };
 }

@@ -1,6 +1,5 @@
 import type { AppData } from '../appData';
 import { memoizeByIdentity } from '../collections/memoize';
-import { normalizeText } from '../input/textInput';
 import type { StudyRecord } from './studyRecord';
 
 /** The accents of Latin letters. Japanese voicing marks are outside this block, and stay. */
@@ -11,8 +10,10 @@ const KATAKANA_OFFSET = 0x60;
 
 /** Ignores case, width, accents, the kind of apostrophe, and hiragana against katakana. */
 function toSearchKey(text: string): string {
-  return normalizeText(text.replace(APOSTROPHES, "'"))
-    .normalize('NFD')
+  return text
+    .replace(APOSTROPHES, "'")
+    .normalize('NFKD')
+    .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
     .normalize('NFC')
     .replace(KATAKANA, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));

@@ -8,20 +8,17 @@ import { DurationFigure } from '../../../../components/atoms/DurationFigure';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { EmptyChart } from '../../../../components/molecules/EmptyChart';
-import { StatRow } from '../../../../components/molecules/StatRow';
 import { summarizePeriod } from '../../../../domain/analysis/periodTotals';
 import type { AnalysisScope } from '../../../../domain/analysis/scope';
-import { isInRange } from '../../../../domain/dates/dateRange';
-import { calculateStreaks } from '../../../../domain/records/streak';
 import { usePeriodFormatters } from '../../../../hooks/usePeriodFormatters';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { textPresets, useContentWidth } from '../../../../theme';
 import type { PeriodControlProps } from '../hooks/useAnalysisScope';
-import { usePlanCompletionStat } from '../hooks/usePlanCompletionStat';
 import { ChartViewToggle, type ChartView } from './ChartViewToggle';
 import { PeriodChart } from './PeriodChart';
 import { PeriodHeader } from './PeriodHeader';
 import { RunningTotalChart } from './RunningTotalChart';
+import { SummaryStats } from './SummaryStats';
 
 const CHART_HEIGHT = 140;
 /** From 100 hours, or on a narrow screen, the total needs smaller digits to fit beside the toggle. */
@@ -45,20 +42,8 @@ export function SummaryCard(props: PeriodControlProps) {
   const { formatEmptyReason } = usePeriodFormatters(scope);
   const isNarrow = useContentWidth() < MIN_REGULAR_WIDTH;
   const [chartView, setChartView] = useState<ChartView>('bars');
-  const { totalMinutes, dailyAverageMinutes, changeMinutes, studyDayCount, dayCount } =
-    summarizePeriod(scope);
-  const planCompletionStat = usePlanCompletionStat(scope);
-  const daysStat = isInRange(scope.today, scope.period.range)
-    ? {
-        label: t('analysis.streak'),
-        value: t('common.dayCount', {
-          count: calculateStreaks(scope.records, scope.today).currentDayCount,
-        }),
-      }
-    : {
-        label: t('analysis.daysStudied'),
-        value: t('analysis.studyDayRatio', { studyDayCount, dayCount }),
-      };
+  const summary = summarizePeriod(scope);
+  const { totalMinutes, changeMinutes } = summary;
   const Chart = chartView === 'bars' ? PeriodChart : RunningTotalChart;
 
   return (
@@ -82,13 +67,7 @@ export function SummaryCard(props: PeriodControlProps) {
         <EmptyChart reason={formatEmptyReason()} />
       )}
       <Divider />
-      <StatRow
-        stats={[
-          { label: t('analysis.dailyAverage'), value: formatDuration(dailyAverageMinutes) },
-          ...(planCompletionStat ? [planCompletionStat] : []),
-          daysStat,
-        ]}
-      />
+      <SummaryStats scope={scope} summary={summary} />
     </Card>
   );
 }

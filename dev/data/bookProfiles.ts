@@ -22,7 +22,7 @@ export interface PassProfile {
   todayUnits?: number;
 }
 
-export interface BookProfile extends Pick<Book, 'title' | 'subjectId' | 'unitLabel'> {
+interface BookProfile extends Pick<Book, 'title' | 'subjectId' | 'unitLabel'> {
   passes: [PassProfile, ...PassProfile[]];
 }
 

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { UndoStorage } from '../../src/services/UndoStorage';
 
-export interface PreviewUndoStorage extends UndoStorage {
+interface PreviewUndoStorage extends UndoStorage {
   clearStorage(): Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import type { VibrationPattern } from '../domain/timer/vibrationPattern';
 import type { Unsubscribe } from './AppLifecycle';
 
 /** `denied` includes "never asked", which Android does not report separately. */
-export type NotificationPermission = 'granted' | 'denied';
+type NotificationPermission = 'granted' | 'denied';
 
 export interface NotifierStatus {
   permission: NotificationPermission;

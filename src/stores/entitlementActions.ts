@@ -1,5 +1,5 @@
 import { isUpgrade, type Entitlement, type ProductId } from '../domain/entitlement/entitlement';
-import type { Billing, PurchaseOutcome } from '../services/Billing';
+import type { Billing } from '../services/Billing';
 import type { AppStore } from './appStore';
 import { updateSettings } from './settingsActions';
 
@@ -45,7 +45,7 @@ export async function purchasePlus(
   store: AppStore,
   billing: Billing,
   productId: ProductId,
-): Promise<PurchaseOutcome> {
+): Promise<void> {
   const outcome = await billing.purchaseProduct(productId);
   if (outcome === 'purchased') {
     saveEntitlement(store, productId);
@@ -54,5 +54,4 @@ export async function purchasePlus(
       pendingPurchase: { productId, requestedAt: new Date().toISOString() },
     });
   }
-  return outcome;
 }

@@ -29,7 +29,7 @@ export function setSubjectArchived(
   store.setState(data => ({ goals: syncGoalSuspensions(data, today) }));
 }
 
-export function addSubject(store: AppStore, name: string, color?: string): void {
+export function addSubject(store: AppStore, name: string, color: string): void {
   saveSubject(store, createSubject(store.getState().subjects, name, color));
 }
 

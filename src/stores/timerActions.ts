@@ -20,7 +20,7 @@ import type { AppStore } from './appStore';
 import { deleteRecord, saveRecord } from './recordActions';
 import { EMPTY_TIMER_DRAFT, getNextPomodoro, getTimerDraft } from './timerDraft';
 
-export interface TimerSwitch {
+interface TimerSwitch {
   previousSession: TimerSession;
   /** Null if `previousSession` had less than one minute of focus. */
   record: StudyRecord | null;

@@ -1,7 +1,7 @@
 import { coverFileNameSchema } from '../../src/domain/books/book';
 import type { CoverStorage } from '../../src/services/CoverStorage';
 
-export interface FakeCoverStorage extends CoverStorage {
+interface FakeCoverStorage extends CoverStorage {
   /** Base64 contents by file name. */
   files: Map<string, string>;
   shouldFailWrites: boolean;

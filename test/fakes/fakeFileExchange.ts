@@ -5,7 +5,7 @@ import type {
   OutgoingFile,
 } from '../../src/services/FileExchange';
 
-export interface FakeFileExchange extends FileExchange {
+interface FakeFileExchange extends FileExchange {
   /** The files passed to `shareFile` or `saveFile` and not deleted since, oldest first. */
   temporaryFiles: OutgoingFile[];
   saveOutcome: SaveOutcome;

@@ -1,6 +1,6 @@
 import type { UndoStorage } from '../../src/services/UndoStorage';
 
-export interface FakeUndoStorage extends UndoStorage {
+interface FakeUndoStorage extends UndoStorage {
   /** Text by file name. */
   files: Map<string, string>;
 }

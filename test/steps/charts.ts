@@ -12,7 +12,7 @@ const listTexts = part =>
   part.queryAll(element => element.type === 'Text').map(text => text.children.join(''));
 
 /** Returns the `{ x, y }` vertices of an SVG path of straight lines. */
-export function listVertices(path) {
+function listVertices(path) {
   return Array.from(path.props.d.matchAll(/(-?[\d.]+)[ ,](-?[\d.]+)/g), ([, x, y]) => ({
     x: Number(x),
     y: Number(y),

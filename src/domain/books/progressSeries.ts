@@ -15,10 +15,10 @@ const MAX_FORECAST_DAY_COUNT = 365;
 
 export const SERIES_NAMES = ['actual', 'quota', 'forecast'] as const;
 
-export type SeriesName = (typeof SERIES_NAMES)[number];
+type SeriesName = (typeof SERIES_NAMES)[number];
 
 /** Cumulative units at the end of `date`; null where a series has no value. */
-export type ProgressPoint = { date: LocalDate } & Record<SeriesName, number | null>;
+type ProgressPoint = { date: LocalDate } & Record<SeriesName, number | null>;
 
 /** Returns evenly spaced dates of `range`, plus its last date and `extraDates`. */
 function listSampleDates(range: DateRange, extraDates: LocalDate[]): LocalDate[] {

@@ -26,7 +26,7 @@ export const recordBookInputSchema = z.object({
   amount: amountInputSchema.nullable(),
 });
 
-export type RecordBookInput = z.infer<typeof recordBookInputSchema>;
+type RecordBookInput = z.infer<typeof recordBookInputSchema>;
 
 /** `subjectId`, `date` and `startAt` are the form's current values. */
 export interface RecordBookContext extends Pick<StudyRecord, 'subjectId' | 'date' | 'startAt'> {

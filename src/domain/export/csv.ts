@@ -4,9 +4,9 @@ import type { LocalDateTime } from '../dates/localTime';
 import { normalizeText } from '../input/textInput';
 
 /** A string stays text in a spreadsheet, so a date needs its own form. Null is an empty cell. */
-export type CsvCell = string | number | null | { date: LocalDate | LocalDateTime | null };
+type CsvCell = string | number | null | { date: LocalDate | LocalDateTime | null };
 
-export type CsvRow<Column extends string> = Record<Column, CsvCell>;
+type CsvRow<Column extends string> = Record<Column, CsvCell>;
 
 /** A formula, an error value, or an apostrophe that a spreadsheet would remove. */
 const RESERVED_PREFIX = /^([=+\-@']|#(n\/a|[a-z/0]+[!?])$)/;

@@ -19,7 +19,7 @@ export interface GoalContext {
 }
 
 /** The study time of one day or one week of a goal. */
-export interface GoalResult {
+interface GoalResult {
   range: DateRange;
   doneMinutes: number;
   /** 0 if `range` has no target. */

@@ -41,7 +41,7 @@ export interface PreviewError {
   error: MappingError | 'tooManySubjects' | 'tooManyRows';
 }
 
-export interface PreviewInputs extends Pick<AppData, 'subjects' | 'records'>, RowContext {
+interface PreviewInputs extends Pick<AppData, 'subjects' | 'records'>, RowContext {
   table: CsvTable;
   mapping: ColumnMapping;
   /** The subject of rows without one. If it is null, they get the subject `otherSubjectName`. */

@@ -10,7 +10,7 @@ import { parseDate, type DateOrder } from './dateText';
 import { memoizeByValue } from './memoizeByValue';
 
 /** A date, a wall-clock time, or both. */
-export interface Timestamp {
+interface Timestamp {
   epochDay: number | null;
   /** From midnight of `epochDay`, with seconds as a fraction. It can fall outside that day. */
   timeMinutes: number | null;

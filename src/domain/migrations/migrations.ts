@@ -12,7 +12,7 @@ import { migrateToVersion2 } from './version2';
 /** The version of the entity schemas. Every stored value and every backup file carries it. */
 export const SCHEMA_VERSION = 2;
 
-export interface Migration {
+interface Migration {
   toVersion: number;
   /** The previous version's schema of each field that this step changes. */
   sourceSchemas: Partial<FieldSchemas>;

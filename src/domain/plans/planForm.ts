@@ -28,7 +28,7 @@ type PlanFormMessages = Record<
 >;
 
 /** What the form opened with. `recurrence` is null unless `plan` is an occurrence. */
-export interface PlanDraft {
+interface PlanDraft {
   plan: Plan;
   recurrence: Recurrence | null;
 }

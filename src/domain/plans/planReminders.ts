@@ -14,7 +14,7 @@ import { isPlanDone, listPlans, type PlanData } from './planStatus';
 
 const LOOKAHEAD_WEEK_COUNT = 53;
 
-export interface PlanReminder {
+interface PlanReminder {
   /** A stored plan or an occurrence; its `id` is stable. */
   plan: Plan;
   fireAtMs: number;

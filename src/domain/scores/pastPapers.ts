@@ -15,7 +15,7 @@ export interface PaperAttempt {
   passMargin: number | null;
 }
 
-export interface PaperRow {
+interface PaperRow {
   examYear: number | null;
   /** Oldest first. */
   attempts: PaperAttempt[];

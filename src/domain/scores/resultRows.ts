@@ -9,7 +9,7 @@ import type { TestSheet } from './testHistory';
 
 const DEFAULT_MAX_SCORE = 100;
 
-export interface ResultRow extends Record<ResultField, string> {
+interface ResultRow extends Record<ResultField, string> {
   subject: SubjectInput;
   /** True if only a template put the subject in the test. */
   isSuggested: boolean;

@@ -20,7 +20,7 @@ export interface TrendPoint {
   result: ScoredResult;
 }
 
-export interface TrendSummary {
+interface TrendSummary {
   latestResult: ScoredResult;
   /** Percentage points since the previous comparable result; null if there is none. */
   percentageChange: number | null;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextInputSchema, normalizeText, trimText } from '../input/textInput';
 import { createSubject, subjectSchema, type Subject } from './subject';
 
-export type SubjectFormMessages = Record<
+type SubjectFormMessages = Record<
   'subjectRequired' | 'nameLength' | 'nameDuplicate' | 'nameArchived',
   string
 >;

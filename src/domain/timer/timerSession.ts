@@ -40,7 +40,7 @@ export const timerSessionSchema = timerTargetSchema.extend({
 export type TimerTarget = z.infer<typeof timerTargetSchema>;
 export type TimerSession = z.infer<typeof timerSessionSchema>;
 
-export interface PhaseChange {
+interface PhaseChange {
   occursAtMs: number;
   /** Null at the end of the last focus. */
   nextPhase: PomodoroPhase | null;

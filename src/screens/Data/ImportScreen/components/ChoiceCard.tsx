@@ -4,7 +4,7 @@ import { Touchable } from '../../../../components/atoms/Touchable';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { RowContent } from '../../../../components/molecules/RowContent';
-import { type Option } from '../../../../components/organisms/OptionSheet';
+import type { Option } from '../../../../components/organisms/OptionSheet';
 import { spacing, useTheme } from '../../../../theme';
 import { CheckMark } from './CheckMark';
 

@@ -8,7 +8,7 @@ import {
 } from '../../../../domain/import/importFile';
 import { MAX_SUBJECT_COUNT, type PreviewError } from '../../../../domain/import/importPreview';
 import { useLocale } from '../../../../i18n/LocaleContext';
-import { type StackScreenProps } from '../../../../navigation/types';
+import type { StackScreenProps } from '../../../../navigation/types';
 
 interface ErrorNoticeProps {
   error: Exclude<FileError['error'] | PreviewError['error'], 'ambiguousFormat'>;

@@ -9,7 +9,7 @@ import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { Notice } from '../../../../components/molecules/Notice';
 import { getTime } from '../../../../domain/dates/localTime';
-import { type ImportEntry } from '../../../../domain/import/importPreview';
+import type { ImportEntry } from '../../../../domain/import/importPreview';
 import { MAX_NOTE_LENGTH } from '../../../../domain/records/studyRecord';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDetails } from '../../../../i18n/formatters';

@@ -1,5 +1,5 @@
 import { Notice } from '../../../../components/molecules/Notice';
-import { type ColumnMapping } from '../../../../domain/import/columnMapping';
+import type { ColumnMapping } from '../../../../domain/import/columnMapping';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { useFormatOptions } from '../hooks/useFormatOptions';
 import { ChoiceCard } from './ChoiceCard';

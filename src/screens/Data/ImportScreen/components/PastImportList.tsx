@@ -14,7 +14,7 @@ import { useToast } from '../../../../context/ToastContext';
 import { useToday } from '../../../../context/TodayContext';
 import { toLocalTime } from '../../../../domain/dates/localTime';
 import { toStudyDate } from '../../../../domain/dates/studyDate';
-import { type PastImport } from '../../../../domain/import/importHistory';
+import type { PastImport } from '../../../../domain/import/importHistory';
 import { useTask } from '../../../../hooks/useTask';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { formatDetails } from '../../../../i18n/formatters';

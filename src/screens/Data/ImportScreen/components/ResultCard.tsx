@@ -7,7 +7,7 @@ import { Button } from '../../../../components/atoms/Button';
 import { Card } from '../../../../components/atoms/Card';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
 import { useAppStore } from '../../../../context/StoreContext';
-import { type PastImport } from '../../../../domain/import/importHistory';
+import type { PastImport } from '../../../../domain/import/importHistory';
 import { useLocale } from '../../../../i18n/LocaleContext';
 
 export function ResultCard({ finishedImport }: { finishedImport: PastImport }) {

@@ -3,7 +3,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { CardHeader } from '../../../../components/molecules/CardHeader';
 import { DividedList } from '../../../../components/molecules/DividedList';
 import { RowContent } from '../../../../components/molecules/RowContent';
-import { type ImportPreview } from '../../../../domain/import/importPreview';
+import type { ImportPreview } from '../../../../domain/import/importPreview';
 import { SKIP_REASONS } from '../../../../domain/import/rowReader';
 import { useLocale } from '../../../../i18n/LocaleContext';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useServices } from '../../../../context/ServicesContext';
 import { createId } from '../../../../domain/collections/entity';
-import { type CsvTable } from '../../../../domain/import/csvTable';
+import type { CsvTable } from '../../../../domain/import/csvTable';
 import {
   DEFAULT_ENCODING,
   MAX_IMPORT_BYTES,

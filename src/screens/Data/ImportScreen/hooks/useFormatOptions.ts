@@ -1,4 +1,4 @@
-import { type ColumnMapping } from '../../../../domain/import/columnMapping';
+import type { ColumnMapping } from '../../../../domain/import/columnMapping';
 import { DATE_ORDERS, parseDate } from '../../../../domain/import/dateText';
 import { DURATION_UNITS, parseDuration } from '../../../../domain/import/durationText';
 import { useLocale } from '../../../../i18n/LocaleContext';

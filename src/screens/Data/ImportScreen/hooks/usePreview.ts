@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useAppData } from '../../../../context/StoreContext';
 import { useToday } from '../../../../context/TodayContext';
-import { type ColumnMapping } from '../../../../domain/import/columnMapping';
-import { type CsvTable } from '../../../../domain/import/csvTable';
+import type { ColumnMapping } from '../../../../domain/import/columnMapping';
+import type { CsvTable } from '../../../../domain/import/csvTable';
 import {
   createPreview,
   type ImportPreview,

@@ -11,9 +11,9 @@ interface EditorOptions<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   /** Stores the valid `values`. Returning false keeps the editor open. */
   onSave(values: Output): void | boolean | Promise<void | boolean>;
-  /** For a prefill that would be lost: asks with `dialog` even if the form is unedited. */
+  /** For a prefill that closing discards: asks with `dialog` even if the form is unedited. */
   discardGuard?: { dialog: ConfirmOptions; onDiscard(): void };
-  /** Closes the editor, so that saving cannot bring back an entity that was deleted meanwhile. */
+  /** Closes the editor, so that saving cannot recreate an entity that was deleted meanwhile. */
   isDeleted?: boolean;
 }
 

@@ -42,7 +42,7 @@ export interface Notifier {
   supportsOngoingNotification: boolean;
 
   getStatus(): Promise<NotifierStatus>;
-  /** Shows the system prompt if the student has not answered it yet. */
+  /** Shows the system prompt if the permission is not determined yet. */
   requestPermission(): Promise<NotificationPermission>;
   /** Calls `listener` when `requestPermission` has the result for a permission that was denied. */
   subscribeToPermissionResult(listener: () => void): Unsubscribe;

@@ -119,7 +119,7 @@ export async function restoreBackup(
     restoredAtMs: Date.now(),
     lastBackupDate: data.settings.lastBackupDate,
   };
-  // With nothing to bring back, an undo would only delete everything.
+  // Without any entity to restore, an undo would only delete everything.
   if (hasEntities(countEntities(toEntityLists(data)))) {
     const text = await createBackupText(data, coverStorage, options);
     await undoStorage.writeText(formatUndoFileName(undoFile), text);

@@ -24,7 +24,7 @@ async function undoLatestRestore({ store, services }) {
 beforeEach(() => jest.useFakeTimers());
 
 describe('an undo', () => {
-  it('brings back the data, settings, covers and date of the last backup', async () => {
+  it('restores the data, settings, covers and date of the last backup', async () => {
     const fixture = await openRestoredStore();
 
     await undoLatestRestore(fixture);

@@ -48,7 +48,7 @@ export function createFakeNotifier() {
   const notifier = {
     permission: 'granted',
     /** If set, the next `requestPermission` changes `permission` to it. */
-    promptAnswer: null,
+    promptResult: null,
     canScheduleExactly: true,
     supportsVibrationPatterns: false,
     supportsOngoingNotification: false,
@@ -80,10 +80,10 @@ export function createFakeNotifier() {
     }),
     async requestPermission() {
       // The result arrives after the reconciliation that the same tap started.
-      if (notifier.promptAnswer) {
+      if (notifier.promptResult) {
         await new Promise(resolve => setTimeout(resolve));
-        notifier.permission = notifier.promptAnswer;
-        notifier.promptAnswer = null;
+        notifier.permission = notifier.promptResult;
+        notifier.promptResult = null;
         permissionResults.emitEvent();
       }
       return notifier.permission;

@@ -73,7 +73,7 @@ describe('a custom range', () => {
     expect(getPeriodButton('Jan 2 – Jan 8')).toBeOnTheScreen();
   });
 
-  it('forgets its first day on Start over', async () => {
+  it('clears its first day on Start over', async () => {
     await openRangePicker();
     await selectOption('Saturday, January 2');
     await pressButton('Start over');

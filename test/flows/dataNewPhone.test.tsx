@@ -14,7 +14,7 @@ function launchOnNewPhone(settings, notifierState = {}) {
 
 it.each([
   ['has the permission', {}],
-  ['grants the permission at launch', { permission: 'denied', promptAnswer: 'granted' }],
+  ['grants the permission at launch', { permission: 'denied', promptResult: 'granted' }],
 ])('schedules the reminder again if the phone %s', async (_condition, notifierState) => {
   const { services } = await launchOnNewPhone({ reminderEnabled: true }, notifierState);
   await advanceClock(1);

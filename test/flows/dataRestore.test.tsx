@@ -28,10 +28,10 @@ async function openRestoreScreen(dataOverrides = {}) {
   return app;
 }
 
-async function restoreBackup(app, dialogAnswer = 'Replace') {
+async function restoreBackup(app, dialogButtonName = 'Replace') {
   await chooseFile(app, BACKUP_TEXT);
   await pressButton('Restore this backup');
-  await pressTaskButton(dialogAnswer);
+  await pressTaskButton(dialogButtonName);
 }
 
 describe('choosing a file', () => {

@@ -26,7 +26,7 @@ async function openConfirmation() {
   await pressTaskButton('Undo restore');
 }
 
-it('brings the replaced data back after a restart', async () => {
+it('restores the replaced data after a restart', async () => {
   const app = await renderRestoredApp();
   await app.restartApp();
   await openConfirmation();

@@ -141,7 +141,7 @@ describe('a plan reminder', () => {
   });
 
   it('stays off and shows a settings link if permission is denied', async () => {
-    app.services.notifier.promptAnswer = 'denied';
+    app.services.notifier.promptResult = 'denied';
     await pressControl('switch', 'Reminder');
 
     expect(screen.getByRole('switch', { name: 'Reminder' })).not.toBeChecked();

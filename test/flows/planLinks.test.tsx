@@ -81,7 +81,7 @@ describe('a stored record', () => {
     expect(getPlanRow()).toHaveAccessibleName('Plan, Warm-up');
   });
 
-  it('loses its link when it moves to a date without plans', async () => {
+  it('is unlinked when it moves to a date without plans', async () => {
     const app = await openRecord('warm-up');
     await selectRowOption('Date', 'Friday, January 1');
     await pressButton('Save');

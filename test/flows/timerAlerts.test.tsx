@@ -41,7 +41,7 @@ describe('scheduling', () => {
   });
 
   it('schedules once the first permission prompt is accepted', async () => {
-    const app = await startPomodoro({ notifier: { ...DENIED, promptAnswer: 'granted' } });
+    const app = await startPomodoro({ notifier: { ...DENIED, promptResult: 'granted' } });
 
     expect(listPendingMinutes(app)).toEqual([25, 30, 55]);
   });

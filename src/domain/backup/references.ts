@@ -1,5 +1,5 @@
-// Corrupted storage can lose an entity that others reference. A backup is repaired when it is
-// written, and the reader accepts only a backup that needs no repair.
+// In corrupted storage, an entity that others reference can be missing. A backup is repaired when it
+// is written, and the reader accepts only a backup that needs no repair.
 import { NO_BOOK, type Book } from '../books/book';
 import { findById, indexById, type Entity } from '../collections/entity';
 import type { PlanTemplate } from '../plans/plan';

@@ -1,4 +1,4 @@
-// The data that a restore and Delete all put in place of the current data.
+// The data with which a restore and Delete all replace the current data.
 import { EMPTY_APP_DATA, type AppData } from '../appData';
 import { createCoverFileName } from '../books/book';
 import { groupByMonth } from '../collections/monthlyLists';

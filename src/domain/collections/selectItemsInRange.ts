@@ -2,7 +2,7 @@ import { isInRange, type DateRange } from '../dates/dateRange';
 import { getMonth, type LocalDate } from '../dates/localDate';
 import type { MonthlyLists } from './monthlyLists';
 
-/** Returns the items dated in `range`. A month that loses none keeps its identity. */
+/** Returns the items dated in `range`. A month whose items all match keeps its identity. */
 export function selectItemsInRange<T extends { date: LocalDate }>(
   lists: MonthlyLists<T>,
   range: DateRange,

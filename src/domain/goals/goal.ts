@@ -94,7 +94,7 @@ function hasSameTargets(first: GoalRule, second: GoalRule): boolean {
   );
 }
 
-/** Makes `rule` the latest one, in place of the rules from its `effectiveDate` on. */
+/** Makes `rule` the latest one, replacing the rules from its `effectiveDate` on. */
 function addGoalRule(goal: MinutesGoal, rule: GoalRule): MinutesGoal {
   const [firstRule, ...laterRules] = goal.rules.filter(
     stored => stored.effectiveDate < rule.effectiveDate,

@@ -68,7 +68,7 @@ function inferUnitFromMagnitude(amounts: readonly number[]): DurationUnit | null
   return hasFraction && getShareAbove(MAX_PLAUSIBLE_HOURS) === 0 ? 'hours' : null;
 }
 
-/** Returns null if `columns` have no bare number. `knownUnit` wins over the size of the numbers. */
+/** Returns null if `columns` have no bare number. `knownUnit` overrides the size of the numbers. */
 export function inferDurationUnit(
   rows: readonly TableRow[],
   columns: readonly number[],

@@ -23,7 +23,7 @@ export const SKIP_REASONS = [
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
-/** What a row says about one record. */
+/** The fields of one record, as read from a row. */
 export interface Session extends SessionTime {
   /** As written, at any length. Empty if the row has no subject. */
   subjectName: string;

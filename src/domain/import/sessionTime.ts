@@ -13,7 +13,7 @@ const EPOCH_DATE = '1970-01-01';
 
 /**
  * The reader combines the time cells of a row, any of which can be empty, and returns null if they
- * are unreadable. `durationMinutes` wins over end minus start, which includes pauses.
+ * are unreadable. `durationMinutes` overrides end minus start, which includes pauses.
  */
 export function createSessionTimeReader(dateOrder: DateOrder, dayStartHour: number) {
   const parseTimestamp = createTimestampParser(dateOrder);

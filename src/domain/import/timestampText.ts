@@ -84,7 +84,7 @@ function parseTime(text: string) {
   };
 }
 
-/** A spreadsheet writes a cell that has lost its date format as days since 1899-12-30. */
+/** A spreadsheet writes a date cell without a date format as days since 1899-12-30. */
 function parseSerialNumber(text: string): Timestamp | null {
   if (!SERIAL_NUMBER.test(text)) {
     return null;

@@ -12,7 +12,7 @@ import { isProtected, listStoredOccurrences } from './seriesEdits';
 const LOOKAHEAD_DAY_COUNT = 28;
 
 export interface EditEffect {
-  /** `overwritten` dates lose a value of their own; `kept` dates are protected from the edit. */
+  /** The edit replaces an `overwritten` date's own value; `kept` dates are protected from it. */
   kind: 'removed' | 'overwritten' | 'kept';
   /** Ascending, and never empty. */
   dates: LocalDate[];

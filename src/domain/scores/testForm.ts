@@ -65,16 +65,16 @@ function createRowSchema({ subjectSchema, messages, formatAboveMaxMessage }: Tes
       rank: createRankInputSchema(messages.rankLength),
     })
     .superRefine((row, context) => {
-      const addError = (field: ResultField, message: string) =>
+      const reportError = (field: ResultField, message: string) =>
         context.addIssue({ code: 'custom', path: [field], message });
 
       if (row.score === null && (row.deviation !== null || row.rank !== null)) {
-        addError('score', messages.scoreRequired);
+        reportError('score', messages.scoreRequired);
       }
       const validMaxScore = fields.maxScore.safeParse(row.maxScore).data;
       for (const field of POINT_FIELDS) {
         if (validMaxScore !== undefined && (row[field] ?? 0) > validMaxScore) {
-          addError(field, formatAboveMaxMessage(field, validMaxScore));
+          reportError(field, formatAboveMaxMessage(field, validMaxScore));
         }
       }
     });
@@ -104,14 +104,14 @@ function createRowsSchema(formContext: TestFormContext) {
       const subjectKeys = rows.map(row => getSubjectKey(row.subject));
 
       rows.forEach((row, rowIndex) => {
-        const addError = (field: keyof RowValues, message: string) =>
+        const reportError = (field: keyof RowValues, message: string) =>
           context.addIssue({ code: 'custom', path: [rowIndex, field], message });
 
         if (subjectKeys.indexOf(getSubjectKey(row.subject)) < rowIndex) {
-          addError('subject', messages.subjectDuplicate);
+          reportError('subject', messages.subjectDuplicate);
         }
         if (row.maxScore === null && includedRows.includes(row)) {
-          addError('maxScore', messages.maxScoreRange);
+          reportError('maxScore', messages.maxScoreRange);
         }
       });
     });
@@ -144,20 +144,20 @@ export function createTestFormSchema(formContext: TestFormContext) {
       }),
     ])
     .superRefine(({ date, rows, deviation, rank, passMark }, context) => {
-      const addError = (path: PropertyKey[], message: string) =>
+      const reportError = (path: PropertyKey[], message: string) =>
         context.addIssue({ code: 'custom', path, message });
       const isScored = rows.some(hasScore);
       const maxScore = sumPoints(listIncludedRows(rows).map(row => row.maxScore ?? NaN));
 
       // A stored date can be after `today` following a change of time zone or of the day start.
       if (isScored && date > today && date !== storedTest?.date) {
-        addError(['date'], messages.futureDate);
+        reportError(['date'], messages.futureDate);
       }
       if (!isScored && (deviation !== null || rank !== null)) {
-        addError([deviation === null ? 'rank' : 'deviation'], messages.resultRequired);
+        reportError([deviation === null ? 'rank' : 'deviation'], messages.resultRequired);
       }
       if (passMark !== null && passMark > maxScore) {
-        addError(['passMark'], formatAboveMaxMessage('passMark', maxScore));
+        reportError(['passMark'], formatAboveMaxMessage('passMark', maxScore));
       }
     });
 }

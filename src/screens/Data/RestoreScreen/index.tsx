@@ -23,7 +23,7 @@ export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>) {
     setResult(null);
     runTask(async () => {
       const file = await fileExchange.pickFile();
-      // Cancelling the picker brings back the previous result.
+      // Cancelling the picker restores the previous result.
       setResult(file ? await readBackup(file) : result);
     }, t('data.restore.readFailed'));
   }

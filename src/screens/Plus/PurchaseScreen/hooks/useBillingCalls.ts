@@ -40,7 +40,7 @@ export function useBillingCalls() {
 
   const loadProducts = () =>
     trackCall('getProducts', async () => {
-      // No product is offered until the store has said what the account already owns.
+      // No product is offered until the store has returned the account's entitlement.
       const [loadedProducts] = await Promise.all([
         billing.getProducts(),
         checkEntitlement(store, billing),

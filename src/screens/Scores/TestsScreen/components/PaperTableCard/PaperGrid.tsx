@@ -32,7 +32,7 @@ interface PaperGridProps {
   width: number;
 }
 
-/** Exam years by attempts. The years stay in place while the attempts scroll sideways. */
+/** Exam years by attempts. The year column is fixed while the attempts scroll sideways. */
 export function PaperGrid({ table: { name, rows }, savedTest, width }: PaperGridProps) {
   const { t } = useLocale();
   const scale = useGridScale();

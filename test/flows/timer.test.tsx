@@ -37,6 +37,24 @@ describe('a running timer', () => {
     expect(getDigits()).toHaveTextContent('24:59');
   });
 
+  it('shows the current time on a return from another tab', async () => {
+    await startPomodoro();
+    await openTab('Books');
+    await advanceClock(5000);
+    await openTab('Timer');
+
+    expect(getDigits()).toHaveTextContent('24:55');
+  });
+
+  it('does not update the display while another tab is open', async () => {
+    await startPomodoro();
+    const digits = getDigits();
+    await openTab('Books');
+    await advanceClock(5000);
+
+    expect(digits).toHaveTextContent('25:00');
+  });
+
   it('writes nothing on a tick', async () => {
     const { services } = await startPomodoro();
     const writeCount = services.storage.writes.length;

@@ -15,6 +15,8 @@ it.each([
   ['2026-09-08', '23:00', '2026-09-09T03:00Z'],
   ['2026-09-08', '00:20', '2026-09-09T04:20Z'],
   ['2026-10-31', '03:00', '2026-11-01T08:00Z'],
+  ['2026-10-31', '01:30', '2026-11-01T05:30Z'],
+  ['2026-03-07', '02:30', '2026-03-08T07:30Z'],
 ])('maps %s at %s with dayStartHour 4 to the instant %s', (date, time, expected) => {
   expect(toTimestampMs(date, time, 4)).toBe(Date.parse(expected));
 });

@@ -2,9 +2,9 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { darkColors, lightColors, navyColors, type Colors } from './colors';
 
-export type ThemeName = 'light' | 'dark' | 'navy';
+type ThemeName = 'light' | 'dark' | 'navy';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -2,7 +2,7 @@ import { Path } from 'react-native-svg';
 import { groupBy } from '../../domain/collections/aggregate';
 import type { Point } from './plotGeometry';
 
-export interface Box extends Point {
+interface Box extends Point {
   width: number;
   height: number;
   color: string;

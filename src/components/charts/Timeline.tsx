@@ -25,7 +25,7 @@ const TICK_INTERVAL_HOURS = 3;
 /** The axis covers at least these hours. */
 const WAKING_HOURS = [6, 24];
 
-export interface TimelineRow {
+interface TimelineRow {
   /** Unique in its timeline. */
   label: string;
   isEmphasized?: boolean;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { applyOpacity, createThemedStyles, radii } from '../../theme';
 import { Touchable } from '../atoms/Touchable';
 
-export interface TouchColumn {
+interface TouchColumn {
   /** Unique in its chart. */
   key: string;
   /** The accessibility label, which carries the column's values. */

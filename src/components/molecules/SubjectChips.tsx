@@ -8,7 +8,7 @@ interface SubjectChipsProps {
   onChange(subjectId: string): void;
 }
 
-/** A radio chip for each of `subjects`, to place in a `ChipGroup`. */
+/** A radio chip for each of `subjects`, for a `ChipGroup`. */
 export function SubjectChips({ subjects, value, onChange }: SubjectChipsProps) {
   return subjects.map(({ id, name, color }) => (
     <Chip

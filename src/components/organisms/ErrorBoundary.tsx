@@ -11,7 +11,7 @@ export interface FallbackProps {
 }
 
 interface ErrorBoundaryProps {
-  /** Without it, an error leaves nothing in place of `children`. */
+  /** Without it, an error renders nothing instead of `children`. */
   Fallback?: ComponentType<FallbackProps>;
   children: ReactNode;
 }

@@ -6,7 +6,6 @@ import { OptionSheet, type Option, type OptionValue } from './OptionSheet';
 interface SelectRowProps<Value extends OptionValue> extends RowLabelProps {
   /** Shown above the options. */
   hint?: string;
-  error?: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;

@@ -14,14 +14,14 @@ import { getPeriodRange, subtractPeriod, type CalendarPeriodKind, type Period } 
 import type { AnalysisScope } from './scope';
 
 /** The length of time that one bar covers. */
-export type BucketUnit = 'day' | CalendarPeriodKind;
+type BucketUnit = 'day' | CalendarPeriodKind;
 
-export interface Bucket extends StudyTotal {
+interface Bucket extends StudyTotal {
   /** The part of one unit that is in the period. */
   range: DateRange;
 }
 
-export interface RunningTotal {
+interface RunningTotal {
   /** Null after today. */
   minutes: number | null;
   /** At the same point of the prior period; null if that is before the first record. */

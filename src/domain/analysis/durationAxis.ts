@@ -1,6 +1,6 @@
 import { MINUTES_PER_HOUR } from '../dates/timeUnits';
 
-export interface DurationAxis {
+interface DurationAxis {
   stepMinutes: number;
   sectionCount: number;
 }

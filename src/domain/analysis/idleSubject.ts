@@ -5,7 +5,7 @@ import type { StudyRecord } from '../records/studyRecord';
 import { findLastStudyDate } from '../records/studyTotals';
 import { listSelectableSubjects, type Subject } from '../subjects/subject';
 
-export interface IdleSubject {
+interface IdleSubject {
   subject: Subject;
   /** The number of days since the subject's last record. */
   idleDayCount: number;

@@ -17,7 +17,7 @@ export interface PeriodSummary {
   changeMinutes: number | null;
 }
 
-export interface SubjectShare {
+interface SubjectShare {
   subjectId: string;
   minutes: number;
   /** From 0 to 1. */

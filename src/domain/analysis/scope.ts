@@ -6,7 +6,7 @@ import { getHistoryRange, selectSubjectRecords } from '../records/recordSelectio
 import type { StudyRecord } from '../records/studyRecord';
 import type { Period } from './period';
 
-export interface AnalysisFilter {
+interface AnalysisFilter {
   period: Period;
   /** Null selects all subjects. */
   subjectId: string | null;

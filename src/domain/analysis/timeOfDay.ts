@@ -7,7 +7,7 @@ import { getHour, getMinute, getTime } from '../dates/localTime';
 import { MINUTES_PER_HOUR, HOURS_PER_DAY } from '../dates/timeUnits';
 import type { StudyRecord } from '../records/studyRecord';
 
-export interface TimeOfDayTotals {
+interface TimeOfDayTotals {
   /** Keyed by wall-clock hour, 0 to 23. Hours with no time are absent. */
   minutesByHour: Map<number, number>;
   /** The number of records that are left out because they have no `startAt`. */

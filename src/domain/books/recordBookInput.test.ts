@@ -35,7 +35,7 @@ function submitField(
 ) {
   const data = buildAppData({ books, records: isStored ? [draft] : [] });
   const context = { draft, data, subjectId: draft.subjectId, date, startAt: null };
-  const input = { ...toRecordBookInput(context), ...changes };
+  const input = { ...toRecordBookInput(context.draft), ...changes };
   const errorCodes = [];
   validateRecordBookInput(
     input,

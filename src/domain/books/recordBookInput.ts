@@ -34,9 +34,7 @@ export interface RecordBookContext extends Pick<StudyRecord, 'subjectId' | 'date
   data: AppData;
 }
 
-export function toRecordBookInput({
-  draft,
-}: Pick<RecordBookContext, 'draft' | 'data'>): RecordBookInput {
+export function toRecordBookInput(draft: RecordDraft): RecordBookInput {
   return { bookId: draft.bookId, passId: null, amount: null };
 }
 

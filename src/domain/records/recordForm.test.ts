@@ -27,7 +27,7 @@ function submitForm(draft, changes, storedData = {}) {
     subjectSchema: SUBJECT_INPUT_SCHEMA,
     messages: en.records.errors,
     formatDayLimitError: minutes => `${minutes} left`,
-  }).safeParse({ ...toRecordFormInput(draft, data), ...changes });
+  }).safeParse({ ...toRecordFormInput(draft), ...changes });
   return values
     ? { record: applyRecordForm(draft, values, data) }
     : { errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message])) };

@@ -128,7 +128,7 @@ export function createRecordFormSchema({
 export type RecordFormInput = z.input<ReturnType<typeof createRecordFormSchema>>;
 export type RecordFormValues = z.output<ReturnType<typeof createRecordFormSchema>>;
 
-export function toRecordFormInput(draft: RecordDraft, data: AppData): RecordFormInput {
+export function toRecordFormInput(draft: RecordDraft): RecordFormInput {
   return {
     subject: toSubjectInput(draft.subjectId),
     date: draft.date,
@@ -136,7 +136,7 @@ export function toRecordFormInput(draft: RecordDraft, data: AppData): RecordForm
     minutes: toNumberInput(draft.minutes),
     note: draft.note,
     planId: draft.planId,
-    book: toRecordBookInput({ draft, data }),
+    book: toRecordBookInput(draft),
   };
 }
 

@@ -5,7 +5,7 @@ import { toEpochDay, type LocalDate } from '../dates/localDate';
 import { getPlausibleRange } from './recordSelection';
 import type { StudyRecord } from './studyRecord';
 
-export interface Streaks {
+interface Streaks {
   currentDayCount: number;
   longestDayCount: number;
 }

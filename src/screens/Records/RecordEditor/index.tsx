@@ -21,7 +21,7 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
     form,
     isDeleted,
     onSave(values) {
-      // Both actions share one write, so a kill can neither lose the result nor offer it twice.
+      // Both actions share one write, so a kill can neither discard the result nor offer it twice.
       saveForm(values);
       timerResult?.handleSaved(values);
     },

@@ -9,7 +9,7 @@ import { getHistoryRange } from '../../../../domain/records/recordSelection';
 import { useWeekStart } from '../../../../hooks/useWeekStart';
 
 /** Without a `date`, a week, month or year is the one that contains today. */
-export type PeriodSelection =
+type PeriodSelection =
   { kind: PeriodKind; date?: LocalDate } | { kind: 'custom'; range: DateRange };
 
 export interface PeriodControlProps {

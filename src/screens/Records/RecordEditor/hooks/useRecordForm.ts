@@ -50,7 +50,7 @@ export function useRecordForm({ recordId, prefill = {} }: StackParamList['Record
     });
   const form = useForm<RecordFormInput, unknown, RecordFormValues>({
     resolver: (...parameters) => zodResolver(createSchema())(...parameters),
-    defaultValues: toRecordFormInput(draft, store.getState()),
+    defaultValues: toRecordFormInput(draft),
   });
 
   function saveForm(values: RecordFormValues) {

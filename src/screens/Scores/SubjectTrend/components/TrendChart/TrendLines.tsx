@@ -13,7 +13,7 @@ const BASELINE_OFFSET = 10;
 
 export const TREND_SERIES_NAMES = ['percentage', 'deviation', 'targetPercentage'] as const;
 
-export type TrendSeriesName = (typeof TREND_SERIES_NAMES)[number];
+type TrendSeriesName = (typeof TREND_SERIES_NAMES)[number];
 
 /** The values of one column; null where a series has none. */
 export type TrendValues = Record<TrendSeriesName, number | null>;

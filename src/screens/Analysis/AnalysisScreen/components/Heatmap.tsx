@@ -65,14 +65,14 @@ export function Heatmap({ scope }: { scope: AnalysisScope }) {
           ))
         }
       </WidthMeasurer>
-      <Row aria-hidden wrap justify="flex-end" style={styles.legend}>
+      <Row aria-hidden wrap gap="xs" justify="flex-end">
         {HEAT_LEVELS.map(({ minMinutes }) => (
-          <Row key={minMinutes} gap="xs">
+          <Stack key={minMinutes} gap="xs">
             <View style={[styles.swatch, { backgroundColor: getColor(minMinutes) }]} />
             <Caption preset="axis">
               {t('analysis.atLeast', { duration: formatDuration(minMinutes) })}
             </Caption>
-          </Row>
+          </Stack>
         ))}
       </Row>
       {selectedWeek && (
@@ -97,6 +97,5 @@ export function Heatmap({ scope }: { scope: AnalysisScope }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: 0 },
-  swatch: { width: 12, height: 12, borderRadius: 3 },
+  swatch: { minWidth: 44, height: 8, borderRadius: 3 },
 });

@@ -97,7 +97,9 @@ describe('the confirmation', () => {
     await pressButton('設定');
     await pressTaskButton('復元を取り消す');
 
-    expect(screen.getByText(/戻るもの：記録1件、参考書1冊、予定2件/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/戻るもの：記録1\u2060件、参考書1\u2060冊、予定2\u2060件/),
+    ).toBeOnTheScreen();
   });
 
   it('writes nothing when it is cancelled', async () => {

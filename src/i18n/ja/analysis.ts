@@ -43,7 +43,7 @@ export const analysis: Translation<typeof en.analysis> = {
   seeRecords: '記録を見る',
   reviewDay: '振り返る',
   bySubject: '科目別',
-  idleSubject: '{{name}}を最後に勉強したのは{{dayCount}}日前です。',
+  idleSubject: 'この{{dayCount}}日間、{{name}}の記録がありません。',
   studyDays: '勉強した日',
   heatmapRange: '{{date}}までの{{weekCount}}週間',
   heatmapWeek_other: '{{title}}：{{count}}日で{{duration}}',

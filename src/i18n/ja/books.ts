@@ -1,5 +1,6 @@
 import type { Translation } from '../Translation';
 import type { en } from '../en';
+import { preventLineBreaks } from './lineBreaks';
 
 export const books: Translation<typeof en.books> = {
   book: '参考書',
@@ -7,21 +8,21 @@ export const books: Translation<typeof en.books> = {
   edit: '参考書を編集',
   logProgress: '進捗を記録',
   startTimer: 'タイマー',
-  pass: '{{number}}周目',
+  pass: preventLineBreaks('{{number}}周目'),
   passLabel: '周回',
   startPass: '{{number}}周目を始める',
   progress: '進捗',
   number: '{{value, number}}',
   ratio: '{{done, number}} / {{total}}',
-  range: '{{startUnit}}〜{{endUnit}}',
-  upTo: '{{position}}まで',
+  range: preventLineBreaks('{{startUnit}}〜{{endUnit}}'),
+  upTo: preventLineBreaks('{{position}}まで'),
   statuses: { inProgress: '進行中', paused: '休止中', finished: '完了' },
   units: {
     pages: {
       name: 'ページ',
-      count_other: '{{count, number}}ページ',
+      count_other: preventLineBreaks('{{count, number}}ページ'),
       newCount_other: '新しく{{count, number}}ページ',
-      numbers_other: '{{numbers}}ページ',
+      numbers_other: preventLineBreaks('{{numbers}}ページ'),
       upTo: '何ページまで',
       timePerUnit: '1ページ平均',
       total: '総ページ数',
@@ -30,9 +31,9 @@ export const books: Translation<typeof en.books> = {
     },
     problems: {
       name: '問題',
-      count_other: '{{count, number}}問',
+      count_other: preventLineBreaks('{{count, number}}問'),
       newCount_other: '新しく{{count, number}}問',
-      numbers_other: '{{numbers}}問目',
+      numbers_other: preventLineBreaks('{{numbers}}問目'),
       upTo: '何問目まで',
       timePerUnit: '1問平均',
       total: '総問題数',
@@ -41,9 +42,9 @@ export const books: Translation<typeof en.books> = {
     },
     chapters: {
       name: '章',
-      count_other: '{{count, number}}章',
+      count_other: preventLineBreaks('{{count, number}}章'),
       newCount_other: '新しく{{count, number}}章',
-      numbers_other: '第{{numbers}}章',
+      numbers_other: preventLineBreaks('第{{numbers}}章'),
       upTo: '何章まで',
       timePerUnit: '1章平均',
       total: '総章数',
@@ -52,9 +53,9 @@ export const books: Translation<typeof en.books> = {
     },
     words: {
       name: '語',
-      count_other: '{{count, number}}語',
+      count_other: preventLineBreaks('{{count, number}}語'),
       newCount_other: '新しく{{count, number}}語',
-      numbers_other: '{{numbers}}番',
+      numbers_other: preventLineBreaks('{{numbers}}番'),
       upTo: '何番まで',
       timePerUnit: '1語平均',
       total: '総語数',
@@ -63,9 +64,9 @@ export const books: Translation<typeof en.books> = {
     },
     lessons: {
       name: '講',
-      count_other: '{{count, number}}講',
+      count_other: preventLineBreaks('{{count, number}}講'),
       newCount_other: '新しく{{count, number}}講',
-      numbers_other: '第{{numbers}}講',
+      numbers_other: preventLineBreaks('第{{numbers}}講'),
       upTo: '何講まで',
       timePerUnit: '1講平均',
       total: '総講数',
@@ -141,7 +142,7 @@ export const books: Translation<typeof en.books> = {
     offer: '{{date}}完了の目安\n1日に{{units}}',
     accept: '設定する',
     changed: 'ノルマを変更しました\n1日{{units}}',
-    changedFromTomorrow: '明日からノルマは{{units}}です。',
+    changedFromTomorrow: 'ノルマを変更しました\n明日から1日{{units}}',
   },
   coverage: {
     title: '進めた範囲',
@@ -179,9 +180,9 @@ export const books: Translation<typeof en.books> = {
       invalidRange: '開始と終了を、{{min}}〜{{max}}の整数で入力してください。',
       reversedRange: '終了は開始以上の数にしてください。',
       alreadyCovered:
-        'すでに{{position}}まで進んでいます。{{min}}〜{{max}}の整数で入力してください。',
+        'すでに{{position}}まで進んでいます。\n{{min}}〜{{max}}の整数で入力してください。',
       coveredAfterGap: 'その番号はすでに学習済みです。範囲で入力してください。',
-      alreadyAtEnd: 'すでに最後の{{position}}まで進んでいます。範囲で入力してください。',
+      alreadyAtEnd: 'すでに最後（{{position}}）まで進んでいます。範囲で入力してください。',
     },
   },
   log: {
@@ -209,7 +210,7 @@ export const books: Translation<typeof en.books> = {
     pastStartHint: '開始日から昨日までの分は、記録するまで未達成になります。',
     startsTomorrow: 'ノルマは明日からです。',
     startToday: '今日から始める',
-    suggestion: 'ノルマのある日に{{units}}ずつ進めると、{{date}}までに終わります。',
+    suggestion: '{{date}}までに終えるには、ノルマのある日に{{units}}ずつ必要です。',
     useSuggestion: 'ノルマを{{count}}にする',
     removePass: '{{number}}周目を削除',
     removePassDialog: {

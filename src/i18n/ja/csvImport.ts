@@ -83,7 +83,7 @@ export const csvImport: Translation<typeof en.csvImport> = {
     reasons: {
       duplicate: 'すでに記録済み',
       tooShort: '1分未満',
-      notStudy: '休憩・失敗',
+      notStudy: '休憩・中断',
       tooLong: '24時間超',
       future: '未来の日付',
       unreadable: '読み取れない',
@@ -105,9 +105,9 @@ export const csvImport: Translation<typeof en.csvImport> = {
   undo: {
     listTitle: '取り込みの履歴',
     label: '取り込みを元に戻す',
-    dialogTitle: '元に戻しますか？',
+    dialogTitle: '取り込みを元に戻しますか？',
     dialogMessage_other:
-      '取り込んだ{{count}}件（{{duration}}）を、あとで編集したものも含めて削除します。追加された科目は、ほかで使っていれば残ります。',
+      '{{count}}件（{{duration}}）の記録を、取り込み後に編集したものも含めて削除します。追加された科目は、ほかで使っていれば残ります。',
     confirmLabel: '記録を削除する',
     done: '取り込みを元に戻しました',
     failed: '元に戻せませんでした。もう一度お試しください。',

@@ -1,5 +1,6 @@
 import type { Translation } from '../Translation';
 import type { en } from '../en';
+import { preventLineBreaks } from './lineBreaks';
 
 export const data: Translation<typeof en.data> = {
   title: 'データ',
@@ -14,12 +15,12 @@ export const data: Translation<typeof en.data> = {
     goals: '目標',
   },
   counts: {
-    records_other: '記録{{count}}件',
-    subjects_other: '科目{{count}}件',
-    books_other: '参考書{{count}}冊',
-    plans_other: '予定{{count}}件',
-    tests_other: 'テスト{{count}}件',
-    goals_other: '目標{{count}}件',
+    records_other: `記録${preventLineBreaks('{{count}}件')}`,
+    subjects_other: `科目${preventLineBreaks('{{count}}件')}`,
+    books_other: `参考書${preventLineBreaks('{{count}}冊')}`,
+    plans_other: `予定${preventLineBreaks('{{count}}件')}`,
+    tests_other: `テスト${preventLineBreaks('{{count}}件')}`,
+    goals_other: `目標${preventLineBreaks('{{count}}件')}`,
   },
   backup: {
     title: 'バックアップ',
@@ -58,7 +59,7 @@ export const data: Translation<typeof en.data> = {
     backupColumn: 'バックアップ',
     countRow: '{{label}}：この端末に{{currentCount}}件、バックアップに{{backupCount}}件',
     replaceWarning:
-      '復元すると、この端末の勉強データ・表紙写真・設定はすべてバックアップの内容に置き換わります。',
+      '復元すると、この端末の勉強データ・表紙写真・設定はすべてバックアップの内容に置き換わります。今のデータとは統合されません。',
     timerWarning: '計測中のタイマーは破棄され、その時間は記録されません。',
     overwriteWarning:
       '{{date}}のバックアップには、{{counts}}が入っています。\n\n開けなかったデータは上書きされ、元には戻せません。',
@@ -82,16 +83,16 @@ export const data: Translation<typeof en.data> = {
     dialog: {
       title: '復元を取り消しますか？',
       message:
-        'データを{{date}} {{time}}の状態に戻します。\n\n戻るもの：{{addedItems}}\n\n完全に消えるもの：{{removedItems}}',
+        '{{date}} {{time}}の\nデータに戻します。\n\n戻るもの：{{addedItems}}\n\n完全に消えるもの：{{removedItems}}',
       confirmLabel: '復元前に戻す',
     },
-    earlierSettings: '以前の設定',
+    earlierSettings: preventLineBreaks('以前の設定'),
     timer: '計測中のタイマー',
-    laterChanges: '復元後のすべての変更',
+    laterChanges: preventLineBreaks('復元後のすべての変更'),
     outcomes: {
       done: '復元を取り消しました',
       failed:
-        '復元を取り消せませんでした。データは変更されていません。空き容量を確認して、もう一度お試しください。',
+        '復元を取り消せませんでした。データは元のままです。空き容量を確認して、もう一度お試しください。',
     },
   },
   export: {

@@ -11,7 +11,7 @@ export const history: Translation<typeof en.history> = {
   totalTime: '勉強時間',
   recordCount: '記録数',
   logAgain: 'もう一度記録：{{name}}、{{duration}}',
-  loggedAgain: '今日の記録に{{name}} {{duration}}を追加しました',
+  loggedAgain: '{{duration}}の{{name}}を今日の記録に追加しました。',
   empty: '記録した勉強が、日ごとにここに並びます。',
   addRecord: '記録を追加',
   noMatches: '条件に合う記録はありません。',

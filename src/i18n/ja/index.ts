@@ -6,6 +6,7 @@ import { data } from './data';
 import { goals } from './goals';
 import { history } from './history';
 import { home } from './home';
+import { joinSentenceEndings } from './lineBreaks';
 import { plans } from './plans';
 import { plus } from './plus';
 import { records } from './records';
@@ -15,7 +16,7 @@ import { settings } from './settings';
 import { subjects } from './subjects';
 import { timer } from './timer';
 
-export const ja = {
+export const ja = joinSentenceEndings({
   analysis,
   books,
   common,
@@ -32,4 +33,4 @@ export const ja = {
   settings,
   subjects,
   timer,
-};
+});

@@ -57,7 +57,7 @@ export const plus: Translation<typeof en.plus> = {
   checkAgain: 'もう一度確認する',
   restore: '購入を復元',
   manageSubscription: 'サブスクリプションを管理',
-  manageFailed: '管理画面を開けませんでした。{{storefront}}から確認してください。',
+  manageFailed: '管理画面を開けませんでした。\n{{storefront}}から確認してください。',
   progress: {
     getProducts: '価格を確認中…',
     purchaseProduct: '購入手続き中…',

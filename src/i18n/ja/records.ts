@@ -13,9 +13,9 @@ export const records: Translation<typeof en.records> = {
     confirmLabel: '削除',
   },
   night: '{{date}}の深夜（{{nextDate}}未明）',
-  overlap: '{{name}}（{{time}}から{{duration}}）と重なっています。このまま保存できます。',
-  dayLimit: '1日は24時間までです。この日の残りは{{duration}}です。',
-  dayFull: 'この日はすでに24時間記録しています。',
+  overlap: '{{time}}から{{duration}}の{{name}}の記録と重なっています。このまま保存できます。',
+  dayLimit: '1日は24時間までです。\nこの日の残りは{{duration}}です。',
+  dayFull: 'この日は24時間分を記録済みです。',
   errors: {
     futureStart: '開始時刻は現在より前にしてください。',
     futureDate: '今日以前の日付を選んでください。',

@@ -1,5 +1,6 @@
 import type { Translation } from '../Translation';
 import type { en } from '../en';
+import { preventLineBreaks } from './lineBreaks';
 
 export const scores: Translation<typeof en.scores> = {
   add: 'テストを追加',
@@ -12,8 +13,7 @@ export const scores: Translation<typeof en.scores> = {
   groups: { regular: '定期テスト', mock: '模試', pastPaper: '過去問' },
   testCount_other: '{{count}}件',
   examYearValue: '{{year}}年度',
-  // U+2060 prevents a line break.
-  attempt: '{{attemptNumber}}\u2060回\u2060目',
+  attempt: preventLineBreaks('{{attemptNumber}}回目'),
   total: '合計',
   percentage: '得点率',
   noScore: '得点未入力',

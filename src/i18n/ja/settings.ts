@@ -14,7 +14,7 @@ export const settings: Translation<typeof en.settings> = {
   dayStartsAt: '1日の始まり',
   dayStartsAtHint:
     'この時刻より前の勉強は前日分として数えます。保存済みの記録の日付は変わりません。',
-  remindersLater: '{{times}}に始まる予定のリマインダーが、1日遅くなります。',
-  remindersEarlier: '{{times}}に始まる予定のリマインダーが、1日早くなります。',
+  remindersLater: 'リマインダーが1日遅くなります。\n対象の予定：{{times}}',
+  remindersEarlier: 'リマインダーが1日早くなります。\n対象の予定：{{times}}',
   midnight: '午前0時',
 };

@@ -44,7 +44,7 @@ export const timer: Translation<typeof en.timer> = {
   todayTotal: '今日 {{duration}}',
   startedAt: '{{time}}に開始',
   startHint: '開始時刻を変更します',
-  startTooLate: '{{time}}以前の時刻にしてください。',
+  startTooLate: '開始時刻は{{time}}以前にしてください。',
   startOverlap: '{{name}}の記録と時間が重なっています。',
   editRecord: '記録を編集',
   extendFocus: '{{minutes}}分延長',
@@ -68,7 +68,7 @@ export const timer: Translation<typeof en.timer> = {
   vibration: 'バイブレーション',
   vibrationPatterns: { long: '長め', double: '2回', pulse: '小刻み' },
 
-  saved: '{{name}}を{{duration}}記録',
+  saved: '{{duration}}の{{name}}を記録しました。',
   tooShort: '1分未満だったので、記録しませんでした。',
   alreadyStarted: 'すでに計測中です。',
   unsavedResult: '先に、前回計った時間を保存するか破棄してください。',

@@ -4,7 +4,6 @@ export const csvImport = {
   introduction: "Add study time from another app or a spreadsheet. You'll see a preview first.",
   sources:
     'Works with CSV files from Forest, Toggl, Clockify, Pomofocus, aTimeLogger, Simple Time Tracker, Goodtime and Kotsulog, and with any sheet that has dates and durations.',
-  chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   reading: 'Checking the file…',
   readFailed: "Couldn't open the file. If it's in the cloud, download it and try again.",

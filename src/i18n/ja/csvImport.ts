@@ -8,7 +8,6 @@ export const csvImport: Translation<typeof en.csvImport> = {
     'ほかのアプリや表計算シートの勉強時間を追加します。保存する前に内容を確認できます。',
   sources:
     'Forest、Toggl、Clockify、Pomofocus、aTimeLogger、Simple Time Tracker、Goodtime、KotsulogのCSVと、日付と時間の列がある表に対応しています。',
-  chooseFile: 'ファイルを選ぶ',
   chooseAnotherFile: '別のファイルを選ぶ',
   reading: '確認しています…',
   readFailed:

@@ -37,7 +37,7 @@ export const data: Translation<typeof en.data> = {
     title: 'バックアップから復元',
     heading: 'これまでの記録を引き継ぐ',
     introduction:
-      '名前が「kotsulog-backup」で始まるファイルを選んでください。復元する前に内容を確認できます。',
+      '名前が「kotsulog-backup」で始まるファイルを選びます。復元する前に内容を確認できます。',
     chooseFile: 'ファイルを選ぶ',
     chooseAnotherFile: '別のファイルを選ぶ',
     reading: '確認しています…',
@@ -98,8 +98,7 @@ export const data: Translation<typeof en.data> = {
   export: {
     title: 'CSVで書き出す',
     heading: '表計算アプリで開く',
-    introduction:
-      '書き出すデータを選んでください。Excel、Numbers、Googleスプレッドシートで開けます。',
+    introduction: '書き出すデータを選びます。\nExcel、Numbers、Googleスプレッドシートで開けます。',
     footnote: 'CSVから取り込めるのは勉強の記録だけです。機種変更には「バックアップ」を使います。',
     kinds: { records: '勉強の記録', tests: 'テストの成績', books: '参考書の進捗' },
     empty: 'まだデータがありません',

@@ -1,5 +1,6 @@
 import type { Translation } from '../Translation';
 import type { en } from '../en';
+import { preventLineBreaks } from './lineBreaks';
 
 export const goals: Translation<typeof en.goals> = {
   title: '目標',
@@ -11,7 +12,10 @@ export const goals: Translation<typeof en.goals> = {
   suspendedHint: '科目を元に戻すと、目標も再開します。',
   pastDates: '過ぎた日程',
   target: { dailyMinutes: '毎日{{duration}}', weeklyMinutes: '毎週{{duration}}' },
-  currentPeriod: { dailyMinutes: '今日', weeklyMinutes: '今週' },
+  currentPeriod: {
+    dailyMinutes: preventLineBreaks('今日'),
+    weeklyMinutes: preventLineBreaks('今週'),
+  },
   ofTarget: '/ {{duration}}',
   reached: '目標達成',
   noTarget: '目標なし',
@@ -24,9 +28,9 @@ export const goals: Translation<typeof en.goals> = {
   nearest: {
     several: '{{label}}ほか{{otherCount}}件',
     beforeDays: '{{label}}まで',
-    days_other: 'あと{{count}}日',
+    days_other: preventLineBreaks('あと{{count}}日'),
     beforeToday: '{{label}}は',
-    today: '今日',
+    today: preventLineBreaks('今日'),
   },
   newTitle: '新しい目標',
   editTitle: '目標を編集',

@@ -12,7 +12,7 @@ export const scores: Translation<typeof en.scores> = {
   types: { regular: '定期テスト', mock: '模試', pastPaper: '過去問' },
   groups: { regular: '定期テスト', mock: '模試', pastPaper: '過去問' },
   testCount_other: '{{count}}件',
-  examYearValue: '{{year}}年度',
+  examYearValue: preventLineBreaks('{{year}}年度'),
   attempt: preventLineBreaks('{{attemptNumber}}回目'),
   total: '合計',
   percentage: '得点率',
@@ -24,7 +24,7 @@ export const scores: Translation<typeof en.scores> = {
     targetScore: '目標点',
     classAverage: '平均点',
     deviation: '偏差値',
-    targetDeviation: '目標偏差値',
+    targetDeviation: preventLineBreaks('目標偏差値'),
     rank: '順位',
   },
   targetDistance: {

@@ -65,7 +65,7 @@ export function Heatmap({ scope }: { scope: AnalysisScope }) {
           ))
         }
       </WidthMeasurer>
-      <Row aria-hidden wrap gap="xs" justify="flex-end">
+      <Row aria-hidden wrap justify="flex-end">
         {HEAT_LEVELS.map(({ minMinutes }) => (
           <Stack key={minMinutes} gap="xs">
             <View style={[styles.swatch, { backgroundColor: getColor(minMinutes) }]} />

@@ -44,7 +44,9 @@ export function RunningTimerBar({ session, onPress }: RunningTimerBarProps) {
                 {subject.name}
               </Text>
             )}
-            <Caption numberOfLines={1}>{statusLabel}</Caption>
+            <Caption numberOfLines={1} style={styles.status}>
+              {statusLabel}
+            </Caption>
           </Row>
           <Text
             preset="heading"
@@ -67,5 +69,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.header,
   },
+  status: { flexShrink: 0, maxWidth: '100%' },
   digits: { fontVariant: ['tabular-nums'] },
 }));

@@ -3,7 +3,6 @@ import { Caption } from '../atoms/Caption';
 import { ColorDot } from '../atoms/ColorDot';
 import { ProgressBar } from '../atoms/ProgressBar';
 import { Row } from '../atoms/Row';
-import { SplitRow } from '../atoms/SplitRow';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 
@@ -17,7 +16,7 @@ interface MeterRowProps {
   progress: number;
 }
 
-/** A label and its value above a progress bar. */
+/** A label and its value above a progress bar. The value moves down if both do not fit. */
 export function MeterRow({ label, color, value, detail, progress }: MeterRowProps) {
   const values = (
     <Row style={styles.values}>
@@ -32,16 +31,21 @@ export function MeterRow({ label, color, value, detail, progress }: MeterRowProp
 
   return (
     <Stack gap="xs">
-      <SplitRow leadingText={label} trailing={values}>
-        {color && <ColorDot color={color} />}
-        <Text fill>{label}</Text>
-      </SplitRow>
+      <Row wrap style={styles.row}>
+        <Row style={styles.label}>
+          {color && <ColorDot color={color} />}
+          <Text>{label}</Text>
+        </Row>
+        {values}
+      </Row>
       <ProgressBar label={label} progress={progress} color={color} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  label: { flexShrink: 1 },
   values: { marginLeft: 'auto' },
   detail: { minWidth: 32 },
 });

@@ -14,7 +14,6 @@ import { usePlanTitle } from '../../hooks/usePlanTitle';
 import { useStartTimer } from '../../hooks/useStartTimer';
 import { useSubjectLookup } from '../../hooks/useSubjectLookup';
 import { useLocale } from '../../i18n/LocaleContext';
-import { formatDetails } from '../../i18n/formatters';
 import { updatePlan } from '../../stores/planActions';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
@@ -65,7 +64,6 @@ export const PlanRow = memo(function PlanRowContent({ status, isCompact, childre
     linkedMinutes > 0
       ? t('plans.progress', { actual: formatDuration(linkedMinutes), planned })
       : planned;
-  const details = formatDetails([!isCompact && subjectName, startTime]);
   const label = formatLabel([
     title,
     subjectName,
@@ -115,9 +113,12 @@ export const PlanRow = memo(function PlanRowContent({ status, isCompact, childre
           </Text>
           <Row gap="xs">
             {plan.seriesId !== null && <Icon source={Repeat} color="textSecondary" size={13} />}
-            {/* The duration is a separate text, so that it wraps whole. */}
+            {/* Each detail is a separate text, so that it wraps whole. */}
             <Row fill wrap gap="xs" style={styles.details}>
-              {details ? <Caption>{details} ·</Caption> : null}
+              {!isCompact && subjectName ? (
+                <Caption numberOfLines={1}>{subjectName}&nbsp;·</Caption>
+              ) : null}
+              {startTime ? <Caption>{startTime}&nbsp;·</Caption> : null}
               <Caption>{isCompact ? planned : progress}</Caption>
             </Row>
           </Row>

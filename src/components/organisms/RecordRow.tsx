@@ -37,11 +37,11 @@ function RecordRowContent({ record }: { record: StudyRecord }) {
       <Row gap="md">
         <View style={[styles.colorBar, { backgroundColor: subject.color }]} />
         <Stack fill>
-          <Row align="flex-start">
-            <Text preset="bodyStrong" fill>
-              {subject.name}
+          <Row wrap style={styles.heading}>
+            <Text preset="bodyStrong">{subject.name}</Text>
+            <Text preset="bodyStrong" style={styles.duration}>
+              {duration}
             </Text>
-            <Text preset="bodyStrong">{duration}</Text>
           </Row>
           {details.some(Boolean) && <Caption>{formatDetails(details)}</Caption>}
           {record.note !== '' && <Text preset="caption">{record.note}</Text>}
@@ -55,5 +55,7 @@ export const RecordRow = memo(RecordRowContent);
 
 const styles = StyleSheet.create({
   target: { paddingVertical: spacing.md },
+  heading: { rowGap: 0 },
+  duration: { marginLeft: 'auto' },
   colorBar: { width: 4, alignSelf: 'stretch', borderRadius: radii.pill },
 });

@@ -104,7 +104,7 @@ export const books: Translation<typeof en.books> = {
     set: 'ノルマを決める',
     noneHint: 'ノルマを決めると、毎日やる量と達成できなかった日がわかります。',
     noDays: 'ノルマの履歴はありません。',
-    noIncompleteDays: '未達成の日はありません。この調子！',
+    noIncompleteDays: '未達成の日はありません。\nこの調子！',
     incompleteHint:
       '達成できなかった日は、あとで多めに進めても未達成のままです。記録し忘れた日は、タップして追加できます。',
   },
@@ -188,7 +188,7 @@ export const books: Translation<typeof en.books> = {
   log: {
     separateRecord: '別の記録にする',
     addsToRecord: 'オフなら、この日の\n{{duration}}の記録に追加',
-    addsToTimer: 'オフなら、いま計測している記録に追加',
+    addsToTimer: 'オフなら、計測中の\n記録に追加',
     addedToTimer: '計測中の記録に追加しました。',
     timedPrompt: '{{duration}}を記録済み。\n進捗も入れますか？',
     alreadyLogged: 'この記録に入力済み：{{entries}}',

@@ -13,7 +13,7 @@ export const home: Translation<typeof en.home> = {
   openAnalysis: '直近7日間で{{duration}}。分析を開く',
   noGoals: '勉強時間や試験日を設定しよう',
   todayRecords: '今日の記録',
-  noRecordsToday: '今日の記録はまだありません。まずは10分から。',
+  noRecordsToday: '今日の記録はまだありません。\nまずは10分から。',
   welcomeTitle: '毎日コツコツ',
   welcomeMessage: '勉強を記録すると、科目ごとの積み重ねがグラフになります。',
   firstRecord: '最初の記録をつける',

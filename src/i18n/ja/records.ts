@@ -12,7 +12,7 @@ export const records: Translation<typeof en.records> = {
     message: '合計時間のほか、ひも付いた参考書や予定の進捗からも差し引かれます。',
     confirmLabel: '削除',
   },
-  night: '{{date}}の深夜（{{nextDate}}未明）',
+  night: '{{date}}の深夜\n（{{nextDate}}未明）',
   overlap: '{{time}}から{{duration}}の{{name}}の記録と重なっています。このまま保存できます。',
   dayLimit: '1日は24時間までです。\nこの日の残りは{{duration}}です。',
   dayFull: 'この日は24時間分を記録済みです。',

@@ -35,6 +35,11 @@ body,
   overflow: hidden;
 }
 
+/* On a phone, no view shrinks by default. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A phone has overlay scroll bars and no focus outline on text inputs. */
 #root div {
   scrollbar-width: none;

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useTheme, type ColorRole } from '../../theme';
 
 interface IconProps {
@@ -16,9 +15,5 @@ export const Icon = memo(function IconView({
   size = 20,
 }: IconProps) {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Source color={colors[color]} size={size} />
-    </View>
-  );
+  return <Source color={colors[color]} size={size} />;
 });

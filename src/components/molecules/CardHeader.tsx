@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { Caption } from '../atoms/Caption';
 import { Icon } from '../atoms/Icon';
-import { Row } from '../atoms/Row';
 import { SplitRow } from '../atoms/SplitRow';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
@@ -23,10 +22,8 @@ export function CardHeader({ title, detail, link, children }: CardHeaderProps) {
 
   const detailContent = link ? (
     <Touchable aria-label={link.label} onPress={link.onPress} style={styles.link}>
-      <Row justify="flex-end">
-        {detailText}
-        <Icon source={ChevronRight} color="textSecondary" size={18} />
-      </Row>
+      {detailText}
+      <Icon source={ChevronRight} color="textSecondary" size={18} />
     </Touchable>
   ) : (
     detailText
@@ -42,6 +39,13 @@ export function CardHeader({ title, detail, link, children }: CardHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps the touch target from increasing the header's height.
-  link: { minWidth: MIN_TOUCH_SIZE, marginVertical: -spacing.md },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    minWidth: MIN_TOUCH_SIZE,
+    // The negative margin keeps the touch target from increasing the header's height.
+    marginVertical: -spacing.md,
+  },
 });

@@ -62,26 +62,24 @@ function QuotaRowContent({
         onPress={() => navigation.navigate('BookDetail', { bookId })}
         style={styles.target}
       >
-        <Row gap="md">
-          <BookCover book={book} width={30} />
-          <Stack fill>
-            <Text preset="bodyStrong" numberOfLines={2}>
-              {title}
-            </Text>
-            <Row wrap style={styles.details}>
-              <Caption>{quotaText}</Caption>
-              {nextText !== undefined && <Caption color="text">{nextText}</Caption>}
-            </Row>
-            <Row wrap style={styles.history}>
-              {recentStates?.some(Boolean) && <QuotaMarks states={recentStates} />}
-              {incompleteDayCount ? (
-                <Caption preset="axis">
-                  {t('books.quota.incompleteCount', { count: incompleteDayCount })}
-                </Caption>
-              ) : null}
-            </Row>
-          </Stack>
-        </Row>
+        <BookCover book={book} width={30} />
+        <Stack fill>
+          <Text preset="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Row wrap style={styles.details}>
+            <Caption>{quotaText}</Caption>
+            {nextText !== undefined && <Caption color="text">{nextText}</Caption>}
+          </Row>
+          <Row wrap style={styles.history}>
+            {recentStates?.some(Boolean) && <QuotaMarks states={recentStates} />}
+            {incompleteDayCount ? (
+              <Caption preset="axis">
+                {t('books.quota.incompleteCount', { count: incompleteDayCount })}
+              </Caption>
+            ) : null}
+          </Row>
+        </Stack>
       </Touchable>
       {isDue ? (
         <IconButton
@@ -138,7 +136,13 @@ export function BookQuotaRow({ quota, hasMarks }: { quota: BookQuota; hasMarks?:
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, paddingVertical: spacing.sm },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   details: { rowGap: 0 },
   history: { rowGap: 2, marginTop: 2 },
 });

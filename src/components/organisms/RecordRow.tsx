@@ -34,19 +34,17 @@ function RecordRowContent({ record }: { record: StudyRecord }) {
       onPress={() => navigation.navigate('RecordEditor', { recordId: record.id })}
       style={styles.target}
     >
-      <Row gap="md">
-        <View style={[styles.colorBar, { backgroundColor: subject.color }]} />
-        <Stack fill>
-          <Row wrap style={styles.heading}>
-            <Text preset="bodyStrong">{subject.name}</Text>
-            <Text preset="bodyStrong" style={styles.duration}>
-              {duration}
-            </Text>
-          </Row>
-          {details.some(Boolean) && <Caption>{formatDetails(details)}</Caption>}
-          {record.note !== '' && <Text preset="caption">{record.note}</Text>}
-        </Stack>
-      </Row>
+      <View style={[styles.colorBar, { backgroundColor: subject.color }]} />
+      <Stack fill>
+        <Row wrap style={styles.heading}>
+          <Text preset="bodyStrong">{subject.name}</Text>
+          <Text preset="bodyStrong" style={styles.duration}>
+            {duration}
+          </Text>
+        </Row>
+        {details.some(Boolean) && <Caption>{formatDetails(details)}</Caption>}
+        {record.note !== '' && <Text preset="caption">{record.note}</Text>}
+      </Stack>
     </Touchable>
   );
 }
@@ -54,8 +52,8 @@ function RecordRowContent({ record }: { record: StudyRecord }) {
 export const RecordRow = memo(RecordRowContent);
 
 const styles = StyleSheet.create({
-  target: { paddingVertical: spacing.md },
+  target: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   heading: { rowGap: 0 },
   duration: { marginLeft: 'auto' },
-  colorBar: { width: 4, alignSelf: 'stretch', borderRadius: radii.pill },
+  colorBar: { width: 4, borderRadius: radii.pill },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Deferred } from '../../../components/atoms/Deferred';
 import { CrashCard, ErrorBoundary } from '../../../components/organisms/ErrorBoundary';
 import { Screen } from '../../../components/templates/Screen';
+import { DeferredDataProvider } from '../../../context/ScreenDataProvider';
 import { useAppData } from '../../../context/StoreContext';
 import { getMonthLists } from '../../../domain/collections/monthlyLists';
 import { useIsPlusActive } from '../../../hooks/useIsPlusActive';
@@ -31,12 +32,14 @@ const HomeCards = memo(function HomeCardsContent() {
         <QuotasCard />
       </ErrorBoundary>
       <Deferred>
-        <ErrorBoundary Fallback={CrashCard}>
-          <PlansCard />
-        </ErrorBoundary>
-        <ErrorBoundary Fallback={CrashCard}>
-          <GoalsCard />
-        </ErrorBoundary>
+        <DeferredDataProvider>
+          <ErrorBoundary Fallback={CrashCard}>
+            <PlansCard />
+          </ErrorBoundary>
+          <ErrorBoundary Fallback={CrashCard}>
+            <GoalsCard />
+          </ErrorBoundary>
+        </DeferredDataProvider>
         <ErrorBoundary Fallback={CrashCard}>{hasRecords && <TodayRecordsCard />}</ErrorBoundary>
       </Deferred>
     </>

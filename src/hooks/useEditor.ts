@@ -68,7 +68,9 @@ export function useEditor<Input extends FieldValues, Output>({
     statusRef.current = 'saving';
     let isSaved = false;
     try {
-      isSaved = (await onSave(values)) !== false;
+      const result = onSave(values);
+      // Awaiting a synchronous save would let React re-render the editor just before it closes.
+      isSaved = (result instanceof Promise ? await result : result) !== false;
     } finally {
       // If `onSave` replaced the entity, `isDeleted` has already closed the editor.
       if (statusRef.current === 'saving') {

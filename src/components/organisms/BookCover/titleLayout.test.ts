@@ -18,3 +18,7 @@ it('truncates a word that does not fit at the smallest size', () => {
 it('lets a Japanese title wrap at full size', () => {
   expect(fitTitle('システム英単語ベーシック改訂版', 76, 15).fontSize).toBe(15);
 });
+
+it('joins the last two characters of a Japanese title', () => {
+  expect(fitTitle('システム英単語', 90, 15).text).toBe('システム英単\u2060語');
+});

@@ -1,10 +1,13 @@
 import { sumBy } from '../../../domain/collections/aggregate';
 import { clampNumber } from '../../../domain/input/numberInput';
+import { preventLineBreaks } from '../../../i18n/ja/lineBreaks';
 
 const MIN_FONT_SIZE = 11;
 const ELLIPSIS = '…';
 /** Japanese has no spaces, and may wrap between any two characters. */
 const WORD = /[^\s\u3000-\u9FFF\uFF00-\uFFEF]+/g;
+/** Joined, so that the last line has more than one character. */
+const JAPANESE_ENDING = /[\u3000-\u9FFF]{2}$/;
 
 /** Upper estimates of the cover font's character widths, in em. */
 const CHARACTER_WIDTHS = [
@@ -36,5 +39,6 @@ function truncateWord(word: string, maxWidthEm: number): string {
 export function fitTitle(title: string, width: number, maxFontSize: number) {
   const longestEm = Math.max(1, ...(title.match(WORD) ?? []).map(estimateWidthEm));
   const fontSize = clampNumber(Math.floor(width / longestEm), MIN_FONT_SIZE, maxFontSize);
-  return { fontSize, text: title.replace(WORD, word => truncateWord(word, width / fontSize)) };
+  const text = title.replace(WORD, word => truncateWord(word, width / fontSize));
+  return { fontSize, text: text.replace(JAPANESE_ENDING, preventLineBreaks) };
 }

@@ -16,7 +16,7 @@ interface SubjectRowProps {
   value?: string;
 }
 
-/** A subject's line on a test's card. `detail` moves under the name if both do not fit. */
+/** A subject's line on a test's card. `detail` and `value` move under a name that needs the width. */
 export function SubjectRow({ subject, detail, value }: SubjectRowProps) {
   const { fontScale } = useWindowDimensions();
 
@@ -25,20 +25,23 @@ export function SubjectRow({ subject, detail, value }: SubjectRowProps) {
       <Stack justify="center" style={{ height: lineHeight * fontScale }}>
         <ColorDot color={subject.color} />
       </Stack>
-      <Row fill wrap justify="space-between" style={styles.nameAndDetail}>
+      <Row fill wrap style={styles.content}>
         <Text>{subject.name}</Text>
-        {detail ? <Caption>{detail}</Caption> : null}
+        <Row style={styles.detailAndValue}>
+          {detail ? <Caption>{detail}</Caption> : null}
+          {value !== undefined && (
+            <Text preset="captionStrong" align="right" style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </Row>
       </Row>
-      {value !== undefined && (
-        <Text preset="captionStrong" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  nameAndDetail: { rowGap: 0 },
+  content: { rowGap: 0 },
+  detailAndValue: { flexShrink: 1, marginLeft: 'auto' },
   value: { minWidth: 64, lineHeight },
 });

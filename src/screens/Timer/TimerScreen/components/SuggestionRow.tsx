@@ -32,7 +32,7 @@ const SuggestionContent = memo(({ color, name, details, duration }: SuggestionCo
         <Text preset="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
-        {details ? <Caption numberOfLines={2}>{details}</Caption> : null}
+        {details ? <Caption>{details}</Caption> : null}
       </Stack>
       {duration ? <Caption>{duration}</Caption> : null}
       <View style={styles.playIcon}>

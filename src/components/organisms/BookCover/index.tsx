@@ -17,6 +17,8 @@ interface BookCoverProps {
   width: number;
   /** A photo that is not stored yet. */
   pickedUri?: string | null;
+  /** The height at the bottom that the title leaves free. */
+  bottomInset?: number;
 }
 
 export function getCoverHeight(width: number): number {
@@ -28,6 +30,7 @@ export function BookCover({
   book: { title, subjectId, coverFileName },
   width,
   pickedUri,
+  bottomInset = 0,
 }: BookCoverProps) {
   const { t } = useLocale();
   const styles = useStyles();
@@ -35,9 +38,10 @@ export function BookCover({
   const { coverStorage } = useServices();
   const { color } = useSubjectLookup()(subjectId);
   const uri = pickedUri ?? (coverFileName && coverStorage.getCoverUri(coverFileName));
+  const height = getCoverHeight(width);
 
   return (
-    <View style={[styles.cover, { width, height: getCoverHeight(width) }]}>
+    <View style={[styles.cover, { width, height }]}>
       {uri && uri !== failedUri ? (
         <Image
           accessible
@@ -51,7 +55,9 @@ export function BookCover({
         <>
           <View style={[styles.spine, { backgroundColor: color }]} />
           <View style={[styles.face, { backgroundColor: applyOpacity(color, TINT_OPACITY) }]}>
-            {width >= TITLE_MIN_WIDTH && <CoverTitle title={title} width={width - SPINE_WIDTH} />}
+            {width >= TITLE_MIN_WIDTH && (
+              <CoverTitle title={title} width={width - SPINE_WIDTH} height={height - bottomInset} />
+            )}
           </View>
         </>
       )}

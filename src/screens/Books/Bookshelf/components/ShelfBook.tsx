@@ -16,6 +16,8 @@ import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../theme';
 
+const RING_SIZE = 44;
+
 interface ShelfBadge {
   /** Its part of the book's accessibility label. */
   label: string;
@@ -73,12 +75,12 @@ export function ShelfBook({ progress, width }: { progress: BookProgress; width: 
       style={{ width }}
     >
       <View style={styles.cover}>
-        <BookCover book={book} width={width} />
+        <BookCover book={book} width={width} bottomInset={RING_SIZE + spacing.xs} />
         <View aria-hidden style={styles.ring}>
           <ProgressRing
             label={t('books.progress')}
             progress={percent / 100}
-            size={44}
+            size={RING_SIZE}
             thickness={4}
             color={color}
           >

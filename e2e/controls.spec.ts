@@ -58,3 +58,9 @@ test('the record button is centred', async ({ page }) => {
 
   expect(x + width / 2).toBeCloseTo(page.viewportSize().width / 2, 0);
 });
+
+test('decorative icons are absent from the accessibility tree', async ({ page }) => {
+  await openPreview(page);
+
+  await expect(page.getByRole('tablist').getByRole('img')).toHaveCount(0);
+});

@@ -15,5 +15,5 @@ export const Icon = memo(function IconView({
   size = 20,
 }: IconProps) {
   const { colors } = useTheme();
-  return <Source color={colors[color]} size={size} />;
+  return <Source aria-hidden color={colors[color]} size={size} />;
 });

@@ -258,3 +258,23 @@ describe('movePlan', () => {
     expect(listMinutesByDate()).toEqual([[], [], [], [60], []]);
   });
 });
+
+describe('marking an outdated copy of a plan done', () => {
+  it('keeps a later edit', () => {
+    const outdatedPlan = getPlan(FRIDAY);
+    editAllFuture(FRIDAY, { plannedMinutes: 90 });
+
+    updatePlan(store, outdatedPlan, { done: true });
+
+    expect(getPlan(FRIDAY)).toMatchObject({ plannedMinutes: 90, done: true });
+  });
+
+  it('does not recreate a deleted plan', () => {
+    const outdatedPlan = getPlan(FRIDAY);
+    deletePlan(store, outdatedPlan, 'series');
+
+    updatePlan(store, outdatedPlan, { done: true });
+
+    expect(listStatuses(FRIDAY)).toEqual([]);
+  });
+});

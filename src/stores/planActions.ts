@@ -6,7 +6,7 @@ import { applyPlanChanges, type EditScope, type PlanChanges } from '../domain/pl
 import { editPlan, removePlan } from '../domain/plans/planEdits';
 import { applyReminderFallbacks } from '../domain/plans/planReminders';
 import { createSeries } from '../domain/plans/planSeries';
-import type { PlanData } from '../domain/plans/planStatus';
+import { findCurrentPlan, type PlanData } from '../domain/plans/planStatus';
 import { postponePlan, revertPostponement } from '../domain/plans/postponement';
 import { removeOccurrences } from '../domain/plans/seriesEdits';
 import type { AppStore } from './appStore';
@@ -26,9 +26,15 @@ export function addSeries(store: AppStore, plan: Plan, recurrence: Recurrence): 
   }));
 }
 
-/** Applies `changes` to `plan` alone, whether it is stored or a generated occurrence. */
+/**
+ * Applies `changes` to the current state of `plan` alone, whether it is stored or a generated
+ * occurrence. Does nothing if the plan no longer exists.
+ */
 export function updatePlan(store: AppStore, plan: Plan, changes: Partial<Plan>): void {
-  store.setState(data => editPlan(data, plan, changes));
+  store.setState(data => {
+    const currentPlan = findCurrentPlan(data, plan);
+    return currentPlan ? editPlan(data, currentPlan, changes) : data;
+  });
 }
 
 export function savePlanChanges(

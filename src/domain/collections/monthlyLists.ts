@@ -1,7 +1,8 @@
 import { isInRange, type DateRange } from '../dates/dateRange';
 import { getMonth, type LocalDate, type LocalMonth } from '../dates/localDate';
 import { groupBy } from './aggregate';
-import { findById, removeById, upsertById, type Entity } from './entity';
+import { removeById, upsertById, type Entity } from './entity';
+import { memoizeByIdentity } from './memoize';
 
 interface Dated {
   date: LocalDate;
@@ -49,12 +50,15 @@ export function listItemsOnDate<T extends DatedEntity>(
   return (lists[getMonth(date)] ?? []).filter(item => item.date === date);
 }
 
+/** Cached, because saving a new item first searches every month for its id. */
+const listIds = memoizeByIdentity((list: readonly Entity[]) => list.map(item => item.id));
+
 /** Searches the newest month first, where most look-ups end. */
 export function findItem<T extends DatedEntity>(lists: MonthlyLists<T>, id: string): T | undefined {
   for (const list of getMonthLists(lists).reverse()) {
-    const item = findById(list, id);
-    if (item) {
-      return item;
+    const index = listIds(list).indexOf(id);
+    if (index >= 0) {
+      return list[index];
     }
   }
   return undefined;

@@ -35,8 +35,9 @@ body,
   overflow: hidden;
 }
 
-/* On a phone, no view shrinks by default. */
+/* On a phone, no view shrinks by default, and each is drawn over its earlier siblings. */
 svg {
+  position: relative;
   flex-shrink: 0;
 }
 

@@ -64,3 +64,15 @@ test('decorative icons are absent from the accessibility tree', async ({ page })
 
   await expect(page.getByRole('tablist').getByRole('img')).toHaveCount(0);
 });
+
+test("draws the selected tab's icon over its background", async ({ page }) => {
+  await openPreview(page);
+  const icon = page.getByRole('tab', { name: 'Home' }).locator('svg');
+
+  const isTopmost = await icon.evaluate(element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+
+  expect(isTopmost).toBe(true);
+});

@@ -52,6 +52,46 @@ it.each([
   expect(listDays(records, { query })).toMatchObject([{ records: [{ id }] }]);
 });
 
+it.each(['\n', '\r\n', '\u2028'])(
+  'finds the note that follows one with the line break %j',
+  lineBreak => {
+    const multilineNote = `Limits${lineBreak}Series`;
+    const records = [{ note: multilineNote }, { note: 'Vectors' }, { note: multilineNote }];
+
+    expect(listDays(records, { query: 'vectors' })).toMatchObject([
+      { records: [{ note: 'Vectors' }] },
+    ]);
+  },
+);
+
+it('matches words on different lines of one note', () => {
+  expect(listDays([{ note: 'Limits\nSeries' }], { query: 'series limits' })).toHaveLength(1);
+});
+
+it('does not match words that are in different notes', () => {
+  expect(listDays([{ note: 'Limits' }, { note: 'Series' }], { query: 'series limits' })).toEqual(
+    [],
+  );
+});
+
+it('lists matching records newest first', () => {
+  const days = listDays(
+    [
+      { date: TODAY, startAt: `${TODAY}T20:00`, minutes: 20 },
+      { date: '2026-12-31', minutes: 31 },
+      { date: YESTERDAY, minutes: 45 },
+      { date: TODAY, startAt: `${TODAY}T22:00`, minutes: 22 },
+    ],
+    { query: 'math' },
+  );
+
+  expect(days.map(day => day.records.map(record => record.minutes))).toEqual([
+    [22, 20],
+    [45],
+    [31],
+  ]);
+});
+
 it('distinguishes a voiced kana from the unvoiced one', () => {
   expect(listDays([{ note: 'ガス' }], { query: 'か' })).toEqual([]);
 });

@@ -5,11 +5,11 @@ import { memoizeByIdentity } from '../collections/memoize';
 import { getMonthLists } from '../collections/monthlyLists';
 import { isInRange, type DateRange } from '../dates/dateRange';
 import type { LocalDate } from '../dates/localDate';
-import { createRecordMatcher } from './recordSearch';
+import { createRecordSearch } from './recordSearch';
 import { sortRecordsByStart, sumRecordMinutes, type StudyRecord } from './studyRecord';
 
 export interface HistoryFilter {
-  /** See `createRecordMatcher`. */
+  /** See `createRecordSearch`. */
   query: string;
   subjectId: string | null;
   bookId: string | null;
@@ -24,15 +24,26 @@ export interface HistoryDay {
 
 export const EMPTY_HISTORY_FILTER: HistoryFilter = { query: '', subjectId: null, bookId: null };
 
-function createHistoryDay(date: LocalDate, records: readonly StudyRecord[]): HistoryDay {
-  return { date, records, totalMinutes: sumRecordMinutes(records) };
+/** Keeps the order of `records`. */
+function groupIntoDays(records: readonly StudyRecord[]): HistoryDay[] {
+  return Array.from(
+    groupBy(records, record => record.date),
+    ([date, dayRecords]) => ({
+      date,
+      records: dayRecords,
+      totalMinutes: sumRecordMinutes(dayRecords),
+    }),
+  );
 }
 
 const listMonthDays = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
-  Array.from(
-    groupBy(monthRecords, record => record.date),
-    ([date, dayRecords]) => createHistoryDay(date, sortRecordsByStart(dayRecords).reverse()),
-  ).sort((first, second) => compareByDate(second, first)),
+  groupIntoDays(monthRecords)
+    .map(day => ({ ...day, records: sortRecordsByStart(day.records).reverse() }))
+    .sort((first, second) => compareByDate(second, first)),
+);
+
+const sortNewestFirst = memoizeByIdentity((monthRecords: readonly StudyRecord[]) =>
+  listMonthDays(monthRecords).flatMap(day => day.records),
 );
 
 /** Returns the records that match `filter`, grouped by day. Days and records are newest first. */
@@ -40,17 +51,16 @@ export function listHistoryDays(
   { records, ...namedEntities }: Pick<AppData, 'records' | 'subjects' | 'books'>,
   { query, subjectId, bookId, range }: HistoryFilter,
 ): HistoryDay[] {
-  const monthDays = getMonthLists(records, range).reverse().flatMap(listMonthDays);
-  const days = range ? monthDays.filter(day => isInRange(day.date, range)) : monthDays;
-  if (query === '' && subjectId === null && bookId === null) {
-    return days;
-  }
-  const matchesQuery = createRecordMatcher(namedEntities, query);
+  const searchRecords = createRecordSearch(namedEntities, query);
   const isMatch = (record: StudyRecord) =>
     (subjectId === null || record.subjectId === subjectId) &&
-    (bookId === null || record.bookId === bookId) &&
-    matchesQuery(record);
-  return days
-    .map(day => createHistoryDay(day.date, day.records.filter(isMatch)))
-    .filter(day => day.records.length > 0);
+    (bookId === null || record.bookId === bookId);
+  const listMatchingDays = (monthRecords: readonly StudyRecord[]) =>
+    groupIntoDays(searchRecords(sortNewestFirst(monthRecords)).filter(isMatch));
+  const isFiltered = query !== '' || subjectId !== null || bookId !== null;
+
+  const days = getMonthLists(records, range)
+    .reverse()
+    .flatMap(isFiltered ? listMatchingDays : listMonthDays);
+  return range ? days.filter(day => isInRange(day.date, range)) : days;
 }

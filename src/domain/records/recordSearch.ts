@@ -19,25 +19,34 @@ function toSearchKey(text: string): string {
     .replace(KATAKANA, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 }
 
-/** Cached, because each typed character searches every note again. */
-const getNoteKey = memoizeByIdentity(({ note }: StudyRecord) => toSearchKey(note));
+/**
+ * Returns the key of each record's note. One call converts them all, a line each, which costs less
+ * than a call per note. Cached, because each typed character searches every note again.
+ */
+const listNoteKeys = memoizeByIdentity((records: readonly StudyRecord[]) =>
+  toSearchKey(records.map(({ note }) => note.replaceAll('\n', ' ')).join('\n')).split('\n'),
+);
 
-/** Returns a test of whether each word of `query` is in a record's note, subject name or book title. */
-export function createRecordMatcher(
+/** Returns a filter for the records with each word of `query` in their note, subject name or book title. */
+export function createRecordSearch(
   { subjects, books }: Pick<AppData, 'subjects' | 'books'>,
   query: string,
 ) {
-  const words = toSearchKey(query).match(/\S+/g) ?? [];
-  const subjectKeys = new Map(subjects.map(({ id, name }) => [id, toSearchKey(name)]));
-  const bookKeys = new Map<string | null, string>(
-    books.map(({ id, title }) => [id, toSearchKey(title)]),
-  );
+  const terms = (toSearchKey(query).match(/\S+/g) ?? []).map(word => ({
+    word,
+    subjectIds: subjects.filter(({ name }) => toSearchKey(name).includes(word)).map(({ id }) => id),
+    bookIds: books.filter(({ title }) => toSearchKey(title).includes(word)).map(({ id }) => id),
+  }));
 
-  return (record: StudyRecord) =>
-    words.every(
-      word =>
-        subjectKeys.get(record.subjectId)?.includes(word) ||
-        bookKeys.get(record.bookId)?.includes(word) ||
-        (record.note !== '' && getNoteKey(record).includes(word)),
+  return (records: readonly StudyRecord[]) => {
+    const noteKeys = terms.length > 0 ? listNoteKeys(records) : [];
+    return records.filter(({ subjectId, bookId }, index) =>
+      terms.every(
+        ({ word, subjectIds, bookIds }) =>
+          noteKeys[index]?.includes(word) ||
+          subjectIds.includes(subjectId) ||
+          (bookId !== null && bookIds.includes(bookId)),
+      ),
     );
+  };
 }

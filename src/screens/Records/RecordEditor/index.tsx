@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { Button } from '../../../components/atoms/Button';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { DeleteButton } from '../../../components/molecules/DeleteButton';
 import { Notice } from '../../../components/molecules/Notice';
 import { EditorScreen } from '../../../components/templates/EditorScreen';
@@ -61,14 +62,18 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
         isAmountFirst={isAmountFirst}
       />
       {storedRecord && (
-        <DeleteButton
-          label={t('records.delete')}
-          onPress={() =>
-            confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>
-              deleteRecord(store, storedRecord.id),
-            )
-          }
-        />
+        // Appears together with the deferred fields above it.
+        <Deferred>
+          {' '}
+          <DeleteButton
+            label={t('records.delete')}
+            onPress={() =>
+              confirmDelete(t('records.deleteDialog', { returnObjects: true }), () =>
+                deleteRecord(store, storedRecord.id),
+              )
+            }
+          />
+        </Deferred>
       )}
     </EditorScreen>
   );

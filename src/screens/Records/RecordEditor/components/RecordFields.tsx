@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Card } from '../../../../components/atoms/Card';
+import { Deferred } from '../../../../components/atoms/Deferred';
 import { FormTextField } from '../../../../components/molecules/FormTextField';
 import { DurationField } from '../../../../components/organisms/DurationField';
 import { SubjectPicker } from '../../../../components/organisms/SubjectPicker';
@@ -37,18 +38,21 @@ export const RecordFields = memo(function RecordFieldsContent({
       {isAmountFirst && <BookSection {...props} />}
       <SubjectSection {...props} />
       <DurationSection {...props} />
-      <DateSection {...props} />
-      {!isAmountFirst && <BookSection {...props} />}
-      <Card>
-        <FormTextField
-          control={props.control}
-          name="note"
-          label={t('records.note')}
-          placeholder={t('records.notePlaceholder')}
-          characterLimit={MAX_NOTE_LENGTH}
-          multiline
-        />
-      </Card>
+      {/* The editor slides in from the bottom, so its lower half is off screen at first. */}
+      <Deferred>
+        <DateSection {...props} />
+        {!isAmountFirst && <BookSection {...props} />}
+        <Card>
+          <FormTextField
+            control={props.control}
+            name="note"
+            label={t('records.note')}
+            placeholder={t('records.notePlaceholder')}
+            characterLimit={MAX_NOTE_LENGTH}
+            multiline
+          />
+        </Card>
+      </Deferred>
     </>
   );
 });

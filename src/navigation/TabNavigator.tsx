@@ -39,8 +39,8 @@ export function TabNavigator() {
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
       >
-        {TABS.map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
+        {TABS.map(({ name, component, options }) => (
+          <Tab.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Tab.Navigator>
       <AutomaticNavigation />

@@ -1,3 +1,4 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
@@ -16,12 +17,14 @@ interface TabDefinition {
   name: keyof TabParamList;
   icon: LucideIcon;
   component: ComponentType;
+  options?: BottomTabNavigationOptions;
 }
 
 export const TABS: readonly TabDefinition[] = [
   { name: 'Home', icon: House, component: HomeScreen },
   { name: 'Calendar', icon: CalendarDays, component: CalendarScreen },
-  { name: 'Timer', icon: Timer, component: TimerScreen },
+  // Mounted at launch, so that the first Start from any screen does not wait for it.
+  { name: 'Timer', icon: Timer, component: TimerScreen, options: { lazy: false } },
   { name: 'Tests', icon: ClipboardCheck, component: TestsScreen },
   { name: 'Books', icon: LibraryBig, component: Bookshelf },
 ];

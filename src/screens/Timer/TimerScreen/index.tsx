@@ -65,17 +65,20 @@ export function TimerScreen() {
   const scrollRef = useScrollToNewSession();
 
   return (
-    <ThemeContext value="navy">
-      <Screen scrollRef={scrollRef}>
-        <ModeControl />
-        <Stack align="center" gap="sm">
-          <TargetPicker />
-          <TimerDial />
-        </Stack>
-        <TimerButtons />
-        <PomodoroSection />
-        <DeferredSections />
-      </Screen>
-    </ThemeContext>
+    // The tab is mounted at launch, and must not delay Home's first frame.
+    <Deferred>
+      <ThemeContext value="navy">
+        <Screen scrollRef={scrollRef}>
+          <ModeControl />
+          <Stack align="center" gap="sm">
+            <TargetPicker />
+            <TimerDial />
+          </Stack>
+          <TimerButtons />
+          <PomodoroSection />
+          <DeferredSections />
+        </Screen>
+      </ThemeContext>
+    </Deferred>
   );
 }

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
 import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../components/atoms/Icon';
@@ -20,25 +19,13 @@ const ICON_AND_LABEL_MIN_WIDTH = 350;
 const TAB_SIZE = 48;
 const SELECTED_TAB_WIDTH = 124;
 
-/** The content of the selected tab, whose background widens on mount. */
-function SelectedPill({ icon, label }: { icon: LucideIcon; label: string }) {
+/** The background of the selected tab, which widens on mount. */
+function SelectedPill() {
   const styles = useStyles();
-  const hasIcon = useWindowDimensions().width >= ICON_AND_LABEL_MIN_WIDTH;
   const scaleX = useEntranceValue(TAB_SIZE / SELECTED_TAB_WIDTH, 1);
 
   return (
-    <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.pill, { transform: [{ scaleX }] }]} />
-      {hasIcon && <Icon source={icon} color="onAccent" />}
-      <Text
-        preset="captionStrong"
-        color="onAccent"
-        numberOfLines={1}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-      >
-        {label}
-      </Text>
-    </>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.pill, { transform: [{ scaleX }] }]} />
   );
 }
 
@@ -58,6 +45,7 @@ export const TabButton = memo(function TabButtonContent({
   const { t } = useLocale();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
+  const hasIcon = useWindowDimensions().width >= ICON_AND_LABEL_MIN_WIDTH || !isSelected;
 
   function handlePress() {
     // On this event, `useScrollToTop` scrolls the screen if it is already focused.
@@ -73,10 +61,17 @@ export const TabButton = memo(function TabButtonContent({
       onPress={handlePress}
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
-      {isSelected ? (
-        <SelectedPill icon={icon} label={label} />
-      ) : (
-        <Icon source={icon} color="tabIcon" />
+      {isSelected && <SelectedPill />}
+      {hasIcon && <Icon source={icon} color={isSelected ? 'onAccent' : 'tabIcon'} />}
+      {isSelected && (
+        <Text
+          preset="captionStrong"
+          color="onAccent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {label}
+        </Text>
       )}
     </Touchable>
   );

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { Fragment } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import type { QuotaDay } from '../../domain/books/quotaDays';
 import { useTheme } from '../../theme';
 
@@ -29,29 +29,27 @@ export function QuotaMarks({ states }: { states: readonly (QuotaDay['state'] | n
   const { colors } = useTheme();
 
   return (
-    <View aria-hidden>
-      <Svg width={states.length * PITCH} height={SIZE}>
-        {MARKS.filter(mark => states.includes(mark.state)).map(mark => {
-          const repeatPath = (path: string) =>
-            states
-              .map((state, index) => (state === mark.state ? `M${index * PITCH},0 ${path}` : ''))
-              .join('');
-          return (
-            <G key={mark.color}>
-              {mark.background && <Path d={repeatPath(DISC_PATH)} fill={colors[mark.background]} />}
-              <Path
-                testID={`quota-marks-${mark.state ?? 'none'}`}
-                d={repeatPath(mark.path)}
-                fill="none"
-                stroke={colors[mark.color]}
-                strokeWidth={1.75}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </G>
-          );
-        })}
-      </Svg>
-    </View>
+    <Svg aria-hidden width={states.length * PITCH} height={SIZE}>
+      {MARKS.filter(mark => states.includes(mark.state)).map(mark => {
+        const repeatPath = (path: string) =>
+          states
+            .map((state, index) => (state === mark.state ? `M${index * PITCH},0 ${path}` : ''))
+            .join('');
+        return (
+          <Fragment key={mark.color}>
+            {mark.background && <Path d={repeatPath(DISC_PATH)} fill={colors[mark.background]} />}
+            <Path
+              testID={`quota-marks-${mark.state ?? 'none'}`}
+              d={repeatPath(mark.path)}
+              fill="none"
+              stroke={colors[mark.color]}
+              strokeWidth={1.75}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Fragment>
+        );
+      })}
+    </Svg>
   );
 }

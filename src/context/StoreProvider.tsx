@@ -24,7 +24,6 @@ export function StoreProvider({ children }: { children: ReactNode }) {
       const loadedStore = await openAppStore(services.storage);
       applyLanguage(loadedStore.getState().settings.language, services.deviceLocale);
       setLoadResult({ store: loadedStore });
-      requestReminderPermission(loadedStore.getState(), services.notifier);
     } catch (error) {
       logWarning('openAppStore failed', error);
       applyLanguage('system', services.deviceLocale);
@@ -43,6 +42,12 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   }, [loadResult, services]);
 
   useEffect(() => store && startSubscribers(store, services), [store, services]);
+
+  useEffect(() => {
+    if (store) {
+      requestReminderPermission(store.getState(), services.notifier);
+    }
+  }, [store, services]);
 
   if (!loadResult) {
     return null;

@@ -7,6 +7,7 @@ import { shallow } from 'zustand/shallow';
 import { en } from './en';
 import { createFormatters, type LocaleOptions } from './formatters';
 import { ja } from './ja';
+import { joinSentenceEndings } from './ja/lineBreaks';
 
 export const LANGUAGES = ['en', 'ja'] as const;
 
@@ -14,7 +15,7 @@ const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: en }, ja: { translation: ja } },
+  resources: { en: { translation: en } },
   initAsync: false,
   // Messages are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
@@ -22,6 +23,10 @@ i18n.use(initReactI18next).init({
 
 /** Returns the translation function `t` and the formatters for `options`. */
 export function createLocale(options: LocaleOptions) {
+  // The Japanese messages are prepared on their first use, so that an English launch skips that work.
+  if (options.language === 'ja' && !i18n.hasResourceBundle('ja', 'translation')) {
+    i18n.addResourceBundle('ja', 'translation', joinSentenceEndings(ja));
+  }
   const t = i18n.getFixedT(options.language);
   return { options, t, ...createFormatters(t, options) };
 }

@@ -6,7 +6,6 @@ import { data } from './data';
 import { goals } from './goals';
 import { history } from './history';
 import { home } from './home';
-import { joinSentenceEndings } from './lineBreaks';
 import { plans } from './plans';
 import { plus } from './plus';
 import { records } from './records';
@@ -16,7 +15,7 @@ import { settings } from './settings';
 import { subjects } from './subjects';
 import { timer } from './timer';
 
-export const ja = joinSentenceEndings({
+export const ja = {
   analysis,
   books,
   common,
@@ -33,4 +32,4 @@ export const ja = joinSentenceEndings({
   settings,
   subjects,
   timer,
-});
+};

@@ -4,6 +4,7 @@ import type { AppData } from '../domain/appData';
 import { memoizeByIdentity } from '../domain/collections/memoize';
 import type { TestType } from '../domain/scores/score';
 import { listTestSheets, type TestSheet } from '../domain/scores/testHistory';
+import { matchesFilter } from '../domain/scores/trend';
 
 /** Cached outside React, so that a trend reuses the sheets of the Tests tab. */
 const listAllSheets = memoizeByIdentity((tests: AppData['tests']) =>
@@ -17,7 +18,7 @@ export function useTestSheets(testType: TestType | null): TestSheet[] {
   const allSheets = useAppData(data => listAllSheets(data.tests)(data.testResults));
 
   return useMemo(
-    () => allSheets.filter(test => testType === null || test.type === testType),
+    () => allSheets.filter(test => matchesFilter(test, { testType, testName: null })),
     [allSheets, testType],
   );
 }

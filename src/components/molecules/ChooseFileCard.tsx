@@ -31,7 +31,7 @@ export function ChooseFileCard({
       <EmptyState icon={icon} title={title} message={message}>
         <Button
           icon={FolderOpen}
-          label={t(isReading ? 'data.restore.reading' : 'data.restore.chooseFile')}
+          label={t(isReading ? 'common.checkingFile' : 'common.chooseFile')}
           isBusy={isReading}
           onPress={onChooseFile}
         />

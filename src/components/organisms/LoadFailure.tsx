@@ -49,7 +49,7 @@ export function LoadFailure({ onReload }: { onReload(): void }) {
       >
         <Button
           variant="secondary"
-          label={t(isRunning ? 'data.restore.reading' : 'data.restore.title')}
+          label={t(isRunning ? 'common.checkingFile' : 'data.restore.title')}
           isBusy={isRunning}
           onPress={() => runTask(chooseBackup, t('data.restore.readFailed'))}
         />

@@ -15,6 +15,8 @@ export const common = {
   labelledValue: '{{label}}, {{value}}',
   listSeparator: ', ',
   openSystemSettings: 'Open settings',
+  chooseFile: 'Choose a file',
+  checkingFile: 'Checking the file…',
   noData: 'No data yet',
   showMore_one: 'Show {{count}} more',
   showMore_other: 'Show {{count}} more',

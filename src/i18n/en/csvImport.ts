@@ -5,7 +5,6 @@ export const csvImport = {
   sources:
     'Works with CSV files from Forest, Toggl, Clockify, Pomofocus, aTimeLogger, Simple Time Tracker, Goodtime and Kotsulog, and with any sheet that has dates and durations.',
   chooseAnotherFile: 'Choose another file',
-  reading: 'Checking the file…',
   readFailed: "Couldn't open the file. If it's in the cloud, download it and try again.",
   recordCount_one: '{{count}} record',
   recordCount_other: '{{count}} records',

@@ -40,9 +40,7 @@ export const data = {
     heading: 'Bring your history back',
     introduction:
       "Look for a file whose name starts with “kotsulog-backup”. You'll see what's in it before anything changes.",
-    chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
-    reading: 'Checking the file…',
     readFailed: "Couldn't open the file. If it's in the cloud, download it and try again.",
     errors: {
       corrupted:

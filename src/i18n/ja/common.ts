@@ -18,6 +18,8 @@ export const common: Translation<typeof en.common> = {
   labelledValue: '{{label}}、{{value}}',
   listSeparator: '、',
   openSystemSettings: '設定を開く',
+  chooseFile: 'ファイルを選ぶ',
+  checkingFile: '確認しています…',
   noData: 'まだデータがありません',
   showMore_other: 'さらに{{count}}件を表示',
   today: '今日',

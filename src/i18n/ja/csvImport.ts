@@ -9,7 +9,6 @@ export const csvImport: Translation<typeof en.csvImport> = {
   sources:
     'Forest、Toggl、Clockify、Pomofocus、aTimeLogger、Simple Time Tracker、Goodtime、KotsulogのCSVと、日付と時間の列がある表に対応しています。',
   chooseAnotherFile: '別のファイルを選ぶ',
-  reading: '確認しています…',
   readFailed:
     'ファイルを開けませんでした。クラウド上にある場合は、ダウンロードしてから選んでください。',
   recordCount_other: '{{count}}件',

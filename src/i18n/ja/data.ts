@@ -38,9 +38,7 @@ export const data: Translation<typeof en.data> = {
     heading: 'これまでの記録を引き継ぐ',
     introduction:
       '名前が「kotsulog-backup」で始まるファイルを選びます。復元する前に内容を確認できます。',
-    chooseFile: 'ファイルを選ぶ',
     chooseAnotherFile: '別のファイルを選ぶ',
-    reading: '確認しています…',
     readFailed:
       'ファイルを開けませんでした。クラウド上にある場合は、ダウンロードしてから選んでください。',
     errors: {

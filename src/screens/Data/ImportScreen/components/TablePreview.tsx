@@ -61,10 +61,10 @@ export function TablePreview({
 
   const footer = (
     <ActionBar>
-      {progress > 0 && <ProgressBar label={t('csvImport.reading')} progress={progress} />}
+      {progress > 0 && <ProgressBar label={t('common.checkingFile')} progress={progress} />}
       <Button
         size="large"
-        label={isBusy ? t('csvImport.reading') : submitLabel}
+        label={isBusy ? t('common.checkingFile') : submitLabel}
         disabled={isBusy || entries.length === 0}
         onPress={() => onImport(entries)}
       />
@@ -78,7 +78,9 @@ export function TablePreview({
       hero={hasSubjects && <PreviewSummary entries={entries} />}
       footer={preview && footer}
     >
-      {!preview && isPending && <ProgressCard label={t('csvImport.reading')} progress={progress} />}
+      {!preview && isPending && (
+        <ProgressCard label={t('common.checkingFile')} progress={progress} />
+      )}
       {error === 'ambiguousFormat' && !isPending && (
         <FormatQuestions mapping={mapping} onChange={setMapping} />
       )}

@@ -64,7 +64,6 @@ export function RecordEditor({ route }: StackScreenProps<'RecordEditor'>) {
       {storedRecord && (
         // Appears together with the deferred fields above it.
         <Deferred>
-          {' '}
           <DeleteButton
             label={t('records.delete')}
             onPress={() =>

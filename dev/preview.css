@@ -127,3 +127,8 @@ svg {
 [role='switch'] input {
   display: none;
 }
+
+/* A phone detaches inactive tabs. Here they lie under the active one, within reach of the Tab key. */
+[style='z-index: -1;'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -76,3 +76,11 @@ test("draws the selected tab's icon over its background", async ({ page }) => {
 
   expect(isTopmost).toBe(true);
 });
+
+test('a control of an inactive tab does not take the keyboard focus', async ({ page }) => {
+  await openPreview(page, { data: 'sample' });
+  const startButton = page.getByRole('button', { name: 'Start', exact: true, includeHidden: true });
+  await startButton.focus();
+
+  await expect(startButton).not.toBeFocused();
+});

@@ -13,7 +13,7 @@ import {
   type RecordFormInput,
   type RecordFormValues,
 } from '../../../../domain/records/recordForm';
-import { createSubjectInputSchema } from '../../../../domain/subjects/subjectForm';
+import { useSubjectInputSchema } from '../../../../hooks/useSubjectInputSchema';
 import { useLocale } from '../../../../i18n/LocaleContext';
 import { useBookFormatters } from '../../../../i18n/bookFormatters';
 import { formatDayLimitError } from '../../../../i18n/recordFormatters';
@@ -24,6 +24,7 @@ import { saveNewSubject } from '../../../../stores/subjectActions';
 export function useRecordForm({ recordId, prefill = {} }: StackParamList['RecordEditor'] = {}) {
   const locale = useLocale();
   const { formatAmountError } = useBookFormatters();
+  const subjectSchema = useSubjectInputSchema();
   const store = useAppStore();
   const today = useToday();
 
@@ -42,10 +43,7 @@ export function useRecordForm({ recordId, prefill = {} }: StackParamList['Record
       draft,
       data: store.getState(),
       nowMs: Date.now(),
-      subjectSchema: createSubjectInputSchema(
-        store.getState().subjects,
-        locale.t('subjects.errors', { returnObjects: true }),
-      ),
+      subjectSchema,
       messages: locale.t('records.errors', { returnObjects: true }),
       formatAmountError,
       formatDayLimitError: minutes => formatDayLimitError(locale, minutes),

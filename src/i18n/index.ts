@@ -25,7 +25,9 @@ i18n.use(initReactI18next).init({
 export function createLocale(options: LocaleOptions) {
   // The Japanese messages are prepared on their first use, so that an English launch skips that work.
   if (options.language === 'ja' && !i18n.hasResourceBundle('ja', 'translation')) {
-    i18n.addResourceBundle('ja', 'translation', joinSentenceEndings(ja));
+    i18n.addResourceBundle('ja', 'translation', joinSentenceEndings(ja), false, false, {
+      skipCopy: true,
+    });
   }
   const t = i18n.getFixedT(options.language);
   return { options, t, ...createFormatters(t, options) };

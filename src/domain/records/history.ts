@@ -46,21 +46,29 @@ const sortNewestFirst = memoizeByIdentity((monthRecords: readonly StudyRecord[])
   listMonthDays(monthRecords).flatMap(day => day.records),
 );
 
-/** Returns the records that match `filter`, grouped by day. Days and records are newest first. */
-export function listHistoryDays(
-  { records, ...namedEntities }: Pick<AppData, 'records' | 'subjects' | 'books'>,
-  { query, subjectId, bookId, range }: HistoryFilter,
-): HistoryDay[] {
+/** Returns a function that lists one month's days with only their matching records. */
+function createMonthFilter(
+  namedEntities: Pick<AppData, 'subjects' | 'books'>,
+  { query, subjectId, bookId }: HistoryFilter,
+) {
   const searchRecords = createRecordSearch(namedEntities, query);
   const isMatch = (record: StudyRecord) =>
     (subjectId === null || record.subjectId === subjectId) &&
     (bookId === null || record.bookId === bookId);
-  const listMatchingDays = (monthRecords: readonly StudyRecord[]) =>
-    groupIntoDays(searchRecords(sortNewestFirst(monthRecords)).filter(isMatch));
-  const isFiltered = query !== '' || subjectId !== null || bookId !== null;
 
-  const days = getMonthLists(records, range)
+  return (monthRecords: readonly StudyRecord[]) =>
+    groupIntoDays(searchRecords(sortNewestFirst(monthRecords)).filter(isMatch));
+}
+
+/** Returns the records that match `filter`, grouped by day. Days and records are newest first. */
+export function listHistoryDays(
+  data: Pick<AppData, 'records' | 'subjects' | 'books'>,
+  filter: HistoryFilter,
+): HistoryDay[] {
+  const { query, subjectId, bookId, range } = filter;
+  const isFiltered = query !== '' || subjectId !== null || bookId !== null;
+  const days = getMonthLists(data.records, range)
     .reverse()
-    .flatMap(isFiltered ? listMatchingDays : listMonthDays);
+    .flatMap(isFiltered ? createMonthFilter(data, filter) : listMonthDays);
   return range ? days.filter(day => isInRange(day.date, range)) : days;
 }

@@ -27,15 +27,21 @@ const listNoteKeys = memoizeByIdentity((records: readonly StudyRecord[]) =>
   toSearchKey(records.map(({ note }) => note.replaceAll('\n', ' ')).join('\n')).split('\n'),
 );
 
+function listMatchingIds(entries: readonly { id: string; key: string }[], word: string): string[] {
+  return entries.filter(({ key }) => key.includes(word)).map(({ id }) => id);
+}
+
 /** Returns a filter for the records with each word of `query` in their note, subject name or book title. */
 export function createRecordSearch(
   { subjects, books }: Pick<AppData, 'subjects' | 'books'>,
   query: string,
 ) {
+  const subjectKeys = subjects.map(({ id, name }) => ({ id, key: toSearchKey(name) }));
+  const bookKeys = books.map(({ id, title }) => ({ id, key: toSearchKey(title) }));
   const terms = (toSearchKey(query).match(/\S+/g) ?? []).map(word => ({
     word,
-    subjectIds: subjects.filter(({ name }) => toSearchKey(name).includes(word)).map(({ id }) => id),
-    bookIds: books.filter(({ title }) => toSearchKey(title).includes(word)).map(({ id }) => id),
+    subjectIds: listMatchingIds(subjectKeys, word),
+    bookIds: listMatchingIds(bookKeys, word),
   }));
 
   return (records: readonly StudyRecord[]) => {
